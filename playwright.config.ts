@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGS, findChromium } from './tests/support/chromium';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  outputDir: process.env.TEST_RESULTS ?? 'test-results',
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  use: {
+    viewport: { width: 360, height: 740 },
+    deviceScaleFactor: 1.5,
+    hasTouch: true,
+    // Far from Manila, so that any use of the device's zone shows.
+    timezoneId: 'America/Toronto',
+    locale: 'en-PH',
+    serviceWorkers: 'block',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+  },
+});
