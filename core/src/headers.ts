@@ -1,0 +1,9 @@
+/** Response headers by which the server dates a product for the app. */
+export const HEADER = {
+  dataTime: 'x-data-time',
+  staleAfter: 'x-stale-after',
+  /** Comma-separated ids of the sources behind a merged list that are overdue or never read. */
+  unreadSources: 'x-unread-sources',
+  /** Present only on demo data: how many ms the server's clock is ahead of real time. */
+  demoClockOffset: 'x-demo-clock-offset',
+} as const;

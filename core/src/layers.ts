@@ -1,0 +1,75 @@
+export const LAYER_GROUPS = [
+  'par',
+  'overview',
+  'doppler',
+  'sensors',
+  'outlook',
+  'hazards',
+] as const;
+export type LayerGroup = (typeof LAYER_GROUPS)[number];
+
+/** Ids of the layers that the app draws from its own data. Rasters are listed by the server. */
+export const VECTOR_LAYER = {
+  par: 'par',
+  weatherStations: 'weather-stations',
+  streamGauges: 'stream-gauges',
+  rainGauges: 'rain-gauges',
+  tideLevels: 'tide-levels',
+  weatherOutlook: 'weather-outlook',
+  cycloneUpdate: 'cyclone-update',
+  floodAreas: 'flood-areas',
+  landslideAreas: 'landslide-areas',
+} as const;
+
+export const SATELLITE_OPAQUE = 'satellite-opaque';
+export const SATELLITE_TRANSPARENT = 'satellite-transparent';
+
+export const closeUpLayerId = (typhoonId: string): string => `close-up-${typhoonId}`;
+
+/** The choices of time between the frames of a loop. */
+export const FRAME_STEPS_MIN = [10, 30, 60] as const;
+
+export interface LayerState {
+  layerId: string;
+  group: LayerGroup;
+  visible: boolean;
+  /** 0 to 1. */
+  opacity: number;
+}
+
+export const DEFAULT_LAYER_STATES: LayerState[] = [
+  { layerId: VECTOR_LAYER.par, group: 'par', visible: true, opacity: 1 },
+  { layerId: SATELLITE_TRANSPARENT, group: 'overview', visible: true, opacity: 1 },
+  { layerId: VECTOR_LAYER.cycloneUpdate, group: 'outlook', visible: true, opacity: 1 },
+];
+
+export const isRasterId = (layerId: string): boolean =>
+  !Object.values<string>(VECTOR_LAYER).includes(layerId);
+
+/** Turns a layer on or off. Turning a raster on turns every other raster off. */
+export const withLayer = (
+  states: readonly LayerState[],
+  { id, group }: { id: string; group: LayerGroup },
+  visible: boolean,
+): LayerState[] => {
+  const exclusive = visible && isRasterId(id);
+  const others = states
+    .filter(({ layerId }) => layerId !== id)
+    .map((state) =>
+      exclusive && isRasterId(state.layerId) ? { ...state, visible: false } : state,
+    );
+  const opacity = states.find(({ layerId }) => layerId === id)?.opacity ?? 1;
+  return [...others, { layerId: id, group, visible, opacity }];
+};
+
+export const isLayerState = (value: unknown): value is LayerState => {
+  const { layerId, group, visible, opacity } = (value ?? {}) as LayerState;
+  return (
+    typeof layerId === 'string' &&
+    LAYER_GROUPS.includes(group) &&
+    typeof visible === 'boolean' &&
+    typeof opacity === 'number' &&
+    opacity >= 0 &&
+    opacity <= 1
+  );
+};

@@ -1,0 +1,74 @@
+import { distanceKm, type Position } from '../geo/position';
+import { squeeze } from '../text';
+
+export const MAX_SAVED_PLACES = 30;
+export const MAX_LABEL_CHARS = 40;
+
+export interface SavedPlace extends Position {
+  id: string;
+  kind: 'city' | 'station';
+  name: string;
+  /** A city's province; null for a station. */
+  province: string | null;
+  customLabel: string | null;
+  stationId: string | null;
+  sortOrder: number;
+  alertsOn: boolean;
+  createdAt: string;
+}
+
+/** What a screen knows of a place that the user asks to save. */
+export type PlaceToSave = Pick<
+  SavedPlace,
+  'kind' | 'name' | 'province' | 'lat' | 'lon' | 'stationId'
+>;
+
+export const placeLabel = (place: SavedPlace): string => place.customLabel ?? place.name;
+
+const SAME_CITY_WITHIN_KM = 1;
+
+export type SaveRefusal = { reason: 'duplicate'; existing: SavedPlace } | { reason: 'full' };
+
+/** The saved entry that is the same place: the same station, or a city within 1 km. */
+export const findSaved = (
+  saved: readonly SavedPlace[],
+  place: Pick<SavedPlace, 'kind' | 'stationId' | 'lat' | 'lon'>,
+): SavedPlace | undefined =>
+  saved.find(
+    (other) =>
+      other.kind === place.kind &&
+      (place.kind === 'station'
+        ? other.stationId === place.stationId
+        : distanceKm(other, place) <= SAME_CITY_WITHIN_KM),
+  );
+
+export const refusalToSave = (
+  saved: readonly SavedPlace[],
+  place: PlaceToSave,
+): SaveRefusal | null => {
+  const existing = findSaved(saved, place);
+  if (existing) return { reason: 'duplicate', existing };
+  return saved.length >= MAX_SAVED_PLACES ? { reason: 'full' } : null;
+};
+
+/** Counted in code points, so that an emoji is not two characters. */
+export const labelChars = (label: string): string[] => [...label];
+
+export const readLabel = (typed: string): { label: string } | { problem: 'empty' | 'too-long' } => {
+  const label = squeeze(typed.normalize('NFC'));
+  if (label === '') return { problem: 'empty' };
+  return labelChars(label).length > MAX_LABEL_CHARS ? { problem: 'too-long' } : { label };
+};
+
+const isTextOrNull = (value: unknown): boolean => value === null || typeof value === 'string';
+
+export const isSavedPlace = (value: unknown): value is SavedPlace => {
+  const place = (value ?? {}) as Record<keyof SavedPlace, unknown>;
+  return (
+    [place.id, place.name, place.createdAt].every((text) => typeof text === 'string') &&
+    [place.lat, place.lon, place.sortOrder].every(Number.isFinite) &&
+    [place.province, place.customLabel, place.stationId].every(isTextOrNull) &&
+    (place.kind === 'city' || place.kind === 'station') &&
+    typeof place.alertsOn === 'boolean'
+  );
+};

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import { FORECAST_AREA } from '../geo/position';
+import { citySchema } from './cities';
+import { isoTime, latitude, longitude, measure, queryNumber } from './common';
+
+const covered = (min: number, max: number, axis: string): z.ZodType<number> => {
+  const error = `forecasts cover the Philippines only: ${min} to ${max}°${axis}`;
+  return queryNumber(z.number().min(min, { error }).max(max, { error }));
+};
+
+export const forecastQuerySchema = z.object({
+  lat: covered(FORECAST_AREA.south, FORECAST_AREA.north, 'N'),
+  lon: covered(FORECAST_AREA.west, FORECAST_AREA.east, 'E'),
+});
+
+export const slotSchema = z.object({
+  start: isoTime,
+  end: isoTime,
+  rainMm: measure.describe("The members' mean"),
+  rainUpToMm: measure.describe('The 90th percentile, where that is above the mean'),
+  chancePct: measure.describe('Share of members with 1 mm or more; null under 20 members'),
+  tempC: measure,
+  heatIndexC: measure,
+  humidityPct: measure,
+  windKph: measure,
+  gustKph: measure,
+  windFromDeg: measure,
+  cloudPct: measure,
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+export const daySchema = z.object({
+  date: z.iso.date().describe('The Philippine calendar day'),
+  partial: z.boolean().describe('The slots cover only part of this day'),
+  rainMm: measure,
+  chancePct: measure,
+  minTempC: measure,
+  maxTempC: measure,
+});
+export type Day = z.infer<typeof daySchema>;
+
+export const currentSchema = z.object({
+  source: z.enum(['station', 'model']),
+  time: isoTime,
+  station: z
+    .object({ id: z.string(), name: z.string(), distanceKm: z.number(), approximate: z.boolean() })
+    .nullable(),
+  tempC: measure,
+  heatIndexC: measure,
+  humidityPct: measure,
+  windKph: measure,
+  windFromDeg: measure,
+  rainMmPerHour: measure,
+});
+export type Current = z.infer<typeof currentSchema>;
+
+/** PAGASA's own five days for one of the places that it covers. Its day runs from 8 AM to 8 AM. */
+export const cityOutlookSchema = z.object({
+  name: z.string(),
+  lat: latitude,
+  lon: longitude,
+  issuedAt: isoTime,
+  days: z.array(
+    z.object({
+      date: z.iso.date(),
+      wording: z.string(),
+      minTempC: measure,
+      maxTempC: measure,
+      chancePct: measure,
+    }),
+  ),
+});
+export type CityOutlook = z.infer<typeof cityOutlookSchema>;
+
+export const synopsisSchema = z.object({
+  issuedAt: isoTime,
+  text: z.string(),
+  conditions: z.array(
+    z.object({ place: z.string(), condition: z.string(), cause: z.string(), impacts: z.string() }),
+  ),
+});
+export type Synopsis = z.infer<typeof synopsisSchema>;
+
+export const forecastSchema = z.object({
+  place: citySchema.describe('The nearest town'),
+  issuedAt: isoTime.describe("The model's run time"),
+  model: z.object({ name: z.enum(['GEFS', 'GFS']), members: z.number().int() }),
+  current: currentSchema.nullable(),
+  slots: z.array(slotSchema),
+  days: z.array(daySchema),
+  outlook: z.object({ city: cityOutlookSchema.nullable(), synopsis: synopsisSchema.nullable() }),
+  credits: z.array(z.string()),
+});
+export type Forecast = z.infer<typeof forecastSchema>;

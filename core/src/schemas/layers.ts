@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { FRAME_STEPS_MIN, LAYER_GROUPS } from '../layers';
+import { boundsSchema, isoTime, latitude, longitude, queryNumber } from './common';
+
+export const layerDefSchema = z.object({
+  id: z.string(),
+  group: z.enum(LAYER_GROUPS),
+  kind: z.enum(['raster', 'vector']),
+  animated: z.boolean(),
+  legendStops: z.array(z.object({ value: z.number(), color: z.string() })),
+  frameUrlTemplate: z.string().describe('Empty for a vector layer'),
+  name: z.string(),
+  unit: z.string().describe('Of the legend; empty where it runs only from light to heavy'),
+  credit: z.string(),
+  basis: z
+    .enum(['observed', 'estimate', 'model'])
+    .optional()
+    .describe('How a raster came about; frames of a model layer may lie in the future'),
+  solid: z
+    .boolean()
+    .optional()
+    .describe('Draw every class fully opaque, whatever alpha the palette gives it'),
+  range: z
+    .object({ lat: latitude, lon: longitude, radiusKm: z.number() })
+    .optional()
+    .describe("A radar station's range ring"),
+  typhoonId: z.string().optional().describe('The storm that a close-up follows'),
+});
+export type LayerDef = z.infer<typeof layerDefSchema>;
+
+export const frameSchema = z.object({
+  layerId: z.string(),
+  time: isoTime,
+  url: z.string().describe("From the server's root. Its content never changes"),
+  cachedPath: z.string().nullable().describe('Always null from the server'),
+  bounds: boundsSchema,
+  bytes: z.number().int(),
+});
+export type Frame = z.infer<typeof frameSchema>;
+
+export const framesQuerySchema = z.object({
+  limit: queryNumber(z.number().int().min(1).max(144)).default(12),
+  stepMin: queryNumber(z.literal(FRAME_STEPS_MIN))
+    .optional()
+    .describe('Keep the newest frame and those on whole multiples of this many minutes'),
+});
