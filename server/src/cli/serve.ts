@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { openServer } from '../server';
+import { type Environment, readSettings } from '../settings';
+
+/** Beside the bundled executable, or in the checkout's build. */
+const findWebDir = (): string | undefined =>
+  ['./web', '../../../dist/web']
+    .map((path) => fileURLToPath(new URL(path, import.meta.url)))
+    .find((dir) => existsSync(dir));
+
+/** Serves until the process is told to stop. */
+export const serve = async (env: Environment): Promise<void> => {
+  const webDir = findWebDir();
+  const server = await openServer(readSettings(env), { webDir });
+  const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  server.start();
+  console.error(
+    webDir ? `Open ${server.url}` : `API at ${server.url}. For the browser app: npm run build`,
+  );
+  await told;
+  server.services.log.info('stopping');
+  await server.close();
+};

@@ -1,0 +1,157 @@
+import { LRUCache } from 'lru-cache';
+
+import manifest from '../../../package.json' with { type: 'json' };
+import { causeOf } from '../cause';
+import { FeedError } from './feed-error';
+
+const USER_AGENT = `${manifest.name}/${manifest.version}`;
+const DEFAULT_MAX_BYTES = 4 * 2 ** 20;
+const MAX_REDIRECTS = 3;
+export const DEFAULT_TIMEOUT_MS = 60_000;
+
+export interface FeedRequest {
+  url: string;
+  /** Makes it a POST; `{}` sends an empty body. */
+  form?: Record<string, string>;
+  /** Inclusive byte offsets; with no `last`, to the end of the file. */
+  range?: { first: number; last?: number };
+  /** Counted after any `Content-Encoding` is undone. */
+  maxBytes?: number;
+  /** The address is asked once and never changes, so keep no copy for conditional requests. */
+  once?: boolean;
+}
+
+/** One source's way to its agency. */
+export interface FeedClient {
+  /** The reply's body. Where the agency says "not modified", the body that it sent before. */
+  get(request: FeedRequest): Promise<Buffer>;
+  /** As `get`, but null where the file is not there (404). */
+  getIfPresent(request: FeedRequest): Promise<Buffer | null>;
+}
+
+export interface FeedClientOptions {
+  hosts: readonly string[];
+  mirror?: string;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  signal: AbortSignal;
+}
+
+interface KeptReply {
+  validators: Record<string, string>;
+  body: Buffer;
+}
+
+const retryAfterMs = (header: string | null): number | undefined => {
+  if (header === null) return undefined;
+  const waitMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return waitMs > 0 ? waitMs : undefined;
+};
+
+const validatorsOf = ({ headers }: Response): Record<string, string> => {
+  const etag = headers.get('etag');
+  const modified = headers.get('last-modified');
+  return {
+    ...(etag && { 'if-none-match': etag }),
+    ...(modified && { 'if-modified-since': modified }),
+  };
+};
+
+const readCapped = async (response: Response, maxBytes: number, host: string): Promise<Buffer> => {
+  const chunks: Uint8Array[] = [];
+  let bytes = 0;
+  for await (const chunk of response.body ?? []) {
+    bytes += chunk.length;
+    if (bytes > maxBytes) {
+      throw new FeedError(`${host} sent more than ${maxBytes} bytes`, { status: response.status });
+    }
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks, bytes);
+};
+
+export const createFeedClient = (options: FeedClientOptions): FeedClient => {
+  const { hosts, mirror, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const kept = new LRUCache<string, KeptReply>({
+    maxSize: DEFAULT_MAX_BYTES,
+    sizeCalculation: ({ body }) => body.length + 1,
+  });
+
+  const addressOf = (url: URL): string => {
+    if (url.protocol !== 'https:' || !hosts.includes(url.host)) {
+      throw new FeedError(
+        `refused a link to ${url.origin}, which is not one of this source's hosts`,
+      );
+    }
+    return mirror ? `${mirror}/${url.host}${url.pathname}${url.search}` : url.href;
+  };
+
+  const send = async (url: URL, init: RequestInit, redirects = 0): Promise<Response> => {
+    const response = await fetch(addressOf(url), { ...init, redirect: 'manual' });
+    const location = response.headers.get('location');
+    if (response.ok || location === null || redirects === MAX_REDIRECTS) return response;
+    await response.body?.cancel();
+    return send(new URL(location, url), init, redirects + 1);
+  };
+
+  const exchange = async (url: URL, request: FeedRequest, ended: AbortSignal): Promise<Buffer> => {
+    const { form, range, once, maxBytes = DEFAULT_MAX_BYTES } = request;
+    const keeps = !form && !range && !once;
+    const earlier = keeps ? kept.get(url.href) : undefined;
+    const response = await send(url, {
+      method: form ? 'POST' : 'GET',
+      body: form && new URLSearchParams(form),
+      headers: {
+        'user-agent': USER_AGENT,
+        ...(range && { range: `bytes=${range.first}-${range.last ?? ''}` }),
+        ...earlier?.validators,
+        ...options.headers,
+      },
+      signal: ended,
+    });
+    const { status } = response;
+    if (status === 304 && earlier) return earlier.body;
+    if (status !== (range ? 206 : 200)) {
+      await response.body?.cancel();
+      throw new FeedError(`${url.host} answered ${status}${range ? ' to a range request' : ''}`, {
+        status,
+        retryAfterMs: retryAfterMs(response.headers.get('retry-after')),
+      });
+    }
+    const body = await readCapped(response, maxBytes, url.host);
+    if (keeps) kept.set(url.href, { validators: validatorsOf(response), body });
+    return body;
+  };
+
+  const get = async (request: FeedRequest): Promise<Buffer> => {
+    signal.throwIfAborted();
+    const url = new URL(request.url);
+    // Not AbortSignal.any: on Node 20 it holds on to every request for the life of `signal`.
+    const ending = new AbortController();
+    const stop = (): void => ending.abort(signal.reason);
+    const timer = setTimeout(
+      () => ending.abort(new FeedError(`${url.host} did not answer in ${timeoutMs / 1000} s`)),
+      timeoutMs,
+    );
+    signal.addEventListener('abort', stop);
+    try {
+      return await exchange(url, request, ending.signal);
+    } catch (error) {
+      if (error instanceof FeedError || signal.aborted) throw error;
+      const root = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+      throw new FeedError(`${url.host}: ${causeOf(root) || root.code}`, { code: root.code });
+    } finally {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', stop);
+    }
+  };
+
+  return {
+    get,
+    getIfPresent: (request) =>
+      get(request).catch((error: unknown) => {
+        if (error instanceof FeedError && error.details.status === 404) return null;
+        throw error;
+      }),
+  };
+};

@@ -1,0 +1,57 @@
+import type { SourceStatus } from '@tfm/core/schemas/status';
+import { toIso } from '@tfm/core/time';
+
+import type { Clock } from '../clock';
+import type { Source } from '../sources/source';
+import type { SourceRecord, SourceRecords } from '../store/source-records';
+
+/** How each source is doing. */
+export interface Health {
+  watch(sources: readonly Source[]): void;
+  recordOf(sourceId: string): SourceRecord;
+  /** The time at which the source becomes overdue; null if it was never read. */
+  overdueAtMs(sourceId: string): number | null;
+  /** Those of the given sources whose data cannot be taken as current. */
+  unread(sourceIds: readonly string[]): string[];
+  statuses(): SourceStatus[];
+}
+
+const isoOrNull = (ms: number | null): string | null => (ms === null ? null : toIso(ms));
+
+export const createHealth = (records: SourceRecords, clock: Clock, off: string[]): Health => {
+  const watched = new Map<string, Source>();
+
+  const overdueAtMs = (id: string): number | null => {
+    const { successMs, dataTimeMs } = records.get(id);
+    const overdue = watched.get(id)?.overdue;
+    if (successMs === null || !overdue) return null;
+    return (overdue.since === 'data' ? (dataTimeMs ?? successMs) : successMs) + overdue.afterMs;
+  };
+
+  const stateOf = (id: string): SourceStatus['state'] => {
+    if (off.includes(id)) return 'off';
+    if (records.get(id).failures > 0) return 'failing';
+    const dueMs = overdueAtMs(id);
+    if (dueMs === null) return 'waiting';
+    return clock.nowMs() > dueMs ? 'overdue' : 'ok';
+  };
+
+  return {
+    watch: (sources) => sources.forEach((source) => watched.set(source.id, source)),
+    recordOf: records.get,
+    overdueAtMs,
+    unread: (ids) => ids.filter((id) => stateOf(id) !== 'ok'),
+    statuses: () =>
+      [...watched.values()].map(({ id, name }) => {
+        const { successMs, dataTimeMs, errorMs, error } = records.get(id);
+        return {
+          id,
+          name,
+          state: stateOf(id),
+          lastSuccess: isoOrNull(successMs),
+          dataTime: isoOrNull(dataTimeMs),
+          lastError: errorMs === null || !error ? null : { time: toIso(errorMs), cause: error },
+        };
+      }),
+  };
+};

@@ -1,0 +1,111 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { mayReplace } from '@tfm/core/freshness';
+import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+
+import { causeOf } from '../cause';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import type { Source } from '../sources/source';
+import { createFeedClient, type FeedClient } from './client';
+import { FeedError } from './feed-error';
+
+const FIRST_RETRY_MS = MINUTE_MS;
+const LONGEST_BACK_OFF_MS = 20 * MINUTE_MS;
+const LONGEST_RETRY_AFTER_MS = 6 * HOUR_MS;
+
+export const backOffMs = (failures: number, retryAfterMs = 0): number =>
+  Math.max(
+    Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_BACK_OFF_MS),
+    Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS),
+  );
+
+export const feedClientFor = (
+  source: Source,
+  settings: Settings,
+  signal: AbortSignal,
+  timeoutMs?: number,
+): FeedClient =>
+  createFeedClient({
+    hosts: source.hosts,
+    mirror: settings.FEED_MIRROR,
+    headers: settings.SOURCE_HEADERS[source.id],
+    timeoutMs,
+    signal,
+  });
+
+export interface Scheduler {
+  /** Polls every source on its own schedule until `stop`. */
+  start(): void;
+  /** Polls one source now, and gives the wait that its schedule would follow with. */
+  poll(sourceId: string): Promise<number>;
+  stop(): Promise<void>;
+}
+
+export const createScheduler = (
+  sources: readonly Source[],
+  { settings, clock, log, sourceRecords }: Services,
+  timeoutMs?: number,
+): Scheduler => {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  setMaxListeners(0, signal);
+  const polled = new Map(
+    sources.map((source) => [
+      source.id,
+      { source, feed: feedClientFor(source, settings, signal, timeoutMs) },
+    ]),
+  );
+  let loops: Promise<void>[] = [];
+
+  const poll = async (id: string): Promise<number> => {
+    const entry = polled.get(id);
+    if (!entry) throw new Error(`no source is called ${id}`);
+    const before = sourceRecords.get(id);
+    try {
+      const { dataTimeMs, problem, againInMs } = await entry.source.poll(entry.feed, signal);
+      const nowMs = clock.nowMs();
+      if (dataTimeMs !== null && !mayReplace(before.dataTimeMs, dataTimeMs, nowMs)) {
+        throw new Error(`the feed went back to older data, of ${toIso(dataTimeMs)}`);
+      }
+      sourceRecords.put(id, {
+        ...before,
+        successMs: nowMs,
+        dataTimeMs,
+        failures: 0,
+        ...(problem && { errorMs: nowMs, error: problem }),
+      });
+      log[problem ? 'warn' : 'debug']({ source: id, problem }, 'source read');
+      return againInMs ?? entry.source.everyMs;
+    } catch (error) {
+      if (signal.aborted) return 0;
+      const failures = before.failures + 1;
+      const cause = causeOf(error);
+      sourceRecords.put(id, { ...before, failures, errorMs: clock.nowMs(), error: cause });
+      log.warn({ source: id, cause, failures }, 'source failed');
+      return backOffMs(failures, error instanceof FeedError ? error.details.retryAfterMs : 0);
+    }
+  };
+
+  const loop = async ({ id }: Source): Promise<void> => {
+    while (!signal.aborted) {
+      const waitMs = await poll(id).catch((error: unknown) => {
+        log.error({ source: id, cause: causeOf(error) }, 'could not record a poll');
+        return FIRST_RETRY_MS;
+      });
+      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
+    }
+  };
+
+  return {
+    poll,
+    start: () => {
+      loops = sources.map(loop);
+    },
+    stop: async () => {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+  };
+};

@@ -1,0 +1,36 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const PAGE_HEADERS = {
+  'content-security-policy': [
+    "default-src 'self'",
+    "img-src 'self' data: blob:",
+    "connect-src 'self' data: blob:",
+    "worker-src 'self' blob:",
+    // react-native-web writes its styles into the page.
+    "style-src 'self' 'unsafe-inline'",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+  'cross-origin-opener-policy': 'same-origin',
+  'permissions-policy': 'geolocation=(self), camera=(), microphone=()',
+  'referrer-policy': 'no-referrer',
+  'x-frame-options': 'DENY',
+};
+
+/** Serves the browser build. Its screens live under `/app/`, clear of the API's routes. */
+export const serveWebApp = async (app: FastifyInstance, webDir: string): Promise<void> => {
+  await app.register(async (site) => {
+    site.addHook('onRequest', ({ url }, reply, done) => {
+      reply.headers(PAGE_HEADERS);
+      reply.header(
+        'cache-control',
+        url.startsWith('/assets/') ? 'public, max-age=31536000, immutable' : 'public, max-age=60',
+      );
+      done();
+    });
+    await site.register(fastifyStatic, { root: webDir, preCompressed: true, cacheControl: false });
+    site.get('/app/*', { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+  });
+};

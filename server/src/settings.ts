@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
+const json = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('must be JSON');
+    return z.NEVER;
+  }
+});
+
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const urlTemplate = (...fields: string[]): z.ZodString =>
+  z
+    .string()
+    .startsWith('https://', 'must start with https://')
+    .refine((text) => fields.every((field) => text.includes(field)), {
+      error: `must hold ${fields.join(', ')}`,
+    });
+
+const portError = 'must be a whole number from 0 to 65535';
+
+const settingsSchema = z.object({
+  PORT: z.coerce
+    .number(portError)
+    .int(portError)
+    .min(0, portError)
+    .max(65535, portError)
+    .default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  FEED_MIRROR: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
+  CLOCK_START: z.iso
+    .datetime({ offset: true, error: 'must be an ISO time with its zone' })
+    .or(z.iso.datetime({ offset: true, precision: -1 }))
+    .transform(Date.parse)
+    .optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUST_PROXY: list.default(['loopback']),
+  SOURCES_OFF: list.default([]),
+  SOURCE_HEADERS: json.pipe(z.record(z.string(), z.record(z.string(), z.string()))).default({}),
+  GEFS_URL: urlTemplate('{date}', '{hour}', '{member}', '{step}').default(
+    'https://noaa-gefs-pds.s3.amazonaws.com/gefs.{date}/{hour}/atmos/pgrb2sp25/{member}.t{hour}z.pgrb2s.0p25.f{step}',
+  ),
+  GFS_URL: urlTemplate('{date}', '{hour}', '{step}').default(
+    'https://noaa-gfs-bdp-pds.s3.amazonaws.com/gfs.{date}/{hour}/atmos/gfs.t{hour}z.pgrb2.0p25.f{step}',
+  ),
+  STATION_POSITIONS: z.string().optional(),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_TOPIC: z.string().optional(),
+  APNS_GATEWAY: webAddress.default('https://api.push.apple.com'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Stops start-up, naming the setting at fault. */
+export class SettingError extends Error {
+  constructor(name: keyof Settings, reason: string) {
+    super(`Setting ${name}: ${reason}`);
+  }
+}
+
+/** Reads settings from environment variables. A blank one counts as not set. */
+export const readSettings = (env: Environment): Settings => {
+  const given = Object.keys(settingsSchema.shape).map((name) => [
+    name,
+    env[name]?.trim() || undefined,
+  ]);
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new SettingError(path[0] as keyof Settings, message);
+};
+
+export const isDemo = (settings: Settings): boolean =>
+  settings.FEED_MIRROR !== undefined || settings.CLOCK_START !== undefined;

@@ -1,0 +1,26 @@
+import Sqlite from 'better-sqlite3';
+
+import { MIGRATIONS } from './migrations';
+
+export type Database = Sqlite.Database;
+
+/** Opens the database and brings it up to date. `user_version` counts the migrations applied. */
+export const openDatabase = (file: string, migrations = MIGRATIONS): Database => {
+  const db = new Sqlite(file);
+  const applied = db.pragma('user_version', { simple: true }) as number;
+  if (applied > migrations.length) {
+    db.close();
+    throw new Error(`${file} was written by a newer release (format ${applied})`);
+  }
+  db.pragma('journal_mode = WAL');
+  db.pragma('synchronous = NORMAL');
+  db.pragma(`journal_size_limit = ${16 * 2 ** 20}`);
+  db.pragma('foreign_keys = ON');
+  migrations.slice(applied).forEach((sql, index) =>
+    db.transaction(() => {
+      db.exec(sql);
+      db.pragma(`user_version = ${applied + index + 1}`);
+    })(),
+  );
+  return db;
+};

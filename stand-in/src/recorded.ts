@@ -1,0 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+/** Real agency captures belong to their agencies, so they are kept beside the project, not in it. */
+export const RECORDED_DIR = resolve(process.env.RECORDED_FEEDS ?? '../shared/feeds');
+
+export const recordedFile = (path: string): Buffer => readFileSync(resolve(RECORDED_DIR, path));

@@ -1,0 +1,7 @@
+import { agenciesFor } from '../agencies';
+import type { Scenario } from '../agency';
+
+export default {
+  about: 'No storm, and a few afternoon showers',
+  agencies: (startMs) => agenciesFor({ startMs, storms: [] }),
+} satisfies Scenario;

@@ -1,0 +1,8 @@
+import { agenciesFor } from '../agencies';
+import type { Scenario } from '../agency';
+import { LUZON_TYPHOON } from '../world';
+
+export default {
+  about: 'A typhoon nears Luzon',
+  agencies: (startMs) => agenciesFor({ startMs, storms: [LUZON_TYPHOON] }),
+} satisfies Scenario;

@@ -1,0 +1,62 @@
+import { resolve } from 'node:path';
+
+import { test as base, expect, type Page } from '@playwright/test';
+import type { Settings } from '@tfm/core/settings';
+import axe from 'axe-core';
+
+import { type StackOptions, startStack } from './stack';
+
+export { expect };
+
+export const WEB_DIR = resolve(process.env.WEB_DIR ?? 'dist/web');
+
+/** A stack that also serves the browser build. */
+export const startSite = (options: StackOptions = {}) =>
+  startStack({ ...options, webDir: WEB_DIR });
+
+/** Fails a test in which the page throws. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Puts a stored record on the device before the app first opens, as an earlier visit would. */
+export const seedRecord = (page: Page, name: string, value: unknown) =>
+  page.addInitScript(
+    ([key, text]) => localStorage.getItem(key) ?? localStorage.setItem(key, text),
+    [name, JSON.stringify({ version: 1, value })],
+  );
+
+export const seedSettings = (page: Page, settings: Partial<Settings>) =>
+  seedRecord(page, 'settings', settings);
+
+/** As the browser's own text size setting does. Call it before opening the app. */
+export const enlargeText = async (page: Page, scale: number) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+};
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** The screen in front. Those behind it stay in the page, hidden. */
+export const screen = (page: Page) => page.getByRole('main');
+
+export const expectAccessible = async (page: Page) => {
+  await page.evaluate(axe.source);
+  const { violations }: axe.AxeResults = await page.evaluate('axe.run()');
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html.slice(0, 200))])).toEqual(
+    [],
+  );
+};
+
+/** Saves a picture of the page, if `SCREENSHOTS` names a folder for it. */
+export const screenshot = async (page: Page, name: string) => {
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: resolve(process.env.SCREENSHOTS, `${name}.png`) });
+};

@@ -1,0 +1,82 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { openServer, type ServerOptions } from '@tfm/server/server';
+import { readSettings } from '@tfm/server/settings';
+import type { Scenario } from '@tfm/stand-in/agency';
+import typhoon from '@tfm/stand-in/scenarios/typhoon';
+import { startStandIn } from '@tfm/stand-in/stand-in';
+
+export interface StackOptions extends Omit<ServerOptions, 'clock'> {
+  scenario?: Scenario;
+  /** The clock's start. It is fixed by default, so that tests do not depend on the hour. */
+  at?: string;
+  env?: Record<string, string>;
+}
+
+export const DEFAULT_START = '2026-11-15T14:25:00+08:00';
+
+/** The real server and SQLite against the stand-in, on loopback. Nothing is polled until asked. */
+export const startStack = async ({
+  scenario = typhoon,
+  at,
+  env,
+  ...options
+}: StackOptions = {}) => {
+  const clock = {
+    offsetMs: Date.parse(at ?? scenario.clockStart ?? DEFAULT_START) - Date.now(),
+    nowMs: () => Date.now() + clock.offsetMs + skippedMs,
+  };
+  let skippedMs = 0;
+  const standIn = await startStandIn(scenario, clock.nowMs);
+  const dataDir = await mkdtemp(join(tmpdir(), 'tfm-test-'));
+  const open = (port: string) =>
+    openServer(
+      readSettings({
+        LOG_LEVEL: 'silent',
+        ...env,
+        PORT: port,
+        DATA_DIR: dataDir,
+        FEED_MIRROR: standIn.url,
+      }),
+      { ...options, clock },
+    );
+  const first = await open('0');
+
+  const stack = {
+    server: first,
+    url: first.url,
+    standIn,
+    dataDir,
+    nowMs: clock.nowMs,
+    /** Moves the server's and the agencies' clock on. A browser's clock is moved with `page.clock`. */
+    skip: (ms: number) => void (skippedMs += ms),
+    /** Polls the sources once each, in order. */
+    poll: async (...ids: string[]) => {
+      for (const id of ids) await stack.server.scheduler.poll(id);
+    },
+    get: (path: string, init?: RequestInit) => fetch(stack.url + path, init),
+    // eslint-disable-next-line @typescript-eslint/no-explicit-any
+    json: async (path: string): Promise<any> => {
+      const response = await stack.get(path);
+      if (!response.ok) throw new Error(`${path}: ${response.status} ${await response.text()}`);
+      return response.json();
+    },
+    status: (id: string) =>
+      stack.server.services.health.statuses().find((source) => source.id === id)!,
+    /** Stops the server and opens it again on the same port and data. */
+    restart: async () => {
+      await stack.server.close();
+      stack.server = await open(new URL(stack.url).port);
+    },
+    close: async () => {
+      await stack.server.close();
+      await standIn.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+  return stack;
+};
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
