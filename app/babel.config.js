@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+  ],
+};

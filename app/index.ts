@@ -1,0 +1,9 @@
+import 'react-native-gesture-handler';
+
+import { AppRegistry } from 'react-native';
+
+import { App } from '@/App';
+
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,45 @@
+import '@/assets/translations';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/assets/theme';
+import { useRainAlerts } from '@/components/alerts/use-rain-alerts';
+import { SnackHost } from '@/components/common/Snack';
+import { RootNavigator } from '@/navigators/RootNavigator';
+import { queryClient } from '@/network/query-client';
+import { useRefreshSchedule } from '@/network/use-refresh-schedule';
+import { loadRecords } from '@/store/record';
+
+const Running = (): ReactElement => {
+  const { dark } = useTheme();
+  useRefreshSchedule();
+  useRainAlerts();
+  return (
+    <>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <RootNavigator />
+      <SnackHost />
+    </>
+  );
+};
+
+export const App = (): ReactElement => {
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    void loadRecords().then(() => setLoaded(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>{loaded && <Running />}</QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,4 @@
+declare module '*.svg' {
+  const Picture: import('@/components/common/Glyph').Drawing;
+  export default Picture;
+}

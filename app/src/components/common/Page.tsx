@@ -1,0 +1,96 @@
+import { useRoute } from '@react-navigation/native';
+import type { Dating } from '@tfm/core/freshness';
+import BackIcon from 'lucide-static/icons/arrow-left.svg';
+import DemoIcon from 'lucide-static/icons/flask-conical.svg';
+import OfflineIcon from 'lucide-static/icons/wifi-off.svg';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN, useTheme } from '@/assets/theme';
+import { useStack } from '@/navigators/navigation';
+import { type Tab, TABS } from '@/navigators/routes';
+import { useIsOffline } from '@/network/request';
+import { useIsDemo, useNowMs } from '@/store/clock';
+
+import { GlyphButton } from './GlyphButton';
+import { Strip } from './Strip';
+import { ThemedText } from './ThemedText';
+
+interface Props {
+  /** With no title there is no title bar. */
+  title?: string;
+  /** Buttons at the right of the title bar. */
+  actions?: ReactNode;
+  /** Of the screen's main data, for the offline strip. */
+  dating?: Dating | null;
+  children?: ReactNode;
+}
+
+const TitleBar = ({ title, actions }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const isFirst = TABS.includes(useRoute().name as Tab);
+  return (
+    <View style={[styles.bar, { borderColor: useTheme().colors.hairline }]}>
+      {!isFirst && <GlyphButton icon={BackIcon} label={t('back')} onPress={() => stack.goBack()} />}
+      <ThemedText
+        variant="title"
+        maxScale={1.5}
+        numberOfLines={2}
+        style={[styles.title, isFirst && styles.alone]}
+      >
+        {title}
+      </ThemedText>
+      {actions}
+    </View>
+  );
+};
+
+const OfflineStrip = ({ dating }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nowMs = useNowMs();
+  const text = dating
+    ? t('offlineAsOf', { time: format.when(dating.dataTimeMs ?? dating.fetchedAtMs, nowMs) })
+    : t('offline');
+  return <Strip tone="notice" icon={OfflineIcon} text={text} />;
+};
+
+/** Every screen's frame: safe area, title bar, and the demo and offline strips. */
+export const Page = ({ title, actions, dating, children }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const demo = useIsDemo();
+  const offline = useIsOffline();
+  return (
+    <View
+      role="main"
+      style={[
+        styles.fill,
+        { backgroundColor: colors.raised, paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {title !== undefined && <TitleBar title={title} actions={actions} />}
+      {demo && <Strip tone="notice" icon={DemoIcon} text={t('demo')} />}
+      {offline && <OfflineStrip dating={dating} />}
+      <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1, marginLeft: 4 },
+  alone: { marginLeft: MARGIN.page - 4 },
+});

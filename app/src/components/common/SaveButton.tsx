@@ -1,0 +1,47 @@
+import {
+  findSaved,
+  MAX_SAVED_PLACES,
+  placeLabel,
+  type PlaceToSave,
+  type SaveRefusal,
+} from '@tfm/core/places/saved-place';
+import StarIcon from 'lucide-static/icons/star.svg';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { i18next } from '@/assets/translations';
+import { savePlace, useSavedPlaces } from '@/store/places';
+
+import { GlyphButton } from './GlyphButton';
+import { showSnack } from './Snack';
+
+export const refusalText = (refusal: SaveRefusal): string =>
+  refusal.reason === 'full'
+    ? i18next.t('saving.full', { max: MAX_SAVED_PLACES })
+    : i18next.t('saving.duplicate', { name: placeLabel(refusal.existing) });
+
+interface Props {
+  place: PlaceToSave;
+  /** Where several share a screen, each needs a name of its own. */
+  label?: string;
+  look?: ComponentProps<typeof GlyphButton>['look'];
+}
+
+/** The star that adds a city or station to Saved Places, and says how that went. */
+export const SaveButton = ({ place, label, look }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const saved = findSaved(useSavedPlaces(), place) !== undefined;
+  const save = (): void => {
+    const refusal = savePlace(place);
+    showSnack(refusal ? refusalText(refusal) : t('saving.saved', { name: place.name }));
+  };
+  return (
+    <GlyphButton
+      icon={StarIcon}
+      label={label ?? t('save')}
+      filled={saved}
+      look={look}
+      onPress={save}
+    />
+  );
+};

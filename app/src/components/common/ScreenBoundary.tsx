@@ -1,0 +1,30 @@
+import FailedIcon from 'lucide-static/icons/circle-alert.svg';
+import { Component, type ReactNode } from 'react';
+
+import { i18next } from '@/assets/translations';
+
+import { Notice } from './Notice';
+import { Page } from './Page';
+
+/** A screen that throws costs that screen only: the tabs and the way back stay. */
+export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    const retry = (): void => this.setState({ failed: false });
+    return (
+      <Page title={i18next.t('appName')}>
+        <Notice
+          icon={FailedIcon}
+          title={i18next.t('crashed')}
+          action={{ label: i18next.t('tryAgain'), onPress: retry }}
+        />
+      </Page>
+    );
+  }
+}

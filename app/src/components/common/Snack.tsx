@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { FLOATING_SHADOW, MARGIN, RADIUS, useTheme } from '@/assets/theme';
+import { useStoreFailures } from '@/store/record';
+
+import { Tappable } from './Tappable';
+import { ThemedText } from './ThemedText';
+
+const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+const ABOVE_TAB_BAR = 68;
+
+interface Snack {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+const useSnack = create<{ snack: Snack | null }>(() => ({ snack: null }));
+const dismiss = (): void => useSnack.setState({ snack: null });
+
+/** Shows a short message above the tab bar, in place of any that is there. */
+export const showSnack = (text: string, action?: Snack['action']): void =>
+  useSnack.setState({ snack: { text, action } });
+
+export const SnackHost = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { snack } = useSnack();
+
+  useEffect(() => useStoreFailures.subscribe(() => showSnack(t('notStored'))), [t]);
+  useEffect(() => {
+    if (!snack) return undefined;
+    AccessibilityInfo.announceForAccessibility(snack.text);
+    const timer = setTimeout(dismiss, snack.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [snack]);
+
+  if (!snack) return null;
+  const { text, action } = snack;
+  const act = (): void => {
+    dismiss();
+    action?.onPress();
+  };
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.snack,
+        !action && styles.passive,
+        { bottom: bottom + ABOVE_TAB_BAR, backgroundColor: colors.ink },
+      ]}
+    >
+      <ThemedText color="onAccent" style={styles.text}>
+        {text}
+      </ThemedText>
+      {action && (
+        <Tappable onPress={act}>
+          <ThemedText bold color="onAccent" style={styles.action}>
+            {action.label}
+          </ThemedText>
+        </Tappable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  snack: {
+    position: 'absolute',
+    left: MARGIN.page,
+    right: MARGIN.page,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 16,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.control,
+    boxShadow: FLOATING_SHADOW,
+  },
+  passive: { pointerEvents: 'none' },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
+  action: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { TOUCH_TARGET } from '@/assets/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything that can be tapped: a button to screen readers, thumb-sized, and dimmed when pressed. */
+export const Tappable = ({ style, ...props }: TappableProps): ReactElement => (
+  <Pressable
+    role="button"
+    {...props}
+    style={({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      props.disabled && styles.disabled,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,4 @@
+/* eslint-disable @typescript-eslint/no-unused-vars */
+import type { ReactElement } from 'react';
+
+export const HazardBadge = (): ReactElement | null => null;

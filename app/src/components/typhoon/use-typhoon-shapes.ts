@@ -1,0 +1,5 @@
+/* eslint-disable @typescript-eslint/no-unused-vars */
+import type { MapShapes, MapViewport } from '@/components/map/shapes';
+
+const NONE: MapShapes = {};
+export const useTyphoonShapes = (frameTimeMs: number | null): MapShapes => NONE;

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { useTheme } from '@/assets/theme';
+
+import { linking } from './linking';
+import { navigationRef, onNavigationReady } from './navigation';
+import { type TabParams, TABS } from './routes';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export const RootNavigator = (): ReactElement => {
+  const { dark, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [dark, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={onNavigationReady}
+    >
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        {TABS.map((tab) => (
+          <Tabs.Screen key={tab} name={`${tab}Tab`}>
+            {() => <TabStack tab={tab} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { type TabParams, TABS } from './routes';
+
+const DETAIL_PATHS = {
+  Search: 'search',
+  Typhoon: 'typhoon/:id?',
+  Sensor: 'sensor/:id',
+  News: 'news',
+  NewsItem: 'news/:id',
+  SavedPlaces: 'places',
+  Settings: 'settings',
+  About: 'about',
+};
+
+/** `/app/forecast?lat=14.65&lon=121.1`, `/app/menu/settings`, `/app/map/typhoon` and so on. */
+export const linking: LinkingOptions<TabParams> = {
+  prefixes: ['typhoonfloodmonitor://'],
+  config: {
+    screens: Object.fromEntries(
+      TABS.map((tab) => [
+        `${tab}Tab`,
+        {
+          path: `app/${tab.toLowerCase()}`,
+          initialRouteName: tab,
+          screens: { [tab]: { path: '', parse: { lat: Number, lon: Number } }, ...DETAIL_PATHS },
+        },
+      ]),
+    ),
+  },
+};

@@ -1,0 +1,40 @@
+import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import type { Bounds, Position } from '@tfm/core/geo/position';
+
+import { useMapFocus } from '@/store/map-focus';
+
+import type { StackParams, TabParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<TabParams>();
+
+let onceReady: (() => void) | undefined;
+
+/** A notification can ask for a screen before the navigator is mounted. */
+const whenReady = (go: () => void): void => {
+  if (navigationRef.isReady()) go();
+  else onceReady = go;
+};
+
+export const onNavigationReady = (): void => {
+  onceReady?.();
+  onceReady = undefined;
+};
+
+/** The current tab's stack. */
+export const useStack = (): StackNavigationProp<StackParams> =>
+  useNavigation<StackNavigationProp<StackParams>>();
+
+export const showForecast = (place?: Position): void =>
+  whenReady(() =>
+    navigationRef.navigate('ForecastTab', {
+      screen: 'Forecast',
+      params: place && { lat: place.lat, lon: place.lon },
+      pop: true,
+    }),
+  );
+
+export const showOnMap = (bounds: Bounds): void => {
+  useMapFocus.setState({ bounds: { ...bounds } });
+  whenReady(() => navigationRef.navigate('MapTab', { screen: 'Map', pop: true }));
+};

@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { Position } from '@tfm/core/geo/position';
+
+/** Each tab's stack holds its own first screen and all the detail screens. */
+export type StackParams = {
+  Map: undefined;
+  /** With no position, the place last looked at. */
+  Forecast: Position | undefined;
+  Hazards: undefined;
+  Menu: undefined;
+  Search: undefined;
+  /** With no id, the first active storm. */
+  Typhoon: { id: string } | undefined;
+  Sensor: { id: string };
+  News: undefined;
+  NewsItem: { id: string };
+  SavedPlaces: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+export const TABS = ['Map', 'Forecast', 'Hazards', 'Menu'] as const;
+export type Tab = (typeof TABS)[number];
+
+export type TabParams = Record<`${Tab}Tab`, NavigatorScreenParams<StackParams> | undefined>;
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

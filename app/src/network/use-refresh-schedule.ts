@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@tfm/core/time';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { config } from '@/config';
+import { device } from '@/platform/device';
+import { tick } from '@/store/clock';
+import { useSetting } from '@/store/settings';
+
+import { queryClient } from './query-client';
+import { useIsOffline } from './request';
+
+const TICK_MS = 20_000;
+
+const refreshShown = (): void =>
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+
+/** Refreshes what is on screen every `refreshMin`, on return to the app and on reconnecting. */
+export const useRefreshSchedule = (): void => {
+  const refreshMin = useSetting('refreshMin');
+
+  useEffect(
+    () =>
+      device.every(refreshMin * MINUTE_MS, () => {
+        // Data costs money: nothing is fetched for a screen that nobody is looking at.
+        if (AppState.currentState !== 'background') refreshShown();
+      }),
+    [refreshMin],
+  );
+
+  useEffect(() => {
+    const ticking = setInterval(tick, TICK_MS);
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      tick();
+      refreshShown();
+    });
+    const stopWatching = device.watchConnection(`${config.serverUrl}/ping`, (connected) => {
+      if (!connected) useIsOffline.setState(true);
+      else if (useIsOffline.getState()) {
+        void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+      }
+    });
+    return () => {
+      clearInterval(ticking);
+      foreground.remove();
+      stopWatching();
+    };
+  }, []);
+};

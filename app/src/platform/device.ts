@@ -1,0 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useWindowDimensions } from 'react-native';
+import BackgroundTimer from 'react-native-background-timer';
+import { getLocales } from 'react-native-localize';
+
+import type { Device } from './device.types';
+
+export const device: Device = {
+  language: () => getLocales()[0].languageCode,
+  fontFamily: undefined,
+  useTextScale: () => useWindowDimensions().fontScale,
+  unappliedTextScale: 1,
+  watchConnection: (pingUrl, onChange) => {
+    // Left alone, netinfo probes a third party. Our own failed requests tell us the same.
+    NetInfo.configure({ reachabilityUrl: pingUrl, reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+  },
+  // Not BackgroundTimer.start(), which holds a wake lock.
+  every: (intervalMs, run) => {
+    const id = BackgroundTimer.setInterval(run, intervalMs);
+    return () => BackgroundTimer.clearInterval(id);
+  },
+};

@@ -1,0 +1,76 @@
+import {
+  isSavedPlace,
+  labelChars,
+  MAX_LABEL_CHARS,
+  type PlaceToSave,
+  refusalToSave,
+  type SavedPlace,
+  type SaveRefusal,
+} from '@tfm/core/places/saved-place';
+import uuid from 'react-native-uuid';
+
+import { defineRecord, salvageList } from './record';
+
+/** In the user's order. */
+export const placesRecord = defineRecord<SavedPlace[]>({
+  name: 'places',
+  initial: [],
+  salvage: salvageList(isSavedPlace),
+});
+
+export const useSavedPlaces = (): SavedPlace[] => placesRecord.use((places) => places);
+
+const arrange = (change: (places: SavedPlace[]) => SavedPlace[]): Promise<boolean> =>
+  placesRecord.update((places) =>
+    change(places).map((place, sortOrder) => ({ ...place, sortOrder })),
+  );
+
+const insertAt = (places: SavedPlace[], index: number, place: SavedPlace): SavedPlace[] => [
+  ...places.slice(0, index),
+  place,
+  ...places.slice(index),
+];
+
+/** Puts a place in at its `sortOrder`: a new one, or one whose deletion is undone. */
+export const insertPlace = (place: SavedPlace): SaveRefusal | null => {
+  const refusal = refusalToSave(placesRecord.get(), place);
+  if (!refusal) void arrange((places) => insertAt(places, place.sortOrder, place));
+  return refusal;
+};
+
+export const savePlace = ({
+  kind,
+  name,
+  province,
+  lat,
+  lon,
+  stationId,
+}: PlaceToSave): SaveRefusal | null =>
+  insertPlace({
+    id: uuid.v4(),
+    kind,
+    name: labelChars(name).slice(0, MAX_LABEL_CHARS).join(''),
+    province,
+    customLabel: null,
+    lat,
+    lon,
+    stationId,
+    sortOrder: placesRecord.get().length,
+    alertsOn: false,
+    createdAt: new Date().toISOString(),
+  });
+
+export const changePlace = (
+  id: string,
+  change: Partial<Pick<SavedPlace, 'customLabel' | 'alertsOn'>>,
+): Promise<boolean> =>
+  arrange((places) => places.map((place) => (place.id === id ? { ...place, ...change } : place)));
+
+const without = (places: SavedPlace[], id: string): SavedPlace[] =>
+  places.filter((place) => place.id !== id);
+
+export const deletePlace = (id: string): Promise<boolean> =>
+  arrange((places) => without(places, id));
+
+export const movePlace = (place: SavedPlace, toIndex: number): Promise<boolean> =>
+  arrange((places) => insertAt(without(places, place.id), Math.max(0, toIndex), place));

@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+
+/** What could be kept of a stored value, and whether that is all of it. */
+export interface Salvaged<Value> {
+  value: Value;
+  whole: boolean;
+}
+
+interface RecordDefinition<Value> {
+  name: string;
+  initial: Value;
+  /** `migrations[0]` turns version 1 into version 2, and so on. */
+  migrations?: ((stored: unknown) => unknown)[];
+  /** May throw, if nothing can be kept. */
+  salvage(stored: unknown): Salvaged<Value>;
+  /** The app's own bookkeeping: failing to store it is not worth telling the user. */
+  quiet?: boolean;
+}
+
+/** One value on the device, stored apart from all others as `{ version, value }`. */
+export interface StoredRecord<Value> {
+  get(): Value;
+  use<Part>(select: (value: Value) => Part): Part;
+  subscribe(listener: () => void): () => void;
+  /** Reads the stored value, once. */
+  load(): Promise<void>;
+  /** Shows the change at once, and resolves to whether it reached the disk. */
+  update(change: (value: Value) => Value): Promise<boolean>;
+}
+
+/** Counts changes of the user's that could not be stored, so that the app can say so. */
+export const useStoreFailures = create(() => 0);
+
+const records: Pick<StoredRecord<unknown>, 'load'>[] = [];
+
+export const loadRecords = async (): Promise<void> => {
+  await Promise.all(records.map((record) => record.load()));
+};
+
+/** Keeps, in order, the items of a stored list that are sound. */
+export const salvageList =
+  <Item>(isSound: (item: unknown) => item is Item) =>
+  (stored: unknown): Salvaged<Item[]> => {
+    const items = stored as unknown[];
+    const value = items.filter(isSound);
+    return { value, whole: value.length === items.length };
+  };
+
+export const defineRecord = <Value>(definition: RecordDefinition<Value>): StoredRecord<Value> => {
+  const { name, initial, migrations = [], salvage, quiet } = definition;
+  const version = migrations.length + 1;
+  const useValue = create<{ value: Value }>(() => ({ value: initial }));
+  const get = (): Value => useValue.getState().value;
+  const write = (): Promise<void> =>
+    AsyncStorage.setItem(name, JSON.stringify({ version, value: get() }));
+
+  const decode = (text: string): Salvaged<Value> => {
+    try {
+      const stored = JSON.parse(text) as { version: number; value: unknown };
+      const migrated = migrations
+        .slice(stored.version - 1)
+        .reduce((value, migrate) => migrate(value), stored.value);
+      const { value, whole } = salvage(migrated);
+      return { value, whole: whole && stored.version <= version };
+    } catch {
+      return { value: initial, whole: false };
+    }
+  };
+
+  const read = async (): Promise<void> => {
+    const text = await AsyncStorage.getItem(name);
+    if (text === null) return;
+    const { value, whole } = decode(text);
+    useValue.setState({ value });
+    if (whole || quiet) return;
+    await AsyncStorage.setItem(`${name}.set-aside.${Date.now()}`, text);
+    await write();
+  };
+
+  let reading: Promise<void> | undefined;
+  let loaded = false;
+  const load = (): Promise<void> =>
+    (reading ??= read().then(
+      () => void (loaded = true),
+      () => void (reading = undefined),
+    ));
+
+  const record: StoredRecord<Value> = {
+    get,
+    load,
+    use: function useRecord(select) {
+      return useValue(({ value }) => select(value));
+    },
+    subscribe: useValue.subscribe,
+    update: async (change) => {
+      if (!loaded) await load();
+      useValue.setState({ value: change(get()) });
+      // What could not be read is never written over.
+      const stored =
+        loaded &&
+        (await write().then(
+          () => true,
+          () => false,
+        ));
+      if (!stored && !quiet) useStoreFailures.setState((count) => count + 1);
+      return stored;
+    },
+  };
+  records.push(record);
+  return record;
+};

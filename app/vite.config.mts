@@ -1,0 +1,72 @@
+import { fileURLToPath } from 'node:url';
+
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import svgr from 'vite-plugin-svgr';
+
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+// react-native-raw-bottom-sheet ships JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+const API_ROUTES =
+  '^/(cities|devices|forecast|frames|hazard-areas|layers|news|outlook|ping|sensors|status|typhoons)';
+
+export default defineConfig(({ mode }) => ({
+  root: here('.'),
+  envPrefix: 'COMPANION_APP_URL',
+  plugins: [
+    react(),
+    svgr({ include: '**/*.svg' }),
+    VitePWA({
+      registerType: 'autoUpdate',
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Typhoon Flood Monitor',
+        short_name: 'Typhoon',
+        theme_color: '#303193',
+        icons: [{ src: '/icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+      // The service worker holds the app itself. Data goes through the app's own cache.
+      workbox: {
+        globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,jpg,webp,woff2}'],
+        navigateFallbackAllowlist: [/^\/(app\/.*)?(\?.*)?$/],
+        maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
+      },
+    }),
+  ],
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^@\//, replacement: here('src/') },
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^react-native-linear-gradient$/,
+        replacement: here('src/platform/Gradient.web.tsx'),
+      },
+    ],
+  },
+  define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
+  build: {
+    outDir: here('../dist/web'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: { moduleTypes },
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  server: { proxy: { [API_ROUTES]: 'http://127.0.0.1:8080' } },
+}));
