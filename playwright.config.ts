@@ -4,6 +4,11 @@ import { CHROMIUM_ARGS, findChromium } from './tests/support/chromium';
 
 export default defineConfig({
   testDir: 'tests/browser',
+  projects: [
+    { name: 'browser', testIgnore: ['recorded-*', 'proxy.test.ts'] },
+    { name: 'replay', testMatch: 'recorded-*' },
+    { name: 'proxy', testMatch: 'proxy.test.ts' },
+  ],
   outputDir: process.env.TEST_RESULTS ?? 'test-results',
   timeout: 240_000,
   expect: { timeout: 20_000 },

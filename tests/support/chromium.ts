@@ -1,15 +1,7 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findProgram } from './programs';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** The `CHROMIUM` setting, or the first Chromium on the PATH. */
 export const findChromium = (): string | undefined =>
-  process.env.CHROMIUM ??
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((dir) => NAMES.map((name) => join(dir, name)))
-    .find((path) => existsSync(path));
+  process.env.CHROMIUM ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
 
 /** Keeps Chromium from calling home, so that a test asks only the servers that it started. */
 export const CHROMIUM_ARGS = [

@@ -1,0 +1,55 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import { build as bundle } from 'esbuild';
+import { build as buildSite } from 'vite';
+
+import manifest from '../package.json' with { type: 'json' };
+
+// Builds the executable, its worker, the stand-in and the browser app into dist/.
+const outDir = resolve('dist');
+const webDir = join(outDir, 'web');
+
+const buildPrograms = (): Promise<unknown> =>
+  bundle({
+    entryPoints: {
+      cli: 'server/src/cli/main.ts',
+      worker: 'server/src/workers/run-task.ts',
+      'stand-in': 'stand-in/src/main.ts',
+    },
+    outdir: outDir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+    logLevel: 'warning',
+  });
+
+/** The server sends these as they are, so a page costs it no compression. */
+const precompress = async (file: string): Promise<void> => {
+  const content = await readFile(file);
+  await Promise.all([
+    promisify(brotliCompress)(content).then((packed) => writeFile(`${file}.br`, packed)),
+    promisify(gzip)(content, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
+  ]);
+};
+
+const buildWeb = async (): Promise<void> => {
+  await buildSite({
+    configFile: 'app/vite.config.mts',
+    logLevel: 'error',
+    build: { outDir: webDir },
+  });
+  const text = (await readdir(webDir, { recursive: true })).filter((file) =>
+    /\.(html|m?js|css|json|svg)$/.test(file),
+  );
+  await Promise.all(text.map((file) => precompress(join(webDir, file))));
+};
+
+await rm(outDir, { recursive: true, force: true });
+await Promise.all([buildPrograms(), buildWeb()]);
