@@ -8,5 +8,6 @@ export const citySchema = z.object({
   province: z.string(),
   lat: latitude,
   lon: longitude,
+  otherNames: z.array(z.string()).optional().describe('Old names, spellings and nicknames'),
 });
 export type City = z.infer<typeof citySchema>;

@@ -1,5 +1,4 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { Services } from '../services';
-import type { Area, FileReader, RainFinder, StationFinder, StormFinder } from './area';
+import { cityRoutes } from '../http/routes/cities';
+import type { Area } from './area';
 
-export const placesArea = (): Area => ({ sources: [] });
+export const placesArea = (): Area => ({ sources: [], routes: cityRoutes });

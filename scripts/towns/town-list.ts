@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+
+import { foldName, nameKey } from '@tfm/core/places/names';
+import { parse } from 'csv-parse/sync';
+
+import type { Town } from '../../server/src/places/towns';
+import { openGazetteer, type Site } from './gazetteer';
+import { OTHER_NAMES } from './other-names';
+import { readRegister, type Registered } from './register';
+
+/** Points inside the towns that GeoNames misses or misplaces. Their heights are not known. */
+const readCorrections = (): Map<string, Site> =>
+  new Map(
+    parse<Record<string, string>>(readFileSync(new URL('corrections.csv', import.meta.url)), {
+      columns: true,
+    }).map(({ psgc, lat, lon }) => [
+      psgc,
+      { lat: Number(lat), lon: Number(lon), heightM: null, population: 0 },
+    ]),
+  );
+
+/** People say "City" where the bare name would also mean a province or a municipality. */
+const spokenName = (town: Registered, register: Registered[]): string => {
+  const isAmbiguous =
+    town.isCity &&
+    register.some(
+      (other) =>
+        (!other.isCity && other.name === town.name) ||
+        `${foldName(other.province)} `.startsWith(`${foldName(town.name)} `),
+    );
+  return isAmbiguous ? `${town.name} City` : town.name;
+};
+
+/** Every city and municipality: cities first, then by population as GeoNames has it. */
+export const buildTownList = (): Town[] => {
+  const register = readRegister();
+  const corrections = readCorrections();
+  const locate = openGazetteer();
+  const labels = register.map(({ name, province }) => `${name}, ${province}`);
+  const stray = Object.keys(OTHER_NAMES).filter((label) => !labels.includes(label));
+  if (stray.length > 0)
+    throw new Error(`Other names are given for no such town: ${stray.join('; ')}`);
+
+  return register
+    .map((town, index) => {
+      const found = locate(town);
+      const site = corrections.get(town.id) ?? found;
+      if (!site)
+        throw new Error(`${labels[index]} has no position: add ${town.id} to corrections.csv`);
+      const otherNames = [town.oldName, ...(OTHER_NAMES[labels[index]] ?? [])].filter(
+        (other) => other && nameKey(other) !== nameKey(town.name),
+      );
+      const listed: Town = {
+        id: town.id,
+        name: spokenName(town, register),
+        province: town.province,
+        lat: site.lat,
+        lon: site.lon,
+        ...(otherNames.length > 0 && { otherNames }),
+        isCity: town.isCity,
+        heightM: site.heightM,
+      };
+      return { listed, population: found?.population ?? 0 };
+    })
+    .sort(
+      (a, b) =>
+        Number(b.listed.isCity) - Number(a.listed.isCity) ||
+        b.population - a.population ||
+        Number(a.listed.id) - Number(b.listed.id),
+    )
+    .map(({ listed }) => listed);
+};
