@@ -1,21 +1,59 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import ShareIcon from 'lucide-static/icons/share-2.svg';
-import type { ComponentProps, ReactElement, RefObject } from 'react';
-import type { View } from 'react-native';
+import { type ComponentProps, type ReactElement, type RefObject, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, type View } from 'react-native';
 
 import { GlyphButton } from '@/components/common/GlyphButton';
+import { capture } from '@/platform/capture';
+import { sharing } from '@/platform/share';
 
+import { reportShare } from './report-share';
+import type { ViewPicture } from './ShareCard';
+import { ShareSheet } from './ShareSheet';
 import type { ShareSubject } from './subject';
+import { type Caption, captionText, useCaption } from './use-caption';
 
 interface Props {
   subject: ShareSubject;
   /** The view to picture; give it `collapsable={false}` and a background. With none, text is shared. */
   view?: RefObject<View | null>;
-  /** For a map that the platform cannot capture with its view: resolves to a picture's URI, or null where it can. */
+  /** For a map that cannot be captured with its view: a picture's URI, or null where it can. */
   snapshot?(): Promise<string | null>;
   look?: ComponentProps<typeof GlyphButton>['look'];
 }
 
-export const ShareButton = ({ look }: Props): ReactElement => (
-  <GlyphButton icon={ShareIcon} label="Share" look={look} />
-);
+const pictureOf = async (
+  view: View | null,
+  snapshot: Props['snapshot'],
+): Promise<ViewPicture | null> => {
+  const uri = (await snapshot?.()) ?? (view && (await capture.picture(view)));
+  if (!uri) return null;
+  return new Promise((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve({ uri, aspectRatio: width / height }), reject),
+  );
+};
+
+export const ShareButton = ({ subject, view, snapshot, look }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const caption = useCaption(subject);
+  const capturing = useRef(false);
+  // The caption is kept with its picture, since a playing loop moves on underneath.
+  const [shared, setShared] = useState<{ picture: ViewPicture | null; caption: Caption } | null>(
+    null,
+  );
+
+  const share = async (): Promise<void> => {
+    if (!view) return reportShare(sharing.text(captionText(caption)));
+    if (capturing.current) return;
+    capturing.current = true;
+    setShared({ picture: await pictureOf(view.current, snapshot).catch(() => null), caption });
+    capturing.current = false;
+  };
+
+  return (
+    <>
+      <GlyphButton icon={ShareIcon} label={t('share')} look={look} onPress={share} />
+      {shared && <ShareSheet {...shared} onClose={() => setShared(null)} />}
+    </>
+  );
+};

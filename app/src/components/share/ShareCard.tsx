@@ -1,0 +1,83 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+import { capture } from '@/platform/capture';
+
+import type { Caption } from './use-caption';
+
+export interface ViewPicture {
+  uri: string;
+  aspectRatio: number;
+}
+
+interface Props {
+  picture: ViewPicture;
+  caption: Caption;
+  /** With the URI of the whole card, or null if it could not be captured or is blank. */
+  onCaptured(uri: string | null): void;
+}
+
+/** The picture with its time and credit beneath. Once drawn, it captures itself. */
+export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement => {
+  const { t } = useTranslation('share');
+  const { colors } = useTheme();
+  const card = useRef<View>(null);
+  const frame = useRef<View>(null);
+  const started = useRef(false);
+
+  const captureCard = async (): Promise<string | null> => {
+    // The image reports its load just before it is painted.
+    await new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted)));
+    if (!card.current || !frame.current || (await capture.isBlank(picture.uri, frame.current)))
+      return null;
+    return capture.picture(card.current);
+  };
+  const onLoad = (): void => {
+    if (started.current) return;
+    started.current = true;
+    captureCard().then(onCaptured, () => onCaptured(null));
+  };
+
+  return (
+    <View
+      ref={card}
+      collapsable={false}
+      style={[styles.card, { backgroundColor: colors.page, borderColor: colors.hairline }]}
+    >
+      <View ref={frame} collapsable={false}>
+        <Image
+          source={{ uri: picture.uri }}
+          aria-label={t('preview')}
+          fadeDuration={0}
+          onLoad={onLoad}
+          onError={() => onCaptured(null)}
+          style={{ aspectRatio: picture.aspectRatio }}
+        />
+      </View>
+      <View style={[styles.caption, { backgroundColor: colors.tint }]}>
+        <ThemedText bold color="ink" maxScale={1}>
+          {caption.heading}
+        </ThemedText>
+        {caption.lines.map((line, index) => (
+          <ThemedText key={index} variant="caption" color="text" maxScale={1}>
+            {line}
+          </ThemedText>
+        ))}
+        <ThemedText variant="caption" color="text" bold maxScale={1}>
+          {caption.time}
+        </ThemedText>
+        <ThemedText variant="small" maxScale={1}>
+          {caption.smallPrint.join('\n')}
+        </ThemedText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { width: '100%', maxWidth: 480, alignSelf: 'center', borderWidth: 1 },
+  caption: { gap: 2, padding: 10 },
+});

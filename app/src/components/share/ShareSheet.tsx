@@ -1,0 +1,68 @@
+import FailedIcon from 'lucide-static/icons/image-off.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN } from '@/assets/theme';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Notice } from '@/components/common/Notice';
+import { Sheet } from '@/components/common/Sheet';
+import { sharing } from '@/platform/share';
+
+import { reportShare } from './report-share';
+import { ShareCard, type ViewPicture } from './ShareCard';
+import { type Caption, captionText } from './use-caption';
+
+interface Props {
+  /** Null where the view could not be captured. */
+  picture: ViewPicture | null;
+  caption: Caption;
+  onClose(): void;
+}
+
+/** Shows what is being shared, and hands it to the system as soon as it is ready. */
+export const ShareSheet = ({ picture, caption, onClose }: Props): ReactElement => {
+  const { t } = useTranslation(['share', 'common']);
+  const [cardUri, setCardUri] = useState<string | null>();
+  const text = captionText(caption);
+  const shareText = (): void => void reportShare(sharing.text(text)).then(onClose);
+
+  const onCaptured = (uri: string | null): void => {
+    setCardUri(uri);
+    // A browser may refuse this, as coming too long after the tap. The button below then does it.
+    if (uri) sharing.picture(uri, text).catch(() => undefined);
+  };
+
+  return (
+    <Sheet title={t('common:share')} share={0.85} onClose={onClose}>
+      {picture === null || cardUri === null ? (
+        <Notice
+          icon={FailedIcon}
+          title={t('captureFailed')}
+          detail={t('captureFailedDetail')}
+          action={{ label: t('text'), onPress: shareText, primary: true }}
+        />
+      ) : (
+        <View style={styles.body}>
+          <View style={styles.actions}>
+            <ActionButton
+              primary
+              label={t('picture')}
+              disabled={!cardUri}
+              onPress={() =>
+                cardUri && void reportShare(sharing.picture(cardUri, text)).then(onClose)
+              }
+            />
+            <ActionButton label={t('text')} onPress={shareText} />
+          </View>
+          <ShareCard picture={picture} caption={caption} onCaptured={onCaptured} />
+        </View>
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: { gap: 12, paddingHorizontal: MARGIN.page },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+});
