@@ -6,7 +6,7 @@ import { files } from '@/platform/files';
 import { defineRecord, salvageList } from './record';
 import { settingsRecord } from './settings';
 
-const MB = 1_000_000;
+export const BYTES_PER_MB = 1_000_000;
 const INDEX_WRITE_DELAY_MS = 2000;
 
 const isEntry = (value: unknown): value is CacheEntry =>
@@ -21,6 +21,9 @@ const indexRecord = defineRecord<CacheEntry[]>({
 });
 
 export const useCacheBytes = create(() => 0);
+
+/** Counts clearings, for whatever holds the address of a cached file. */
+export const useCacheClearings = create(() => 0);
 
 const entries = new Map<string, CacheEntry>();
 let indexWrite: ReturnType<typeof setTimeout> | undefined;
@@ -70,7 +73,7 @@ const shrinkTo = async (limitBytes: number): Promise<void> => {
   await removeKeys(keysToEvict([...entries.values()], limitBytes));
 };
 
-const enforceLimit = (): Promise<void> => shrinkTo(settingsRecord.get().cacheMaxMb * MB);
+const enforceLimit = (): Promise<void> => shrinkTo(settingsRecord.get().cacheMaxMb * BYTES_PER_MB);
 
 /** Marks a file as just used. Resolves to whether the cache holds it. */
 const touch = async (key: string): Promise<boolean> => {
@@ -140,9 +143,6 @@ export const cache = {
     await shrinkTo(-1);
     useCacheClearings.setState((count) => count + 1);
   },
-
-  enforceLimit,
 };
 
-/** Counts clearings, for whatever holds the address of a cached file. */
-export const useCacheClearings = create(() => 0);
+settingsRecord.subscribe(() => void enforceLimit());

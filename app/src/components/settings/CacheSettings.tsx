@@ -1,0 +1,48 @@
+import { SETTING_RANGES } from '@tfm/core/settings';
+import { roundTo } from '@tfm/core/units';
+import ClearIcon from 'lucide-static/icons/trash-2.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Glyph } from '@/components/common/Glyph';
+import { ListRow } from '@/components/common/ListRow';
+import { showSnack } from '@/components/common/Snack';
+import { queryClient } from '@/network/query-client';
+import { useIsOffline } from '@/network/request';
+import { BYTES_PER_MB, useCacheBytes } from '@/store/cache';
+import { forgetCopies } from '@/store/copies';
+
+import { ChoiceSetting } from './ChoiceSetting';
+
+const LIMITS_MB = [SETTING_RANGES.cacheMaxMb.min, 100, 250, SETTING_RANGES.cacheMaxMb.max];
+
+export const CacheSettings = (): ReactElement => {
+  const { t } = useTranslation('settings');
+  const usedMb = roundTo(useCacheBytes() / BYTES_PER_MB, 1);
+  const offline = useIsOffline();
+
+  const clear = async (): Promise<void> => {
+    await forgetCopies();
+    showSnack(t('cacheCleared'));
+    await queryClient.invalidateQueries();
+  };
+  const askFirst = (): void =>
+    showSnack(t('clearOffline'), { label: t('clearAnyway'), onPress: clear });
+
+  return (
+    <>
+      <ChoiceSetting
+        name="cacheMaxMb"
+        title={t('name.cacheMaxMb')}
+        choices={LIMITS_MB}
+        labelOf={(amount) => t('megabytes', { amount })}
+      />
+      <ListRow
+        title={t('clearCache')}
+        detail={t('cacheUse', { amount: usedMb })}
+        trailing={<Glyph icon={ClearIcon} />}
+        onPress={offline ? askFirst : clear}
+      />
+    </>
+  );
+};
