@@ -5,3 +5,6 @@ require('./map');
 require('./location');
 require('./alerts');
 require('./share');
+
+// A cold run compiles each module as it is first drawn, which outlasts the default second.
+require('@testing-library/react-native/pure').configure({ asyncUtilTimeout: 20_000 });

@@ -21,6 +21,17 @@ const urlTemplate = (...fields: string[]): z.ZodString =>
       error: `must hold ${fields.join(', ')}`,
     });
 
+const proxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list addresses or ranges, or "loopback"',
+);
+
+const headerFields = z.record(
+  z.string().regex(/^[\w-]+$/),
+  z.string().regex(/^[ -~]*$/),
+  'must be like {"radar": {"Header-Name": "value"}}',
+);
+
 const portError = 'must be a whole number from 0 to 65535';
 
 const settingsSchema = z.object({
@@ -33,15 +44,17 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   FEED_MIRROR: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
-  CLOCK_START: z.iso
-    .datetime({ offset: true, error: 'must be an ISO time with its zone' })
-    .or(z.iso.datetime({ offset: true, precision: -1 }))
-    .transform(Date.parse)
+  CLOCK_START: z
+    .union(
+      [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+      'must be an ISO time with its zone, such as 2020-06-26T23:00+08:00',
+    )
+    .transform((text) => Date.parse(text))
     .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  TRUST_PROXY: list.default(['loopback']),
+  TRUST_PROXY: list.pipe(z.array(proxyAddress)).default(['loopback']),
   SOURCES_OFF: list.default([]),
-  SOURCE_HEADERS: json.pipe(z.record(z.string(), z.record(z.string(), z.string()))).default({}),
+  SOURCE_HEADERS: json.pipe(z.record(z.string(), headerFields)).default({}),
   GEFS_URL: urlTemplate('{date}', '{hour}', '{member}', '{step}').default(
     'https://noaa-gefs-pds.s3.amazonaws.com/gefs.{date}/{hour}/atmos/pgrb2sp25/{member}.t{hour}z.pgrb2s.0p25.f{step}',
   ),

@@ -1,0 +1,74 @@
+import '@/assets/translations';
+
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
+import { Image } from 'react-native';
+import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+
+import { ShareButton } from './ShareButton';
+
+const subject = {
+  title: 'Infrared',
+  lines: ['Typhoon Halimbawa, bulletin 8'],
+  dataTimeMs: Date.parse('2026-11-15T06:10Z'),
+  credit: 'JMA',
+};
+const TEXT = [
+  'Infrared',
+  'Typhoon Halimbawa, bulletin 8',
+  'Data as of Sun 15 Nov 2026, 2:10 PM PHT',
+  'Source: JMA',
+  'Typhoon Flood Monitor, not an official PAGASA app',
+].join('\n');
+
+const thumbnail = async (noise?) =>
+  (
+    await sharp({ create: { width: 96, height: 96, channels: 3, background: 'white', noise } })
+      .png()
+      .toBuffer()
+  ).toString('base64');
+
+const share = async (props = {}) => {
+  render(<ShareButton subject={subject} view={{ current: {} }} {...props} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+};
+const pictureLoads = async () =>
+  fireEvent(await screen.findByLabelText('The picture to share'), 'load');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  Image.getSize = (_uri, measured) => measured(360, 640);
+});
+
+test("the map's own snapshot goes into a dated card, and that card is shared", async () => {
+  const small = await thumbnail({ type: 'gaussian', mean: 128, sigma: 30 });
+  captureRef.mockImplementation(async (_view, { result }) =>
+    result === 'base64' ? small : '/tmp/card.png',
+  );
+  await share({ snapshot: async () => 'file:///tmp/map.png' });
+  await pictureLoads();
+  expect(screen.getByLabelText('The picture to share').props.source.uri).toBe(
+    'file:///tmp/map.png',
+  );
+  expect(screen.getByText('Data as of Sun 15 Nov 2026, 2:10 PM PHT')).toBeTruthy();
+  await waitFor(() =>
+    expect(Share.open).toHaveBeenCalledWith(
+      expect.objectContaining({ url: 'file:///tmp/card.png', message: TEXT }),
+    ),
+  );
+});
+
+test('a capture that comes back blank offers a text share', async () => {
+  const small = await thumbnail();
+  captureRef.mockImplementation(async (_view, { result }) =>
+    result === 'base64' ? small : '/tmp/view.png',
+  );
+  await share();
+  await pictureLoads();
+  await screen.findByText("Couldn't capture view");
+  fireEvent.press(screen.getByRole('button', { name: 'Share as text' }));
+  await waitFor(() =>
+    expect(Share.open.mock.calls).toEqual([[{ message: TEXT, failOnCancel: false }]]),
+  );
+});

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+
+import { judgeFreshness, mayReplace } from './freshness';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+
+const NOON = Date.parse('2026-11-15T12:00+08:00');
+const dating = {
+  fetchedAtMs: NOON,
+  dataTimeMs: NOON - 15 * MINUTE_MS,
+  staleAfterMs: NOON + HOUR_MS,
+};
+
+test('with no fetch, the label ages and turns stale after twice the refresh interval', () => {
+  expect(judgeFreshness(dating, NOON + 20 * MINUTE_MS, 10)).toEqual({
+    state: 'fresh',
+    ageMs: 35 * MINUTE_MS,
+  });
+  expect(judgeFreshness(dating, NOON + 21 * MINUTE_MS, 10)).toEqual({
+    state: 'stale',
+    ageMs: 36 * MINUTE_MS,
+  });
+});
+
+test("a server that keeps answering with yesterday's frame is stale", () => {
+  const old = { fetchedAtMs: NOON, dataTimeMs: NOON - DAY_MS, staleAfterMs: NOON - 23 * HOUR_MS };
+  expect(judgeFreshness(old, NOON, 10)).toEqual({ state: 'stale', ageMs: DAY_MS });
+});
+
+test('data from the future has an unknown age', () => {
+  expect(judgeFreshness(dating, NOON - 2 * HOUR_MS, 10).state).toBe('age-unknown');
+  expect(judgeFreshness({ ...dating, dataTimeMs: NOON + DAY_MS }, NOON, 10).state).toBe(
+    'age-unknown',
+  );
+});
+
+test('an older product never replaces a newer, unless that one is misdated into the future', () => {
+  expect(mayReplace(NOON, NOON - 1, NOON)).toBe(false);
+  expect(mayReplace(NOON, NOON, NOON)).toBe(true);
+  expect(mayReplace(NOON + DAY_MS, NOON, NOON)).toBe(true);
+});
