@@ -1,1 +1,2 @@
-export {};
+export { paintRainfall } from '../../products/sensors/paint-rainfall';
+export { readStationTable } from '../../sources/stations/read';

@@ -1,5 +1,11 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import type { Agency } from '../../agency';
 import type { World } from '../../world';
+import { floodSystem } from './flood-system';
+import { stationTable } from './station-table';
+import { tideGauges } from './tides';
 
-export const sensorAgencies = (world: World): Agency[] => [];
+export const sensorAgencies = (world: World): Agency[] => [
+  floodSystem(world),
+  stationTable(world),
+  tideGauges,
+];

@@ -1,0 +1,34 @@
+export const SENSOR_TYPES = ['weather', 'stream', 'rain', 'tide'] as const;
+export type SensorType = (typeof SENSOR_TYPES)[number];
+
+export const FIELD_UNITS = {
+  level: 'm',
+  rain: 'mm',
+  temperature: '°C',
+  humidity: '%',
+  pressure: 'hPa',
+} as const;
+export type ReadingField = keyof typeof FIELD_UNITS;
+
+/** What each type measures. The first is the one that its latest value and unit belong to. */
+export const SENSOR_FIELDS: Record<SensorType, readonly ReadingField[]> = {
+  weather: ['temperature', 'humidity', 'pressure'],
+  stream: ['level'],
+  rain: ['rain'],
+  tide: ['level'],
+};
+
+/** The sources behind each type. Weather stations are the only rain gauges outside the capital. */
+export const SENSOR_SOURCES = {
+  weather: ['stations'],
+  stream: ['stream-gauges'],
+  rain: ['rain-gauges', 'stations'],
+  tide: ['tides'],
+} as const satisfies Record<SensorType, readonly string[]>;
+export type SensorSourceId = (typeof SENSOR_SOURCES)[SensorType][number];
+
+/** One value of one field. A rain value is the amount in the step that ends at its time. */
+export interface Sample {
+  timeMs: number;
+  value: number;
+}

@@ -1,0 +1,49 @@
+import { OVERDUE_AFTER_MS } from '../freshness';
+import type { Sensor } from '../schemas/sensors';
+
+/** From best to worst. */
+export const STREAM_STATUSES = ['normal', 'alert', 'alarm', 'critical'] as const;
+export type StreamStatus = (typeof STREAM_STATUSES)[number];
+
+export const THRESHOLD_NAMES = ['alert', 'alarm', 'critical'] as const;
+
+/** `unrated` is a stream gauge with no thresholds; `reporting` is any other type that is alive. */
+export type SensorState = StreamStatus | 'silent' | 'unrated' | 'reporting';
+
+type Judged = Pick<Sensor, 'type' | 'thresholds' | 'latest'>;
+
+export const isSilent = ({ latest }: Pick<Sensor, 'latest'>, nowMs: number): boolean =>
+  latest === null || nowMs - Date.parse(latest.time) > OVERDUE_AFTER_MS.gauge;
+
+/** Null for a gauge with no thresholds or no recent reading: neither is known to be normal. */
+export const streamStatus = (sensor: Judged, nowMs: number): StreamStatus | null => {
+  const { thresholds, latest } = sensor;
+  if (!thresholds || !latest || isSilent(sensor, nowMs)) return null;
+  return THRESHOLD_NAMES.filter((name) => latest.value >= thresholds[name]).pop() ?? 'normal';
+};
+
+export const sensorState = (sensor: Judged, nowMs: number): SensorState => {
+  if (isSilent(sensor, nowMs)) return 'silent';
+  return sensor.type === 'stream' ? (streamStatus(sensor, nowMs) ?? 'unrated') : 'reporting';
+};
+
+/** Not knowing outranks good news, so a group is green only if all its stream gauges are. */
+const LEAST_TO_MOST_PRESSING: readonly SensorState[] = [
+  'reporting',
+  'normal',
+  'unrated',
+  'silent',
+  'alert',
+  'alarm',
+  'critical',
+];
+
+/** The state that a group of sensors shows: the worst among its stream gauges, if it has any. */
+export const groupState = (sensors: readonly Judged[], nowMs: number): SensorState => {
+  const gauges = sensors.filter(({ type }) => type === 'stream');
+  if (gauges.length === 0) {
+    return sensors.every((sensor) => isSilent(sensor, nowMs)) ? 'silent' : 'reporting';
+  }
+  const ranks = gauges.map((gauge) => LEAST_TO_MOST_PRESSING.indexOf(sensorState(gauge, nowMs)));
+  return LEAST_TO_MOST_PRESSING[Math.max(...ranks)];
+};
