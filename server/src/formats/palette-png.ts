@@ -1,9 +1,16 @@
-import { constants, crc32, deflateSync } from 'node:zlib';
+import { constants, crc32, deflateSync, inflateSync } from 'node:zlib';
 
 import type { ColorScale } from '@tfm/core/raster/scale';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const CLEAR = { color: '#000000', alpha: 0 };
+
+const EFFORTS = {
+  small: { level: constants.Z_DEFAULT_COMPRESSION },
+  /** For a picture that is only stored. */
+  fast: { strategy: constants.Z_RLE },
+};
+export type Effort = keyof typeof EFFORTS;
 
 const chunk = (type: string, data: Uint8Array): Buffer => {
   const bytes = Buffer.alloc(data.length + 12);
@@ -23,6 +30,7 @@ export const encodePalettePng = (
   { width, height }: { width: number; height: number },
   indices: Uint8Array,
   scale: ColorScale,
+  effort: Effort = 'small',
 ): Buffer => {
   const palette = [scale.noData ?? CLEAR, ...scale.classes];
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 3, 0, 0, 0]);
@@ -40,7 +48,23 @@ export const encodePalettePng = (
       'tRNS',
       Uint8Array.from(palette, ({ alpha }) => alpha),
     ),
-    chunk('IDAT', deflateSync(rows, { level: constants.Z_DEFAULT_COMPRESSION })),
+    chunk('IDAT', deflateSync(rows, EFFORTS[effort])),
     chunk('IEND', new Uint8Array()),
   ]);
+};
+
+/** The size and indices of a picture from `encodePalettePng`. It reads no other PNG. */
+export const decodePalettePng = (
+  png: Uint8Array,
+): { width: number; height: number; indices: Uint8Array } => {
+  const file = Buffer.from(png.buffer, png.byteOffset, png.length);
+  const [width, height] = [file.readUInt32BE(16), file.readUInt32BE(20)];
+  let at = SIGNATURE.length;
+  while (file.toString('latin1', at + 4, at + 8) !== 'IDAT') at += file.readUInt32BE(at) + 12;
+  const rows = inflateSync(file.subarray(at + 8, at + 8 + file.readUInt32BE(at)));
+  const indices = new Uint8Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    indices.set(rows.subarray(y * (width + 1) + 1, (y + 1) * (width + 1)), y * width);
+  }
+  return { width, height, indices };
 };

@@ -1,5 +1,9 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import type { Agency } from '../../agency';
 import type { World } from '../../world';
+import { himawariAgency } from './himawari';
+import { radarAgencies } from './radar';
 
-export const imageryAgencies = (world: World): Agency[] => [];
+export const imageryAgencies = (world: World): Agency[] => [
+  himawariAgency(world),
+  ...radarAgencies(world),
+];

@@ -1,0 +1,70 @@
+import type { ColorScale, ScaleClass } from './scale';
+
+type Anchor = [tempC: number, color: string, alpha: number];
+
+/**
+ * Low and middle cloud is a blue-grey that lightens with height, so it reads as cloud when solid
+ * and shows against a light or a dark map when faded. Colour starts at -30 °C, where tops are high
+ * enough to be a storm's, and runs through the order that forecasters' enhanced infrared uses.
+ */
+const ANCHORS: Anchor[] = [
+  [-90, '#FFF0FF', 255],
+  [-85, '#F08CF0', 255],
+  [-82.5, '#A82BB5', 255],
+  [-80, '#5E0F52', 255],
+  [-77.5, '#960C2C', 255],
+  [-72.5, '#E8321E', 255],
+  [-67.5, '#FC8A1C', 250],
+  [-62.5, '#FCDE3A', 245],
+  [-57.5, '#7FD34E', 240],
+  [-52.5, '#14B0A0', 235],
+  [-47.5, '#1673D1', 230],
+  [-40, '#4FA3F0', 220],
+  [-32.5, '#A9D8FA', 205],
+  [-30, '#CBD9EA', 195],
+  [-15, '#A3B3C9', 160],
+  [0, '#788AA3', 105],
+  [10, '#566780', 45],
+  [15, '#3A485D', 0],
+  [20, '#212B3B', 0],
+  [30, '#0B1019', 0],
+];
+
+const COLD_STEP_C = 2.5;
+const WARM_STEP_C = 5;
+const WARM_FROM_C = -20;
+
+const channelsOf = ([, color, alpha]: Anchor): number[] => [
+  ...[1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)),
+  alpha,
+];
+
+const classAt = (from: number): ScaleClass => {
+  const next = Math.max(
+    1,
+    ANCHORS.findIndex(([tempC]) => tempC >= from),
+  );
+  const [colder, warmer] = [ANCHORS[next - 1], ANCHORS[next]];
+  const share = (from - colder[0]) / (warmer[0] - colder[0]);
+  const ends = channelsOf(warmer);
+  const mixed = channelsOf(colder).map((start, i) => Math.round(start + share * (ends[i] - start)));
+  const hex = mixed.slice(0, 3).map((value) => value.toString(16).padStart(2, '0'));
+  return { from, color: `#${hex.join('').toUpperCase()}`, alpha: mixed[3] };
+};
+
+const stepsOf = (first: number, end: number, step: number): number[] =>
+  Array.from({ length: (end - first) / step }, (_, i) => first + i * step);
+
+/** Cloud-top temperature in °C. No data is a sand-coloured veil, a hue that no cloud has. */
+export const CLOUD_TOP_SCALE: ColorScale = {
+  classes: [
+    ...stepsOf(-90, WARM_FROM_C, COLD_STEP_C),
+    ...stepsOf(WARM_FROM_C, 35, WARM_STEP_C),
+  ].map(classAt),
+  noData: { color: '#9A8468', alpha: 110 },
+};
+
+/** Every turn of colour; the scale has too many classes to list. */
+export const CLOUD_TOP_LEGEND = [
+  -90, -85, -80, -75, -70, -65, -60, -55, -50, -40, -30, -20, -10, 0, 10, 20,
+].map((value) => ({ value, color: classAt(value).color }));

@@ -1,0 +1,51 @@
+import Bzip2 from '@foxglove/wasm-bz2';
+
+/** Follows `BZh` and a digit at the head of every stream that holds data. */
+const FIRST_BLOCK_MAGIC = Buffer.from('314159265359', 'hex');
+const STREAM_HEAD = /^BZh[1-9]$/;
+const STREAM_HEAD_BYTES = 4;
+
+let decoder: Promise<Bzip2> | undefined;
+
+/** Streams begin on a whole byte with ten fixed ones, too many to turn up by chance in packed data. */
+const streamStarts = (file: Buffer): number[] => {
+  const starts: number[] = [];
+  let at = file.indexOf(FIRST_BLOCK_MAGIC, STREAM_HEAD_BYTES);
+  for (; at !== -1; at = file.indexOf(FIRST_BLOCK_MAGIC, at + 1)) {
+    const start = at - STREAM_HEAD_BYTES;
+    if (STREAM_HEAD.test(file.toString('latin1', start, at))) starts.push(start);
+  }
+  return starts;
+};
+
+const refusalOf = ({ message }: Error, maxBytes: number): string => {
+  if (message.includes('OUTBUFF_FULL')) return `unpacks to more than ${maxBytes} bytes`;
+  return message.includes('UNEXPECTED_EOF') ? 'is cut off' : 'is damaged';
+};
+
+/**
+ * Unpacks a file of one or more joined streams. The library stops after the first without a word,
+ * so it is given each in turn. A file cut exactly between two streams is still a valid one: the
+ * caller must know how much to expect.
+ */
+export const unpackBzip2 = async (bytes: Uint8Array, maxBytes: number): Promise<Buffer> => {
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const starts = streamStarts(file);
+  if (starts[0] !== 0) {
+    const head = file.toString('utf8', 0, 100).trimStart();
+    if (head.startsWith('<')) throw new Error('an HTML or XML page came in place of a bzip2 file');
+    throw new Error(head.startsWith('BZh') ? 'the bzip2 file is cut off' : 'not a bzip2 file');
+  }
+  const bzip2 = await (decoder ??= Bzip2.init());
+  let roomBytes = maxBytes;
+  const parts = starts.map((start, i) => {
+    try {
+      const part = bzip2.decompress(file.subarray(start, starts[i + 1]), roomBytes);
+      roomBytes -= part.length;
+      return part;
+    } catch (error) {
+      throw new Error(`the bzip2 file ${refusalOf(error as Error, maxBytes)}`, { cause: error });
+    }
+  });
+  return Buffer.concat(parts);
+};

@@ -1,0 +1,82 @@
+import { closeUpLayerId } from '@tfm/core/layers';
+import pLimit from 'p-limit';
+
+import type { StormFinder } from '../../areas/area';
+import { causeOf } from '../../cause';
+import type { Services } from '../../services';
+import type { StoredFrame } from '../../store/frames';
+import { closeUpAround, type Cutout, isInRange } from './grids';
+import { DETAIL_PRODUCT } from './store';
+
+const LOOK_EVERY_MS = 3000;
+
+type Storm = ReturnType<StormFinder['activeStorms']>[number];
+
+/**
+ * Close-ups are cut from the stored detail pictures, so a storm that becomes known late still gets
+ * its whole loop, with no second download.
+ */
+export interface CloseUps {
+  /** The active storms that have a close-up, or are about to. */
+  storms(): Storm[];
+  /** Cuts those that are missing, newest first. */
+  catchUp(): Promise<void>;
+  /** Catches up by itself from now on: storms are learnt of between satellite polls. */
+  start(): void;
+  stop(): Promise<void>;
+}
+
+export const createCloseUps = (
+  { frames, workers, clock, log }: Services,
+  finder: StormFinder,
+): CloseUps => {
+  const inTurn = pLimit(1);
+  let timer: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  const missingAt = (storms: Storm[], timeMs: number): { product: string; cutout: Cutout }[] =>
+    storms.flatMap((storm) => {
+      const product = closeUpLayerId(storm.id);
+      if (frames.list(product).some((frame) => frame.timeMs === timeMs)) return [];
+      const centre = storm.centreAt(timeMs);
+      return centre && isInRange(centre) ? { product, cutout: closeUpAround(centre) } : [];
+    });
+
+  const cutSlot = async (storms: Storm[], { timeMs, name }: StoredFrame): Promise<void> => {
+    const missing = missingAt(storms, timeMs);
+    const detail = missing.length > 0 && frames.png(name);
+    if (!detail) return;
+    const cutouts = missing.map(({ cutout }) => cutout);
+    const pngs = await workers.run('imagery', 'cutCloseUps', { detail, cutouts });
+    missing.forEach(({ product, cutout: { bounds } }, i) =>
+      frames.put(product, { timeMs, bounds, png: pngs[i] }),
+    );
+  };
+
+  const catchUp = (): Promise<void> =>
+    inTurn(async () => {
+      const storms = finder.activeStorms();
+      for (const slot of frames.list(DETAIL_PRODUCT).toReversed()) {
+        if (!stopped) await cutSlot(storms, slot);
+      }
+    }).catch((error: unknown) => {
+      if (!stopped) log.warn({ cause: causeOf(error) }, 'could not cut a close-up');
+    });
+
+  return {
+    storms: () =>
+      finder.activeStorms().filter((storm) => {
+        const centre = storm.centreAt(clock.nowMs());
+        return centre ? isInRange(centre) : frames.list(closeUpLayerId(storm.id)).length > 0;
+      }),
+    catchUp,
+    start: () => {
+      timer = setInterval(() => inTurn.activeCount === 0 && catchUp(), LOOK_EVERY_MS);
+    },
+    stop: () => {
+      stopped = true;
+      clearInterval(timer);
+      return inTurn(() => undefined);
+    },
+  };
+};

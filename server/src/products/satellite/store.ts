@@ -1,0 +1,37 @@
+import { closeUpLayerId } from '@tfm/core/layers';
+import { DAY_MS } from '@tfm/core/time';
+
+import type { Services } from '../../services';
+import { DETAIL_GRID, OVERVIEW_GRID } from './grids';
+import type { SlotPictures } from './paint';
+
+export const OVERVIEW_PRODUCT = 'satellite';
+export const DETAIL_PRODUCT = 'satellite-detail';
+export const RAIN_RATE_PRODUCT = 'rain-rate';
+
+export const SATELLITE_KEPT_MS = DAY_MS;
+
+export interface SatelliteStore {
+  /** Oldest first. */
+  slotsMs(): number[];
+  put(slotMs: number, pictures: SlotPictures): void;
+  /** Keeps the newest slot however old, which is then served as stale. */
+  prune(nowMs: number): void;
+}
+
+export const satelliteStore = ({ frames, db }: Services): SatelliteStore => {
+  const slotsMs = (): number[] => frames.list(OVERVIEW_PRODUCT).map(({ timeMs }) => timeMs);
+  return {
+    slotsMs,
+    put: db.transaction((timeMs: number, { overview, rainRate, detail }: SlotPictures) => {
+      frames.put(OVERVIEW_PRODUCT, { timeMs, bounds: OVERVIEW_GRID.bounds, png: overview });
+      frames.put(RAIN_RATE_PRODUCT, { timeMs, bounds: OVERVIEW_GRID.bounds, png: rainRate });
+      frames.put(DETAIL_PRODUCT, { timeMs, bounds: DETAIL_GRID.bounds, png: detail });
+    }),
+    prune: (nowMs) => {
+      const beforeMs = Math.min(nowMs - SATELLITE_KEPT_MS, slotsMs().at(-1) ?? Infinity);
+      const products = [OVERVIEW_PRODUCT, RAIN_RATE_PRODUCT, DETAIL_PRODUCT, closeUpLayerId('*')];
+      for (const product of products) frames.prune(product, beforeMs);
+    },
+  };
+};

@@ -1,0 +1,105 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type GeostationaryView, viewPointOf } from '@tfm/core/geo/geostationary';
+import { columnLon, type MercatorGrid, rowLat } from '@tfm/core/geo/mercator';
+
+import { kelvinOf } from '../../formats/himawari/calibration';
+import type { Scan } from '../../formats/himawari/scan';
+
+/** Temperatures are held in hundredths of a kelvin, which halves the memory of floats. */
+export const CENTI = 100;
+export const NO_READING = 0;
+
+/** Temperatures as the satellite sees them, by row from north to south. */
+export interface ThermalImage {
+  view: GeostationaryView;
+  firstLine: number;
+  columns: number;
+  rows: Uint16Array[];
+}
+
+/** The projection bends so little that a straight line over this many pixels is off by metres. */
+const EXACT_EVERY = 16;
+
+/** Joins neighbouring segments, given from north to south. Their counts are overwritten. */
+export const thermalImageOf = (scans: Scan[]): ThermalImage => {
+  const [{ view, firstLine, columns }] = scans;
+  const rows: Uint16Array[] = [];
+  for (const scan of scans) {
+    const fits = scan.columns === columns && scan.firstLine === firstLine + rows.length;
+    if (!fits || !isDeepStrictEqual(scan.view, view)) {
+      throw new Error(`segment ${scan.segment} does not join the one before it`);
+    }
+    const { counts, calibration } = scan;
+    const table = new Uint16Array(2 ** 16).map(
+      (_, count) => Math.round(kelvinOf(calibration, count) * CENTI) || NO_READING,
+    );
+    for (let i = 0; i < counts.length; i += 1) counts[i] = table[counts[i]];
+    for (let at = 0; at < counts.length; at += columns)
+      rows.push(counts.subarray(at, at + columns));
+  }
+  return { view, firstLine, columns, rows };
+};
+
+/** Bilinear; next to missing data, the nearest pixel, so that a gap never blends into a cold top. */
+const readingAt = ({ rows, columns }: ThermalImage, x: number, y: number): number => {
+  if (!(x >= 0 && y >= 0 && x < columns - 1 && y < rows.length - 1)) {
+    return rows[Math.round(y)]?.[Math.round(x)] ?? NO_READING;
+  }
+  const left = x | 0;
+  const top = y | 0;
+  const east = x - left;
+  const south = y - top;
+  const upper = rows[top];
+  const lower = rows[top + 1];
+  const a = upper[left];
+  const b = upper[left + 1];
+  const c = lower[left];
+  const d = lower[left + 1];
+  if (a === NO_READING || b === NO_READING || c === NO_READING || d === NO_READING) {
+    return (south < 0.5 ? upper : lower)[east < 0.5 ? left : left + 1];
+  }
+  const north = a + (b - a) * east;
+  return (north + (c + (d - c) * east - north) * south + 0.5) | 0;
+};
+
+/** The temperature at the centre of each pixel of a Web Mercator grid. */
+export const reproject = (image: ThermalImage, grid: MercatorGrid): Uint16Array => {
+  const { width, height } = grid;
+  const readings = new Uint16Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    const lat = rowLat(grid, y);
+    let from = viewPointOf(image.view, { lat, lon: columnLon(grid, 0) });
+    for (let start = 0; start < width; start += EXACT_EVERY) {
+      const to = viewPointOf(image.view, { lat, lon: columnLon(grid, start + EXACT_EVERY) });
+      const columnStep = (to.column - from.column) / EXACT_EVERY;
+      const lineStep = (to.line - from.line) / EXACT_EVERY;
+      const imageX = from.column - 1;
+      const imageY = from.line - image.firstLine;
+      const pixels = Math.min(EXACT_EVERY, width - start);
+      const at = y * width + start;
+      for (let i = 0; i < pixels; i += 1) {
+        readings[at + i] = readingAt(image, imageX + i * columnStep, imageY + i * lineStep);
+      }
+      from = to;
+    }
+  }
+  return readings;
+};
+
+/** For a grid coarser than the instrument: each pixel is the mean of its four quarters. */
+export const reprojectAveraged = (image: ThermalImage, grid: MercatorGrid): Uint16Array => {
+  const { width, height } = grid;
+  const fine = reproject(image, { ...grid, width: 2 * width, height: 2 * height });
+  const means = new Uint16Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      const upper = 4 * y * width + 2 * x;
+      const lower = upper + 2 * width;
+      const known = fine[upper] && fine[upper + 1] && fine[lower] && fine[lower + 1];
+      const sum = fine[upper] + fine[upper + 1] + fine[lower] + fine[lower + 1];
+      means[y * width + x] = known ? (sum + 2) >> 2 : NO_READING;
+    }
+  }
+  return means;
+};

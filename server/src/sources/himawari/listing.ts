@@ -1,0 +1,13 @@
+import { load } from 'cheerio';
+
+/** The keys in an S3 listing. */
+export const readListing = (bytes: Buffer): string[] => {
+  const $ = load(bytes.toString(), { xml: true });
+  const keyCount = $('ListBucketResult > KeyCount').text();
+  if (!keyCount) throw new Error('the reply is not an S3 listing');
+  const keys = $('Contents > Key')
+    .toArray()
+    .map((key) => $(key).text());
+  if (keys.length !== Number(keyCount)) throw new Error('the S3 listing is cut off');
+  return keys;
+};

@@ -1,0 +1,71 @@
+import { KM_PER_DEGREE } from '@tfm/core/geo/position';
+import { HOUR_MS } from '@tfm/core/time';
+
+import { stormsAt, type StormState, type World } from '../../world';
+import { noiseAt } from './noise';
+
+const SEA_KELVIN = 297;
+const TROPOPAUSE_KELVIN = 190;
+const STORM_REACH_KM = 900;
+/** Radians by which a band winds in for each factor of e in distance. */
+const WINDING = 2.1;
+const TURN_PER_HOUR = 0.22;
+
+/** 0 below `from`, 1 above `to`, and smooth between. */
+const ramp = (value: number, from: number, to: number): number => {
+  const share = Math.min(1, Math.max(0, (value - from) / (to - from)));
+  return share * share * (3 - 2 * share);
+};
+
+/** Cloud is worked out as a height: 0 at the sea, 1 at the tropopause. */
+const scatteredHeight = (lat: number, lon: number, hours: number): number => {
+  const drifted = lon + hours * 0.2;
+  const region = noiseAt(drifted * 2.6 + lat, lat * 4.5 + hours * 0.3);
+  const cells = noiseAt(drifted * 15 - lat * 8, lat * 17 + drifted * 7 + hours);
+  const trough = 0.5 * ramp(lat, 13, 5) - 0.2;
+  const deep = 0.85 * ramp(0.75 * region + 0.55 * cells + trough, 0.1, 1.15);
+  return deep + 0.2 * ramp(cells + 0.6 * region, 0, 1.1) * (1 - deep);
+};
+
+const stormHeight = (storm: StormState, eastKm: number, northKm: number, hours: number): number => {
+  const km = Math.sqrt(eastKm * eastKm + northKm * northKm) + 1;
+  const strength = ramp(storm.windKph, 20, 190);
+  const size = km / (0.7 + 0.3 * strength);
+  const bearing = Math.atan2(northKm, eastKm) - hours * TURN_PER_HOUR;
+  const spiral = bearing + WINDING * Math.log(km / 100);
+  const dragged = bearing + 0.55 * (spiral - bearing);
+  const streaks = noiseAt(km * 0.17 * Math.cos(dragged), km * 0.17 * Math.sin(dragged) + hours * 2);
+  const cells = noiseAt(eastKm * 0.3 + hours * 5, northKm * 0.3 - hours * 3);
+  const arms = 0.5 + 0.4 * Math.sin(2 * spiral + 1.1 * streaks) + 0.14 * Math.sin(spiral);
+
+  const core = ramp(size * (1 - 0.3 * (arms - 0.5) - 0.14 * streaks), 430, 20) ** 0.6;
+  const bands = ramp(arms + 0.3 * streaks + 0.17 * cells - size / 1350, -0.2, 0.85) * 0.88;
+  const tops = Math.max(core * 0.96, bands) + 0.1 * Math.min(core, bands);
+  const textured = tops * (1 + 0.05 * streaks + 0.025 * cells) * (0.84 + 0.12 * strength);
+  const eye = ramp(storm.windKph, 105, 160) * ramp(km, 36, 8);
+  return textured * (1 - 0.9 * eye) * ramp(km, STORM_REACH_KM, 0.7 * STORM_REACH_KM);
+};
+
+/** Cloud-top temperature in kelvin at a time, as a function of place. */
+export const cloudFieldAt = (
+  world: World,
+  timeMs: number,
+): ((lat: number, lon: number) => number) => {
+  const hours = (timeMs - world.startMs) / HOUR_MS;
+  const storms = stormsAt(world, timeMs).map((storm) => ({
+    ...storm,
+    kmPerLon: KM_PER_DEGREE * Math.cos((storm.lat * Math.PI) / 180),
+  }));
+  return (lat, lon) => {
+    let height = scatteredHeight(lat, lon, hours);
+    for (const storm of storms) {
+      const eastKm = (lon - storm.lon) * storm.kmPerLon;
+      const northKm = (lat - storm.lat) * KM_PER_DEGREE;
+      const reach = (eastKm * eastKm + northKm * northKm) / STORM_REACH_KM ** 2;
+      if (reach > 1) continue;
+      // Air sinks round a storm and clears other cloud away.
+      height = Math.max(height * ramp(reach, 0, 1), stormHeight(storm, eastKm, northKm, hours));
+    }
+    return SEA_KELVIN - (SEA_KELVIN - TROPOPAUSE_KELVIN) * height;
+  };
+};
