@@ -1,11 +1,15 @@
 import { writeFileSync } from 'node:fs';
 
+import { sketchProvinces } from './towns/province-sketches';
 import { buildTownList } from './towns/town-list';
 
-// npx tsx scripts/build-towns.ts: rewrites the server's town list, one town a line.
+// npx tsx scripts/build-towns.ts: rewrites the server's town list and the stand-in's provinces.
+const write = (path: string, rows: object[]): void => {
+  const lines = rows.map((row) => JSON.stringify(row));
+  writeFileSync(new URL(`../${path}`, import.meta.url), `[\n${lines.join(',\n')}\n]\n`);
+  console.log(`${path}: ${rows.length} rows`);
+};
+
 const towns = buildTownList();
-writeFileSync(
-  new URL('../server/src/places/towns.generated.json', import.meta.url),
-  `[\n${towns.map((town) => JSON.stringify(town)).join(',\n')}\n]\n`,
-);
-console.log(`Wrote ${towns.length} towns.`);
+write('server/src/places/towns.generated.json', towns);
+write('stand-in/src/agencies/hazards/provinces.generated.json', sketchProvinces(towns));

@@ -11,6 +11,8 @@ export interface Registered {
   oldName: string;
   province: string;
   isCity: boolean;
+  /** One of the 33 largest cities, which the code lists as provinces. */
+  isHighlyUrbanised: boolean;
 }
 
 interface Row {
@@ -80,5 +82,6 @@ export const readRegister = (): Registered[] => {
           ? METRO_MANILA
           : squeeze(GEOGRAPHIC_PROVINCES[row.provCode] ?? provinces.get(row.provCode)),
       isCity: CITY_TITLE.test(squeeze(row.munCityName)),
+      isHighlyUrbanised: row.munCityCode.endsWith('00'),
     }));
 };

@@ -19,19 +19,19 @@ const readCorrections = (): Map<string, Site> =>
     ]),
   );
 
-/** People say "City" where the bare name would also mean a province or a municipality. */
+/** People say "City" where the bare name would also mean a province or another town. */
 const spokenName = (town: Registered, register: Registered[]): string => {
   const isAmbiguous =
     town.isCity &&
     register.some(
       (other) =>
-        (!other.isCity && other.name === town.name) ||
+        (other !== town && other.name === town.name) ||
         `${foldName(other.province)} `.startsWith(`${foldName(town.name)} `),
     );
   return isAmbiguous ? `${town.name} City` : town.name;
 };
 
-/** Every city and municipality: cities first, then by population as GeoNames has it. */
+/** Every city and municipality: by class, then by population, which GeoNames often lacks. */
 export const buildTownList = (): Town[] => {
   const register = readRegister();
   const corrections = readCorrections();
@@ -60,13 +60,15 @@ export const buildTownList = (): Town[] => {
         isCity: town.isCity,
         heightM: site.heightM,
       };
-      return { listed, population: found?.population ?? 0 };
+      return {
+        listed,
+        rank: Number(town.isCity) + Number(town.isHighlyUrbanised),
+        population: found?.population ?? 0,
+      };
     })
     .sort(
       (a, b) =>
-        Number(b.listed.isCity) - Number(a.listed.isCity) ||
-        b.population - a.population ||
-        Number(a.listed.id) - Number(b.listed.id),
+        b.rank - a.rank || b.population - a.population || Number(a.listed.id) - Number(b.listed.id),
     )
     .map(({ listed }) => listed);
 };

@@ -1,5 +1,66 @@
-import type { ReactElement } from 'react';
+import { groupHazards } from '@tfm/core/hazards/groups';
+import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
+import { usePullToRefresh } from '@/components/common/PageScroll';
+import { HazardRow } from '@/components/hazards/HazardRow';
+import { HazardSummary } from '@/components/hazards/HazardSummary';
+import { useHazardStanding } from '@/components/hazards/use-hazard-standing';
+import { useHazardSubject } from '@/components/hazards/use-hazard-subject';
+import { useHazardWords } from '@/components/hazards/use-hazard-words';
+import { ShareButton } from '@/components/share/ShareButton';
+import { StormCards } from '@/components/typhoon/StormCards';
+import { useHazardAreas } from '@/network/hazards';
+import { queryClient } from '@/network/query-client';
 
-export const HazardsScreen = (): ReactElement => <Page title="Hazards" />;
+export const HazardsScreen = (): ReactElement => {
+  const { t } = useTranslation(['common', 'hazards']);
+  const { colors } = useTheme();
+  const words = useHazardWords();
+  const view = useRef<View>(null);
+  const resource = useHazardAreas();
+  const standing = useHazardStanding(resource);
+  const groups = useMemo(() => groupHazards(standing?.inForce ?? []), [standing]);
+  const subject = useHazardSubject(
+    groups,
+    standing?.unknownSources ?? HAZARD_SOURCE_IDS,
+    resource.dating?.dataTimeMs ?? null,
+  );
+  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+
+  return (
+    <Page
+      title={t('screen.Hazards')}
+      dating={resource.dating}
+      actions={<ShareButton subject={subject} view={view} />}
+    >
+      <View ref={view} collapsable={false} style={[styles.fill, { backgroundColor: colors.page }]}>
+        <FlatList
+          data={groups}
+          keyExtractor={({ id }) => id}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <>
+              <StormCards />
+              <HazardSummary resource={resource} standing={standing} />
+            </>
+          }
+          renderItem={({ item }) => (
+            <HazardRow
+              group={item}
+              title={item.province ?? t('hazards:otherPlaces')}
+              lines={[words.places(item), words.risk(item)]}
+            />
+          )}
+        />
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: 24 } });

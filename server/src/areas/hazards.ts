@@ -1,7 +1,57 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
+import {
+  FLOOD_ADVISORIES,
+  HAZARD_CREDIT,
+  OFFICES,
+  warningsSourceId,
+} from '@tfm/core/hazards/sources';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import { hazardAreaSchema } from '@tfm/core/schemas/hazards';
+import { z } from 'zod';
+
+import { productRoute } from '../http/product-route';
+import { createHazardList, type HazardDocuments } from '../products/hazards/hazard-list';
+import { vectorLayer } from '../products/layers/layer';
 import type { Services } from '../services';
-import type { Area, FileReader, RainFinder, StationFinder, StormFinder } from './area';
+import { readAdvisoryIndex, readFloodAdvisory } from '../sources/flood-advisories/read';
+import { floodAdvisorySource } from '../sources/flood-advisories/source';
+import { readWarningsPage } from '../sources/rainfall-warnings/read';
+import { rainfallWarningSource } from '../sources/rainfall-warnings/source';
+import { openDocument } from '../store/documents';
+import type { Area, FileReader } from './area';
 
-export const hazardsArea = (services: Services): Area => ({ sources: [] });
+const LAYERS = [
+  { id: VECTOR_LAYER.floodAreas, name: 'Flood areas' },
+  { id: VECTOR_LAYER.landslideAreas, name: 'Landslide areas' },
+].map((layer) => vectorLayer({ ...layer, group: 'hazards', credit: HAZARD_CREDIT }));
 
-export const hazardReaders: Record<string, FileReader> = {};
+export const hazardsArea = (services: Services): Area => {
+  const documents: HazardDocuments = {
+    advisories: openDocument(services, FLOOD_ADVISORIES),
+    warnings: OFFICES.map((office) => ({
+      office,
+      held: openDocument(services, warningsSourceId(office)),
+    })),
+  };
+  const list = createHazardList(services, documents);
+  return {
+    sources: [
+      floodAdvisorySource(documents.advisories, services.clock),
+      ...documents.warnings.map(({ office, held }) => rainfallWarningSource(office, held)),
+    ],
+    layers: () => LAYERS,
+    routes: (app) =>
+      productRoute(app, {
+        url: '/hazard-areas',
+        summary: 'Places under a flood advisory or a heavy rainfall warning, worst first',
+        response: z.array(hazardAreaSchema),
+        key: list.version,
+        load: list.current,
+      }),
+  };
+};
+
+export const hazardReaders: Record<string, FileReader> = {
+  'flood-advisory-index': readAdvisoryIndex,
+  'flood-advisory': readFloodAdvisory,
+  'rainfall-warnings': readWarningsPage,
+};

@@ -1,0 +1,27 @@
+import type { HazardGroup } from '@tfm/core/hazards/groups';
+import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
+import { useTranslation } from 'react-i18next';
+
+import type { ShareSubject } from '@/components/share/subject';
+
+import { useHazardWords } from './use-hazard-words';
+
+const MOST_LINES = 5;
+
+/** The worst warnings in words, and what is not known, for a shared picture or text. */
+export const useHazardSubject = (
+  groups: readonly HazardGroup[],
+  unknownSources: readonly string[],
+  dataTimeMs: number | null,
+): ShareSubject => {
+  const { t } = useTranslation('hazards');
+  const words = useHazardWords();
+  const lines = groups.slice(0, MOST_LINES).map((group) => {
+    const place = `${group.province ?? t('otherPlaces')} (${words.places(group)})`;
+    return `${place}: ${words.risk(group)}, ${words.window(group)}`;
+  });
+  if (groups.length > MOST_LINES) lines.push(t('more'));
+  const unknown = words.unknown(unknownSources);
+  if (unknown || groups.length === 0) lines.push(unknown ?? t('none'));
+  return { title: t('title'), lines, dataTimeMs, credit: HAZARD_CREDIT };
+};

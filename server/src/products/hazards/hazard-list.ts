@@ -1,0 +1,68 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { FLOOD_ADVISORIES, HAZARD_SOURCE_IDS, type Office } from '@tfm/core/hazards/sources';
+import { LEVEL_RANK } from '@tfm/core/hazards/standing';
+import type { HazardArea } from '@tfm/core/schemas/hazards';
+
+import { neverRead } from '../../http/problems';
+import type { Product } from '../../http/product-route';
+import type { Services } from '../../services';
+import type { HeldAdvisories } from '../../sources/flood-advisories/source';
+import type { RainfallWarning } from '../../sources/rainfall-warnings/read';
+import type { Document } from '../../store/documents';
+import { areasOfAdvisory, areasOfWarning, latestAdvisories } from './areas';
+
+export interface HazardDocuments {
+  advisories: Document<HeldAdvisories>;
+  warnings: { office: Office; held: Document<RainfallWarning | null> }[];
+}
+
+export interface HazardList {
+  /** Changes whenever `current` may. */
+  version(): string;
+  current(): Product<HazardArea[]>;
+}
+
+export const createHazardList = (
+  { clock, health }: Services,
+  { advisories, warnings }: HazardDocuments,
+): HazardList => {
+  const readTimesMs = (): number[] =>
+    [advisories, ...warnings.map(({ held }) => held)].flatMap((held) => held.get()?.readMs ?? []);
+
+  const current = (): Product<HazardArea[]> => {
+    if (readTimesMs().length === 0) throw neverRead('The list of hazard areas');
+    const nowMs = clock.nowMs();
+    const advised = advisories.get()?.value;
+    const areas = [
+      ...latestAdvisories(advised?.advisories ?? [], nowMs).flatMap(areasOfAdvisory),
+      ...warnings.flatMap(({ office, held }) => {
+        const warning = held.get()?.value;
+        return warning ? areasOfWarning(warning, office) : [];
+      }),
+    ];
+
+    const unread = new Set(health.unread(HAZARD_SOURCE_IDS));
+    if (advised?.hasGap) unread.add(FLOOD_ADVISORIES);
+    const inForce = areas.filter(({ validTo, sourceId }) => {
+      const lapsedMs = nowMs - Date.parse(validTo);
+      // A warning that runs out with no final is usually about to be renewed.
+      if (lapsedMs >= 0 && lapsedMs < OVERDUE_AFTER_MS.bulletin) unread.add(sourceId);
+      return lapsedMs < 0;
+    });
+
+    // "Nothing in force" has no issue time, so the list is dated by its last reading.
+    const readMs = Math.max(...readTimesMs());
+    return {
+      body: inForce.sort((a, b) => LEVEL_RANK[b.level] - LEVEL_RANK[a.level]),
+      dataTimeMs: readMs,
+      staleAfterMs: readMs + OVERDUE_AFTER_MS.page,
+      unreadSources: HAZARD_SOURCE_IDS.filter((id) => unread.has(id)),
+    };
+  };
+
+  return {
+    current,
+    version: () =>
+      [Math.floor(clock.nowMs() / 1000), readTimesMs(), health.unread(HAZARD_SOURCE_IDS)].join(),
+  };
+};

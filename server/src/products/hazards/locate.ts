@@ -1,0 +1,80 @@
+import type { Position } from '@tfm/core/geo/position';
+import { type Office, officeOf } from '@tfm/core/hazards/sources';
+import type { HazardArea, HazardGeometry } from '@tfm/core/schemas/hazards';
+
+import { type Province, provincesCoded, provincesNamed, townsNamed } from '../../places/match';
+import type { Town } from '../../places/towns';
+import type { NamedPlace } from '../../sources/rainfall-warnings/places';
+
+export type Located = Pick<HazardArea, 'name' | 'scope' | 'province' | 'townId' | 'geometry'>;
+
+const pointAt = ({ lat, lon }: Position): HazardGeometry => ({
+  type: 'Point',
+  coordinates: [lon, lat],
+});
+
+const atTown = (town: Town): Located => ({
+  name: town.name,
+  scope: 'town',
+  province: town.province,
+  townId: town.id,
+  geometry: pointAt(town),
+});
+
+const overProvince = ({ name, centre }: Province): Located => ({
+  name,
+  scope: 'province',
+  province: name,
+  townId: null,
+  geometry: pointAt(centre),
+});
+
+const unplaced = (name: string, province: string | null = null): Located => ({
+  name,
+  scope: 'unplaced',
+  province,
+  townId: null,
+  geometry: null,
+});
+
+/** "Isabela City" is in Basilan, and "Cotabato City" is not in Cotabato. */
+const saysCity = (name: string): boolean => /\bcity\b/i.test(name);
+
+/** A town named without its province: found only if no other could be meant. */
+const soleTown = (name: string, office?: Office): Town | undefined => {
+  const towns = townsNamed(name).filter(
+    ({ isCity, province }) =>
+      (isCity || !saysCity(name)) && (!office || officeOf(province) === office),
+  );
+  return towns.length === 1 ? towns[0] : undefined;
+};
+
+/** An advisory's area, by its name or else its province code. */
+export const locateAdvised = (name: string, code = ''): Located[] => {
+  const named = saysCity(name) ? [] : provincesNamed(name);
+  if (named.length > 0) return named.map(overProvince);
+  const town = soleTown(name);
+  if (town && saysCity(name)) return [atTown(town)];
+  // The capital region's four districts have province codes of their own.
+  const coded = code.startsWith('13') ? provincesNamed('Metro Manila') : provincesCoded(code);
+  if (coded.length > 0) return coded.map(overProvince);
+  return [town ? atTown(town) : unplaced(name)];
+};
+
+/** Town names repeat across provinces, so each is matched within the one that it is listed under. */
+export const locateWarned = ({ name, towns }: NamedPlace, office: Office): Located[] => {
+  const provinces = saysCity(name) ? [] : provincesNamed(name);
+  if (provinces.length === 0) {
+    // What a city has in brackets are its districts.
+    const town = soleTown(name, office);
+    if (town) return [atTown(town)];
+    return towns.length > 0 ? towns.map((part) => unplaced(`${part} (${name})`)) : [unplaced(name)];
+  }
+  if (towns.length === 0) return provinces.map(overProvince);
+  return towns.map((townName) => {
+    const town =
+      provinces.flatMap((province) => province.townsNamed(townName))[0] ??
+      (saysCity(townName) ? soleTown(townName, office) : undefined);
+    return town ? atTown(town) : unplaced(townName, provinces[0].name);
+  });
+};

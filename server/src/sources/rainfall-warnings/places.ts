@@ -1,0 +1,36 @@
+import { squeeze } from '@tfm/core/text';
+
+/** A province with some of its towns, or with none for all of it. Now and then a city alone. */
+export interface NamedPlace {
+  name: string;
+  towns: string[];
+}
+
+/** Undoes hashtag spelling: `CityOfAlaminos`, `EnriqueB.Magalona`. */
+const spaced = (name: string): string =>
+  squeeze(name.replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 '))
+    .replace(/^(the )?((rest|portions?|parts?|whole|entire) (of )?)/i, '')
+    .replace(/^[.: ]+|[.: ]+$/g, '');
+
+/** Reads `#Iloilo(Oton, IloiloCity) and #Guimaras`. It is typed by hand, so brackets may not pair. */
+export const readPlaceList = (text: string): NamedPlace[] => {
+  const places: NamedPlace[] = [];
+  // A bracket within a bracket gives a town's other name.
+  const flat = text.replace(/\((?:[^()]|\([^()]*\))*\)/g, (list) =>
+    list.replace(/(?!^)\([^()]*\)/g, ''),
+  );
+  const parts = flat.split(/([(),;#&\n]|(?<![\p{L}-])and(?![\p{L}-]))/iu);
+  let open: NamedPlace | null = null;
+  for (let i = 0; i < parts.length; i += 2) {
+    const [name, mark] = [spaced(parts[i]), parts[i + 1]];
+    if (mark === '(') {
+      if (name) places.push({ name, towns: [] });
+      open = places.at(-1) ?? null;
+    } else if (name && open) open.towns.push(name);
+    else if (name) places.push({ name, towns: [] });
+    // A hashtag with no closing bracket ahead of it starts the next province.
+    if (mark === ')' || (mark === '#' && !/^[^(]*\)/.test(parts.slice(i + 2).join(''))))
+      open = null;
+  }
+  return places;
+};
