@@ -1,5 +1,10 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import type { Agency } from '../../agency';
 import type { World } from '../../world';
+import { modelAgencies } from './models';
+import { forecastPages } from './pages';
+import { weatherOf } from './weather';
 
-export const forecastAgencies = (world: World): Agency[] => [];
+export const forecastAgencies = (world: World): Agency[] => [
+  ...modelAgencies(weatherOf(world)),
+  forecastPages(world),
+];

@@ -1,0 +1,46 @@
+import type { Day } from '../schemas/forecast';
+import { DAY_MS, phDate, phDayStartMs } from '../time';
+import { roundTo } from '../units';
+import { chanceOfAnyPct, type Votes } from './ensemble';
+
+export interface SlotFigures extends Votes {
+  startMs: number;
+  endMs: number;
+  rainMm: number | null;
+  tempC: number | null;
+}
+
+const dayOf = (slots: readonly SlotFigures[], startMs: number): Day => {
+  const endMs = startMs + DAY_MS;
+  let coveredMs = 0;
+  let rainMm = 0;
+  for (const slot of slots) {
+    const sharedMs = Math.min(slot.endMs, endMs) - Math.max(slot.startMs, startMs);
+    if (sharedMs <= 0 || slot.rainMm === null) continue;
+    coveredMs += sharedMs;
+    rainMm += (slot.rainMm * sharedMs) / (slot.endMs - slot.startMs);
+  }
+  const starting = slots.filter((slot) => slot.startMs >= startMs && slot.startMs < endMs);
+  const tempsC = starting.map(({ tempC }) => tempC).filter((tempC) => tempC !== null);
+  return {
+    date: phDate(startMs),
+    partial: coveredMs < DAY_MS,
+    rainMm: coveredMs > 0 ? roundTo(rainMm, 1) : null,
+    chancePct: chanceOfAnyPct(starting),
+    minTempC: tempsC.length > 0 ? Math.min(...tempsC) : null,
+    maxTempC: tempsC.length > 0 ? Math.max(...tempsC) : null,
+  };
+};
+
+/**
+ * The Philippine days that the slots reach, from today on. The slot across midnight shares its
+ * rain by the hour; its chance and temperature belong to the day in which it starts.
+ */
+export const daysOf = (slots: readonly SlotFigures[], nowMs: number): Day[] => {
+  const reachMs = Math.max(...slots.map(({ endMs }) => endMs));
+  const days: Day[] = [];
+  for (let startMs = phDayStartMs(nowMs); startMs < reachMs; startMs += DAY_MS) {
+    days.push(dayOf(slots, startMs));
+  }
+  return days;
+};

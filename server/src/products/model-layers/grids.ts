@@ -1,0 +1,41 @@
+import { chancePctOf, FEWEST_MEMBERS, shownChancePct } from '@tfm/core/forecast/chance';
+import { countMembers } from '@tfm/core/forecast/ensemble';
+import { DAY_MS } from '@tfm/core/time';
+
+import { MODEL_POINTS } from '../forecast/model-grid';
+import { type ModelRun, type ModelSlot, SLOT_MS } from '../forecast/model-run';
+import type { ModelLayerId } from './definitions';
+
+/** Rounded as a town's forecast is, so that the map and the table agree. */
+const chanceGrid = ({ rain, members }: ModelSlot): Float32Array | undefined => {
+  if (!rain || members < FEWEST_MEMBERS) return undefined;
+  const values = new Float32Array(MODEL_POINTS);
+  for (let point = 0; point < MODEL_POINTS; point += 1) {
+    const chancePct = chancePctOf(countMembers(rain.wet[point]), countMembers(rain.present[point]));
+    values[point] = chancePct === null ? NaN : shownChancePct(chancePct);
+  }
+  return values;
+};
+
+/** Nothing unless all eight slots are there: part of a day would pass for a drier one. */
+const dayTotalGrid = ({ startMs }: ModelSlot, run: ModelRun): Float32Array | undefined => {
+  const totalMm = new Float32Array(MODEL_POINTS);
+  for (let timeMs = startMs; timeMs < startMs + DAY_MS; timeMs += SLOT_MS) {
+    const meanMm = run.slots.get(timeMs)?.rain?.meanMm;
+    if (!meanMm) return undefined;
+    for (let point = 0; point < MODEL_POINTS; point += 1) totalMm[point] += meanMm[point];
+  }
+  return totalMm;
+};
+
+/** What each layer shows from a slot's start; undefined where the run does not give it. */
+export const LAYER_GRIDS: Record<
+  ModelLayerId,
+  (slot: ModelSlot, run: ModelRun) => Float32Array | undefined
+> = {
+  temperature: ({ air }) => air.tempC,
+  pressure: ({ air }) => air.pressureHpa,
+  humidity: ({ air }) => air.humidityPct,
+  'chance-of-rain': chanceGrid,
+  'rain-forecast': dayTotalGrid,
+};

@@ -1,0 +1,43 @@
+import { nameKey } from '@tfm/core/places/names';
+
+import { type Town, TOWNS } from '../../places/towns';
+
+const townsIn = (province: string, ...names: string[]): Town[] =>
+  names.flatMap((name) =>
+    TOWNS.filter((town) => town.province === province && nameKey(town.name) === nameKey(name)),
+  );
+
+/** The page's places that are not one city. The first town of each carries its marker. */
+const AREAS = new Map(
+  Object.entries({
+    'Metro Manila': [
+      ...townsIn('Metro Manila', 'Manila'),
+      ...TOWNS.filter(({ province }) => province === 'Metro Manila'),
+    ],
+    'Metro Cebu': townsIn(
+      'Cebu',
+      ...['Cebu', 'Carcar', 'Compostela', 'Consolacion', 'Cordova', 'Danao', 'Lapu-Lapu'],
+      ...['Liloan', 'Mandaue', 'Minglanilla', 'Naga', 'San Fernando', 'Talisay'],
+    ),
+    'Metro Davao': [
+      ...townsIn('Davao del Sur', 'Davao', 'Digos', 'Santa Cruz'),
+      ...townsIn(
+        'Davao del Norte',
+        'Carmen',
+        'Panabo',
+        'Samal',
+        'Island Garden City of Samal',
+        'Tagum',
+      ),
+    ],
+    'Sbma (Olongapo)': townsIn('Zambales', 'Olongapo'),
+    'Kalayaan Group Of Islands': townsIn('Palawan', 'Kalayaan'),
+  }).map(([name, towns]) => [nameKey(name), towns]),
+);
+
+/** The towns that one of the page's places speaks for; none where its name fits no one city. */
+export const townsCoveredBy = (placeName: string): Town[] => {
+  const key = nameKey(placeName);
+  const cities = TOWNS.filter((town) => town.isCity && nameKey(town.name) === key);
+  return AREAS.get(key) ?? (cities.length === 1 ? cities : []);
+};
