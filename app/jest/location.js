@@ -1,0 +1,1 @@
+jest.mock('react-native-geolocation-service', () => ({ getCurrentPosition: jest.fn() }));

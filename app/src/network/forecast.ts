@@ -1,18 +1,36 @@
 import type { Position } from '@tfm/core/geo/position';
+import { isSamePosition } from '@tfm/core/places/chosen-position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 
-import { placesRecord } from '@/store/places';
+import { keepCopy, loadCopy } from '@/store/copies';
+import { onPlaceAdded, placesRecord, useSavedPlaces } from '@/store/places';
 
-import { type Endpoint, type Resource, useResource } from './resource';
+import { queryClient } from './query-client';
+import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
 
 const WHOLE_FORECAST_SLOTS = 40;
 
 /** A device's position must be rounded before it is passed here. */
-export const forecastEndpoint = ({ lat, lon }: Position): Endpoint<Forecast> => ({
-  path: `/forecast?lat=${lat}&lon=${lon}`,
-  essential: placesRecord.get().some((place) => place.lat === lat && place.lon === lon),
+export const forecastEndpoint = (position: Position): Endpoint<Forecast> => ({
+  path: `/forecast?lat=${position.lat}&lon=${position.lon}`,
+  essential: placesRecord.get().some((place) => isSamePosition(place, position)),
   isPartial: ({ slots }) => slots.length < WHOLE_FORECAST_SLOTS,
 });
 
-export const useForecast = (position: Position | null): Resource<Forecast> =>
-  useResource(position && forecastEndpoint(position));
+export const useForecast = (position: Position | null): Resource<Forecast> => {
+  // Saving the place changes its endpoint, which the next refresh has to follow.
+  useSavedPlaces();
+  return useResource(position && forecastEndpoint(position));
+};
+
+/** For pull-to-refresh on a screen of many parts: a forecast's warnings, or every saved place. */
+export const refreshShown = (): Promise<void> =>
+  queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+
+/** From the moment a place is saved, its forecast is held, and is among the last to be evicted. */
+onPlaceAdded(async (place) => {
+  const endpoint = forecastEndpoint(place);
+  const held = await loadCopy(endpoint.path);
+  if (held) await keepCopy(endpoint.path, held, true);
+  else await fetchCopy(endpoint);
+});

@@ -1,5 +1,31 @@
+import FailedIcon from 'lucide-static/icons/circle-alert.svg';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/common/Page';
+import { Strip } from '@/components/common/Strip';
+import { ChoosePlace } from '@/components/forecast/ChoosePlace';
+import { PlaceForecast } from '@/components/forecast/PlaceForecast';
+import { useChosenPlace } from '@/components/forecast/use-chosen-place';
+import type { ScreenProps } from '@/navigators/routes';
+import { useForecast } from '@/network/forecast';
 
-export const ForecastScreen = (): ReactElement => <Page title="Forecast" />;
+export const ForecastScreen = ({ route }: ScreenProps<'Forecast'>): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const { position, outside, badLink } = useChosenPlace(route.params);
+  const resource = useForecast(position);
+  return (
+    <Page dating={resource.dating}>
+      {badLink && <Strip tone="notice" icon={FailedIcon} text={t('badLink')} />}
+      {position ? (
+        <PlaceForecast
+          key={`${position.lat},${position.lon}`}
+          position={position}
+          resource={resource}
+        />
+      ) : (
+        <ChoosePlace reason={outside ? 'outside' : 'welcome'} />
+      )}
+    </Page>
+  );
+};

@@ -1,5 +1,85 @@
-import type { ReactElement } from 'react';
+import { squeeze } from '@tfm/core/text';
+import SearchIcon from 'lucide-static/icons/search.svg';
+import NoMatchIcon from 'lucide-static/icons/search-x.svg';
+import ClearIcon from 'lucide-static/icons/x.svg';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
+import { MARGIN } from '@/assets/theme';
+import { Glyph } from '@/components/common/Glyph';
+import { GlyphButton } from '@/components/common/GlyphButton';
+import { Loaded } from '@/components/common/Loaded';
+import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
+import { PageScroll } from '@/components/common/PageScroll';
+import { CityRow, openCity } from '@/components/places/CityRow';
+import { SearchShortcuts } from '@/components/places/SearchShortcuts';
+import { TextField } from '@/components/places/TextField';
+import { useCityMatches } from '@/network/cities';
 
-export const SearchScreen = (): ReactElement => <Page title="Search" />;
+const LONGEST_QUERY = 80;
+
+export const SearchScreen = (): ReactElement => {
+  const { t } = useTranslation(['places', 'common']);
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState('');
+  const query = squeeze(typed);
+  const matches = useCityMatches(query);
+
+  const clear = (): void => {
+    setTyped('');
+    field.current?.focus();
+  };
+
+  return (
+    <Page title={t('common:screen.Search')}>
+      <View style={styles.search}>
+        <TextField
+          ref={field}
+          label={t('search.field')}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => matches.best && openCity(matches.best)}
+          autoFocus
+          autoCapitalize="words"
+          enterKeyHint="search"
+          maxLength={LONGEST_QUERY}
+          leading={<Glyph icon={SearchIcon} size={20} />}
+          trailing={
+            typed !== '' && (
+              <GlyphButton icon={ClearIcon} label={t('search.clear')} onPress={clear} />
+            )
+          }
+        />
+      </View>
+      <PageScroll>
+        {query === '' ? (
+          <SearchShortcuts />
+        ) : (
+          <Loaded resource={matches} unavailable={t('search.unavailable')}>
+            {(cities) =>
+              cities.length > 0 ? (
+                <View role="group" aria-label={t('search.results')}>
+                  {cities.map((city) => (
+                    <CityRow key={city.id} city={city} />
+                  ))}
+                </View>
+              ) : (
+                <Notice
+                  icon={NoMatchIcon}
+                  title={t('search.none', { query })}
+                  detail={t('search.noneDetail')}
+                />
+              )
+            }
+          </Loaded>
+        )}
+      </PageScroll>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
+});

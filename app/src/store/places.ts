@@ -31,11 +31,21 @@ const insertAt = (places: SavedPlace[], index: number, place: SavedPlace): Saved
   ...places.slice(index),
 ];
 
+type AddedListener = (place: SavedPlace) => unknown;
+
+const addedListeners: AddedListener[] = [];
+
+/** Calls back for each place that the user adds, not for those read from the device at launch. */
+export const onPlaceAdded = (listener: AddedListener): void => void addedListeners.push(listener);
+
 /** Puts a place in at its `sortOrder`: a new one, or one whose deletion is undone. */
 export const insertPlace = (place: SavedPlace): SaveRefusal | null => {
   const refusal = refusalToSave(placesRecord.get(), place);
-  if (!refusal) void arrange((places) => insertAt(places, place.sortOrder, place));
-  return refusal;
+  if (refusal) return refusal;
+  void arrange((places) => insertAt(places, place.sortOrder, place)).then(() =>
+    addedListeners.forEach((listener) => listener(place)),
+  );
+  return null;
 };
 
 export const savePlace = ({

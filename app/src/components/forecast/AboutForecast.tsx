@@ -1,0 +1,65 @@
+import { WET_SLOT_MM } from '@tfm/core/forecast/chance';
+import {
+  LIKELY_FROM_PCT,
+  POSSIBLE_FROM_PCT,
+  RAIN_CLASS_FROM_MM_PER_HOUR,
+  RAIN_CLASSES,
+} from '@tfm/core/forecast/rain-class';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { rainColorOf } from '@/assets/sky-colors';
+import { useTheme } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { SkySymbol } from './SkySymbol';
+import { useSpeaker } from './use-speaker';
+
+const Heading = ({ text }: { text: string }): ReactElement => (
+  <ThemedText role="heading" bold color="ink" style={styles.heading}>
+    {text}
+  </ThemedText>
+);
+
+/** What the figures and symbols mean. */
+export const AboutForecast = (): ReactElement => {
+  const { t, format } = useSpeaker();
+  const theme = useTheme();
+  return (
+    <>
+      <Heading text={t('about.chanceTitle')} />
+      <ThemedText>{t('about.chance', { amount: format.rain(WET_SLOT_MM) })}</ThemedText>
+      <ThemedText>
+        {t('about.dayChance', { likely: LIKELY_FROM_PCT, possible: POSSIBLE_FROM_PCT })}
+      </ThemedText>
+      <Heading text={t('about.amountTitle')} />
+      <ThemedText>{t('about.amount')}</ThemedText>
+      <Heading text={t('about.strengthTitle')} />
+      {RAIN_CLASSES.map((name) => (
+        <View key={name} accessible style={styles.legend}>
+          <SkySymbol kind={name} night={false} size={36} />
+          <View style={styles.words}>
+            <ThemedText>{t(`sky.${name}`)}</ThemedText>
+            <ThemedText variant="caption">
+              {name === 'light'
+                ? t('about.below', { rate: RAIN_CLASS_FROM_MM_PER_HOUR.moderate })
+                : t('about.from', { rate: RAIN_CLASS_FROM_MM_PER_HOUR[name] })}
+            </ThemedText>
+          </View>
+          <View style={[styles.swatch, { backgroundColor: rainColorOf(theme, name) }]} />
+        </View>
+      ))}
+      <ThemedText>{t('about.strip')}</ThemedText>
+      <Heading text={t('about.missingTitle')} />
+      <ThemedText>{t('about.missing')}</ThemedText>
+      <ThemedText bold>{t('about.official')}</ThemedText>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 4, marginBottom: -8 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1 },
+  swatch: { width: 20, height: 20, borderRadius: 4 },
+});

@@ -1,0 +1,70 @@
+import { isWet, rainProspect } from '@tfm/core/forecast/rain-class';
+import { slotSky } from '@tfm/core/forecast/sky';
+import { SLOTS_A_DAY, slotsAhead } from '@tfm/core/forecast/timeline';
+import type { Forecast } from '@tfm/core/schemas/forecast';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ON_BACKDROP } from '@/assets/sky-colors';
+import { RADIUS } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { chanceText, slotSentence, slotTime } from './row-words';
+import { SkySymbol } from './SkySymbol';
+import { useSpeaker } from './use-speaker';
+
+/** The next 24 hours, sideways. Slots with rain are lit, so that a spell shows as one shape. */
+export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement => {
+  const speaker = useSpeaker();
+  const { t, format, nowMs } = speaker;
+  const slots = slotsAhead(forecast.slots, nowMs).slice(0, SLOTS_A_DAY + 1);
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.scroll}
+    >
+      <View role="list" aria-label={t('now.hours')} style={styles.hours}>
+        {slots.map((slot) => {
+          const likely = rainProspect(slot) === 'likely';
+          return (
+            <View
+              key={slot.start}
+              accessible
+              role="listitem"
+              aria-label={slotSentence(slot, speaker)}
+              style={[styles.slot, isWet(slot) && styles.wet]}
+            >
+              <ThemedText variant="caption" color="white">
+                {slotTime(slot, speaker)}
+              </ThemedText>
+              <SkySymbol {...slotSky(slot, forecast.place)} size={36} onBackdrop />
+              <ThemedText color="white">{format.temperature(slot.tempC)}</ThemedText>
+              <ThemedText variant="caption" color="white" bold={likely}>
+                {chanceText(slot.chancePct, speaker)}
+              </ThemedText>
+              <ThemedText variant="caption" color="white" bold={likely}>
+                {format.rain(slot.rainMm)}
+              </ThemedText>
+            </View>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 1 },
+  hours: { flexGrow: 1, flexDirection: 'row', gap: 2, padding: 8 },
+  slot: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: 62,
+    paddingHorizontal: 6,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+  },
+  wet: { backgroundColor: ON_BACKDROP.wetSlot },
+});

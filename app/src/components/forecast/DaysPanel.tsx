@@ -1,0 +1,95 @@
+import { daysAhead } from '@tfm/core/forecast/timeline';
+import type { Dating } from '@tfm/core/freshness';
+import type { Forecast } from '@tfm/core/schemas/forecast';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN } from '@/assets/theme';
+import { AgeLabel } from '@/components/common/AgeLabel';
+import { ChoicePills } from '@/components/common/ChoicePills';
+import { ExplainButton } from '@/components/common/ExplainButton';
+import { LoadingRows } from '@/components/common/LoadingRows';
+import { Notice } from '@/components/common/Notice';
+import { SectionBand } from '@/components/common/SectionBand';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { AboutForecast } from './AboutForecast';
+import { DayRow } from './DayRow';
+import { DaySheet } from './DaySheet';
+import { useSpeaker } from './use-speaker';
+
+const VIEWS = ['table', 'chart'] as const;
+type DaysView = (typeof VIEWS)[number];
+
+/** Forty slots reach into a sixth day. That stub is left to the chart and the day sheet. */
+const DAY_ROWS = 5;
+
+const ChartUnavailable = (): ReactElement => (
+  <Notice title={useSpeaker().t('days.chartUnavailable')} />
+);
+
+// The chart library is large, and a launch does not need it.
+const ForecastChart = lazy(() =>
+  import('./ForecastChart').then(
+    (module) => ({ default: module.ForecastChart }),
+    () => ({ default: ChartUnavailable }),
+  ),
+);
+
+interface Props {
+  forecast: Forecast;
+  dating: Dating | null;
+}
+
+/** The model's days, as rows or as a chart. Either opens a day's slots. */
+export const DaysPanel = ({ forecast, dating }: Props): ReactElement => {
+  const { t, nowMs } = useSpeaker();
+  const [view, setView] = useState<DaysView>('table');
+  const [openDate, setOpenDate] = useState<string | null>(null);
+  const { place, model } = forecast;
+  const days = daysAhead(forecast, nowMs);
+  const openIndex = days.findIndex(({ date }) => date === openDate);
+  const hasNoChance = forecast.slots.every(({ chancePct }) => chancePct === null);
+
+  return (
+    <>
+      {days.length > 0 && (
+        <SectionBand title={t('days.title')}>
+          <ChoicePills<DaysView>
+            label={t('days.view')}
+            choices={VIEWS}
+            value={view}
+            labelOf={(choice) => t(`days.${choice}`)}
+            onChange={setView}
+          />
+          <ExplainButton title={t('about.title')}>
+            <AboutForecast />
+          </ExplainButton>
+        </SectionBand>
+      )}
+      {view === 'chart' && days.length > 0 ? (
+        <Suspense fallback={<LoadingRows height={110} />}>
+          <ForecastChart days={days} place={place} onOpenDay={setOpenDate} />
+        </Suspense>
+      ) : (
+        days
+          .slice(0, DAY_ROWS)
+          .map((day) => (
+            <DayRow key={day.date} day={day} place={place} onPress={() => setOpenDate(day.date)} />
+          ))
+      )}
+      <View style={styles.source}>
+        {hasNoChance && <ThemedText variant="caption">{t('noChance')}</ThemedText>}
+        <ThemedText variant="caption">{t('guidance', { model: model.name })}</ThemedText>
+        <AgeLabel dating={dating} />
+      </View>
+      {openIndex >= 0 && (
+        <DaySheet days={days} index={openIndex} place={place} onOpen={setOpenDate} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  source: { gap: 2, paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 20 },
+});

@@ -1,0 +1,152 @@
+import { midnightMsOf, outlookDaysAhead } from '@tfm/core/forecast/timeline';
+import type { CityOutlook, Forecast, Synopsis } from '@tfm/core/schemas/forecast';
+import { HOUR_MS } from '@tfm/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { Card, CardGrid } from '@/components/common/Card';
+import { SectionBand } from '@/components/common/SectionBand';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { officialDaySentence, shortDayName } from './row-words';
+import { useSpeaker } from './use-speaker';
+
+/** PAGASA issues the cities daily and the synopsis twice a day. Two more hours are allowed. */
+const OVERDUE_AFTER_MS = { city: 26 * HOUR_MS, synopsis: 14 * HOUR_MS };
+
+interface HeadingProps {
+  title: string;
+  issuedAt: string;
+  overdueAfterMs: number;
+}
+
+const Heading = ({ title, issuedAt, overdueAfterMs }: HeadingProps): ReactElement => {
+  const { t, format, nowMs } = useSpeaker();
+  const { colors } = useTheme();
+  const issuedMs = Date.parse(issuedAt);
+  return (
+    <View>
+      <ThemedText role="heading" bold color="ink">
+        {title}
+      </ThemedText>
+      <ThemedText variant="caption">
+        {t('official.issued', { time: `${format.date(issuedMs)}, ${format.time(issuedMs)}` })}
+      </ThemedText>
+      {nowMs > issuedMs + overdueAfterMs && (
+        <ThemedText
+          variant="caption"
+          color="noticeInk"
+          style={[styles.overdue, { backgroundColor: colors.noticeFill }]}
+        >
+          {t('official.overdue')}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
+  const speaker = useSpeaker();
+  const { t, format, nowMs } = speaker;
+  const rule = { borderColor: useTheme().colors.hairline };
+  return (
+    <Card>
+      <Heading
+        title={t('official.city', { name: outlook.name })}
+        issuedAt={outlook.issuedAt}
+        overdueAfterMs={OVERDUE_AFTER_MS.city}
+      />
+      <View role="list">
+        {outlookDaysAhead(outlook, nowMs).map((day) => (
+          <View
+            key={day.date}
+            accessible
+            role="listitem"
+            aria-label={officialDaySentence(day, speaker)}
+            style={[styles.entry, rule]}
+          >
+            <View style={styles.figures}>
+              <ThemedText variant="caption" color="text" bold style={styles.day}>
+                {shortDayName(midnightMsOf(day.date), speaker)}
+              </ThemedText>
+              <ThemedText variant="caption" color="text">
+                {format.temperature(day.minTempC)} / {format.temperature(day.maxTempC)}
+              </ThemedText>
+              <ThemedText variant="caption" color="text" bold style={styles.chance}>
+                {format.percent(day.chancePct)}
+              </ThemedText>
+            </View>
+            <ThemedText variant="caption">{day.wording}</ThemedText>
+          </View>
+        ))}
+      </View>
+      <ThemedText variant="small">{t('official.cityNote')}</ThemedText>
+    </Card>
+  );
+};
+
+const SynopsisCard = ({ synopsis }: { synopsis: Synopsis }): ReactElement => {
+  const { t } = useSpeaker();
+  const rule = { borderColor: useTheme().colors.hairline };
+  return (
+    <Card>
+      <Heading
+        title={t('official.synopsis')}
+        issuedAt={synopsis.issuedAt}
+        overdueAfterMs={OVERDUE_AFTER_MS.synopsis}
+      />
+      <ThemedText selectable>{synopsis.text}</ThemedText>
+      <View>
+        {synopsis.conditions.map(({ place, condition, cause, impacts }, row) => (
+          <View key={row} accessible style={[styles.entry, rule]}>
+            <ThemedText variant="caption" color="text" bold>
+              {place}
+            </ThemedText>
+            <ThemedText variant="caption" color="text">
+              {condition}
+            </ThemedText>
+            {cause ? (
+              <ThemedText variant="caption">{t('official.cause', { cause })}</ThemedText>
+            ) : null}
+            {impacts ? (
+              <ThemedText variant="caption">{t('official.impacts', { impacts })}</ThemedText>
+            ) : null}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+/** PAGASA's own words and figures, as issued, in cards that keep them apart from the model's. */
+export const OfficialOutlook = ({ outlook }: Pick<Forecast, 'outlook'>): ReactElement => {
+  const { t, nowMs } = useSpeaker();
+  const { synopsis } = outlook;
+  const city =
+    outlook.city && outlookDaysAhead(outlook.city, nowMs).length > 0 ? outlook.city : null;
+  return (
+    <View role="region" aria-label={t('official.title')}>
+      <SectionBand title={t('official.title')} />
+      {city || synopsis ? (
+        <CardGrid>
+          {city && <CityCard outlook={city} />}
+          {synopsis && <SynopsisCard synopsis={synopsis} />}
+        </CardGrid>
+      ) : (
+        <ThemedText color="secondary" style={styles.none}>
+          {t('official.none')}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overdue: { alignSelf: 'flex-start', paddingHorizontal: 6, borderRadius: 4, overflow: 'hidden' },
+  entry: { paddingVertical: 8, borderTopWidth: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  day: { flexGrow: 1 },
+  chance: { minWidth: 40, textAlign: 'right' },
+  none: { padding: MARGIN.page },
+});

@@ -1,0 +1,72 @@
+import type { Position } from '@tfm/core/geo/position';
+import type { Forecast } from '@tfm/core/schemas/forecast';
+import StaleIcon from 'lucide-static/icons/history.svg';
+import { type ReactElement, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN } from '@/assets/theme';
+import { useFreshness } from '@/components/common/AgeLabel';
+import { Loaded } from '@/components/common/Loaded';
+import { PageScroll } from '@/components/common/PageScroll';
+import { Strip } from '@/components/common/Strip';
+import { ThemedText } from '@/components/common/ThemedText';
+import { PlaceWarnings } from '@/components/hazards/PlaceWarnings';
+import { StormApproach } from '@/components/typhoon/StormApproach';
+import { refreshShown } from '@/network/forecast';
+import type { Resource } from '@/network/resource';
+
+import { BareHeader } from './BareHeader';
+import { DaysPanel } from './DaysPanel';
+import { OfficialOutlook } from './OfficialOutlook';
+import { SkyHeader } from './SkyHeader';
+import { usePlaceTitle } from './use-place-title';
+
+interface Props {
+  position: Position;
+  resource: Resource<Forecast>;
+}
+
+export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const format = useFormat();
+  const { data, dating, loading } = resource;
+  const title = usePlaceTitle(position, resource);
+  const freshness = useFreshness(dating);
+  // The header is drawn first, on its own: on a slow phone it is the part that is waited for.
+  const headerDrawn = useDeferredValue(data !== undefined, false);
+
+  return (
+    <PageScroll onRefresh={refreshShown}>
+      {freshness?.state === 'stale' && (
+        <Strip
+          tone="notice"
+          icon={StaleIcon}
+          text={t('stale', { age: format.age(freshness.ageMs) })}
+        />
+      )}
+      {!data && <BareHeader position={position} title={title} loading={loading} />}
+      <Loaded resource={resource} unavailable={t('unavailable')}>
+        {(forecast) => (
+          <>
+            <SkyHeader forecast={forecast} dating={dating} position={position} title={title} />
+            {headerDrawn && (
+              <>
+                <StormApproach place={position} />
+                <PlaceWarnings city={forecast.place} />
+                <DaysPanel forecast={forecast} dating={dating} />
+                <OfficialOutlook outlook={forecast.outlook} />
+                <ThemedText variant="small" style={styles.credits}>
+                  {forecast.credits.join(' · ')}
+                </ThemedText>
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </PageScroll>
+  );
+};
+
+const styles = StyleSheet.create({ credits: { paddingHorizontal: MARGIN.page } });

@@ -1,0 +1,74 @@
+import type { ChartRange } from '@tfm/core/forecast/chart-range';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+
+import { useTheme } from '@/assets/theme';
+
+export const PLOT_HEIGHT = 84;
+/** The library leaves this much above its plot. */
+const LIBRARY_HEADROOM = 10;
+const BAR_GAP = 1.5;
+
+export interface PlotProps {
+  /** One for each slot; null where it is not known. */
+  values: (number | null)[];
+  range: ChartRange;
+  /** One colour draws a line. One for each value draws bars. */
+  color: string | string[];
+  slotWidth: number;
+}
+
+/** The marks of one series and nothing else: its axes are drawn around it, in the app's own text. */
+export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactElement => {
+  const { colors } = useTheme();
+  const bare = {
+    height: PLOT_HEIGHT,
+    width: slotWidth * values.length,
+    maxValue: range.max - range.min,
+    noOfSections: 2,
+    endSpacing: 0,
+    hideAxesAndRules: true,
+    yAxisLabelWidth: 0,
+    yAxisThickness: 0,
+    xAxisThickness: 0,
+    disableScroll: true,
+  };
+  return (
+    <View aria-hidden style={styles.plot}>
+      {typeof color === 'string' ? (
+        <LineChart
+          {...bare}
+          data={values.map((value) => ({ value: value === null ? undefined : value - range.min }))}
+          interpolateMissingValues={false}
+          initialSpacing={slotWidth / 2}
+          spacing={slotWidth}
+          color={color}
+          thickness={2}
+          dataPointsColor={color}
+          dataPointsRadius={1.75}
+        />
+      ) : (
+        <BarChart
+          {...bare}
+          // An empty place reads as dry, so a missing amount is a grey column instead.
+          data={values.map((value, slot) =>
+            value === null
+              ? { value: range.max, frontColor: `${colors.unknown}40` }
+              : { value, frontColor: color[slot] },
+          )}
+          initialSpacing={BAR_GAP / 2}
+          barWidth={slotWidth - BAR_GAP}
+          spacing={BAR_GAP}
+          barBorderTopLeftRadius={2}
+          barBorderTopRightRadius={2}
+          disablePress
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  plot: { position: 'absolute', left: 0, right: 0, top: -LIBRARY_HEADROOM, pointerEvents: 'none' },
+});

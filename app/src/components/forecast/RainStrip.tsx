@@ -1,0 +1,40 @@
+import { isWet, rainProspect, rainRank, slotRainClass } from '@tfm/core/forecast/rain-class';
+import type { Slot } from '@tfm/core/schemas/forecast';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { rainColorOf } from '@/assets/sky-colors';
+import { type Theme, useTheme } from '@/assets/theme';
+
+const HEIGHT = { flat: 3, lightest: 7, step: 3.25, full: 20 };
+
+const cellOf = (slot: Slot | null, theme: Theme): ViewStyle => {
+  if (!slot) return {};
+  if (rainProspect(slot) === 'dry') {
+    return { height: HEIGHT.flat, backgroundColor: theme.colors.hairline };
+  }
+  const rainClass = isWet(slot) ? slotRainClass(slot) : null;
+  return rainClass
+    ? {
+        height: HEIGHT.lightest + HEIGHT.step * rainRank(rainClass),
+        backgroundColor: rainColorOf(theme, rainClass),
+      }
+    : { height: HEIGHT.lightest, backgroundColor: theme.colors.unknown };
+};
+
+/** A day's rain, a cell for each slot: taller and deeper when heavier, blank when not covered. */
+export const RainStrip = ({ slots }: { slots: (Slot | null)[] }): ReactElement => {
+  const theme = useTheme();
+  return (
+    <View aria-hidden style={styles.strip}>
+      {slots.map((slot, place) => (
+        <View key={place} style={[styles.cell, cellOf(slot, theme)]} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT.full },
+  cell: { flex: 1, borderRadius: 2 },
+});

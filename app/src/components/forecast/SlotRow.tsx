@@ -1,0 +1,99 @@
+import { heatClass } from '@tfm/core/forecast/heat-index';
+import { slotSky } from '@tfm/core/forecast/sky';
+import { startMsOf } from '@tfm/core/forecast/timeline';
+import type { Position } from '@tfm/core/geo/position';
+import type { Slot } from '@tfm/core/schemas/forecast';
+import HumidityIcon from 'lucide-static/icons/droplets.svg';
+import HeatIcon from 'lucide-static/icons/thermometer-sun.svg';
+import WindIcon from 'lucide-static/icons/wind.svg';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { type Drawing, Glyph } from '@/components/common/Glyph';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { chanceText, wholeSlotSentence } from './row-words';
+import { SkySymbol } from './SkySymbol';
+import { useIsCramped } from './use-is-cramped';
+import { useSpeaker } from './use-speaker';
+
+/** Gusts below this are not worth the room. */
+const NOTABLE_GUST_KPH = 40;
+
+const Detail = ({ icon, parts }: { icon: Drawing; parts: (string | false)[] }): ReactElement => (
+  <View style={styles.detail}>
+    <Glyph icon={icon} size={14} color="secondary" />
+    <ThemedText variant="small" style={styles.shrink}>
+      {parts.filter(Boolean).join(', ')}
+    </ThemedText>
+  </View>
+);
+
+/** Everything that is known of three hours. */
+export const SlotRow = ({ slot, place }: { slot: Slot; place: Position }): ReactElement => {
+  const speaker = useSpeaker();
+  const { t, format } = speaker;
+  const { colors } = useTheme();
+  const cramped = useIsCramped();
+  const sky = slotSky(slot, place);
+  const heat = slot.heatIndexC === null ? null : heatClass(slot.heatIndexC);
+  const gusty = (slot.gustKph ?? 0) >= NOTABLE_GUST_KPH;
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={wholeSlotSentence(slot, speaker)}
+      style={[styles.row, { borderColor: colors.hairline }]}
+    >
+      <View style={styles.line}>
+        <View style={cramped ? styles.wideTime : styles.time}>
+          <ThemedText bold color="ink">
+            {format.hour(startMsOf(slot))}
+          </ThemedText>
+          <ThemedText>{format.temperature(slot.tempC)}</ThemedText>
+        </View>
+        <SkySymbol {...sky} size={40} />
+        <View style={cramped ? styles.wideRain : styles.rain}>
+          <ThemedText>{t(`sky.${sky.kind}`)}</ThemedText>
+          <ThemedText variant="caption">
+            {chanceText(slot.chancePct, speaker)}
+            {' · '}
+            <ThemedText variant="caption" color="text" bold>
+              {format.rain(slot.rainMm)}
+            </ThemedText>
+            {slot.rainUpToMm
+              ? `, ${t('figure.upTo', { amount: format.rain(slot.rainUpToMm) })}`
+              : null}
+          </ThemedText>
+        </View>
+      </View>
+      <View style={styles.details}>
+        <Detail
+          icon={HeatIcon}
+          parts={[format.temperature(slot.heatIndexC), heat !== null && t(`heat.${heat}`)]}
+        />
+        <Detail
+          icon={WindIcon}
+          parts={[
+            format.wind(slot.windKph),
+            gusty && t('figure.gusts', { speed: format.wind(slot.gustKph) }),
+          ]}
+        />
+        <Detail icon={HumidityIcon} parts={[format.percent(slot.humidityPct)]} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: 4, marginHorizontal: MARGIN.page, paddingVertical: 10, borderTopWidth: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  time: { flex: 1 },
+  rain: { flex: 4 },
+  wideTime: { flexGrow: 1, flexDirection: 'row', gap: 16 },
+  wideRain: { width: '100%' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import type { Rain, RainSpell, RainSummary } from '@tfm/core/forecast/rain-summary';
+import { DAY_MS, phDate } from '@tfm/core/time';
+import type { TFunction } from 'i18next';
+
+import type { Format } from '@/assets/format';
+
+export interface Speaker {
+  t: TFunction<'forecast'>;
+  format: Format;
+  nowMs: number;
+}
+
+export interface RainSentence {
+  main: string;
+  /** Worse rain further on. It goes wherever `main` goes. */
+  later: string | null;
+}
+
+/** Keeps a figure and its unit on one line. */
+const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
+
+/** `2 PM`, `2 AM tomorrow`, `8 AM on Thursday` */
+export const hourAndDay = (ms: number, { t, format, nowMs }: Speaker): string => {
+  const hour = unbroken(format.hour(ms));
+  if (phDate(ms) === phDate(nowMs)) return hour;
+  if (phDate(ms) === phDate(nowMs + DAY_MS)) return t('when.tomorrow', { hour });
+  return t('when.weekday', { hour, weekday: format.weekday(ms) });
+};
+
+const nameOf = ({ rainClass }: Rain, { t }: Speaker): string =>
+  rainClass ? t(`sky.${rainClass}`) : t('summary.rain');
+
+const spellSentence = (spell: RainSpell, speaker: Speaker): string => {
+  const { t, format } = speaker;
+  const { prospect, fromMs, untilMs, underWay, rainMm } = spell;
+  const [closedForm, openForm] = underWay
+    ? (['until', 'now'] as const)
+    : (['between', 'from'] as const);
+  const withinOneDay = untilMs !== null && phDate(fromMs) === phDate(untilMs);
+  const text = t(`summary.${prospect}.${untilMs === null ? openForm : closedForm}`, {
+    rain: nameOf(spell, speaker),
+    from: withinOneDay ? unbroken(format.hour(fromMs)) : hourAndDay(fromMs, speaker),
+    until: untilMs === null ? '' : hourAndDay(untilMs, speaker),
+  });
+  if (!rainMm) return t('summary.plain', { spell: text });
+  // "About 4.3 mm" would claim more than the model knows.
+  const amount = unbroken(format.rain(rainMm < 1 ? rainMm : Math.round(rainMm)));
+  return t(untilMs === null ? 'summary.orMore' : 'summary.about', { spell: text, amount });
+};
+
+const laterSentence = (rain: Rain & { withinSpell?: boolean }, speaker: Speaker): string =>
+  speaker.t('summary.plain', {
+    spell: speaker.t(`summary.${rain.prospect}.${rain.withinSpell ? 'around' : 'from'}`, {
+      rain: nameOf(rain, speaker),
+      from: hourAndDay(rain.fromMs, speaker),
+    }),
+  });
+
+const mainSentence = (summary: RainSummary, speaker: Speaker): string => {
+  const { t } = speaker;
+  switch (summary.kind) {
+    case 'rain':
+      return spellSentence(summary, speaker);
+    case 'dry':
+      return t(summary.trace ? 'summary.trace' : 'summary.dry');
+    case 'dry-then-unknown':
+      return t('summary.dryThenUnknown', { until: hourAndDay(summary.untilMs, speaker) });
+    case 'unknown':
+      return t('summary.unknown');
+    case 'run-out':
+      return t('summary.runOut');
+  }
+};
+
+/** `rainingAt` names a station that measures rain now, which outranks a model that has none. */
+export const rainSentence = (
+  summary: RainSummary,
+  rainingAt: string | null,
+  speaker: Speaker,
+): RainSentence => {
+  const main = mainSentence(summary, speaker);
+  const later = 'later' in summary && summary.later ? laterSentence(summary.later, speaker) : null;
+  if (rainingAt === null || (summary.kind === 'rain' && summary.underWay)) return { main, later };
+  const stillTrue = summary.kind === 'rain' ? [main, later] : [later];
+  return {
+    main: speaker.t('summary.measured', { station: rainingAt }),
+    later: stillTrue.filter(Boolean).join(' ') || null,
+  };
+};

@@ -1,0 +1,35 @@
+import type { City } from '@tfm/core/schemas/cities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ListRow } from '@/components/common/ListRow';
+import { SaveButton } from '@/components/common/SaveButton';
+import { showForecast } from '@/navigators/navigation';
+import { rememberSearch } from '@/store/recent-searches';
+
+export const openCity = (city: City): void => {
+  Keyboard.dismiss();
+  void rememberSearch(city);
+  showForecast(city);
+};
+
+/** A town with its province, and a star to save it. */
+export const CityRow = ({ city }: { city: City }): ReactElement => {
+  const { t } = useTranslation('places');
+  const { name, province, lat, lon } = city;
+  const fullName = t('fullName', { name, province });
+  return (
+    <ListRow
+      title={fullName}
+      trailing={null}
+      onPress={() => openCity(city)}
+      actions={
+        <SaveButton
+          label={t('saveNamed', { name: fullName })}
+          place={{ kind: 'city', name, province, lat, lon, stationId: null }}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,63 @@
+import {
+  MAX_LABEL_CHARS,
+  placeLabel,
+  readLabel,
+  type SavedPlace,
+} from '@tfm/core/places/saved-place';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN } from '@/assets/theme';
+import { ActionButton } from '@/components/common/ActionButton';
+import { changePlace } from '@/store/places';
+
+import { TextField } from './TextField';
+
+interface Props {
+  place: SavedPlace;
+  onClose(): void;
+}
+
+/** Renames a place in its own row, where no stray tap can dismiss what is typed. */
+export const RenameForm = ({ place, onClose }: Props): ReactElement => {
+  const { t } = useTranslation(['places', 'common']);
+  const [typed, setTyped] = useState(placeLabel(place));
+  const [submitted, setSubmitted] = useState(false);
+  const read = readLabel(typed);
+  // An empty field is only a fault once it is submitted: everyone clears it to start again.
+  const problem = 'problem' in read && (submitted || read.problem !== 'empty') && read.problem;
+
+  const submit = (): void => {
+    setSubmitted(true);
+    if ('problem' in read) return;
+    void changePlace(place.id, { customLabel: read.label === place.name ? null : read.label });
+    onClose();
+  };
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label={t('label.field')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={problem ? t(`label.${problem}`, { max: MAX_LABEL_CHARS }) : null}
+        placeholder={place.name}
+        autoFocus
+        selectTextOnFocus
+        submitBehavior="submit"
+        enterKeyHint="done"
+      />
+      <View style={styles.buttons}>
+        <ActionButton label={t('common:cancel')} onPress={onClose} />
+        <ActionButton primary label={t('common:save')} onPress={submit} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: { gap: 12, padding: MARGIN.page },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+});

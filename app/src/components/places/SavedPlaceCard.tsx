@@ -1,0 +1,91 @@
+import { placeLabel, type SavedPlace } from '@tfm/core/places/saved-place';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN } from '@/assets/theme';
+import { PlaceAlertRow } from '@/components/alerts/PlaceAlertRow';
+import { Card } from '@/components/common/Card';
+import { Tappable } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+import { SkySymbol } from '@/components/forecast/SkySymbol';
+import { useNextRain } from '@/components/forecast/use-next-rain';
+import { showForecast, useStack } from '@/navigators/navigation';
+
+import { PlaceActions } from './PlaceActions';
+import { RenameForm } from './RenameForm';
+
+const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
+  const { t } = useTranslation('places');
+  const format = useFormat();
+  const stack = useStack();
+  const { sky, tempC, text } = useNextRain(place);
+  const { name, province, customLabel, stationId } = place;
+  const cityDetail = customLabel ? t('fullName', { name, province }) : province;
+  const stationDetail = customLabel ? t('saved.stationNamed', { name }) : t('saved.station');
+  const open = (): void =>
+    stationId === null ? showForecast(place) : stack.navigate('Sensor', { id: stationId });
+
+  return (
+    <Tappable onPress={open} style={styles.summary}>
+      <View style={styles.heading}>
+        <View style={styles.name}>
+          <ThemedText variant="title" role={undefined}>
+            {placeLabel(place)}
+          </ThemedText>
+          <ThemedText variant="caption">
+            {place.kind === 'station' ? stationDetail : cityDetail}
+          </ThemedText>
+        </View>
+        {sky && <SkySymbol {...sky} size={40} />}
+        {tempC !== null && (
+          <ThemedText variant="figure" maxScale={1}>
+            {format.temperature(tempC)}
+          </ThemedText>
+        )}
+      </View>
+      <ThemedText color={sky ? 'text' : 'secondary'}>{text}</ThemedText>
+    </Tappable>
+  );
+};
+
+interface Props {
+  place: SavedPlace;
+  index: number;
+  isLast: boolean;
+  editing: boolean;
+}
+
+/** A saved place with its next rain, over its alert switch or, while editing, its actions. */
+export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement => {
+  const { place } = position;
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <Card role="group" aria-label={placeLabel(place)} style={styles.card}>
+      {renaming ? (
+        <RenameForm place={place} onClose={() => setRenaming(false)} />
+      ) : (
+        <>
+          <Summary place={place} />
+          {editing ? (
+            <PlaceActions {...position} onRename={() => setRenaming(true)} />
+          ) : (
+            <View style={styles.alert}>
+              <PlaceAlertRow place={place} />
+            </View>
+          )}
+        </>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  summary: { gap: 6, paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1 },
+  // The card's edge takes the place of the row's own hairline.
+  alert: { marginBottom: -1 },
+});

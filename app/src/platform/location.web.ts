@@ -1,0 +1,13 @@
+import { type Location, LOCATION_TIMING } from './location.types';
+
+export const location: Location = {
+  read: () =>
+    new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(
+        ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+        (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
+        LOCATION_TIMING,
+      ),
+    ),
+  openSettings: null,
+};

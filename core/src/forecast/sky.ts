@@ -1,0 +1,52 @@
+import type { Position } from '../geo/position';
+import type { Slot } from '../schemas/forecast';
+import { isWet, type RainClass, rainProspect, slotRainClass } from './rain-class';
+import { worstSlot } from './rain-summary';
+import { isNight } from './sun';
+import { endMsOf, startMsOf } from './timeline';
+
+const PARTLY_CLOUDY_FROM_PCT = 25;
+const CLOUDY_FROM_PCT = 75;
+
+/** `showers` is light rain that is only possible; `dry` is no rain under cloud that is not known. */
+export type SkyKind =
+  'clear' | 'partly-cloudy' | 'cloudy' | 'showers' | RainClass | 'dry' | 'unknown';
+
+export interface Sky {
+  kind: SkyKind;
+  night: boolean;
+}
+
+const cloudKind = (cloudPct: number | null): SkyKind => {
+  if (cloudPct === null) return 'dry';
+  if (cloudPct >= CLOUDY_FROM_PCT) return 'cloudy';
+  return cloudPct >= PARTLY_CLOUDY_FROM_PCT ? 'partly-cloudy' : 'clear';
+};
+
+export const skyKindOf = (slot: Slot): SkyKind => {
+  const prospect = rainProspect(slot);
+  if (prospect === 'unknown') return 'unknown';
+  if (prospect === 'dry') return cloudKind(slot.cloudPct);
+  const rainClass = slotRainClass(slot) ?? 'light';
+  return prospect === 'possible' && rainClass === 'light' ? 'showers' : rainClass;
+};
+
+/** By day or by night as the sun stands in the middle of the slot. */
+export const slotSky = (slot: Slot, place: Position): Sky => ({
+  kind: skyKindOf(slot),
+  night: isNight(place, (startMsOf(slot) + endMsOf(slot)) / 2),
+});
+
+/** A day goes by its worst rain; a dry one by its cloud while the sun is up. */
+export const daySky = (slots: readonly Slot[], place: Position): Sky => {
+  const daylight = slots.filter((slot) => !slotSky(slot, place).night);
+  const night = daylight.length === 0;
+  const wet = slots.filter(isWet);
+  if (wet.length > 0) return { kind: skyKindOf(worstSlot(wet)), night };
+  if (slots.length === 0 || slots.some((slot) => rainProspect(slot) === 'unknown')) {
+    return { kind: 'unknown', night };
+  }
+  const clouds = (night ? slots : daylight).flatMap(({ cloudPct }) => cloudPct ?? []);
+  const meanPct = clouds.length > 0 ? clouds.reduce((a, b) => a + b) / clouds.length : null;
+  return { kind: cloudKind(meanPct), night };
+};
