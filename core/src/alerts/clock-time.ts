@@ -1,0 +1,44 @@
+const TYPED_TIME = /^(\d{1,2})(?:[:.,;h]?(\d{2})(?::00)?)?(?:h|hrs?)?([a-z.]*)$/;
+
+const NAMED_TIMES = new Map([
+  ['noon', '12:00'],
+  ['tanghali', '12:00'],
+  ['midnight', '00:00'],
+  ['hatinggabi', '00:00'],
+]);
+
+/** From an hour of 1 to 12 and what follows it, the hour of the day; null if they don't agree. */
+const hourOfDay = (hour: number, halfOfDay: string): number | null => {
+  if (/^(am?|nu|(ng)?(umaga|madalingaraw))$/.test(halfOfDay)) return hour % 12;
+  if (/^(pm?|nh|(ng)?hapon)$/.test(halfOfDay)) return (hour % 12) + 12;
+  if (/^(ng|(ng)?gabi)$/.test(halfOfDay)) return hour < 5 || hour === 12 ? hour % 12 : hour + 12;
+  if (hour !== 12) return null;
+  if (/^(nn|noon|(ng)?tanghali)$/.test(halfOfDay)) return 12;
+  return /^(mn|midnight|(ng)?hatinggabi)$/.test(halfOfDay) ? 0 : null;
+};
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** Reads a time as people type it (`22:00`, `2200`, `10 pm`, `6.30am`, `12mn`) into `HH:MM`. */
+export const readClockTime = (typed: string): string | null => {
+  const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const match = TYPED_TIME.exec(text);
+  if (!match) return NAMED_TIMES.get(text) ?? null;
+
+  const [hour, minute] = [Number(match[1]), Number(match[2] ?? 0)];
+  const halfOfDay = match[3].replace(/\./g, '');
+  if (minute > 59 || hour * 60 + minute > 24 * 60) return null;
+  let hour24: number | null = hour % 24;
+  if (halfOfDay !== '') {
+    const meant = hourOfDay(hour % 12 || 12, halfOfDay);
+    const isTwelveHour = hour >= 1 && hour <= 12;
+    hour24 = isTwelveHour || meant === hour24 ? meant : null;
+  }
+  return hour24 === null ? null : `${twoDigits(hour24)}:${twoDigits(minute)}`;
+};
+
+/** `22:00` as `10:00 PM`. */
+export const writeClockTime = (clockTime: string): string => {
+  const hour = Number(clockTime.slice(0, 2));
+  return `${hour % 12 || 12}${clockTime.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+};

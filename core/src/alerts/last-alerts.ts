@@ -1,0 +1,40 @@
+import type { Position } from '../geo/position';
+import { MAX_SAVED_PLACES } from '../places/saved-place';
+import { HOUR_MS } from '../time';
+
+/** The least time between two alerts for one place. */
+export const ALERT_GAP_MS = 6 * HOUR_MS;
+
+/** Room for a full list of places to be replaced three times within the gap. */
+const MOST_REMEMBERED = 4 * MAX_SAVED_PLACES;
+
+export interface AlertPlace extends Position {
+  /** As the user labelled it. */
+  name: string;
+  stationId: string | null;
+}
+
+/** When each place was last alerted, by `alertKeyOf`. */
+export type LastAlerts = Record<string, number>;
+
+/** Not the entry's id, so that deleting a place and adding it again does not restart the gap. */
+export const alertKeyOf = ({ lat, lon, stationId }: Omit<AlertPlace, 'name'>): string =>
+  stationId === null ? `${lat.toFixed(3)},${lon.toFixed(3)}` : `station:${stationId}`;
+
+/**
+ * The later time for each place, less those that have lapsed. A time in the future counts as now,
+ * so that a wrong clock cannot silence a place for longer than the gap.
+ */
+export const mergeLastAlerts = (
+  records: LastAlerts[],
+  nowMs: number,
+  keepMs = ALERT_GAP_MS,
+): LastAlerts => {
+  const merged = new Map<string, number>();
+  for (const [key, atMs] of records.flatMap((record) => Object.entries(record))) {
+    if (nowMs - atMs < keepMs) {
+      merged.set(key, Math.min(nowMs, Math.max(atMs, merged.get(key) ?? atMs)));
+    }
+  }
+  return Object.fromEntries([...merged].sort((a, b) => b[1] - a[1]).slice(0, MOST_REMEMBERED));
+};

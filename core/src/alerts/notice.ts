@@ -1,0 +1,96 @@
+import type { Position } from '../geo/position';
+import type { Language, Settings } from '../settings';
+import { DAY_MS, HOUR_MS, MINUTE_MS, PH_OFFSET_MS } from '../time';
+import { rainIn } from '../units';
+import { alertKeyOf, type AlertPlace } from './last-alerts';
+import type { RainAlert } from './rain-alert';
+
+/** One notification, the same whether the server or the phone raises it. */
+export interface AlertNotice {
+  title: string;
+  body: string;
+  /** Text only, which is all that the notification systems carry. See `readNoticeData`. */
+  data: { key: string; lat: string; lon: string; atMs: string };
+}
+
+export interface NoticeOptions {
+  language: Language;
+  rainUnit: Settings['rainUnit'];
+  demo: boolean;
+  /** When it will be shown. */
+  atMs: number;
+  utcOffsetMin: number;
+}
+
+const ENGLISH = {
+  demo: 'Demo data',
+  city: (pct: number, name: string) => `${pct}% chance of rain in ${name}`,
+  station: (pct: number, name: string) => `${pct}% chance of rain at ${name}`,
+  later: (from: string, to: string) => `From ${from} to ${to}.`,
+  underWay: (to: string) => `From now until ${to}.`,
+  amount: (amount: string) => `About ${amount}.`,
+  noAmount: 'The amount is not known.',
+  atStation: 'This is rain forecast for that spot, not a reading from the station.',
+  source: 'Model guidance, not a PAGASA warning.',
+};
+
+const WORDS: Record<Language, typeof ENGLISH> = {
+  en: ENGLISH,
+  fil: {
+    demo: 'Demo data',
+    city: (pct, name) => `${pct}% tsansa ng ulan sa ${name}`,
+    station: (pct, name) => `${pct}% tsansa ng ulan sa ${name}`,
+    later: (from, to) => `Mula ${from} hanggang ${to}.`,
+    underWay: (to) => `Mula ngayon hanggang ${to}.`,
+    amount: (amount) => `Humigit-kumulang ${amount}.`,
+    noAmount: 'Hindi alam kung gaano karami.',
+    atStation: 'Taya ito ng ulan sa lugar na iyon, hindi sukat ng istasyon.',
+    source: 'Taya ng modelo, hindi babala ng PAGASA.',
+  },
+};
+
+/** Slots start on the hour. Plain arithmetic, since one sweep may word 300,000 of these. */
+const phHour = (ms: number): string => {
+  const hour = Math.floor(((ms + PH_OFFSET_MS) % DAY_MS) / HOUR_MS);
+  return `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
+};
+
+/** Says where, when and how much. */
+export const wordNotice = (
+  place: AlertPlace,
+  { startMs, endMs, chancePct, rainMm }: RainAlert,
+  { language, rainUnit, demo, atMs, utcOffsetMin }: NoticeOptions,
+): AlertNotice => {
+  const words = WORDS[language];
+  const isStation = place.stationId !== null;
+  const title = (isStation ? words.station : words.city)(chancePct, place.name);
+  const end = phHour(endMs) + (utcOffsetMin * MINUTE_MS === PH_OFFSET_MS ? '' : ' PHT');
+  const sentences = [
+    startMs <= atMs ? words.underWay(end) : words.later(phHour(startMs), end),
+    rainMm === null ? words.noAmount : words.amount(`${rainIn(rainUnit, rainMm)} ${rainUnit}`),
+    ...(isStation ? [words.atStation] : []),
+    words.source,
+  ];
+  return {
+    title: demo ? `${words.demo}: ${title}` : title,
+    body: sentences.join(' '),
+    data: { key: alertKeyOf(place), lat: `${place.lat}`, lon: `${place.lon}`, atMs: `${atMs}` },
+  };
+};
+
+/** A push and the phone's own alert for one place share an id, so the system shows one of them. */
+export const noticeIdOf = (key: string): string =>
+  `rain-${key.replace(/[^\w.-]/g, '_').slice(-56)}`;
+
+export interface NoticeData extends Position {
+  key: string;
+  atMs: number;
+}
+
+/** Reads back the `data` of a notification; null if it is not a rain alert's. */
+export const readNoticeData = (data: unknown): NoticeData | null => {
+  const { key, ...texts } = (data ?? {}) as Record<string, unknown>;
+  const [lat, lon, atMs] = [texts.lat, texts.lon, texts.atMs].map((text) => parseFloat(`${text}`));
+  const sound = typeof key === 'string' && [lat, lon, atMs].every(Number.isFinite);
+  return sound ? { key, lat, lon, atMs } : null;
+};

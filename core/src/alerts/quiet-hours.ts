@@ -1,0 +1,22 @@
+import type { Settings } from '../settings';
+import { DAY_MS, MINUTE_MS } from '../time';
+
+export type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
+
+/** Equal or half-set times mean that there are none. */
+export const hasQuietHours = (
+  hours: QuietHours,
+): hours is { quietStart: string; quietEnd: string } =>
+  hours.quietStart !== null && hours.quietEnd !== null && hours.quietStart !== hours.quietEnd;
+
+const minuteOfDay = (clockTime: string): number =>
+  Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+
+/** Quiet hours are in the phone's zone, include their start, exclude their end and wrap midnight. */
+export const isQuiet = (hours: QuietHours, nowMs: number, utcOffsetMin: number): boolean => {
+  if (!hasQuietHours(hours)) return false;
+  const minute = ((nowMs + utcOffsetMin * MINUTE_MS) % DAY_MS) / MINUTE_MS;
+  const start = minuteOfDay(hours.quietStart);
+  const end = minuteOfDay(hours.quietEnd);
+  return start < end ? minute >= start && minute < end : minute >= start || minute < end;
+};

@@ -1,0 +1,149 @@
+import { alertKeyOf } from '@tfm/core/alerts/last-alerts';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { openDatabase } from '../store/database';
+import { type DeviceRecord, openDeviceStore } from './devices';
+import type { Delivery } from './sender';
+import { sweepDevices } from './sweep';
+
+const SLOT_MS = 3 * HOUR_MS;
+const PLACES = [10, 12, 14].map((lat) => {
+  const place = { name: `Town ${lat}`, lat, lon: 121, stationId: null };
+  return { ...place, key: alertKeyOf(place) };
+});
+const RECORD: DeviceRecord = {
+  places: PLACES,
+  rainAlertPct: 60,
+  quietStart: null,
+  quietEnd: null,
+  timeZone: 'Asia/Manila',
+  language: 'en',
+  rainUnit: 'mm',
+};
+
+/** The real store and sweep, with the weather, the clock and the gateway in the test's hands. */
+const createWorld = () => {
+  const db = openDatabase(':memory:');
+  const world = {
+    nowMs: Date.parse('2026-11-15T14:00:00+08:00'),
+    chances: [90],
+    store: openDeviceStore(db),
+    outcome: 'sent' as Delivery['outcome'] | 'crash',
+    sent: [] as { token: string; key: string; atMs: number }[],
+    rows: () => db.prepare('SELECT token, record, last_alerts AS times FROM devices').all(),
+    restart: () => void (world.store = openDeviceStore(db)),
+    put: (record: DeviceRecord | null, token = 'aa') =>
+      world.store.put(token, record, {}, world.nowMs),
+    sweep: () =>
+      sweepDevices({
+        store: world.store,
+        demo: false,
+        clock: { offsetMs: 0, nowMs: () => world.nowMs },
+        rain: {
+          rainOutlook: () => ({
+            issuedAtMs: world.nowMs - 5 * HOUR_MS,
+            cellOf: ({ lat }) => lat,
+            slotsOf: (cell) =>
+              [0, 1, 2, 3].map((step) => ({
+                start: toIso(floorTo(world.nowMs, SLOT_MS) + step * SLOT_MS),
+                end: toIso(floorTo(world.nowMs, SLOT_MS) + (step + 1) * SLOT_MS),
+                rainMm: 5,
+                chancePct: world.chances[(cell + step) % world.chances.length],
+              })),
+          }),
+        },
+        sender: {
+          reaches: () => true,
+          close: async () => undefined,
+          send: async (token, { data }) => {
+            const { outcome, nowMs: atMs } = world;
+            if (outcome === 'sent' || outcome === 'crash')
+              world.sent.push({ token, key: data.key, atMs });
+            if (outcome === 'crash') throw new Error('killed while sending');
+            return { outcome, cause: 'down' };
+          },
+        },
+      }),
+  };
+  return world;
+};
+
+test('every device is reached, over many pages', async () => {
+  const world = createWorld();
+  for (let id = 0; id < 450; id += 1) world.put(RECORD, `token-${id}`);
+  expect(await world.sweep()).toEqual({ devices: 450, sent: 1350, failed: 0, dropped: 0 });
+  expect((await world.sweep()).sent).toBe(0);
+});
+
+test('a device silent for 90 days is dropped', async () => {
+  const world = createWorld();
+  world.chances = [0];
+  world.put(RECORD);
+  world.nowMs += 90 * DAY_MS - 1;
+  await world.sweep();
+  expect(world.rows()).toHaveLength(1);
+  world.nowMs += 1;
+  await world.sweep();
+  expect(world.rows()).toEqual([]);
+});
+
+test('deleting leaves only last alert times, which lapse after 6 h', async () => {
+  const world = createWorld();
+  world.put({ ...RECORD, places: [PLACES[0]] });
+  await world.sweep();
+  world.put(null);
+  const times = JSON.stringify({ [PLACES[0].key]: world.nowMs });
+  expect(world.rows()).toEqual([{ token: null, record: null, times }]);
+  world.nowMs += 6 * HOUR_MS;
+  await world.sweep();
+  expect(world.rows()).toEqual([]);
+});
+
+test('over any run of forecasts, checks and restarts, no place is alerted twice in 6 h or in quiet hours', async () => {
+  const step = fc.record({
+    minutes: fc.oneof(fc.nat(20), fc.nat(400), fc.constant(360)),
+    chances: fc.array(fc.nat(100), { minLength: 1, maxLength: 5 }),
+    event: fc.constantFrom('none', 'restart', 'delete', 'post'),
+    places: fc.subarray(PLACES, { minLength: 1 }),
+    outcome: fc.constantFrom('sent', 'sent', 'sent', 'failed', 'dead-token', 'crash'),
+  });
+  const zone = fc.constantFrom('Asia/Manila', 'UTC', 'America/Toronto');
+  let alerts = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      zone,
+      fc.array(step, { minLength: 20, maxLength: 60 }),
+      async (timeZone, steps) => {
+        const world = createWorld();
+        const record = { ...RECORD, timeZone, quietStart: '22:00', quietEnd: '06:00' };
+        world.put(record);
+        for (const { minutes, chances, event, places, outcome } of steps) {
+          Object.assign(world, { chances, outcome, nowMs: world.nowMs + minutes * MINUTE_MS });
+          if (event === 'restart') world.restart();
+          if (event === 'delete') world.put(null);
+          if (event === 'post') world.put({ ...record, places });
+          await world.sweep().catch(world.restart);
+        }
+
+        const hourThere = new Intl.DateTimeFormat('en', {
+          timeZone,
+          hour: 'numeric',
+          hourCycle: 'h23',
+        });
+        const lastMs = new Map<string, number>();
+        for (const { key, atMs } of world.sent) {
+          expect(atMs - (lastMs.get(key) ?? 0)).toBeGreaterThanOrEqual(6 * HOUR_MS);
+          expect(Number(hourThere.format(atMs))).toSatisfy(
+            (hour: number) => hour >= 6 && hour < 22,
+          );
+          lastMs.set(key, atMs);
+        }
+        alerts += world.sent.length;
+      },
+    ),
+    { seed: 9, numRuns: 100 },
+  );
+  expect(alerts).toBeGreaterThan(300);
+});

@@ -1,0 +1,144 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { ALERT_GAP_MS } from '@tfm/core/alerts/last-alerts';
+import { type AlertNotice, wordNotice } from '@tfm/core/alerts/notice';
+import { rainAlertDue, type RainOutlook, toRainOutlook } from '@tfm/core/alerts/rain-alert';
+import type { Position } from '@tfm/core/geo/position';
+import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
+
+import type { RainFinder } from '../areas/area';
+import type { Clock } from '../clock';
+import type { DeviceStore, StoredDevice } from './devices';
+import type { PushSender } from './sender';
+import { utcOffsetMinIn } from './zones';
+
+export const SWEEP_EVERY_MS = MINUTE_MS;
+
+const SILENT_FOR_MS = 90 * DAY_MS;
+/** Small enough that requests are answered between pages, and that a crash loses few alerts. */
+const PAGE_DEVICES = 200;
+/** Slots beyond these cannot come within an alert's reach during one sweep. */
+const NEAR_SLOTS = 4;
+
+export interface SweepParts {
+  store: DeviceStore;
+  rain: RainFinder;
+  clock: Clock;
+  /** Without one, a sweep only clears out what has lapsed. */
+  sender: PushSender | null;
+  demo: boolean;
+}
+
+export interface SweepTally {
+  devices: number;
+  sent: number;
+  failed: number;
+  dropped: number;
+  /** Of the last failure. */
+  cause?: string;
+}
+
+type OutlookAt = (position: Position) => RainOutlook | null;
+
+interface Push {
+  token: string;
+  notice: AlertNotice;
+}
+
+/** Many places share a grid point, whose slots are read once. */
+const outlooksFrom = (rain: RainFinder): OutlookAt => {
+  const run = rain.rainOutlook();
+  const byCell = new Map<number, RainOutlook>();
+  return (position) => {
+    const cell = run ? run.cellOf(position) : null;
+    if (!run || cell === null) return null;
+    if (!byCell.has(cell)) {
+      byCell.set(cell, toRainOutlook(run.issuedAtMs, run.slotsOf(cell).slice(0, NEAR_SLOTS)));
+    }
+    return byCell.get(cell)!;
+  };
+};
+
+/** Finds what a device is due and notes it as sent, so that a crash cannot send it twice. */
+const claimPushes = (
+  { store, demo }: SweepParts,
+  { id, registration, lastAlerts, seenMs }: StoredDevice,
+  outlookAt: OutlookAt,
+  nowMs: number,
+): Push[] => {
+  const lapsed = Object.keys(lastAlerts).filter((key) => nowMs - lastAlerts[key] >= ALERT_GAP_MS);
+  for (const key of lapsed) delete lastAlerts[key];
+  if (registration ? nowMs - seenMs >= SILENT_FOR_MS : Object.keys(lastAlerts).length === 0) {
+    store.erase(id);
+    return [];
+  }
+
+  const pushes: Push[] = [];
+  if (registration) {
+    const { token, record } = registration;
+    const { language, rainUnit } = record;
+    const utcOffsetMin = utcOffsetMinIn(record.timeZone, nowMs);
+    for (const place of record.places) {
+      const outlook = outlookAt(place);
+      const lastAlertMs = lastAlerts[place.key];
+      const alert =
+        outlook && rainAlertDue({ outlook, rules: record, lastAlertMs, nowMs, utcOffsetMin });
+      if (!alert) continue;
+      lastAlerts[place.key] = nowMs;
+      const options = { language, rainUnit, demo, atMs: nowMs, utcOffsetMin };
+      pushes.push({ token, notice: wordNotice(place, alert, options) });
+    }
+  }
+  if (lapsed.length + pushes.length > 0) store.setLastAlerts(id, lastAlerts);
+  return pushes;
+};
+
+const deliver = async (
+  { store, clock }: SweepParts,
+  sender: PushSender,
+  pushes: Push[],
+  tally: SweepTally,
+): Promise<void> => {
+  const deliveries = await Promise.all(
+    pushes.map(({ token, notice }) => sender.send(token, notice)),
+  );
+  store.inOneWrite(() =>
+    deliveries.forEach((delivery, index) => {
+      const { token, notice } = pushes[index];
+      if (delivery.outcome === 'sent') {
+        tally.sent += 1;
+        return;
+      }
+      store.unmark(token, notice.data.key);
+      if (delivery.outcome === 'dead-token') {
+        store.put(token, null, {}, clock.nowMs());
+        tally.dropped += 1;
+      } else {
+        tally.failed += 1;
+        tally.cause = delivery.cause;
+      }
+    }),
+  );
+};
+
+/** Checks every device once, a page at a time. What could not be sent is due again next time. */
+export const sweepDevices = async (parts: SweepParts, stop?: AbortSignal): Promise<SweepTally> => {
+  const { store, rain, clock, sender } = parts;
+  const outlookAt = sender ? outlooksFrom(rain) : () => null;
+  const tally: SweepTally = { devices: 0, sent: 0, failed: 0, dropped: 0 };
+  let lastId = 0;
+  while (!stop?.aborted) {
+    const page = store.pageAfter(lastId, PAGE_DEVICES);
+    if (page.length === 0) break;
+    lastId = page[page.length - 1].id;
+    tally.devices += page.length;
+
+    const nowMs = clock.nowMs();
+    const pushes = store.inOneWrite(() =>
+      page.flatMap((device) => claimPushes(parts, device, outlookAt, nowMs)),
+    );
+    if (sender && pushes.length > 0) await deliver(parts, sender, pushes, tally);
+    await nextTurn();
+  }
+  return tally;
+};
