@@ -1,0 +1,88 @@
+// The phone's notification centre, Apple's push registration and the background scheduler.
+// Their state is global, so that it outlives jest.resetModules as the system outlives the app.
+global.resetPhoneSystem = () => {
+  global.phoneSystem = {
+    /** Every notification that has been shown, with the real time. */
+    shown: [],
+    statusBar: new Map(),
+    waiting: new Map(),
+    listeners: {},
+    openedBy: null,
+    channelBlocked: false,
+    /** Null plays a build without the push entitlement. */
+    pushToken: null,
+    wakesApp: false,
+    headlessTask: null,
+    finishedTasks: [],
+    display(notification) {
+      this.shown.push({ ...notification, realMs: Date.now() });
+      this.statusBar.set(notification.id, notification);
+    },
+    /** Rings the alarms whose time has come. */
+    ring() {
+      for (const [id, { notification, trigger }] of this.waiting) {
+        if (trigger.timestamp > Date.now()) continue;
+        this.waiting.delete(id);
+        this.display(notification);
+      }
+    },
+  };
+};
+global.resetPhoneSystem();
+
+jest.mock('@notifee/react-native', () => {
+  // The library's own checks of what it is given, and its own constants.
+  const library = '@notifee/react-native/dist';
+  const checkNotification = jest.requireActual(
+    `${library}/validators/validateNotification`,
+  ).default;
+  const checkTrigger = jest.requireActual(`${library}/validators/validateTrigger`).default;
+  const checkChannel = jest.requireActual(`${library}/validators/validateAndroidChannel`).default;
+  const system = () => global.phoneSystem;
+  return {
+    __esModule: true,
+    ...jest.requireActual(`${library}/types/Notification`),
+    ...jest.requireActual(`${library}/types/NotificationAndroid`),
+    ...jest.requireActual(`${library}/types/Trigger`),
+    default: {
+      createChannel: async (channel) => checkChannel(channel).id,
+      isChannelBlocked: async () => system().channelBlocked,
+      displayNotification: jest.fn(async (notification) =>
+        system().display(checkNotification(notification)),
+      ),
+      createTriggerNotification: async (notification, trigger) =>
+        system().waiting.set(notification.id, {
+          notification: checkNotification(notification),
+          trigger: checkTrigger(trigger),
+        }),
+      cancelTriggerNotifications: async () => system().waiting.clear(),
+      getTriggerNotificationIds: async () => [...system().waiting.keys()],
+      getDisplayedNotifications: async () =>
+        [...system().statusBar.values()].map((notification) => ({ notification })),
+      getInitialNotification: async () => system().openedBy && { notification: system().openedBy },
+      onForegroundEvent: (listener) => (system().listeners.foreground = listener),
+      onBackgroundEvent: (listener) => (system().listeners.background = listener),
+    },
+  };
+});
+
+jest.mock('@react-native-community/push-notification-ios', () => {
+  const listeners = {};
+  return {
+    addEventListener: (event, listener) => (listeners[event] = listener),
+    requestPermissions: async () => {
+      const { pushToken } = global.phoneSystem;
+      if (pushToken) listeners.register(pushToken);
+      else listeners.registrationError({ message: 'no valid aps-environment entitlement' });
+    },
+  };
+});
+
+jest.mock('react-native-background-fetch', () => ({
+  NETWORK_TYPE_NONE: 0,
+  configure: async () => (global.phoneSystem.wakesApp = true),
+  start: async () => (global.phoneSystem.wakesApp = true),
+  stop: async () => (global.phoneSystem.wakesApp = false),
+  registerHeadlessTask: (task) => (global.phoneSystem.headlessTask = task),
+  finish: (taskId) => global.phoneSystem.finishedTasks.push(taskId),
+}));

@@ -1,1 +1,48 @@
-export const useRainAlerts = (): void => {};
+import { MINUTE_MS } from '@tfm/core/time';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { checkRainAlerts } from '@/alerts/check';
+import { followOpeningTap, listenForAlerts } from '@/alerts/listen';
+import { usePermission } from '@/alerts/permission';
+import { device } from '@/platform/device';
+import { watchCopies } from '@/store/copies';
+import { placesRecord } from '@/store/places';
+import { settingsRecord } from '@/store/settings';
+
+const CHECK_EVERY_MS = 5 * MINUTE_MS;
+/** Changes come in bursts, and the first screen should not share the start with a check. */
+const SETTLE_MS = 1000;
+
+const hasWork = (): boolean => placesRecord.get().some(({ alertsOn }) => alertsOn);
+
+/** Checks for rain while the app lives, and again whenever a forecast, place or setting changes. */
+export const useRainAlerts = (): void => {
+  useEffect(() => {
+    let soon: ReturnType<typeof setTimeout> | undefined;
+    const checkNow = (): void => {
+      clearTimeout(soon);
+      soon = undefined;
+      void checkRainAlerts();
+    };
+    const checkSoon = (): void => void (soon ??= setTimeout(checkNow, SETTLE_MS));
+
+    listenForAlerts();
+    void followOpeningTap();
+    checkSoon();
+    // On leaving too: a change made in the last second must be scheduled before the app sleeps.
+    const appState = AppState.addEventListener('change', checkNow);
+    const stops = [
+      device.every(CHECK_EVERY_MS, checkNow),
+      placesRecord.subscribe(checkSoon),
+      settingsRecord.subscribe(checkSoon),
+      usePermission.subscribe((permission) => permission === 'granted' && hasWork() && checkSoon()),
+      watchCopies(() => hasWork() && checkSoon()),
+    ];
+    return () => {
+      clearTimeout(soon);
+      appState.remove();
+      stops.forEach((stop) => stop());
+    };
+  }, []);
+};

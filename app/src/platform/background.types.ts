@@ -1,0 +1,7 @@
+/** Work that the system runs, when it sees fit, while the app is in the background or closed. */
+export interface Background {
+  /** Must be called as the app's code loads: a closed app is started with no screen. */
+  define(task: () => Promise<void>): void;
+  /** Asks to be woken for that task, or no longer. */
+  setWanted(wanted: boolean): Promise<void>;
+}

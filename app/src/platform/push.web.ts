@@ -1,0 +1,3 @@
+import type { SystemPush } from './push.types';
+
+export const systemPush: SystemPush | null = null;
