@@ -31,7 +31,7 @@ export const startStack = async ({
   let skippedMs = 0;
   const standIn = await startStandIn(scenario, clock.nowMs);
   const dataDir = await mkdtemp(join(tmpdir(), 'tfm-test-'));
-  const open = (port: string) =>
+  const open = (port: string, changes: ServerOptions = {}) =>
     openServer(
       readSettings({
         LOG_LEVEL: 'silent',
@@ -40,7 +40,7 @@ export const startStack = async ({
         DATA_DIR: dataDir,
         FEED_MIRROR: standIn.url,
       }),
-      { ...options, clock },
+      { ...options, ...changes, clock },
     );
   const first = await open('0');
 
@@ -56,6 +56,10 @@ export const startStack = async ({
     poll: async (...ids: string[]) => {
       for (const id of ids) await stack.server.scheduler.poll(id);
     },
+    sourceIds: first.services.health
+      .statuses()
+      .flatMap(({ id, state }) => (state === 'off' ? [] : id)),
+    pollAll: (): Promise<void> => stack.poll(...stack.sourceIds),
     get: (path: string, init?: RequestInit) => fetch(stack.url + path, init),
     // eslint-disable-next-line @typescript-eslint/no-explicit-any
     json: async (path: string): Promise<any> => {
@@ -66,9 +70,9 @@ export const startStack = async ({
     status: (id: string) =>
       stack.server.services.health.statuses().find((source) => source.id === id)!,
     /** Stops the server and opens it again on the same port and data. */
-    restart: async () => {
+    restart: async (changes?: ServerOptions) => {
       await stack.server.close();
-      stack.server = await open(new URL(stack.url).port);
+      stack.server = await open(new URL(stack.url).port, changes);
     },
     close: async () => {
       await stack.server.close();

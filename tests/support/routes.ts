@@ -1,0 +1,13 @@
+/** One address of each product that comes from an agency. */
+export const PRODUCT_PATHS = [
+  '/forecast?lat=14.65&lon=121.1',
+  '/outlook',
+  '/layers/satellite-transparent/frames?limit=6',
+  '/layers/doppler-virac/frames?limit=6',
+  '/layers/temperature/frames?limit=6',
+  '/layers/rainfall-24h/frames?limit=6',
+  '/typhoons',
+  '/news',
+  '/sensors',
+  '/hazard-areas',
+];
