@@ -1,7 +1,130 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { ReactElement } from 'react';
+import { closeUpLayerId } from '@tfm/core/layers';
+import { NO_PADDING } from '@tfm/core/map/camera';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import NoPictureIcon from 'lucide-static/icons/satellite.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useMapColors } from '@/assets/map-theme';
+import { MARGIN, RADIUS, useTheme } from '@/assets/theme';
+import { Loaded } from '@/components/common/Loaded';
+import { Notice } from '@/components/common/Notice';
+import { useLayerDefs } from '@/network/layers';
+import { MapSurface } from '@/platform/MapSurface';
+
+import { Legend } from './Legend';
+import { MAP_GAP } from './MapButtons';
+import { mergeShapes } from './merge-shapes';
+import { PlayerBar } from './PlayerBar';
+import { ProblemChip } from './ProblemChip';
 import type { MapShapes } from './shapes';
-export const StormCloseUp = (props: {
+import { TimeChip } from './TimeChip';
+import { useGuideShapes } from './use-guide-shapes';
+import { usePlayer } from './use-player';
+
+const WIDEST = 480;
+
+interface Props {
   typhoonId: string;
+  /** The storm's track, and its marker at the time of the picture on screen. */
   shapesAt(frameTimeMs: number | null): MapShapes;
-}): ReactElement | null => null;
+}
+
+const CloseUpLoop = ({
+  def,
+  shapesAt,
+}: { def: LayerDef } & Pick<Props, 'shapesAt'>): ReactElement => {
+  const { t } = useTranslation(['map', 'common']);
+  const { colors } = useTheme();
+  const { sea } = useMapColors();
+  const player = usePlayer(def.id, def);
+  const { picture, shown, wanted, frames } = player;
+  const { areas, lines, markers } = mergeShapes([
+    useGuideShapes(),
+    shapesAt(shown?.timeMs ?? null),
+  ]);
+
+  // Each frame is centred on the storm, so the map follows the frames and the storm stays put.
+  const latest = (shown ?? wanted)?.bounds;
+  const [focus, setFocus] = useState(latest);
+  if (latest && latest !== focus) setFocus(latest);
+
+  if (frames.unavailable && !picture && !wanted) {
+    return (
+      <Notice
+        icon={NoPictureIcon}
+        title={t('closeUp.unavailable')}
+        action={{ label: t('common:tryAgain'), onPress: frames.retry }}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={[styles.map, { backgroundColor: sea }]}>
+        {focus && (
+          <MapSurface
+            fixed
+            label={t('closeUp.title')}
+            focus={focus}
+            padding={NO_PADDING}
+            picture={picture}
+            awaitingPicture={player.awaitingPicture}
+            areas={areas}
+            lines={lines}
+            markers={markers}
+            onPictureShown={player.onPictureShown}
+          />
+        )}
+        <View style={styles.chips}>
+          <TimeChip name={t('closeUp.title')} def={def} player={player} />
+          {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
+        </View>
+      </View>
+      <PlayerBar player={player} basis="observed" />
+      <View style={[styles.legend, { borderColor: colors.hairline }]}>
+        <Legend def={def} />
+      </View>
+    </>
+  );
+};
+
+/** One storm's 2 km satellite loop on a map of its own, in a card that brings its own margins. */
+export const StormCloseUp = ({ typhoonId, shapesAt }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const defs = useLayerDefs();
+  const def = defs.data?.find(({ id }) => id === closeUpLayerId(typhoonId));
+  return (
+    <View style={styles.margins}>
+      <View
+        testID="close-up"
+        style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
+      >
+        {def ? (
+          <CloseUpLoop key={def.id} def={def} shapesAt={shapesAt} />
+        ) : (
+          <Loaded resource={defs} unavailable={t('closeUp.unavailable')}>
+            {() => (
+              <Notice icon={NoPictureIcon} title={t('closeUp.none')} detail={t('closeUp.why')} />
+            )}
+          </Loaded>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  margins: { alignItems: 'center', paddingHorizontal: MARGIN.page, paddingVertical: MAP_GAP },
+  card: {
+    width: '100%',
+    maxWidth: WIDEST,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  map: { aspectRatio: 1 },
+  chips: { margin: MAP_GAP, gap: MAP_GAP, pointerEvents: 'box-none' },
+  legend: { borderTopWidth: 1 },
+});

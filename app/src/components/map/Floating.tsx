@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { FLOATING_SHADOW, RADIUS, useTheme } from '@/assets/theme';
+
+/** Text over a map shares the screen with it, so it grows less than text on a page. */
+export const MAP_TEXT_SCALE = 1.35;
+
+/** A card over the map. */
+export const Floating = ({ style, ...props }: ViewProps): ReactElement => {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...props}
+      style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }, style]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.control, borderWidth: 1, boxShadow: FLOATING_SHADOW },
+});

@@ -1,0 +1,96 @@
+import { boundsAround } from '@tfm/core/geo/position';
+import { LAYER_GROUPS } from '@tfm/core/layers';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import { SETTING_CHOICES } from '@tfm/core/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN } from '@/assets/theme';
+import { Loaded } from '@/components/common/Loaded';
+import { Sheet } from '@/components/common/Sheet';
+import { ThemedText } from '@/components/common/ThemedText';
+import { ToggleRow } from '@/components/common/ToggleRow';
+import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
+import { useLayerDefs } from '@/network/layers';
+import { setLayerOpacity, switchLayer, useActiveRaster, useLayerOn } from '@/store/layers';
+import { useMapFocus } from '@/store/map-focus';
+
+import { basisLabel, layerName } from './layer-words';
+import { SliderRow } from './SliderRow';
+
+const RANGE_MARGIN = 1.1;
+
+const LayerRow = ({ def }: { def: LayerDef }): ReactElement => {
+  const { t } = useTranslation('map');
+  const { id, kind, range } = def;
+  return (
+    <ToggleRow
+      role={kind === 'raster' ? 'radio' : 'switch'}
+      title={layerName(t, id, def)}
+      detail={basisLabel(t, def)}
+      on={useLayerOn(id)}
+      onChange={(on) => {
+        void switchLayer(def, on);
+        if (on && range)
+          useMapFocus.setState({ bounds: boundsAround(range, range.radiusKm * RANGE_MARGIN) });
+      }}
+    />
+  );
+};
+
+const Groups = ({ defs }: { defs: LayerDef[] }): ReactElement[] => {
+  const { t } = useTranslation('map');
+  return LAYER_GROUPS.flatMap((group) => {
+    const members = defs.filter((def) => def.group === group);
+    if (members.length === 0) return [];
+    return (
+      <View key={group} role="group" aria-label={t(`group.${group}`)}>
+        <View style={styles.heading}>
+          <ThemedText variant="title">{t(`group.${group}`)}</ThemedText>
+          {group === 'overview' && (
+            <ThemedText variant="caption">{t('picker.onePicture')}</ThemedText>
+          )}
+          {group === 'doppler' && <ThemedText variant="caption">{t('picker.mosaic')}</ThemedText>}
+        </View>
+        {members.map((def) => (
+          <LayerRow key={def.id} def={def} />
+        ))}
+      </View>
+    );
+  });
+};
+
+/** The base map, one raster with its opacity, and any number of vector layers. */
+export const LayerPicker = ({ onClose }: { onClose(): void }): ReactElement => {
+  const { t } = useTranslation(['map', 'settings']);
+  const raster = useActiveRaster();
+  const defs = useLayerDefs();
+  return (
+    <Sheet title={t('picker.title')} onClose={onClose}>
+      <ChoiceSetting
+        name="baseMap"
+        title={t('settings:name.baseMap')}
+        choices={SETTING_CHOICES.baseMap}
+        labelOf={(choice) => t(`settings:baseMap.${choice}`)}
+      />
+      <SliderRow
+        title={t('picker.opacity')}
+        min={0}
+        max={100}
+        step={5}
+        value={Math.round(100 * (raster?.opacity ?? 1))}
+        disabled={!raster}
+        labelOf={(pct) => `${pct}%`}
+        onChange={(pct) => void (raster && setLayerOpacity(raster.layerId, pct / 100))}
+      />
+      <Loaded resource={defs} unavailable={t('picker.unavailable')}>
+        {(data) => <Groups defs={data} />}
+      </Loaded>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: MARGIN.page, paddingTop: 20, paddingBottom: 2 },
+});

@@ -1,0 +1,42 @@
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExplainButton } from '@/components/common/ExplainButton';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { layerName, scaleOf } from './layer-words';
+import { Legend } from './Legend';
+import type { MergedShapes } from './merge-shapes';
+
+interface Props {
+  def: LayerDef | undefined;
+  shapes: MergedShapes;
+  credit: string;
+}
+
+/** What the layers that are on mean, where they have no coverage, and whose they are. */
+export const MapInfo = ({ def, shapes: { problems, notes }, credit }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const scale = def && scaleOf(def);
+  const onMap = [...problems, ...notes];
+  return (
+    <ExplainButton title={t('info.title')} look="floating">
+      {def && (
+        <>
+          <ThemedText bold>{layerName(t, def.id, def)}</ThemedText>
+          <Legend def={def} />
+          {scale && <ThemedText>{t(`scale.${scale}.meaning`)}</ThemedText>}
+          {def.basis === 'model' && <ThemedText>{t('info.model')}</ThemedText>}
+          {def.animated && <ThemedText>{t('info.ruler')}</ThemedText>}
+        </>
+      )}
+      {onMap.length > 0 && <ThemedText bold>{t('info.shapes')}</ThemedText>}
+      {onMap.map((sentence) => (
+        <ThemedText key={sentence}>{sentence}</ThemedText>
+      ))}
+      {credit !== '' && <ThemedText variant="caption">{t('info.credit', { credit })}</ThemedText>}
+      <ThemedText variant="caption">{t('info.times')}</ThemedText>
+    </ExplainButton>
+  );
+};

@@ -1,0 +1,184 @@
+import { paceMs, rulerTicks } from '@tfm/core/map/ruler';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import { MINUTE_MS } from '@tfm/core/time';
+import { roundTo } from '@tfm/core/units';
+import PauseIcon from 'lucide-static/icons/pause.svg';
+import PlayIcon from 'lucide-static/icons/play.svg';
+import SettingsIcon from 'lucide-static/icons/sliders-horizontal.svg';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN, useTheme } from '@/assets/theme';
+import { Glyph } from '@/components/common/Glyph';
+import { Sheet } from '@/components/common/Sheet';
+import { Tappable } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+import { BYTES_PER_MB } from '@/store/cache';
+import { useSetting } from '@/store/settings';
+
+import { MAP_TEXT_SCALE } from './Floating';
+import { LoopSettings } from './LoopSettings';
+import { TimeRuler } from './TimeRuler';
+import type { Player } from './use-player';
+
+interface Props {
+  player: Player;
+  basis: NonNullable<LayerDef['basis']>;
+}
+
+const downloadOf = ({
+  frames: { usable, held },
+}: Player): { done: number; total: number; megabytes: number } => {
+  const waiting = usable.filter(({ url }) => !held.includes(url));
+  const bytes = waiting.reduce((sum, frame) => sum + frame.bytes, 0);
+  return {
+    done: usable.length - waiting.length,
+    total: usable.length,
+    megabytes: bytes && Math.max(0.1, roundTo(bytes / BYTES_PER_MB, 1)),
+  };
+};
+
+/** Says what playing will cost before it costs anything, then how far the download has come. */
+const PlayButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
+  const { t } = useTranslation('map');
+  const { playing, playable, toggle } = player;
+  const { done, total, megabytes } = downloadOf(player);
+  const pending = playable && megabytes > 0;
+  const state = playing ? (pending ? 'loading' : 'pause') : pending ? 'download' : 'play';
+  const figures = { done, total, megabytes };
+  return (
+    <Tappable
+      aria-label={t(`loop.button.${state}`, figures)}
+      disabled={!playable}
+      onPress={toggle}
+      style={styles.play}
+    >
+      <Glyph icon={playing ? PauseIcon : PlayIcon} size={30} filled />
+      {pending && (
+        <ThemedText variant="small" center maxScale={MAP_TEXT_SCALE}>
+          {t(playing ? 'loop.progress' : 'loop.size', figures)}
+        </ThemedText>
+      )}
+    </Tappable>
+  );
+};
+
+const SettingsButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  const { usable } = player.frames;
+  const { total, megabytes } = downloadOf(player);
+  return (
+    <>
+      <Tappable
+        aria-label={t('loop.settings')}
+        onPress={() => setOpen(true)}
+        style={styles.settings}
+      >
+        <Glyph icon={SettingsIcon} size={20} />
+      </Tappable>
+      {open && (
+        <Sheet title={t('loop.settings')} share={0.55} onClose={() => setOpen(false)}>
+          <LoopSettings />
+          {total > 1 && (
+            <ThemedText variant="caption" role="status" style={styles.summary}>
+              {t(megabytes ? 'loop.summary' : 'loop.summaryHeld', {
+                total,
+                megabytes,
+                from: format.dayTime(usable[0].timeMs),
+                to: format.dayTime(usable[total - 1].timeMs),
+              })}
+            </ThemedText>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+/** Play, the ruler and the time of the picture on screen. */
+export const PlayerBar = ({ player, basis }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { shown, wanted, playing, seek } = player;
+  const { all, usable, held } = player.frames;
+  const isModel = basis === 'model';
+  const stepMin = useSetting('frameStepMin');
+
+  const ticks = useMemo(() => {
+    const frames = all.map((frame) => ({
+      timeMs: frame.timeMs,
+      state: !usable.includes(frame)
+        ? ('gap' as const)
+        : held.includes(frame.url)
+          ? ('ready' as const)
+          : ('waiting' as const),
+    }));
+    return rulerTicks(
+      frames,
+      isModel ? paceMs(all.map(({ timeMs }) => timeMs)) : stepMin * MINUTE_MS,
+    );
+  }, [all, usable, held, isModel, stepMin]);
+
+  const pointed = (playing && shown) || wanted;
+  const ink = isModel ? 'accent' : 'text';
+  return (
+    <View testID="player" style={styles.bar}>
+      <PlayButton player={player} />
+      <View style={[styles.middle, { borderColor: colors.hairline }]}>
+        {pointed && ticks.length > 0 ? (
+          <TimeRuler
+            ticks={ticks}
+            timeMs={pointed.timeMs}
+            forecastAfterMs={isModel ? 0 : Infinity}
+            onSeek={seek}
+          />
+        ) : (
+          <View style={styles.noRuler} />
+        )}
+        <View style={styles.words}>
+          <ThemedText
+            testID="frame-time"
+            variant="caption"
+            bold
+            color={ink}
+            maxScale={MAP_TEXT_SCALE}
+          >
+            {shown ? format.dayTime(shown.timeMs) : t('loadingPicture')}
+          </ThemedText>
+          {shown && (
+            <ThemedText
+              variant="caption"
+              color={isModel ? 'accent' : 'secondary'}
+              maxScale={MAP_TEXT_SCALE}
+            >
+              {t(`loop.basis.${basis}`)}
+            </ThemedText>
+          )}
+        </View>
+      </View>
+      <SettingsButton player={player} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', minHeight: 74 },
+  play: { minWidth: 62, alignItems: 'center', paddingHorizontal: 4 },
+  middle: { flex: 1, borderLeftWidth: 1, borderRightWidth: 1 },
+  noRuler: { height: 46 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 6,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+  settings: { alignItems: 'center' },
+  summary: { padding: MARGIN.page },
+});

@@ -1,0 +1,51 @@
+import AlertIcon from 'lucide-static/icons/circle-alert.svg';
+import RetryIcon from 'lucide-static/icons/rotate-cw.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOATING_SHADOW, RADIUS, useTheme } from '@/assets/theme';
+import { Glyph } from '@/components/common/Glyph';
+import { Tappable } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { MAP_TEXT_SCALE } from './Floating';
+
+/** One layer's trouble, over a map on which the others carry on. */
+export const ProblemChip = ({
+  text,
+  onRetry,
+}: {
+  text: string;
+  onRetry?(): void;
+}): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View role="status" style={[styles.chip, { backgroundColor: useTheme().colors.noticeFill }]}>
+      <Glyph icon={AlertIcon} size={16} color="noticeInk" />
+      <ThemedText variant="caption" color="noticeInk" maxScale={MAP_TEXT_SCALE} style={styles.text}>
+        {text}
+      </ThemedText>
+      {onRetry && (
+        <Tappable aria-label={t('tryAgain')} onPress={onRetry} style={styles.retry}>
+          <Glyph icon={RetryIcon} size={18} color="noticeInk" />
+        </Tappable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.control,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flexShrink: 1, paddingVertical: 4 },
+  retry: { alignItems: 'center', marginLeft: -6, marginRight: -8 },
+});

@@ -1,0 +1,163 @@
+import type { Tick } from '@tfm/core/map/ruler';
+import { HOUR_MS } from '@tfm/core/time';
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { TOUCH_TARGET, useTheme } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { steppingProps } from './stepping';
+
+const TICK_WIDTH = 22;
+const LABEL_WIDTH = 4 * TICK_WIDTH;
+/** A touch that moves less than this is a tap. */
+const TAP_SLOP = 6;
+
+interface Props {
+  ticks: Tick[];
+  /** The frame under the pointer. */
+  timeMs: number;
+  /** Ticks after this time are forecast. */
+  forecastAfterMs: number;
+  onSeek(timeMs: number): void;
+}
+
+const Marks = memo(
+  ({ ticks, forecastAfterMs }: Pick<Props, 'ticks' | 'forecastAfterMs'>): ReactElement[] => {
+    const { colors } = useTheme();
+    const format = useFormat();
+    return ticks.map(({ timeMs, state, labelled }) => {
+      const ink = timeMs > forecastAfterMs ? 'accent' : 'secondary';
+      return (
+        <View key={timeMs} testID={`tick-${state}`} style={styles.tick}>
+          {labelled && (
+            <ThemedText variant="small" center color={ink} maxScale={1.2} style={styles.label}>
+              {timeMs % HOUR_MS === 0 ? format.hour(timeMs) : format.time(timeMs)}
+            </ThemedText>
+          )}
+          {state === 'gap' ? (
+            <View style={[styles.gap, { borderColor: colors.error }]} />
+          ) : (
+            <>
+              <View
+                style={[
+                  styles.stroke,
+                  labelled && styles.tall,
+                  { backgroundColor: colors.unknown },
+                ]}
+              />
+              <View
+                style={[
+                  styles.bar,
+                  { backgroundColor: state === 'ready' ? colors.chartLine : colors.hairline },
+                ]}
+              />
+            </>
+          )}
+        </View>
+      );
+    });
+  },
+);
+
+/** Frame times that slide under a fixed pointer. The bar fills as frames reach the device. */
+export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const [draggedTo, setDraggedTo] = useState<number | null>(null);
+  const touch = useRef({ pageX: 0, x: 0, index: 0 });
+
+  const index = Math.max(0, ticks.filter((tick) => tick.timeMs <= timeMs).length - 1);
+  const frames = ticks.filter(({ state }) => state !== 'gap');
+  const within = (position: number): number => Math.min(ticks.length - 1, Math.max(0, position));
+  const seek = (position: number): void => onSeek(ticks[Math.round(within(position))].timeMs);
+
+  const drag = ({ nativeEvent: { pageX } }: GestureResponderEvent): void => {
+    const moved = pageX - touch.current.pageX;
+    if (draggedTo === null && Math.abs(moved) < TAP_SLOP) return;
+    const position = within(touch.current.index - moved / TICK_WIDTH);
+    if (draggedTo === null || Math.round(position) !== Math.round(draggedTo)) seek(position);
+    setDraggedTo(position);
+  };
+  const release = (): void => {
+    if (draggedTo === null) seek(touch.current.index + (touch.current.x - width / 2) / TICK_WIDTH);
+    setDraggedTo(null);
+  };
+
+  return (
+    <View
+      {...steppingProps({
+        label: t('loop.ruler'),
+        min: 1,
+        max: frames.length,
+        value: Math.max(1, frames.filter((frame) => frame.timeMs <= timeMs).length),
+        text: format.dayTime(timeMs),
+        onChange: (place) => onSeek(frames[place - 1].timeMs),
+      })}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => draggedTo === null}
+      onResponderGrant={({ nativeEvent: { pageX, locationX } }) =>
+        void (touch.current = { pageX, x: locationX, index })
+      }
+      onResponderMove={drag}
+      onResponderRelease={release}
+      onResponderTerminate={() => setDraggedTo(null)}
+      style={[styles.ruler, SIDEWAYS_DRAG]}
+    >
+      <View
+        aria-hidden
+        style={[
+          styles.marks,
+          { transform: [{ translateX: -((draggedTo ?? index) + 0.5) * TICK_WIDTH }] },
+        ]}
+      >
+        <Marks ticks={ticks} forecastAfterMs={forecastAfterMs} />
+      </View>
+      <View style={[styles.pointer, { borderBottomColor: colors.ink }]} />
+    </View>
+  );
+};
+
+/** Only browsers know these. */
+const SIDEWAYS_DRAG = { touchAction: 'pan-y', userSelect: 'none', cursor: 'pointer' } as ViewStyle;
+
+const styles = StyleSheet.create({
+  ruler: { height: TOUCH_TARGET + 2, overflow: 'hidden' },
+  marks: {
+    position: 'absolute',
+    left: '50%',
+    top: 4,
+    bottom: 8,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  tick: { width: TICK_WIDTH, alignItems: 'center', justifyContent: 'flex-end' },
+  label: {
+    position: 'absolute',
+    top: 0,
+    left: (TICK_WIDTH - LABEL_WIDTH) / 2,
+    width: LABEL_WIDTH,
+    maxWidth: LABEL_WIDTH,
+  },
+  stroke: { width: 1, height: 6 },
+  tall: { height: 11 },
+  bar: { width: TICK_WIDTH, height: 4 },
+  gap: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
+  pointer: {
+    position: 'absolute',
+    left: '50%',
+    bottom: 0,
+    marginLeft: -6,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderBottomWidth: 9,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+    pointerEvents: 'none',
+  },
+});

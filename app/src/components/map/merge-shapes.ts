@@ -1,0 +1,19 @@
+import type { MapShapes } from './shapes';
+
+export type MergedShapes = Required<Omit<MapShapes, 'credit' | 'dating'>> & { credits: string[] };
+
+/** Later layers are drawn over earlier ones. */
+export const mergeShapes = (layers: MapShapes[]): MergedShapes => {
+  const sentences = (of: (layer: MapShapes) => string[] | string | undefined): string[] => [
+    ...new Set(layers.flatMap((layer) => of(layer) ?? [])),
+  ];
+  return {
+    areas: layers.flatMap(({ areas }) => areas ?? []),
+    lines: layers.flatMap(({ lines }) => lines ?? []),
+    markers: layers.flatMap(({ markers }) => markers ?? []),
+    problems: sentences(({ problems }) => problems),
+    notes: sentences(({ notes }) => notes),
+    captions: sentences(({ captions }) => captions),
+    credits: sentences(({ credit }) => credit),
+  };
+};

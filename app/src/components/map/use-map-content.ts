@@ -1,0 +1,79 @@
+import type { Dating } from '@tfm/core/freshness';
+import { LAND_AREA } from '@tfm/core/map/land';
+import { ZOOM_LIMITS } from '@tfm/core/map/camera';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/assets/format';
+import { useOutlookShapes } from '@/components/forecast/use-outlook-shapes';
+import { useHazardShapes } from '@/components/hazards/use-hazard-shapes';
+import { useSensorShapes } from '@/components/sensors/use-sensor-shapes';
+import type { ShareSubject } from '@/components/share/subject';
+import { useTyphoonShapes } from '@/components/typhoon/use-typhoon-shapes';
+import { useLayerDefs } from '@/network/layers';
+import { useActiveRaster } from '@/store/layers';
+
+import { basisLabel, layerName } from './layer-words';
+import { type MergedShapes, mergeShapes } from './merge-shapes';
+import type { MapViewport } from './shapes';
+import { useGuideShapes } from './use-guide-shapes';
+import { type Player, usePlayer } from './use-player';
+
+const BEFORE_LAYOUT: MapViewport = { bounds: LAND_AREA, zoom: ZOOM_LIMITS.min };
+
+interface MapContent {
+  /** Of the raster that is on, if any. */
+  name: string | undefined;
+  def: LayerDef | undefined;
+  player: Player;
+  shapes: MergedShapes;
+  /** Of the picture, or with none, of the oldest vector layer. */
+  dating: Dating | null;
+  subject: ShareSubject;
+}
+
+const timeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number => dataTimeMs ?? fetchedAtMs;
+
+/** Every layer that is on, gathered for the Map. */
+export const useMapContent = (viewport: MapViewport | null): MapContent => {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+  const raster = useActiveRaster();
+  const def = useLayerDefs().data?.find(({ id }) => id === raster?.layerId);
+  const player = usePlayer(raster?.layerId ?? null, def, raster?.opacity);
+  const { shown } = player;
+
+  const layers = [
+    useHazardShapes(),
+    useGuideShapes(def?.range),
+    useOutlookShapes(),
+    useSensorShapes(viewport ?? BEFORE_LAYOUT),
+    useTyphoonShapes(shown?.timeMs ?? null),
+  ];
+  const shapes = mergeShapes(layers);
+  const oldest = layers
+    .flatMap(({ dating }) => dating ?? [])
+    .sort((a, b) => timeOf(a) - timeOf(b))[0];
+
+  const name = raster && layerName(t, raster.layerId, def);
+  const drawn = shown && def;
+  const dating = shown?.dating ?? oldest ?? null;
+  return {
+    name,
+    def,
+    player,
+    shapes,
+    dating: player.dating ?? dating,
+    subject: {
+      title: (shown && name) || t('label'),
+      lines: [
+        drawn && basisLabel(t, def),
+        drawn && def.basis === 'model' && t('validAt', { time: format.full(shown.timeMs) }),
+        ...shapes.captions,
+        ...shapes.problems,
+      ].flatMap((line) => line || []),
+      dataTimeMs: dating && timeOf(dating),
+      credit: [...new Set([...(drawn ? [def.credit] : []), ...shapes.credits])].join('; '),
+    },
+  };
+};

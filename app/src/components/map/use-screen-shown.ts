@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const watchApp = (onChange: () => void): (() => void) => {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+};
+
+/** Whether this screen is in front, in an app that is in front. */
+export const useScreenShown = (): boolean => {
+  const appShown = useSyncExternalStore(watchApp, () => AppState.currentState !== 'background');
+  return useIsFocused() && appShown;
+};

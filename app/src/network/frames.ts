@@ -1,0 +1,72 @@
+import { type DatedFrame, dateFrames, restingFrame } from '@tfm/core/map/loop';
+import { isWholePng, type Look } from '@tfm/core/raster/palette-alpha';
+import type { Frame } from '@tfm/core/schemas/layers';
+import type { Settings } from '@tfm/core/settings';
+
+import type { MapPicture } from '@/platform/MapSurface.types';
+import { nowMs } from '@/store/clock';
+import { readFrame, storeFrame, uriOfFrame } from '@/store/frame-files';
+import { rememberFrame } from '@/store/saved-frames';
+import { settingsRecord, useSetting } from '@/store/settings';
+
+import { layersEndpoint } from './layers';
+import { request } from './request';
+import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
+
+const framesEndpoint = (
+  layerId: string,
+  { frameCount, frameStepMin }: Pick<Settings, 'frameCount' | 'frameStepMin'>,
+): Endpoint<Frame[]> => ({
+  path: `/layers/${encodeURIComponent(layerId)}/frames?limit=${frameCount}&stepMin=${frameStepMin}`,
+});
+
+export const useFrameList = (layerId: string | null): Resource<Frame[]> => {
+  const loop = { frameCount: useSetting('frameCount'), frameStepMin: useSetting('frameStepMin') };
+  return useResource(layerId === null ? null : framesEndpoint(layerId, loop));
+};
+
+const download = async (url: string): Promise<Uint8Array> => {
+  const png = new Uint8Array(await request(url, (response) => response.arrayBuffer()));
+  if (!isWholePng(png)) throw new Error(`${url} arrived damaged`);
+  await storeFrame(url, png);
+  return png;
+};
+
+const underWay = new Map<string, Promise<Uint8Array>>();
+
+/** A frame's file, from the device if it is there. Callers that overlap share one download. */
+const fileAt = (url: string): Promise<Uint8Array> => {
+  const fetching =
+    underWay.get(url) ??
+    readFrame(url)
+      .then((png) => png ?? download(url))
+      .finally(() => underWay.delete(url));
+  underWay.set(url, fetching);
+  return fetching;
+};
+
+/** Makes a frame ready to draw from the device. Rejects if it is not held and cannot be fetched. */
+export const fetchPicture = async (
+  layerId: string,
+  frame: DatedFrame,
+  look: Look,
+): Promise<MapPicture> => {
+  const uri = await uriOfFrame(frame.url, look, () => fileAt(frame.url));
+  void rememberFrame(layerId, frame);
+  return { ...frame, uri };
+};
+
+/** Leaves a layer's still where the Map will find it offline. It never rejects. */
+export const prefetchNewestFrame = async (layerId: string): Promise<void> => {
+  const [defs, list] = await Promise.all([
+    fetchCopy(layersEndpoint),
+    fetchCopy(framesEndpoint(layerId, settingsRecord.get())),
+  ]);
+  const isModel = defs?.body.find(({ id }) => id === layerId)?.basis === 'model';
+  const frame = list && restingFrame(dateFrames(list.body, list.dating, isModel), isModel, nowMs());
+  if (!frame) return;
+  await fileAt(frame.url).then(
+    () => rememberFrame(layerId, frame),
+    () => undefined,
+  );
+};

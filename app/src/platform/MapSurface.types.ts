@@ -1,0 +1,38 @@
+import type { Bounds } from '@tfm/core/geo/position';
+import type { Padding } from '@tfm/core/map/camera';
+import type { DatedFrame } from '@tfm/core/map/loop';
+import type { Ref } from 'react';
+
+import type { MapArea, MapLine, MapMarker, MapViewport } from '@/components/map/shapes';
+
+/** A frame and where on the device its file is. */
+export interface MapPicture extends DatedFrame {
+  uri: string;
+}
+
+export interface MapHandle {
+  zoomBy(levels: number): void;
+  /** A picture of the map, where capturing its view would miss it; null elsewhere. */
+  snapshot(): Promise<string | null>;
+}
+
+/** What the phone's map and the browser's both draw. It fills its parent. */
+export interface MapSurfaceProps {
+  ref?: Ref<MapHandle>;
+  /** Names the map for screen readers. */
+  label: string;
+  /** The area to frame. A new object is a new request. */
+  focus: Bounds;
+  padding: Padding;
+  /** It takes no gestures, and jumps to each focus. */
+  fixed?: boolean;
+  picture: MapPicture | null;
+  /** The first picture is still downloading, and should have the connection to itself. */
+  awaitingPicture: boolean;
+  areas: MapArea[];
+  lines: MapLine[];
+  markers: MapMarker[];
+  /** The last picture stays until the next can be drawn. This says which is on screen. */
+  onPictureShown(picture: MapPicture | null): void;
+  onViewport?(viewport: MapViewport): void;
+}

@@ -1,0 +1,58 @@
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+
+import type { MapMarker } from '@/components/map/shapes';
+import { useIsOffline } from '@/network/request';
+
+import type { BrowserMap } from './map/BrowserMap.web';
+import { FlatMap } from './map/FlatMap';
+import type { MapSurfaceProps } from './MapSurface.types';
+
+const LONGEST_WAIT_FOR_PICTURE_MS = 10_000;
+const NO_MARKERS: MapMarker[] = [];
+
+type Stage = 'loading' | 'drawn' | 'failed';
+
+const ignore = (): void => undefined;
+
+/** The map library outweighs the rest of the app, so a flat map shows the picture until it is here. */
+export const MapSurface = (props: MapSurfaceProps): ReactElement => {
+  const [library, setLibrary] = useState<{ BrowserMap: typeof BrowserMap } | null>(null);
+  const [stage, setStage] = useState<Stage>('loading');
+  const offline = useIsOffline();
+  const { awaitingPicture } = props;
+
+  useEffect(() => {
+    if (library) return;
+    const timer = setTimeout(
+      () =>
+        import('./map/BrowserMap.web').then(
+          (loaded) => {
+            setLibrary(loaded);
+            setStage('loading');
+          },
+          () => setStage('failed'),
+        ),
+      awaitingPicture ? LONGEST_WAIT_FOR_PICTURE_MS : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [library, awaitingPicture, offline]);
+
+  const onDrawn = useCallback(() => setStage('drawn'), []);
+  const onFailed = useCallback(() => setStage('failed'), []);
+  const drawn = stage === 'drawn';
+  return (
+    <>
+      {!drawn && <FlatMap {...props} markers={stage === 'failed' ? props.markers : NO_MARKERS} />}
+      {library && stage !== 'failed' && (
+        <library.BrowserMap
+          {...props}
+          ref={drawn ? props.ref : undefined}
+          onPictureShown={drawn ? props.onPictureShown : ignore}
+          visible={drawn}
+          onDrawn={onDrawn}
+          onFailed={onFailed}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,176 @@
+import './browser-map.css';
+
+import { cameraFor, ZOOM_LIMITS } from '@tfm/core/map/camera';
+import { LAND_AREA } from '@tfm/core/map/land';
+import { type GeoJSONSource, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+
+import { type MapColors, useMapColors } from '@/assets/map-theme';
+import type { MapArea, MapLine } from '@/components/map/shapes';
+
+import type { MapSurfaceProps } from '../MapSurface.types';
+import { featuresOf, layersIn, SHAPE_LAYERS, styleIn } from './browser-style.web';
+import { BrowserMarker } from './BrowserMarker.web';
+import { landmarksAt } from './landmarks';
+import { usePlacedMarkers } from './marker-layout';
+import { cameraOptions, useBrowserCamera, ZOOM_SHIFT } from './use-browser-camera.web';
+import { useBrowserPicture } from './use-browser-picture.web';
+import { useUnchangedShapes } from './use-unchanged-shapes';
+
+setWorkerUrl(workerUrl);
+
+const TAP_REACH = 12;
+/** Keeps the square edges of the bundled land out of sight. */
+const EDGE_DEG = 0.5;
+
+interface Props extends MapSurfaceProps {
+  visible: boolean;
+  onDrawn(): void;
+  onFailed(): void;
+}
+
+const openMap = (
+  container: HTMLElement,
+  { focus, padding, fixed }: Props,
+  colors: MapColors,
+): MapLibreMap => {
+  const { north, south, east, west } = LAND_AREA;
+  const size = { width: container.clientWidth || 1, height: container.clientHeight || 1 };
+  const map = new MapLibreMap({
+    container,
+    style: styleIn(colors),
+    ...cameraOptions(cameraFor(focus, size, padding)),
+    maxBounds: [west + EDGE_DEG, south + EDGE_DEG, east - EDGE_DEG, north - EDGE_DEG],
+    maxZoom: ZOOM_LIMITS.max - ZOOM_SHIFT,
+    interactive: !fixed,
+    dragRotate: false,
+    touchPitch: false,
+    trackResize: false,
+    renderWorldCopies: false,
+    attributionControl: false,
+    // Sharing reads the canvas after it has been drawn.
+    canvasContextAttributes: { preserveDrawingBuffer: true },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+};
+
+const useShapeSource = (
+  map: MapLibreMap | null,
+  source: string,
+  given: (MapArea | MapLine)[],
+): void => {
+  const shapes = useUnchangedShapes(given);
+  useEffect(
+    () => void map?.getSource<GeoJSONSource>(source)?.setData(featuresOf(shapes)),
+    [map, source, shapes],
+  );
+};
+
+export const BrowserMap = (props: Props): ReactElement => {
+  const {
+    ref,
+    label,
+    picture,
+    areas,
+    lines,
+    markers,
+    visible,
+    onPictureShown,
+    onViewport,
+    onDrawn,
+    onFailed,
+  } = props;
+  const colors = useMapColors();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [opening] = useState({ props, colors });
+
+  useEffect(() => {
+    try {
+      const opened = openMap(container.current!, opening.props, opening.colors);
+      void opened.once('load', () => setMap(opened));
+      return () => opened.remove();
+    } catch {
+      // This browser has no WebGL.
+      onFailed();
+    }
+  }, [opening, onFailed]);
+
+  const { viewport, zoomBy } = useBrowserCamera(map, props);
+  const { tried, shown } = useBrowserPicture(map, picture);
+  useShapeSource(map, 'areas', areas);
+  useShapeSource(map, 'lines', lines);
+  useImperativeHandle(ref, () => ({ zoomBy, snapshot: async () => null }));
+
+  useLayoutEffect(() => onPictureShown(shown), [shown, onPictureShown]);
+  useEffect(() => void (viewport && onViewport?.(viewport)), [viewport, onViewport]);
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+
+  const caughtUp = shown !== null || tried === picture;
+  useEffect(() => {
+    if (!map || visible || !caughtUp) return;
+    const { unsubscribe } = map.on('render', () => map.loaded() && onDrawn());
+    map.triggerRepaint();
+    return unsubscribe;
+  }, [map, visible, caughtUp, onDrawn]);
+
+  useEffect(() => {
+    for (const { id, paint = {} } of layersIn(colors)) {
+      for (const [name, value] of Object.entries(paint))
+        map?.setPaintProperty(id, name as never, value as never);
+    }
+  }, [map, colors]);
+
+  useEffect(
+    () =>
+      map?.on('click', ({ point: { x, y }, originalEvent }) => {
+        if (originalEvent.target !== map.getCanvas()) return;
+        const near = map.queryRenderedFeatures(
+          [
+            [x - TAP_REACH, y - TAP_REACH],
+            [x + TAP_REACH, y + TAP_REACH],
+          ],
+          { layers: SHAPE_LAYERS },
+        );
+        const ids = near.map(({ properties }) => properties.id);
+        [...lines, ...areas].find(({ id, onPress }) => onPress && ids.includes(id))?.onPress?.();
+      }).unsubscribe,
+    [map, lines, areas],
+  );
+
+  const zoom = viewport?.zoom ?? 0;
+  const landmarks = useMemo(() => landmarksAt(zoom, colors.text), [zoom, colors]);
+  const placed = usePlacedMarkers(markers, zoom, landmarks);
+  const halo = ['1px 0 1px', '-1px 0 1px', '0 1px 1px', '0 -1px 1px', '0 0 3px'].map(
+    (shadow) => `${shadow} ${colors.textHalo}`,
+  );
+  return (
+    <div
+      ref={container}
+      className="browser-map"
+      data-testid="map"
+      data-bounds={viewport && JSON.stringify(viewport.bounds)}
+      data-picture={shown?.url}
+      style={
+        {
+          visibility: visible ? 'inherit' : 'hidden',
+          '--caption-halo': halo.join(),
+        } as CSSProperties
+      }
+    >
+      {map && placed.map((marker) => <BrowserMarker key={marker.id} map={map} marker={marker} />)}
+    </div>
+  );
+};

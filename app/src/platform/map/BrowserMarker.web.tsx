@@ -1,0 +1,34 @@
+import { type MapLibreMap, Marker } from 'maplibre-gl';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+
+import type { PlacedMarker } from './marker-layout';
+import { MarkerButton } from './MarkerButton';
+
+const STACKING = { dot: 1, badge: 2, storm: 3 } as const;
+
+/** Markers are page elements, so that they take focus and are read out. */
+export const BrowserMarker = ({
+  map,
+  marker,
+}: {
+  map: MapLibreMap;
+  marker: PlacedMarker;
+}): ReactElement => {
+  const { lat, lon, form, label } = marker;
+  const [pin] = useState(() =>
+    new Marker({ element: document.createElement('div'), subpixelPositioning: true }).setLngLat([
+      lon,
+      lat,
+    ]),
+  );
+  useLayoutEffect(() => {
+    pin.addTo(map);
+    return () => void pin.remove();
+  }, [pin, map]);
+  useLayoutEffect(() => {
+    pin.setLngLat([lon, lat]);
+    pin.getElement().style.zIndex = String(label ? STACKING[form] : 0);
+  }, [pin, lat, lon, form, label]);
+  return createPortal(<MarkerButton marker={marker} />, pin.getElement());
+};

@@ -1,0 +1,162 @@
+import type { Position } from '@tfm/core/geo/position';
+import {
+  boundsSeenBy,
+  type Camera,
+  cameraFor,
+  limitZoom,
+  pointOf,
+  type Size,
+} from '@tfm/core/map/camera';
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { CASING, useMapColors } from '@/assets/map-theme';
+import type { MapLine } from '@/components/map/shapes';
+
+import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
+import { COARSE_LAND } from './coast';
+import { usePlacedMarkers } from './marker-layout';
+import { MarkerButton } from './MarkerButton';
+
+type DrawingProps = MapSurfaceProps & { camera: Camera; size: Size };
+
+const pathOf = (camera: Camera, size: Size, points: Position[]): string =>
+  `M${points
+    .map((position) => pointOf(camera, size, position))
+    .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('L')}`;
+
+/** The next picture loads unseen beside the last, so that nothing blinks. */
+const Pictures = ({ camera, size, picture, onPictureShown }: DrawingProps): ReactElement[] => {
+  const [loaded, setLoaded] = useState<MapPicture | null>(null);
+  const shown = picture && (picture.uri === loaded?.uri ? picture : loaded);
+  useEffect(() => onPictureShown(shown), [shown, onPictureShown]);
+  return [...new Set([shown, picture])].flatMap((each) => {
+    if (!each) return [];
+    const { north, south, east, west } = each.bounds;
+    const from = pointOf(camera, size, { lat: north, lon: west });
+    const to = pointOf(camera, size, { lat: south, lon: east });
+    const place = { left: from.x, top: from.y, width: to.x - from.x, height: to.y - from.y };
+    return (
+      <Image
+        key={each.uri}
+        testID="flat-picture"
+        source={{ uri: each.uri }}
+        resizeMode="stretch"
+        fadeDuration={0}
+        onLoad={() => setLoaded(each)}
+        style={[styles.placed, place, each !== shown && styles.unseen]}
+      />
+    );
+  });
+};
+
+const Drawing = (props: DrawingProps): ReactElement => {
+  const { camera, size, areas, lines, markers } = props;
+  const colors = useMapColors();
+  const land = useMemo(
+    () => COARSE_LAND.map((ring) => pathOf(camera, size, ring)).join(''),
+    [camera, size],
+  );
+  const placed = usePlacedMarkers(markers, camera.zoom);
+  const stroke = (
+    d: string,
+    { color, width, dashed }: Omit<MapLine, 'id' | 'points'>,
+    key?: string,
+  ) => (
+    <G key={key} fill="none" strokeLinejoin="round">
+      <Path
+        d={d}
+        stroke={colors.casing}
+        strokeOpacity={CASING.opacity}
+        strokeWidth={width + CASING.extraWidth}
+      />
+      <Path
+        d={d}
+        stroke={color}
+        strokeWidth={width}
+        strokeDasharray={dashed ? [6, 5] : undefined}
+      />
+    </G>
+  );
+  return (
+    <>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg {...size} style={[styles.placed]}>
+          <Path d={land} fill={colors.land} />
+        </Svg>
+        <Pictures {...props} />
+        <Svg {...size} style={[styles.placed]}>
+          {stroke(land, { color: colors.coast, width: 0.7 })}
+          {areas.map(({ id, points, color, fillOpacity }) => (
+            <Path
+              key={id}
+              d={`${pathOf(camera, size, points)}Z`}
+              stroke={color}
+              fill={color}
+              fillOpacity={fillOpacity}
+            />
+          ))}
+          {lines.map((line) => stroke(pathOf(camera, size, line.points), line, line.id))}
+        </Svg>
+      </View>
+      {placed.map((marker) => {
+        const { x, y } = pointOf(camera, size, marker);
+        return (
+          <View key={marker.id} style={[styles.placed, { left: x, top: y }]}>
+            <MarkerButton marker={marker} />
+          </View>
+        );
+      })}
+    </>
+  );
+};
+
+/**
+ * The same picture and shapes with no map library, and so no panning. It stands in while the
+ * browser's map downloads, and wherever a real one cannot run.
+ */
+export const FlatMap = (props: MapSurfaceProps): ReactElement => {
+  const { ref, label, focus, padding, onViewport } = props;
+  const [size, setSize] = useState<Size | null>(null);
+  const [zoomed, setZoomed] = useState({ focus, levels: 0 });
+  const levels = zoomed.focus === focus ? zoomed.levels : 0;
+  const framed = useMemo(() => size && cameraFor(focus, size, padding), [focus, size, padding]);
+  const camera = useMemo(
+    () => framed && { ...framed, zoom: limitZoom(framed.zoom + levels) },
+    [framed, levels],
+  );
+
+  useImperativeHandle(ref, () => ({
+    zoomBy: (more) => {
+      if (framed && camera)
+        setZoomed({ focus, levels: limitZoom(camera.zoom + more) - framed.zoom });
+    },
+    snapshot: async () => null,
+  }));
+  useEffect(() => {
+    if (camera && size) onViewport?.({ bounds: boundsSeenBy(camera, size), zoom: camera.zoom });
+  }, [camera, size, onViewport]);
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      testID="flat-map"
+      style={[StyleSheet.absoluteFill, styles.map, { backgroundColor: useMapColors().sea }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0)
+          setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {camera && size && <Drawing {...props} camera={camera} size={size} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  placed: { position: 'absolute' },
+  unseen: { opacity: 0 },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TOUCH_TARGET } from '@/assets/theme';
+import { Tappable } from '@/components/common/Tappable';
+
+import type { PlacedMarker } from './marker-layout';
+import { MarkerFace } from './MarkerFace';
+
+/** A marker as an ordinary view, centred on its parent's top left corner. One with no label is decoration. */
+export const MarkerButton = ({ marker }: { marker: PlacedMarker }): ReactElement => {
+  const { label, onPress } = marker;
+  const face = <MarkerFace marker={marker} />;
+  if (onPress) {
+    return (
+      <Tappable aria-label={label} onPress={() => onPress()} style={styles.target}>
+        {face}
+      </Tappable>
+    );
+  }
+  return (
+    <View
+      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.target, styles.inert]}
+    >
+      {face}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    left: -TOUCH_TARGET / 2,
+    top: -TOUCH_TARGET / 2,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inert: { pointerEvents: 'none' },
+});

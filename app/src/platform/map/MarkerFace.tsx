@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useMapColors } from '@/assets/map-theme';
+import { useTheme } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { MARKER_TEXT_SCALE, type PlacedMarker } from './marker-layout';
+
+/** The cyclone symbol of the northern hemisphere, open in the middle so that the eye shows. */
+const CYCLONE =
+  'M27 2C15 2 8 9 8 18a10 10 0 0 0 7.500 9.700C14 30.500 12 32.500 9 34c12 0 19-7 19-16a10 10 0 0 0-7.500-9.700C22 5.500 24 3.500 27 2ZM18 12a6 6 0 1 1 0 12 6 6 0 0 1 0-12Z';
+const ALIGN = { right: 'left', left: 'right', above: 'center', below: 'center' } as const;
+
+/** Whether black reads better than white on a `#RRGGBB` colour. */
+const isPale = (color: string): boolean =>
+  [0.2126, 0.7152, 0.0722].reduce(
+    (sum, share, at) =>
+      sum + share * (parseInt(color.slice(1 + 2 * at, 3 + 2 * at), 16) / 255) ** 2.2,
+    0,
+  ) > 0.179;
+
+/** A marker's symbol and caption, centred in whatever holds it. */
+export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement => {
+  const { form, color, size, text, caption } = marker;
+  const { colors } = useTheme();
+  const map = useMapColors();
+  const edge = isPale(color) ? colors.black : colors.white;
+  return (
+    <View aria-hidden style={[styles.face, { width: size, height: size }]}>
+      {form === 'storm' ? (
+        <Svg width={size} height={size} viewBox="0 0 36 36">
+          <Path
+            d={CYCLONE}
+            fill={color}
+            fillRule="evenodd"
+            stroke={edge}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+          <Circle cx={18} cy={18} r={1} fill={edge} />
+        </Svg>
+      ) : (
+        <View
+          style={[
+            styles.disc,
+            {
+              backgroundColor: color,
+              borderColor: edge,
+              borderRadius: size,
+              borderWidth: size < 12 ? 1 : 1.5,
+            },
+          ]}
+        />
+      )}
+      {form === 'badge' && (
+        <ThemedText
+          testID="marker-count"
+          variant="small"
+          bold
+          center
+          maxScale={1}
+          numberOfLines={1}
+          style={[styles.count, { color: edge, width: 2 * size }]}
+        >
+          {text}
+        </ThemedText>
+      )}
+      {caption && (
+        <ThemedText
+          variant="small"
+          bold={form === 'storm'}
+          maxScale={MARKER_TEXT_SCALE}
+          style={[
+            styles.caption,
+            {
+              // The width is an estimate, so the text has twice that, away from the marker.
+              width: 2 * caption.width,
+              left:
+                size / 2 + caption.x - caption.width + (Math.sign(caption.x) * caption.width) / 2,
+              top: (size - caption.height) / 2 + caption.y,
+              textAlign: ALIGN[caption.side],
+              color: map.text,
+              textShadowColor: map.textHalo,
+            },
+          ]}
+        >
+          {text}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  disc: { width: '100%', height: '100%' },
+  count: { position: 'absolute', maxWidth: 200 },
+  caption: {
+    position: 'absolute',
+    paddingHorizontal: 3,
+    textShadowRadius: 3,
+    textShadowOffset: { width: 0, height: 0 },
+  },
+});

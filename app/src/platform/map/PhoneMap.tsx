@@ -1,0 +1,183 @@
+import type { Bounds } from '@tfm/core/geo/position';
+import {
+  boundsSeenBy,
+  type Camera,
+  cameraFor,
+  limitZoom,
+  type Size,
+  zoomShowing,
+} from '@tfm/core/map/camera';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { type MapStyleElement, Overlay, type Region } from 'react-native-maps';
+
+import { type MapColors, useMapColors } from '@/assets/map-theme';
+import { useTheme } from '@/assets/theme';
+import { useSetting } from '@/store/settings';
+
+import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
+import { usePlacedMarkers } from './marker-layout';
+import { PhoneMarker } from './PhoneMarker';
+import { PhoneArea, PhoneCoast, PhoneLine } from './PhoneShapes';
+
+/** Android decodes every picture that it is handed, however fast they come. */
+const LEAST_MS_PER_PICTURE = 90;
+/** The map does not say when it has loaded a picture. This is the time allowed for it. */
+const LIFT_AFTER_MS = 80;
+const MOVE_MS = 400;
+
+const regionOf = ({ north, south, east, west }: Bounds): Region => ({
+  latitude: (north + south) / 2,
+  longitude: (east + west) / 2,
+  latitudeDelta: north - south,
+  longitudeDelta: east - west,
+});
+
+/** Google's map has no dark look of its own that a running map can switch to. */
+const darkStyleIn = ({ land, sea, coast, textHalo }: MapColors): MapStyleElement[] => [
+  { elementType: 'geometry', stylers: [{ color: land }] },
+  { elementType: 'labels.text.fill', stylers: [{ color: coast }] },
+  { elementType: 'labels.text.stroke', stylers: [{ color: textHalo }] },
+  { featureType: 'road', elementType: 'geometry', stylers: [{ color: land }, { lightness: 15 }] },
+  { featureType: 'water', elementType: 'geometry', stylers: [{ color: sea }] },
+];
+
+/** Follows a picture no faster than the map can take them, and always ends on the last. */
+const useThrottled = (picture: MapPicture | null): MapPicture | null => {
+  const [handed, setHanded] = useState(picture);
+  const [resting, setResting] = useState(false);
+  if (!resting && handed !== picture) {
+    setHanded(picture);
+    setResting(true);
+  }
+  useEffect(() => {
+    const timer = setTimeout(() => setResting(false), LEAST_MS_PER_PICTURE);
+    return () => clearTimeout(timer);
+  }, [handed]);
+  return handed;
+};
+
+/** Counts up shortly after each change of picture, on Apple's map only. */
+const useLifts = (uri: string | undefined): number => {
+  const [lifts, setLifts] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !uri) return;
+    const timers = [LIFT_AFTER_MS, 10 * LIFT_AFTER_MS].map((delayMs) =>
+      setTimeout(() => setLifts((count) => count + 1), delayMs),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [uri]);
+  return lifts;
+};
+
+const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
+  const {
+    ref,
+    label,
+    size,
+    focus,
+    padding,
+    fixed,
+    areas,
+    lines,
+    markers,
+    onPictureShown,
+    onViewport,
+  } = props;
+  const { dark } = useTheme();
+  const colors = useMapColors();
+  const baseMap = useSetting('baseMap');
+  const map = useRef<MapView>(null);
+  const [ready, setReady] = useState(false);
+  const [camera, setCamera] = useState<Camera>(() => cameraFor(focus, size, padding));
+  const [initialRegion] = useState(() => regionOf(boundsSeenBy(camera, size)));
+  const framed = useRef<Bounds | null>(null);
+
+  useEffect(() => {
+    if (!ready || framed.current === focus) return;
+    framed.current = focus;
+    const region = regionOf(boundsSeenBy(cameraFor(focus, size, padding), size));
+    map.current?.animateToRegion(region, fixed ? 0 : MOVE_MS);
+  }, [ready, focus, size, padding, fixed]);
+
+  useEffect(
+    () => onViewport?.({ bounds: boundsSeenBy(camera, size), zoom: camera.zoom }),
+    [camera, size, onViewport],
+  );
+
+  useImperativeHandle(ref, () => ({
+    zoomBy: (levels) => {
+      const bounds = boundsSeenBy({ ...camera, zoom: limitZoom(camera.zoom + levels) }, size);
+      map.current?.animateToRegion(regionOf(bounds), MOVE_MS / 2);
+    },
+    // A capture of the view misses Google's map, and Apple's own snapshot misses the overlays.
+    snapshot: async () =>
+      Platform.OS === 'android'
+        ? map.current!.takeSnapshot({ format: 'png', result: 'file' })
+        : null,
+  }));
+
+  const picture = useThrottled(props.picture);
+  useEffect(() => onPictureShown(picture), [picture, onPictureShown]);
+  const miterLimit = 10 + (useLifts(picture?.uri) % 2);
+  const placed = usePlacedMarkers(markers, camera.zoom);
+
+  return (
+    <MapView
+      ref={map}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapType={baseMap === 'satellite' ? 'hybrid' : 'standard'}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
+      customMapStyle={dark ? darkStyleIn(colors) : []}
+      scrollEnabled={!fixed}
+      zoomEnabled={!fixed}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
+        setCamera({ lat: latitude, lon: longitude, zoom: zoomShowing(longitudeDelta, size.width) })
+      }
+    >
+      {picture && (
+        <Overlay
+          image={{ uri: picture.uri }}
+          bounds={[
+            [picture.bounds.north, picture.bounds.east],
+            [picture.bounds.south, picture.bounds.west],
+          ]}
+        />
+      )}
+      {picture && <PhoneCoast miterLimit={miterLimit} />}
+      {areas.map((area) => (
+        <PhoneArea key={area.id} area={area} miterLimit={miterLimit} />
+      ))}
+      {lines.map((line) => (
+        <PhoneLine key={line.id} line={line} miterLimit={miterLimit} />
+      ))}
+      {placed.map((marker) => (
+        <PhoneMarker key={marker.id} marker={marker} />
+      ))}
+    </MapView>
+  );
+};
+
+/** The map opens on its focus, so it waits to know its size. */
+export const PhoneMap = (props: MapSurfaceProps): ReactElement => {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0)
+          setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size && <SizedMap {...props} size={size} />}
+    </View>
+  );
+};

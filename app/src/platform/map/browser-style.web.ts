@@ -1,0 +1,143 @@
+import type { Position } from '@tfm/core/geo/position';
+import { LAND_AREA, unpackRing } from '@tfm/core/map/land';
+import type { Bounds } from '@tfm/core/geo/position';
+import type { Feature, FeatureCollection } from 'geojson';
+import type {
+  Coordinates,
+  ExpressionSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
+
+import { CASING, type MapColors } from '@/assets/map-theme';
+import type { MapArea, MapLine } from '@/components/map/shapes';
+
+import packedLand from './land-fine.generated.json';
+
+/** The layers in which a tap looks for a shape. */
+export const SHAPE_LAYERS = ['line-casing', 'area'];
+
+const pairs = (points: Position[]): number[][] => points.map(({ lat, lon }) => [lon, lat]);
+
+export const cornersOf = ({ north, south, east, west }: Bounds): Coordinates => [
+  [west, north],
+  [east, north],
+  [east, south],
+  [west, south],
+];
+
+const featureOf = (shape: MapArea | MapLine): Feature => {
+  const { points, onPress, ...properties } = shape;
+  return {
+    type: 'Feature',
+    properties,
+    geometry:
+      'fillOpacity' in shape
+        ? { type: 'Polygon', coordinates: [pairs([...points, points[0]])] }
+        : { type: 'LineString', coordinates: pairs(points) },
+  };
+};
+
+export const featuresOf = (shapes: (MapArea | MapLine)[]): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features: shapes.map(featureOf),
+});
+
+const byZoom = (far: number, near: number): ExpressionSpecification => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  3,
+  far,
+  8,
+  near,
+];
+
+const OWN_COLOR: ExpressionSpecification = ['get', 'color'];
+const OWN_WIDTH: ExpressionSpecification = ['get', 'width'];
+const DASHED: ExpressionSpecification = ['to-boolean', ['get', 'dashed']];
+const LINE = { type: 'line', layout: { 'line-join': 'round' } } as const;
+
+/** From the bottom up: everything that gives bearings lies above the picture. */
+export const layersIn = (colors: MapColors): LayerSpecification[] => {
+  const casing = { 'line-color': colors.casing, 'line-opacity': CASING.opacity };
+  return [
+    { id: 'sea', type: 'background', paint: { 'background-color': colors.sea } },
+    {
+      ...LINE,
+      id: 'shallows',
+      source: 'land',
+      paint: {
+        'line-color': colors.shallows,
+        'line-width': byZoom(7, 40),
+        'line-blur': byZoom(5, 30),
+      },
+    },
+    { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.land } },
+    { id: 'picture', type: 'raster', source: 'picture', paint: { 'raster-fade-duration': 0 } },
+    {
+      ...LINE,
+      id: 'coast-casing',
+      source: 'land',
+      paint: { ...casing, 'line-width': byZoom(1.8, 3) },
+    },
+    {
+      ...LINE,
+      id: 'coast',
+      source: 'land',
+      paint: { 'line-color': colors.coast, 'line-width': byZoom(0.6, 1.2) },
+    },
+    {
+      id: 'area',
+      type: 'fill',
+      source: 'areas',
+      paint: { 'fill-color': OWN_COLOR, 'fill-opacity': ['get', 'fillOpacity'] },
+    },
+    {
+      ...LINE,
+      id: 'area-edge',
+      source: 'areas',
+      paint: { 'line-color': OWN_COLOR, 'line-width': 1.5 },
+    },
+    {
+      ...LINE,
+      id: 'line-casing',
+      source: 'lines',
+      paint: { ...casing, 'line-width': ['+', OWN_WIDTH, CASING.extraWidth] },
+    },
+    {
+      ...LINE,
+      id: 'line',
+      source: 'lines',
+      filter: ['!', DASHED],
+      paint: { 'line-color': OWN_COLOR, 'line-width': OWN_WIDTH },
+    },
+    {
+      ...LINE,
+      id: 'dashed-line',
+      source: 'lines',
+      filter: DASHED,
+      paint: { 'line-color': OWN_COLOR, 'line-width': OWN_WIDTH, 'line-dasharray': [2.5, 2] },
+    },
+  ];
+};
+
+/** It names no tile server, font host or sprite: all of it is in the bundle. */
+export const styleIn = (colors: MapColors): StyleSpecification => ({
+  version: 8,
+  transition: { duration: 0 },
+  sources: {
+    land: {
+      type: 'geojson',
+      maxzoom: 10,
+      data: {
+        type: 'MultiPolygon',
+        coordinates: packedLand.map((ring) => [pairs(unpackRing(ring))]),
+      },
+    },
+    picture: { type: 'image', coordinates: cornersOf(LAND_AREA) },
+    areas: { type: 'geojson', data: featuresOf([]) },
+    lines: { type: 'geojson', data: featuresOf([]) },
+  },
+  layers: layersIn(colors),
+});

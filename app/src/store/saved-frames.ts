@@ -1,0 +1,37 @@
+import { SATELLITE_OPAQUE, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import { type DatedFrame, withFrame } from '@tfm/core/map/loop';
+import { useEffect } from 'react';
+
+import { keepCopy, loadCopy, useCopy } from './copies';
+
+const NONE: DatedFrame[] = [];
+
+/** The two satellite layers are the same download. */
+const pathOf = (layerId: string): string =>
+  `/saved-frames/${layerId === SATELLITE_OPAQUE ? SATELLITE_TRANSPARENT : layerId}`;
+
+let saving: Promise<void> = Promise.resolve();
+
+/**
+ * Notes a frame that has been downloaded. The server's list moves on, and differs with the loop's
+ * settings, so it cannot say what there is to show offline.
+ */
+export const rememberFrame = (layerId: string, frame: DatedFrame): Promise<void> =>
+  (saving = saving.then(async () => {
+    const saved = (await loadCopy<DatedFrame[]>(pathOf(layerId)))?.body ?? NONE;
+    if (saved.some(({ url }) => url === frame.url)) return;
+    const copy = {
+      body: withFrame(saved, frame),
+      etag: null,
+      dating: frame.dating,
+      unreadSources: [],
+    };
+    await keepCopy(pathOf(layerId), copy, true);
+  }));
+
+/** Oldest first. The cache may since have dropped their files. */
+export const useSavedFrames = (layerId: string | null): DatedFrame[] => {
+  const path = layerId === null ? '' : pathOf(layerId);
+  useEffect(() => void (path && loadCopy(path)), [path]);
+  return useCopy<DatedFrame[]>(path)?.body ?? NONE;
+};

@@ -1,0 +1,73 @@
+import { mercatorLat, mercatorY } from '../geo/mercator';
+import type { Bounds, Position } from '../geo/position';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The edges of a map that controls cover, in points. */
+export interface Padding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface Camera extends Position {
+  /** Web Mercator zoom, for 256-point tiles. */
+  zoom: number;
+}
+
+export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
+export const ZOOM_LIMITS = { min: 3, max: 15 } as const;
+
+export const pointsPerDegree = (zoom: number): number => (256 * 2 ** zoom) / 360;
+
+export const zoomShowing = (degreesAcross: number, width: number): number =>
+  Math.log2(width / degreesAcross / pointsPerDegree(0));
+
+export const limitZoom = (zoom: number): number =>
+  Math.min(ZOOM_LIMITS.max, Math.max(ZOOM_LIMITS.min, zoom));
+
+/** Frames an area in the part of the map that is not covered, or in half the map if that is more. */
+export const cameraFor = (bounds: Bounds, { width, height }: Size, padding: Padding): Camera => {
+  const [top, bottom] = [mercatorY(bounds.north), mercatorY(bounds.south)];
+  const freeWidth = Math.max(width / 2, width - padding.left - padding.right);
+  const freeHeight = Math.max(height / 2, height - padding.top - padding.bottom);
+  const zoom = limitZoom(
+    Math.min(
+      zoomShowing(bounds.east - bounds.west, freeWidth),
+      zoomShowing(top - bottom, freeHeight),
+    ),
+  );
+  const scale = pointsPerDegree(zoom);
+  return {
+    zoom,
+    lon: (bounds.east + bounds.west + (padding.right - padding.left) / scale) / 2,
+    lat: mercatorLat((top + bottom + (padding.top - padding.bottom) / scale) / 2),
+  };
+};
+
+export const boundsSeenBy = ({ lat, lon, zoom }: Camera, { width, height }: Size): Bounds => {
+  const scale = 2 * pointsPerDegree(zoom);
+  return {
+    north: mercatorLat(mercatorY(lat) + height / scale),
+    south: mercatorLat(mercatorY(lat) - height / scale),
+    east: lon + width / scale,
+    west: lon - width / scale,
+  };
+};
+
+/** Where a position is drawn, from the map's top left corner. */
+export const pointOf = (
+  camera: Camera,
+  size: Size,
+  { lat, lon }: Position,
+): { x: number; y: number } => {
+  const scale = pointsPerDegree(camera.zoom);
+  return {
+    x: size.width / 2 + (lon - camera.lon) * scale,
+    y: size.height / 2 - (mercatorY(lat) - mercatorY(camera.lat)) * scale,
+  };
+};

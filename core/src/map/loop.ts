@@ -1,0 +1,63 @@
+import type { Dating } from '../freshness';
+import type { Frame } from '../schemas/layers';
+import { SETTING_RANGES } from '../settings';
+
+/** A frame, dated as if it were the newest that its layer had. */
+export interface DatedFrame extends Pick<Frame, 'url' | 'bounds' | 'bytes'> {
+  timeMs: number;
+  dating: Dating;
+}
+
+/** A model's frames are all as old as its run. An observed frame is as old as what it shows. */
+export const dateFrames = (
+  frames: readonly Frame[],
+  dating: Dating,
+  isModel: boolean,
+): DatedFrame[] => {
+  const newestMs = Math.max(...frames.map(({ time }) => Date.parse(time)));
+  return frames.map(({ url, bounds, bytes, time }) => {
+    const timeMs = Date.parse(time);
+    const earlier = (ms: number | null): number | null =>
+      ms === null || isModel ? ms : ms - (newestMs - timeMs);
+    return {
+      url,
+      bounds,
+      bytes,
+      timeMs,
+      dating: {
+        fetchedAtMs: dating.fetchedAtMs,
+        dataTimeMs: earlier(dating.dataTimeMs),
+        staleAfterMs: earlier(dating.staleAfterMs),
+      },
+    };
+  });
+};
+
+/** The frame that stands as the still: the newest observed, or the forecast in progress. */
+export const restingFrame = (
+  frames: readonly DatedFrame[],
+  isModel: boolean,
+  nowMs: number,
+): DatedFrame | undefined =>
+  (isModel ? frames.filter(({ timeMs }) => timeMs <= nowMs) : frames).at(-1) ?? frames[0];
+
+/** The frame after a time, going round to the first. */
+export const frameAfter = (
+  frames: readonly DatedFrame[],
+  afterMs: number,
+): DatedFrame | undefined => frames.find(({ timeMs }) => timeMs > afterMs) ?? frames[0];
+
+export const frameNearest = (frames: readonly DatedFrame[], toMs: number): DatedFrame | undefined =>
+  frames.reduce<DatedFrame | undefined>(
+    (best, frame) =>
+      best && Math.abs(best.timeMs - toMs) <= Math.abs(frame.timeMs - toMs) ? best : frame,
+    undefined,
+  );
+
+export const isPlayable = (frames: readonly DatedFrame[]): boolean => frames.length >= 2;
+
+/** Adds a frame to those remembered for a layer, in place of any other of its time. */
+export const withFrame = (frames: readonly DatedFrame[], frame: DatedFrame): DatedFrame[] =>
+  [...frames.filter(({ timeMs }) => timeMs !== frame.timeMs), frame]
+    .sort((a, b) => a.timeMs - b.timeMs)
+    .slice(-SETTING_RANGES.frameCount.max);

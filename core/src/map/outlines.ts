@@ -1,0 +1,28 @@
+import { computeDestinationPoint } from 'geolib';
+
+import { PAR_CORNERS } from '../geo/par';
+import type { Position } from '../geo/position';
+
+const SLANT_STEPS = 6;
+const RING_STEPS = 72;
+
+/** The PAR as a closed line. Its slanted edge is a curve on a Mercator map, so it gets more points. */
+export const PAR_OUTLINE: Position[] = [
+  ...PAR_CORNERS.flatMap((from, index) => {
+    const to = PAR_CORNERS[(index + 1) % PAR_CORNERS.length];
+    const steps = from.lat === to.lat || from.lon === to.lon ? 1 : SLANT_STEPS;
+    return Array.from({ length: steps }, (_, step) => ({
+      lat: from.lat + ((to.lat - from.lat) * step) / steps,
+      lon: from.lon + ((to.lon - from.lon) * step) / steps,
+    }));
+  }),
+  PAR_CORNERS[0],
+];
+
+/** A closed line at one distance from a centre. */
+export const ringAround = ({ lat, lon }: Position, radiusKm: number): Position[] =>
+  Array.from({ length: RING_STEPS + 1 }, (_, step) => {
+    const bearingDeg = ((step % RING_STEPS) * 360) / RING_STEPS;
+    const point = computeDestinationPoint({ lat, lon }, radiusKm * 1000, bearingDeg);
+    return { lat: point.latitude, lon: point.longitude };
+  });

@@ -1,0 +1,87 @@
+// Cuts the app's bundled land outlines from world-atlas (Natural Earth, public domain).
+// Run: npx tsx scripts/build-base-map.ts
+import { readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+import { LAND_AREA, packRing } from '@tfm/core/map/land';
+import { merge } from 'topojson-client';
+
+type Point = number[];
+
+const PHILIPPINES = '608';
+const OUT_DIR = new URL('../app/src/platform/map/', import.meta.url);
+
+/** Outer rings of the chosen countries, joined so that no border is drawn. */
+const ringsOf = (scale: '10m' | '50m', wanted: (id: string) => boolean): Point[][] => {
+  const file = createRequire(import.meta.url).resolve(`world-atlas/countries-${scale}.json`);
+  const atlas = JSON.parse(readFileSync(file, 'utf8'));
+  const countries = atlas.objects.countries.geometries.filter(({ id }: { id: string }) =>
+    wanted(id),
+  );
+  return merge(atlas, countries).coordinates.map(([outer]) => outer);
+};
+
+/** One pass of Sutherland and Hodgman's clipping: keeps the side of `limit` that `sign` points to. */
+const cut = (ring: Point[], axis: 0 | 1, limit: number, sign: 1 | -1): Point[] =>
+  ring.flatMap((to, index) => {
+    const from = ring.at(index - 1)!;
+    const [fromInside, toInside] = [from, to].map((point) => sign * (point[axis] - limit) >= 0);
+    const share = (limit - from[axis]) / (to[axis] - from[axis]);
+    const crossing = from.map((value, at) => value + share * (to[at] - value));
+    return [...(fromInside === toInside ? [] : [crossing]), ...(toInside ? [to] : [])];
+  });
+
+const clip = (ring: Point[]): Point[] => {
+  const { north, south, east, west } = LAND_AREA;
+  return cut(cut(cut(cut(ring, 1, north, -1), 1, south, 1), 0, west, 1), 0, east, -1);
+};
+
+const offsetDeg = ([x, y]: Point, [x1, y1]: Point, [x2, y2]: Point): number => {
+  const length = Math.hypot(x2 - x1, y2 - y1);
+  return length
+    ? Math.abs((x2 - x1) * (y1 - y) - (x1 - x) * (y2 - y1)) / length
+    : Math.hypot(x - x1, y - y1);
+};
+
+/** Douglas and Peucker's simplification. */
+const simplify = (line: Point[], toleranceDeg: number): Point[] => {
+  const [first, last] = [line[0], line.at(-1)!];
+  const offsets = line.map((point) => offsetDeg(point, first, last));
+  const farthest = offsets.indexOf(Math.max(...offsets));
+  if (offsets[farthest] <= toleranceDeg) return [first, last];
+  return [
+    ...simplify(line.slice(0, farthest + 1), toleranceDeg).slice(0, -1),
+    ...simplify(line.slice(farthest), toleranceDeg),
+  ];
+};
+
+const spanDeg = (ring: Point[], axis: 0 | 1): number => {
+  const values = ring.map((point) => point[axis]);
+  return Math.max(...values) - Math.min(...values);
+};
+
+const outline = (rings: Point[][], toleranceDeg: number, smallestDeg: number): number[][] =>
+  rings
+    .map(clip)
+    .filter(
+      (ring) => ring.length > 0 && Math.hypot(spanDeg(ring, 0), spanDeg(ring, 1)) >= smallestDeg,
+    )
+    .map((ring) => simplify([...ring, ring[0]], toleranceDeg))
+    .filter((ring) => ring.length > 3)
+    .map((ring) => packRing(ring.map(([lon, lat]) => ({ lat, lon }))));
+
+const home = ringsOf('10m', (id) => id === PHILIPPINES);
+const abroad = ringsOf('50m', (id) => id !== PHILIPPINES);
+
+const FILES = {
+  'land-fine': [...outline(home, 0.002, 0), ...outline(abroad, 0.015, 0)],
+  'land-coarse': [...outline(home, 0.02, 0.17), ...outline(abroad, 0.1, 0.7)],
+};
+
+for (const [name, rings] of Object.entries(FILES)) {
+  const text = `${JSON.stringify(rings)}\n`;
+  writeFileSync(new URL(`${name}.generated.json`, OUT_DIR), text);
+  console.log(
+    `${name}: ${rings.length} rings, ${rings.flat().length / 2} points, ${text.length} bytes`,
+  );
+}
