@@ -1,10 +1,101 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { Services } from '../services';
-import type { Area, FileReader, RainFinder, StationFinder, StormFinder } from './area';
+import {
+  CATEGORY_COLORS,
+  CATEGORY_FROM_KPH,
+  CATEGORY_NAMES,
+  TROPICAL_CATEGORIES,
+} from '@tfm/core/cyclones/category';
+import { stormName } from '@tfm/core/cyclones/names';
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import { centreAt } from '@tfm/core/cyclones/track';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { toIso } from '@tfm/core/time';
 
-export const cyclonesArea = (services: Services): Area & StormFinder => ({
-  sources: [],
-  activeStorms: () => [],
+import { cycloneRoutes } from '../http/routes/cyclones';
+import { openStormLedger } from '../products/cyclones/ledger';
+import { weatherAdvisoryNews } from '../products/cyclones/news';
+import { newStormId, type Origin } from '../products/cyclones/storm';
+import { toTyphoon } from '../products/cyclones/typhoon';
+import { vectorLayer } from '../products/layers/layer';
+import type { Services } from '../services';
+import { advisorySource } from '../sources/cyclones/advisory-source';
+import type { Bulletin, TrackFix } from '../sources/cyclones/bulletin';
+import { bulletinSource } from '../sources/cyclones/bulletin-source';
+import { readBulletinPage } from '../sources/cyclones/read-bulletin-page';
+import { readTrackFile } from '../sources/cyclones/read-track-file';
+import { trackSource } from '../sources/cyclones/track-source';
+import { weatherAdvisorySource } from '../sources/weather-advisories/source';
+import { openNewsStore } from '../store/news';
+import { createWorkers, type Workers } from '../workers/pool';
+import type { Area, FileReader, StormFinder } from './area';
+
+const CYCLONE_LAYER = vectorLayer({
+  id: VECTOR_LAYER.cycloneUpdate,
+  group: 'outlook',
+  name: 'Cyclone update',
+  credit: CYCLONE_CREDIT,
+  unit: 'km/h',
+  legendStops: TROPICAL_CATEGORIES.map((category) => ({
+    value: CATEGORY_FROM_KPH[category],
+    color: CATEGORY_COLORS[category],
+  })),
 });
 
-export const cycloneReaders: Record<string, FileReader> = {};
+export const cyclonesArea = (services: Services): Area & StormFinder => {
+  const news = openNewsStore(services.db);
+  const ledger = openStormLedger(services, news);
+  return {
+    sources: [
+      bulletinSource(services, ledger),
+      advisorySource(services, ledger),
+      trackSource(ledger),
+      weatherAdvisorySource(services, news),
+    ],
+    routes: (app) => cycloneRoutes(app, services, ledger, news),
+    layers: () => [CYCLONE_LAYER],
+    activeStorms: () =>
+      ledger.active().map((storm) => ({
+        id: storm.id,
+        name: stormName(storm) ?? CATEGORY_NAMES[storm.category],
+        centreAt: (timeMs) => {
+          const centre = centreAt(storm.track, timeMs);
+          return centre && { lat: centre.lat, lon: centre.lon };
+        },
+      })),
+  };
+};
+
+const asTyphoon = (origin: Origin, bulletin: Bulletin): Typhoon =>
+  toTyphoon({ id: newStormId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} });
+
+/** A saved PDF is read within the same limits of time and memory as a fetched one. */
+const inWorker = async <Result>(run: (workers: Workers) => Promise<Result>): Promise<Result> => {
+  const workers = createWorkers();
+  try {
+    return await run(workers);
+  } finally {
+    await workers.close();
+  }
+};
+
+const dated = ({ timeMs, ...fix }: TrackFix): object => ({ time: toIso(timeMs), ...fix });
+
+export const cycloneReaders: Record<string, FileReader> = {
+  bulletin: async (bytes) =>
+    asTyphoon('pdf', await inWorker((workers) => workers.run('cyclones', 'bulletinPdf', bytes))),
+  'bulletin-page': (bytes) =>
+    readBulletinPage(bytes).map(({ bulletin }) => asTyphoon('page', bulletin)),
+  'cyclone-track': (bytes) =>
+    readTrackFile(bytes).map(({ past, forecast, ...names }) => ({
+      ...names,
+      past: past.map(dated),
+      forecast: forecast.map(dated),
+    })),
+  'weather-advisory': async (bytes) => {
+    const advisory = await inWorker((workers) =>
+      workers.run('cyclones', 'weatherAdvisoryPdf', bytes),
+    );
+    if (!advisory) throw new Error('not a weather advisory: it has no such title');
+    return weatherAdvisoryNews(advisory);
+  },
+};

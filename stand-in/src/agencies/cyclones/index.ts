@@ -1,5 +1,59 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { Agency } from '../../agency';
-import type { World } from '../../world';
+import { type Agency, type FeedReply, html } from '../../agency';
+import type { Storm, World } from '../../world';
+import { advisoryPage, archivedPdfUrl, bulletinPage, FILES, newestPdfUrl } from './bulletin-page';
+import { bulletinPdf } from './bulletin-pdf';
+import { type Issue, ISSUE_GAP_MS, issuesOf } from './issues';
+import { trackFile } from './track-file';
+import { advisoryListing, weatherAdvisoryPdf } from './weather-advisories';
 
-export const cycloneAgencies = (world: World): Agency[] => [];
+const SITE = 'https://www.pagasa.dost.gov.ph';
+export const BULLETIN_PAGE_URL = `${SITE}/tropical-cyclone/severe-weather-bulletin`;
+export const ADVISORY_PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
+export const TRACK_FILE_URL = `${FILES}/cyclone.dat`;
+export const WEATHER_ADVISORIES_URL = `${FILES}/weather_advisory/`;
+
+export const pdf = (body: Uint8Array): FeedReply => ({ type: 'application/pdf', body });
+
+const isBulletin = ({ kind }: Issue): boolean => kind === 'bulletin';
+const newest = (issues: Issue[]): Issue => issues[issues.length - 1];
+
+export const cycloneAgencies = (world: World): Agency[] => {
+  let timelines: { storm: Storm; issues: Issue[] }[] | undefined;
+  const made = new Map<string, Promise<FeedReply>>();
+  const makeOnce = (key: string, make: () => Promise<Uint8Array>): Promise<FeedReply> => {
+    if (!made.has(key)) made.set(key, make().then(pdf));
+    return made.get(key)!;
+  };
+  const pdfOf = (issue: Issue): Promise<FeedReply> =>
+    makeOnce(`${issue.issuedMs} ${issue.centre.place}`, () => bulletinPdf(issue));
+
+  const agency: Agency = ({ url: { href }, nowMs }) => {
+    if (!href.startsWith(`${SITE}/tropical-cyclone`) && !href.startsWith(FILES)) return undefined;
+    timelines ??= world.storms.map((storm) => ({ storm, issues: issuesOf(world, storm) }));
+    const begun = timelines
+      .map(({ storm, issues }) => ({ storm, issues: issues.filter((i) => i.issuedMs <= nowMs) }))
+      .filter(({ issues }) => issues.length > 0);
+    const current = begun
+      .map(({ issues }) => issues)
+      .filter((issues) => nowMs < newest(issues).issuedMs + ISSUE_GAP_MS);
+    const onPage = current.map((issues) => issues.filter(isBulletin)).filter((i) => i.length > 0);
+    const advisories = current.map(newest).filter((issue) => !isBulletin(issue));
+    const advisoryUrls = advisories.map((_, index) => `${FILES}/tcadvisory${index || ''}.pdf`);
+    const rainy = begun[0]?.issues.filter(({ signals }) => signals.length > 0) ?? [];
+
+    if (href === BULLETIN_PAGE_URL) return html(bulletinPage(onPage));
+    if (href === ADVISORY_PAGE_URL) return html(advisoryPage(advisoryUrls));
+    if (href === TRACK_FILE_URL) return { type: 'text/plain', body: trackFile(world, begun) };
+    if (href === WEATHER_ADVISORIES_URL) return html(advisoryListing(rainy));
+
+    const number = Number(/weather_advisory\/Advisory%23(\d+)\.pdf$/.exec(href)?.[1]);
+    if (rainy[number - 1])
+      return makeOnce(href, () => weatherAdvisoryPdf(rainy[number - 1], number));
+    const bulletins = begun.flatMap(({ issues }) => issues.filter(isBulletin));
+    const issue =
+      advisories[advisoryUrls.indexOf(href)] ??
+      bulletins.findLast((one) => href === newestPdfUrl(one) || href === archivedPdfUrl(one));
+    return issue && pdfOf(issue);
+  };
+  return [agency];
+};

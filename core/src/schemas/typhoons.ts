@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { CATEGORIES } from '../cyclones/category';
+import { isoTime, latitude, longitude, measure } from './common';
+
+const category = z
+  .enum(CATEGORIES)
+  .describe('As PAGASA prints it. LPA and LOW are lows, and XT is extratropical');
+
+export const trackPointSchema = z.object({
+  time: isoTime,
+  lat: latitude,
+  lon: longitude,
+  forecast: z.boolean(),
+  category: category.nullable(),
+  windKph: measure,
+});
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+export const forecastRowSchema = z.object({
+  leadH: z.number().int().describe('As printed; leads usually count from 3 h before issue'),
+  time: isoTime,
+  lat: latitude.nullable().describe('Null where only the bulletin page could be read'),
+  lon: longitude.nullable(),
+  location: z.string(),
+  category: category.nullable(),
+  windKph: measure,
+});
+export type ForecastRow = z.infer<typeof forecastRowSchema>;
+
+export const windSignalSchema = z.object({
+  level: z.number().int().min(1).max(5),
+  areas: z.array(
+    z.object({
+      islandGroup: z.string().nullable().describe('Luzon, Visayas or Mindanao'),
+      text: z.string().describe('As issued'),
+    }),
+  ),
+});
+export type WindSignal = z.infer<typeof windSignalSchema>;
+
+export const typhoonSchema = z.object({
+  id: z.string().describe('Stays the same when the storm is named'),
+  localName: z.string().nullable(),
+  intlName: z.string().nullable(),
+  category,
+  maxWindKph: measure,
+  insidePar: z.boolean(),
+  track: z.array(trackPointSchema).describe('Oldest first: past centres, then the forecast'),
+  gustKph: measure,
+  pressureHpa: measure,
+  bulletinKind: z
+    .enum(['bulletin', 'advisory'])
+    .describe('Advisories cover storms outside the PAR'),
+  bulletinNumber: z.string().describe('`8`, `8A` for an extra issue, `16F` for the final one'),
+  final: z.boolean(),
+  issuedAt: isoTime,
+  nextIssueAt: isoTime.nullable(),
+  headline: z.string().nullable(),
+  location: z.string().nullable().describe('Where the centre is, in words'),
+  movement: z.string().nullable(),
+  windRadiusKm: measure.describe('How far strong winds reach from the centre'),
+  forecast: z.array(forecastRowSchema),
+  signals: z
+    .array(windSignalSchema)
+    .nullable()
+    .describe('Highest first. Empty where none is in force, null where they could not be read'),
+  newsId: z.string().describe("The bulletin's text in /news"),
+});
+export type Typhoon = z.infer<typeof typhoonSchema>;

@@ -1,0 +1,92 @@
+import { squeeze } from '@tfm/core/text';
+
+/** A piece of text as the file draws it, in points from the page's bottom left. */
+export interface PdfRun {
+  text: string;
+  page: number;
+  x: number;
+  right: number;
+  y: number;
+  size: number;
+}
+
+export interface PdfText {
+  /** In content order, which keeps a table cell's wrapped lines together. */
+  runs: PdfRun[];
+  createdMs: number | null;
+}
+
+export interface PdfLine extends PdfRun {
+  runs: PdfRun[];
+}
+
+/** All in shares of the type size. */
+const WORD_GAP = 0.15;
+const BASELINE_SLACK = 0.5;
+const LINE_PITCH = 1.6;
+
+export const middleOf = ({ x, right }: Pick<PdfRun, 'x' | 'right'>): number => (x + right) / 2;
+
+/**
+ * Joins runs that follow each other along a baseline. Word splits text in mid-word and mid-number,
+ * so spaces come from the gaps. A gap wider than `maxGap` type sizes starts a new line.
+ */
+export const linesOf = (runs: readonly PdfRun[], maxGap = Infinity): PdfLine[] => {
+  const lines: PdfLine[] = [];
+  for (const run of runs) {
+    const line = lines.at(-1);
+    const gap = line ? (run.x - line.right) / run.size : 0;
+    const follows =
+      line?.page === run.page &&
+      Math.abs(run.y - line.y) < BASELINE_SLACK * Math.min(run.size, line.size) &&
+      gap > -1 &&
+      gap <= maxGap;
+    if (follows) {
+      line.text += gap > WORD_GAP ? ` ${run.text}` : run.text;
+      line.right = run.right;
+      line.runs.push(run);
+    } else {
+      lines.push({ ...run, runs: [run] });
+    }
+  }
+  return lines.map((line) => ({ ...line, text: squeeze(line.text) }));
+};
+
+/** A line that ends in a hyphen was broken inside a word such as `Sanchez-Mira`. */
+export const joinLines = (lines: readonly { text: string }[]): string =>
+  lines
+    .map(({ text }) => text)
+    .join('\n')
+    .replace(/(\p{L}-)\n|\n/gu, (_break, hyphenated?: string) => hyphenated ?? ' ');
+
+export const isDirectlyBelow = (line: PdfRun, above: PdfRun): boolean =>
+  line.page === above.page &&
+  line.y < above.y &&
+  above.y - line.y < LINE_PITCH * line.size &&
+  line.x < above.right &&
+  line.right > above.x;
+
+/** Splits a list before each item that does not continue the one ahead of it. */
+export const groupWhile = <Item>(
+  items: readonly Item[],
+  continues: (item: Item, previous: Item) => boolean,
+): Item[][] => {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && continues(item, items[index - 1])) groups[groups.length - 1].push(item);
+    else groups.push([item]);
+  });
+  return groups;
+};
+
+/** Running text as paragraphs. A line was wrapped if the next word would not have fitted on it. */
+export const paragraphsOf = (lines: readonly PdfLine[]): string[] => {
+  const margin = lines.reduce((furthest, { right }) => Math.max(furthest, right), 0);
+  const wraps = (line: PdfLine, above: PdfLine): boolean => {
+    if (line.text.startsWith('•')) return false;
+    if (line.page === above.page && !isDirectlyBelow(line, above)) return false;
+    const firstWordWidth = (line.text.split(' ')[0].length + 2) * 0.62 * line.size;
+    return /^\p{Ll}/u.test(line.text) || above.right + firstWordWidth > margin;
+  };
+  return groupWhile(lines, wraps).map(joinLines);
+};

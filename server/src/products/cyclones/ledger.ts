@@ -1,0 +1,197 @@
+import { byThreat } from '@tfm/core/cyclones/state';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { DAY_MS, toIso } from '@tfm/core/time';
+
+import type { Services } from '../../services';
+import type { Bulletin, BulletinKind, TrackedStorm } from '../../sources/cyclones/bulletin';
+import { openDocument } from '../../store/documents';
+import type { NewsStore } from '../../store/news';
+import { bulletinNews, newsIdOf } from './news';
+import {
+  bulletinOf,
+  bulletinsOf,
+  inSequence,
+  isActive,
+  isSameIssue,
+  isSameStorm,
+  latestOf,
+  newStormId,
+  type Origin,
+  type Storm,
+  withBulletin,
+} from './storm';
+import { mergeTracks } from './track-history';
+import { toTyphoon } from './typhoon';
+
+const KEPT_FOR_MS = 30 * DAY_MS;
+/** Longer than an issue is ever posted early, and shorter than a misprinted date. */
+const FUTURE_SLACK_MS = DAY_MS / 2;
+
+/** What is known of each recent storm, whichever feed it came from. */
+export interface StormLedger {
+  /** Files one issue under its storm. Throws if it is dated in the future. */
+  record(origin: Origin, bulletin: Bulletin): void;
+  /**
+   * Files all that one of the agency's pages shows, which ends the storms that it has dropped.
+   * Throws, and changes nothing, if the page has gone back to an earlier issue.
+   */
+  recordListing(kind: BulletinKind, origin: Origin, bulletins: Bulletin[]): void;
+  recordTracks(tracks: TrackedStorm[]): void;
+  /** The numbers of the issues that have been read as PDFs, for the storm of this bulletin. */
+  numbersRead(bulletin: Bulletin): string[];
+  newestIssueMs(kind: BulletinKind): number | null;
+  newestFixMs(): number | null;
+  /** The greatest threat first. */
+  active(): Typhoon[];
+  /** The newest issue, or when "none" was last confirmed. Null until there is either. */
+  dataTimeMs(): number | null;
+  /** Changes whenever `active` or `dataTimeMs` may have. */
+  version(): number;
+}
+
+const newest = (timesMs: number[]): number | null =>
+  timesMs.length > 0 ? Math.max(...timesMs) : null;
+
+export const openStormLedger = (services: Services, news: NewsStore): StormLedger => {
+  const { db, clock } = services;
+  const tracks = openDocument<TrackedStorm[]>(services, 'cyclone-tracks');
+  const dating = openDocument<{ pageReadMs: number }>(services, 'cyclone-dating');
+  const upsert = db.prepare('REPLACE INTO storms VALUES (?, ?)');
+  const remove = db.prepare('DELETE FROM storms WHERE id = ?');
+  const rows = db.prepare<[], string>('SELECT json FROM storms ORDER BY id').pluck().all();
+  const storms = new Map(rows.map((json): Storm => JSON.parse(json)).map((one) => [one.id, one]));
+  let version = 0;
+  let built: Typhoon[] | null = null;
+
+  const pageReadMs = (): number => dating.get()?.value.pageReadMs ?? 0;
+  const active = (): Typhoon[] =>
+    (built ??= [...storms.values()]
+      .filter((storm) => isActive(storm, pageReadMs()))
+      .map((storm) => toTyphoon(storm, tracks.get()?.value))
+      .sort(byThreat));
+  const changed = (): void => {
+    built = null;
+    version += 1;
+  };
+
+  const save = (storm: Storm): void => {
+    const json = JSON.stringify(storm);
+    if (json === JSON.stringify(storms.get(storm.id))) return;
+    upsert.run(storm.id, json);
+    storms.set(storm.id, storm);
+    changed();
+  };
+  const forget = ({ id }: Storm): void => {
+    remove.run(id);
+    storms.delete(id);
+    changed();
+  };
+
+  /** The app refuses a reply dated before its copy, so this never goes back. */
+  const redate = (readMs = pageReadMs()): void => {
+    const held = dating.get()?.dataTimeMs ?? null;
+    dating.put({ pageReadMs: readMs }, held);
+    changed();
+    const issuedMs = newest(active().map(({ issuedAt }) => Date.parse(issuedAt)));
+    const dataTimeMs = Math.min(issuedMs ?? readMs, clock.nowMs());
+    if (dataTimeMs > (held ?? 0)) dating.put({ pageReadMs: readMs }, dataTimeMs);
+  };
+
+  const stormsOf = (bulletin: Bulletin): Storm[] =>
+    [...storms.values()]
+      .filter((storm) => isSameStorm(storm, bulletin, bulletin.issuedMs, bulletin.centre))
+      .sort((a, b) => bulletinsOf(a)[0].issuedMs - bulletinsOf(b)[0].issuedMs);
+
+  /** A bulletin that gives both names shows that two storms, each known by one, are the same. */
+  const unite = ([first, ...others]: Storm[]): Storm =>
+    others.reduce((storm, other) => {
+      forget(other);
+      const joined = other.issues
+        .flatMap((issue) => Object.entries(issue) as [Origin, Bulletin][])
+        .reduce((sum, [origin, bulletin]) => withBulletin(sum, origin, bulletin), storm);
+      for (const bulletin of bulletinsOf(other)) {
+        const item = news.get(newsIdOf(other.id, bulletin));
+        if (item) news.remove(item.id);
+        if (item) news.put({ ...item, id: newsIdOf(storm.id, bulletin) });
+      }
+      return { ...joined, delistedMs: { ...storm.delistedMs, ...other.delistedMs } };
+    }, first);
+
+  const checkDate = ({ number, issuedMs }: Bulletin): void => {
+    if (issuedMs > clock.nowMs() + FUTURE_SLACK_MS) {
+      throw new Error(`issue ${number} is dated in the future, ${toIso(issuedMs)}`);
+    }
+  };
+
+  const file = (origin: Origin, printed: Bulletin): string => {
+    const matches = stormsOf(printed);
+    const before: Storm =
+      matches.length > 0 ? unite(matches) : { id: newStormId(printed), issues: [], delistedMs: {} };
+    const bulletin = inSequence(before, printed);
+    const issueIn = ({ issues }: Storm): Storm['issues'][number] | undefined =>
+      issues.find((issue) => isSameIssue(bulletinOf(issue), bulletin));
+
+    // The text is kept once, as news. The page's does not replace the PDF's, which is fuller.
+    const after = withBulletin(before, origin, { ...bulletin, prose: [] });
+    const [earlier, issue] = [issueIn(before), issueIn(after)!];
+    const item = bulletinNews(after.id, { ...bulletinOf(issue), prose: bulletin.prose });
+    const earlierId = earlier && newsIdOf(before.id, bulletinOf(earlier));
+    if (earlierId && earlierId !== item.id) news.remove(earlierId);
+    if ((origin === 'pdf' || !issue.pdf) && news.get(item.id)?.body !== item.body) news.put(item);
+    save(after);
+    return after.id;
+  };
+
+  const checkNotOlder = (origin: Origin, printed: Bulletin): void => {
+    const [storm] = stormsOf(printed);
+    const held = storm?.issues.findLast((issue) => issue[origin]?.kind === printed.kind)?.[origin];
+    const bulletin = storm && inSequence(storm, printed);
+    if (held && bulletin.issuedMs < held.issuedMs && !isSameIssue(held, bulletin)) {
+      throw new Error(`the feed went back to older data, of ${toIso(bulletin.issuedMs)}`);
+    }
+  };
+
+  return {
+    record: (origin, bulletin) => {
+      checkDate(bulletin);
+      file(origin, bulletin);
+      redate();
+    },
+    recordListing: (kind, origin, bulletins) => {
+      bulletins.forEach((bulletin) => {
+        checkDate(bulletin);
+        checkNotOlder(origin, bulletin);
+      });
+      const nowMs = clock.nowMs();
+      const listed = bulletins.map((bulletin) => file(origin, bulletin));
+      for (const storm of [...storms.values()]) {
+        const { [kind]: sinceMs = nowMs, ...others } = storm.delistedMs;
+        if (listed.includes(storm.id)) save({ ...storm, delistedMs: others });
+        else if (latestOf(storm).issuedMs < nowMs - KEPT_FOR_MS) forget(storm);
+        else if (bulletinsOf(storm).some((bulletin) => bulletin.kind === kind)) {
+          save({ ...storm, delistedMs: { ...storm.delistedMs, [kind]: sinceMs } });
+        }
+      }
+      redate(kind === 'bulletin' ? nowMs : undefined);
+    },
+    recordTracks: (read) => {
+      tracks.put(mergeTracks(tracks.get()?.value ?? [], read, clock.nowMs() - KEPT_FOR_MS), null);
+      changed();
+    },
+    numbersRead: (bulletin) =>
+      stormsOf(bulletin).flatMap(({ issues }) =>
+        issues.flatMap(({ pdf }) => (pdf?.kind === bulletin.kind ? pdf.number : [])),
+      ),
+    newestIssueMs: (kind) =>
+      newest(
+        [...storms.values()]
+          .flatMap(bulletinsOf)
+          .flatMap((bulletin) => (bulletin.kind === kind ? bulletin.issuedMs : [])),
+      ),
+    newestFixMs: () =>
+      newest((tracks.get()?.value ?? []).map(({ past }) => past[past.length - 1].timeMs)),
+    active,
+    dataTimeMs: () => dating.get()?.dataTimeMs ?? null,
+    version: () => version,
+  };
+};

@@ -1,0 +1,49 @@
+import type { Category } from '@tfm/core/cyclones/category';
+import type { Position } from '@tfm/core/geo/position';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+
+export type BulletinKind = Typhoon['bulletinKind'];
+
+/** One issue of a bulletin or an advisory, as one document gives it. */
+export interface Bulletin extends Pick<
+  Typhoon,
+  | 'localName'
+  | 'intlName'
+  | 'category'
+  | 'maxWindKph'
+  | 'gustKph'
+  | 'pressureHpa'
+  | 'final'
+  | 'headline'
+  | 'location'
+  | 'movement'
+  | 'windRadiusKm'
+  | 'forecast'
+  | 'signals'
+> {
+  kind: BulletinKind;
+  number: string;
+  issuedMs: number;
+  nextIssueMs: number | null;
+  /** A few bulletins print no coordinates. */
+  centre: (Position & { timeMs: number }) | null;
+  /** The hazards and the outlook, a paragraph each. */
+  prose: string[];
+}
+
+/** A row of the track file. */
+export interface TrackFix extends Position {
+  timeMs: number;
+  category: Category | null;
+}
+
+export interface TrackedStorm extends Pick<Bulletin, 'localName' | 'intlName'> {
+  past: TrackFix[];
+  forecast: TrackFix[];
+}
+
+export const SITE = 'https://www.pagasa.dost.gov.ph';
+export const FILES = 'https://pubfiles.pagasa.dost.gov.ph/tamss/weather';
+export const SITE_HOSTS = ['www.pagasa.dost.gov.ph', 'bagong.pagasa.dost.gov.ph'];
+export const FILE_HOSTS = ['pubfiles.pagasa.dost.gov.ph'];
+export const MAX_PDF_BYTES = 8 * 2 ** 20;

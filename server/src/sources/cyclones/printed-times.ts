@@ -1,0 +1,111 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, parsePhTime, phDayStartMs } from '@tfm/core/time';
+
+const CLOCK = /(\d{1,2})(?:\s*[:.;]\s*(\d{2}))?\s*([AP]\.?\s?M|NN|NOON|MN|MIDNIGHT)(?![a-z])/i;
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
+const DAY_FIRST = new RegExp(`(\\d{1,2})\\s*${MONTH},?\\s*(\\d{4})`, 'i');
+const MONTH_FIRST = new RegExp(`${MONTH}\\s*(\\d{1,2}),?\\s+(\\d{4})`, 'i');
+
+/** The first clock time in a text, counted from midnight. */
+export const readClockMs = (text: string): number | null => {
+  const [, hour, minute = '0', half] = CLOCK.exec(text) ?? [];
+  if (hour === undefined || Number(hour) > 23 || Number(minute) > 59) return null;
+  const afternoon = /^[PN]/i.test(half) || Number(hour) > 12;
+  return ((Number(hour) % 12) + (afternoon ? 12 : 0)) * HOUR_MS + Number(minute) * MINUTE_MS;
+};
+
+const readDayMs = (text: string): number | null => {
+  const dayFirst = DAY_FIRST.exec(text);
+  const monthFirst = MONTH_FIRST.exec(text);
+  const parts = dayFirst?.slice(1) ?? (monthFirst && [monthFirst[2], monthFirst[1], monthFirst[3]]);
+  return parts && parsePhTime(`${Number(parts[0])} ${parts[1]} ${parts[2]}`, ['D MMM YYYY']);
+};
+
+/** A Philippine clock time and a date, in either order. */
+export const readDateTimeMs = (text: string): number | null => {
+  const [dayMs, clockMs] = [readDayMs(text), readClockMs(text)];
+  return dayMs === null || clockMs === null ? null : dayMs + clockMs;
+};
+
+/** The next issue is never more than a day off, so its clock time is enough: "today" can be wrong. */
+export const nextIssueAfter = (issuedMs: number, text: string): number | null => {
+  const clockMs = readClockMs(text);
+  if (clockMs === null) return null;
+  const sameDayMs = phDayStartMs(issuedMs) + clockMs;
+  return sameDayMs > issuedMs ? sameDayMs : sameDayMs + DAY_MS;
+};
+
+const USUAL_CENTRE_AGE_MS = HOUR_MS;
+const OLDEST_CENTRE_MS = 6 * HOUR_MS;
+
+/** The centre's time has no date. Where it is missing or misprinted, it is the usual hour before. */
+export const centreTimeBefore = (issuedMs: number, text: string): number => {
+  const clockMs = readClockMs(text);
+  const ageMs =
+    clockMs === null ? NaN : (issuedMs - phDayStartMs(issuedMs) - clockMs + DAY_MS) % DAY_MS;
+  return issuedMs - (ageMs <= OLDEST_CENTRE_MS ? ageMs : USUAL_CENTRE_AGE_MS);
+};
+
+/** Leads count from this long before issue. */
+export const LEAD_START_MS = 3 * HOUR_MS;
+const SLACK_MS = 6 * HOUR_MS;
+
+export interface PrintedLead {
+  leadH: number;
+  /** Null where the row's date cannot be read. */
+  timeMs: number | null;
+}
+
+const startOf = ({ leadH, timeMs }: PrintedLead): number => (timeMs ?? NaN) - leadH * HOUR_MS;
+
+/** The time that most rows count their leads from, and how many do. */
+const commonStart = (rows: readonly PrintedLead[]): { startMs: number; votes: number } =>
+  rows
+    .map((row) => ({
+      startMs: startOf(row),
+      votes: rows.filter((other) => startOf(other) === startOf(row)).length,
+    }))
+    .reduce((best, next) => (next.votes > best.votes ? next : best), { startMs: NaN, votes: 0 });
+
+/**
+ * The issue date can be misprinted; mostly an early issue keeps the day before's. The forecast rows
+ * and the file's own creation time are witnesses, and one row alone proves only that usual slip.
+ */
+export const trueIssueMs = (
+  printedMs: number,
+  rows: readonly PrintedLead[],
+  createdMs: number | null,
+): number => {
+  const madeAround = (ms: number): boolean =>
+    createdMs !== null && Math.abs(createdMs - ms) <= SLACK_MS;
+  if (madeAround(printedMs)) return printedMs;
+
+  const { startMs, votes } = commonStart(rows);
+  if (votes === 0) return madeAround(printedMs + DAY_MS) ? printedMs + DAY_MS : printedMs;
+  const days = Math.round((startMs + LEAD_START_MS - printedMs) / DAY_MS);
+  const impliedMs = printedMs + days * DAY_MS;
+  const fits = Math.abs(startMs + LEAD_START_MS - impliedMs) <= SLACK_MS;
+  return fits && (votes > 1 || days === 1 || madeAround(impliedMs)) ? impliedMs : printedMs;
+};
+
+/**
+ * Each row's printed time stands, unless it is far from what its lead says: rows are misdated by a
+ * day or a month. Where the lead itself is out of order, it is the lead that is mended.
+ */
+export const mendLeads = (
+  issuedMs: number,
+  rows: readonly PrintedLead[],
+): { leadH: number; timeMs: number }[] => {
+  const usualMs = issuedMs - LEAD_START_MS;
+  const common = commonStart(rows).startMs;
+  const startMs = Math.abs(common - usualMs) <= SLACK_MS ? common : usualMs;
+  return rows.map(({ leadH, timeMs }, index) => {
+    const dueMs = startMs + leadH * HOUR_MS;
+    if (timeMs === null) return { leadH, timeMs: dueMs };
+    if (Math.abs(timeMs - dueMs) <= SLACK_MS) return { leadH, timeMs };
+    const inOrder =
+      leadH > (rows[index - 1]?.leadH ?? 0) && leadH < (rows[index + 1]?.leadH ?? 121);
+    return inOrder
+      ? { leadH, timeMs: dueMs }
+      : { leadH: Math.round((timeMs - startMs) / HOUR_MS), timeMs };
+  });
+};

@@ -1,0 +1,89 @@
+import type { WindSignal } from '@tfm/core/schemas/typhoons';
+
+import { joinLines, linesOf, middleOf, type PdfLine, type PdfRun } from '../../formats/pdf/lines';
+import { isBlankArea } from './facts';
+
+const ISLAND_GROUPS = ['Luzon', 'Visayas', 'Mindanao'];
+const HEADER_ROW = /^(TCWS|Wind Signal|Signal).{0,12}Luzon.*Visayas.*Mindanao/i;
+const FOOTNOTE = /^(Warning lead|Range of wind|Potential impact)/i;
+const NO_SIGNAL = /\bno\b.{0,40}\bsignals?\b|\b(lifted|none)\b/i;
+const CELL_PADDING = 5.4;
+/** Headings in neighbouring columns are at least this many type sizes apart. */
+const HEADING_GAP = 1;
+
+/**
+ * Where each island group's column begins. Widths change from page to page and no rule is read, but
+ * headings are centred, so each edge mirrors the one before it.
+ */
+const columnEdges = (header: PdfLine, below: PdfLine[], pageMargin: number): number[] | null => {
+  const headings = linesOf(header.runs, HEADING_GAP);
+  const [luzon, visayas] = ISLAND_GROUPS.map((group) =>
+    headings.find(({ text }) => text.toLowerCase().startsWith(group.toLowerCase())),
+  );
+  if (!luzon || !visayas) return null;
+  const footnote = below.find(({ text, page }) => page === header.page && FOOTNOTE.test(text));
+  const first =
+    footnote && footnote.x > headings[0].right
+      ? footnote.x - CELL_PADDING
+      : 2 * middleOf(headings[0]) - pageMargin;
+  const second = 2 * middleOf(luzon) - first;
+  return [first, second, 2 * middleOf(visayas) - second];
+};
+
+interface Level {
+  level: number;
+  /** One for each island group, and a last for text set across them. */
+  cells: PdfRun[][];
+}
+
+const toSignal = ({ level, cells }: Level): WindSignal => ({
+  level,
+  areas: cells
+    .map((runs, column) => ({
+      islandGroup: ISLAND_GROUPS[column] ?? null,
+      text: joinLines(linesOf(runs).filter(({ text }) => !isBlankArea(text))),
+    }))
+    .filter(({ text }) => text !== ''),
+});
+
+/**
+ * The signal table, from the lines under its heading. Only the table counts: the prose also names
+ * signals that are not in force. Null where it cannot be made out.
+ */
+export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSignal[] | null => {
+  const levels: Level[] = [];
+  let edges: number[] | null = null;
+  let inAreas = false;
+  let reached = { page: 0, column: 0 };
+
+  for (const [index, line] of lines.entries()) {
+    if (HEADER_ROW.test(line.text)) {
+      edges = columnEdges(line, lines.slice(index), pageMargin);
+      continue;
+    }
+    if (!edges) continue;
+    const [labelsEnd] = edges;
+    const label = linesOf(line.runs.filter((run) => middleOf(run) < labelsEnd))[0]?.text ?? '';
+    const level = Number(/^(?:#|No\.?)?\s*([1-5])$/.exec(label)?.[1]);
+    if (level) {
+      // A row that runs over a page repeats its number.
+      if (levels.at(-1)?.level !== level) levels.push({ level, cells: [[], [], [], []] });
+      inAreas = true;
+      reached = { page: line.page, column: 0 };
+    }
+    const runs = line.runs.filter((run) => middleOf(run) >= labelsEnd);
+    if (FOOTNOTE.test(linesOf(runs)[0]?.text ?? '')) inAreas = false;
+    if (!inAreas) continue;
+    for (const run of runs) {
+      if (run.page !== reached.page) reached = { page: run.page, column: 0 };
+      // Cells come from left to right, so text that goes back is in a row of its own.
+      const column = edges.findLastIndex((edge) => middleOf(run) >= edge);
+      reached.column = column < reached.column ? ISLAND_GROUPS.length : column;
+      levels[levels.length - 1].cells[reached.column].push(run);
+    }
+  }
+
+  const signals = levels.map(toSignal).filter(({ areas }) => areas.length > 0);
+  if (signals.length > 0) return signals;
+  return levels.length === 0 && NO_SIGNAL.test(joinLines(lines)) ? [] : null;
+};

@@ -1,0 +1,62 @@
+import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
+
+import { causeOf } from '../../cause';
+import type { FeedClient } from '../../feeds/client';
+import { FeedError } from '../../feeds/feed-error';
+import { weatherAdvisoryNews } from '../../products/cyclones/news';
+import type { Services } from '../../services';
+import { openDocument } from '../../store/documents';
+import type { NewsStore } from '../../store/news';
+import { FILE_HOSTS, MAX_PDF_BYTES } from '../cyclones/bulletin';
+import type { Source } from '../source';
+import { type ListedFile, LISTING_URL, readAdvisoryListing } from './read-listing';
+
+/** A day of advisories. */
+const NEWEST_FILES = 4;
+const OLDEST_FILE_MS = 7 * DAY_MS;
+
+const keyOf = ({ url, listedMs }: ListedFile): string => `${listedMs} ${url}`;
+
+export const weatherAdvisorySource = (services: Services, news: NewsStore): Source => {
+  const { workers, clock } = services;
+  const taken = openDocument<string[]>(services, 'weather-advisory-files');
+
+  const take = async (feed: FeedClient, { url }: ListedFile): Promise<void> => {
+    const bytes = await feed.get({ url, maxBytes: MAX_PDF_BYTES, once: true });
+    const advisory = await workers.run('cyclones', 'weatherAdvisoryPdf', bytes);
+    if (advisory) news.put(weatherAdvisoryNews(advisory));
+  };
+
+  return {
+    id: CYCLONE_SOURCE.weatherAdvisories,
+    name: 'PAGASA weather advisories',
+    hosts: FILE_HOSTS,
+    everyMs: 15 * MINUTE_MS,
+    overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+    poll: async (feed) => {
+      const files = readAdvisoryListing(await feed.get({ url: LISTING_URL }))
+        .filter(({ listedMs }) => listedMs > clock.nowMs() - OLDEST_FILE_MS)
+        .slice(0, NEWEST_FILES);
+      const done = new Set(taken.get()?.value);
+      let problem: string | undefined;
+      for (const file of files.filter((listed) => !done.has(keyOf(listed)))) {
+        try {
+          await take(feed, file);
+          done.add(keyOf(file));
+        } catch (error) {
+          problem ??= `${file.url.slice(LISTING_URL.length)}: ${causeOf(error)}`;
+          if (error instanceof FeedError && error.details.status !== 404) break;
+        }
+      }
+      taken.put(
+        files.map(keyOf).filter((key) => done.has(key)),
+        null,
+      );
+      // Without the newest advisory, News would pass for complete.
+      if (problem && !done.has(keyOf(files[0]))) throw new Error(problem);
+      return { dataTimeMs: news.newestMs('weather-advisory'), problem };
+    },
+  };
+};

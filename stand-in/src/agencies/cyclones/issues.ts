@@ -1,0 +1,94 @@
+import { type Category, categoryOfWind } from '@tfm/core/cyclones/category';
+import { isInsidePar } from '@tfm/core/geo/par';
+import { bearingDeg, distanceKm, type Position } from '@tfm/core/geo/position';
+import { floorTo, HOUR_MS } from '@tfm/core/time';
+import { roundTo } from '@tfm/core/units';
+
+import { type Storm, stormAt, type World } from '../../world';
+import { compassWords, describePlace, type Signal, signalsFor } from './places';
+
+export const ISSUE_GAP_MS = 6 * HOUR_MS;
+/** Issues come at 05, 11, 17 and 23 h Philippine time. */
+const ISSUE_OFFSET_MS = 3 * HOUR_MS;
+const LEADS_H = [12, 24, 36, 48, 60, 72, 96, 120];
+
+export interface Fix extends Position {
+  timeMs: number;
+  windKph: number;
+  category: Category;
+  place: string;
+}
+
+/** What one bulletin or advisory says. The page, the PDF and the track file are written from it. */
+export interface Issue {
+  kind: 'bulletin' | 'advisory';
+  number: string;
+  final: boolean;
+  localName: string | null;
+  intlName: string | null;
+  issuedMs: number;
+  centre: Fix;
+  gustKph: number;
+  pressureHpa: number;
+  windRadiusKm: number;
+  movement: string;
+  forecast: (Fix & { leadH: number })[];
+  signals: Signal[];
+}
+
+const toFive = (value: number): number => Math.round(value / 5) * 5;
+
+export const fixAt = (world: World, storm: Storm, timeMs: number): Fix | null => {
+  const state = stormAt(world, storm, timeMs);
+  if (!state) return null;
+  const position = { lat: roundTo(state.lat, 1), lon: roundTo(state.lon, 1) };
+  const windKph = toFive(state.windKph);
+  const category = categoryOfWind(windKph);
+  return { ...position, timeMs, windKph, category, place: describePlace(position) };
+};
+
+const movementOf = (centre: Fix, later: Fix | undefined): string => {
+  if (!later) return 'Almost stationary';
+  const speedKph = distanceKm(centre, later) / ((later.timeMs - centre.timeMs) / HOUR_MS);
+  const [first, ...rest] = compassWords(bearingDeg(centre, later)).split(' ');
+  const heading = [first, ...rest.map((word) => word.toLowerCase())].join(' ');
+  return `${heading}ward ${speedKph < 8 ? 'slowly' : `at ${toFive(speedKph)} km/h`}`;
+};
+
+/** Advisories until the storm enters the PAR, then bulletins until it leaves or dies. */
+export const issuesOf = (world: World, storm: Storm): Issue[] => {
+  const bornMs = world.startMs + storm.path[0].hour * HOUR_MS;
+  const issues: Issue[] = [];
+  const counts = { bulletin: 0, advisory: 0 };
+  let issuedMs = floorTo(bornMs - ISSUE_OFFSET_MS + HOUR_MS, ISSUE_GAP_MS) + ISSUE_OFFSET_MS;
+  while (!issues.at(-1)?.final) {
+    issuedMs += ISSUE_GAP_MS;
+    const centre = fixAt(world, storm, issuedMs - HOUR_MS);
+    if (!centre) break;
+    const inside = storm.localName !== null && isInsidePar(centre);
+    const kind = inside || counts.bulletin > 0 ? 'bulletin' : 'advisory';
+    const final =
+      (kind === 'bulletin' && !inside) || !stormAt(world, storm, centre.timeMs + ISSUE_GAP_MS);
+    const forecast = LEADS_H.flatMap((leadH) => {
+      const fix = fixAt(world, storm, issuedMs + (leadH - 3) * HOUR_MS);
+      return fix ? [{ ...fix, leadH }] : [];
+    });
+    counts[kind] += 1;
+    issues.push({
+      kind,
+      number: `${counts[kind]}${final ? 'F' : ''}`,
+      final,
+      localName: kind === 'bulletin' ? storm.localName : null,
+      intlName: storm.intlName,
+      issuedMs,
+      centre,
+      gustKph: toFive(centre.windKph * 1.23),
+      pressureHpa: toFive(1022 - centre.windKph * 0.46),
+      windRadiusKm: 10 * Math.round(18 + centre.windKph / 5),
+      movement: movementOf(centre, forecast[0]),
+      forecast,
+      signals: kind === 'bulletin' && !final ? signalsFor([centre, ...forecast.slice(0, 3)]) : [],
+    });
+  }
+  return issues;
+};
