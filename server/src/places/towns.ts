@@ -2,7 +2,7 @@ import type { Position } from '@tfm/core/geo/position';
 import { createNearestFinder } from '@tfm/core/places/nearest';
 import type { City } from '@tfm/core/schemas/cities';
 
-import generated from './towns.generated.json';
+import generated from './towns.generated.json' with { type: 'json' };
 
 export interface Town extends City {
   isCity: boolean;

@@ -67,11 +67,13 @@ export const latestAdvisories = (
 export const areasOfAdvisory = (advisory: FloodAdvisory): HazardArea[] => {
   const { id, level, isActual, namesLandslides, sentMs, expiresMs } = advisory;
   if (!level || !isActual) return [];
-  const drawn = advisory.areas.flatMap(({ name, code, rings }) =>
-    locateAdvised(name, code).map((place) =>
-      rings.length > 0 ? { ...place, geometry: outlineOf(rings) } : place,
-    ),
+  const parts = advisory.areas.flatMap(({ name, code, rings }) =>
+    locateAdvised(name, code).map((place) => ({ place, key: placeKey(place), rings })),
   );
+  const drawn = parts.map(({ place, key }) => {
+    const rings = parts.flatMap((part) => (part.key === key ? part.rings : []));
+    return rings.length > 0 ? { ...place, geometry: outlineOf(rings) } : place;
+  });
   return entriesFor([...drawn, ...advisory.namesInText.flatMap((name) => locateAdvised(name))], {
     messageId: `gfa-${id}`,
     sourceId: FLOOD_ADVISORIES,

@@ -9,7 +9,7 @@ export interface NamedPlace {
 /** Undoes hashtag spelling: `CityOfAlaminos`, `EnriqueB.Magalona`. */
 const spaced = (name: string): string =>
   squeeze(name.replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 '))
-    .replace(/^(the )?((rest|portions?|parts?|whole|entire) (of )?)/i, '')
+    .replace(/^(the )?((rest|portions?|parts?|whole|entire)\b( of\b)?)/i, '')
     .replace(/^[.: ]+|[.: ]+$/g, '');
 
 /** Reads `#Iloilo(Oton, IloiloCity) and #Guimaras`. It is typed by hand, so brackets may not pair. */

@@ -5,7 +5,7 @@ import { floorTo, HOUR_MS } from '@tfm/core/time';
 import type { Agency } from '../../agency';
 import { rainFieldAt, type World } from '../../world';
 import { capAgency, type CapDocument, capDocument } from './cap';
-import PROVINCES from './provinces.generated.json';
+import PROVINCES from './provinces.generated.json' with { type: 'json' };
 import { NO_WARNING, warningMessage, warningsAgency, type WarningText } from './warnings-page';
 
 const WARNING_EVERY_MS = 3 * HOUR_MS;
