@@ -2,7 +2,6 @@ import sourcesAndFrames from './001-sources-and-frames';
 import modelRuns from './002-model-runs';
 import cyclones from './003-cyclones';
 import sensors from './004-sensors';
-import hazards from './005-hazards';
 import devices from './006-devices';
 
 /** In order. A released migration is never edited: add another. */
@@ -11,6 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   modelRuns,
   cyclones,
   sensors,
-  hazards,
   devices,
 ];
