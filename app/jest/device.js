@@ -9,7 +9,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getTimeZone: () => 'Asia/Manila',
+}));
 jest.mock('react-native-config', () => ({
   SERVER_URL: 'http://127.0.0.1:9',
   GOOGLE_MAPS_API_KEY: 'test-key',

@@ -41,7 +41,9 @@ export const rainFieldAt = (
   const hours = timeMs / HOUR_MS;
   const afternoon = Math.max(0, Math.cos(((hours - 8) * Math.PI) / 12)) ** 3;
   return (lat, lon) => {
-    const patch = Math.sin(lat * 1.3 + hours / 9) * Math.sin(lon * 1.1 - hours / 13);
+    const patch =
+      Math.sin(lat * 0.9 + 1.4 * Math.sin(lon * 0.53) + hours / 9) *
+      Math.sin(lon * 0.7 + 1.6 * Math.sin(lat * 0.41) - hours / 13);
     let rate = 4 * afternoon * Math.max(0, patch - 0.3);
     for (const storm of storms) {
       const [north, east] = [lat - storm.lat, lon - storm.lon];

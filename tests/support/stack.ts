@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { openServer, type ServerOptions } from '@tfm/server/server';
 import { readSettings } from '@tfm/server/settings';
@@ -72,6 +73,8 @@ export const startStack = async ({
     /** Stops the server and opens it again on the same port and data. */
     restart: async (changes?: ServerOptions) => {
       await stack.server.close();
+      // Lets fetch see that its kept-alive sockets have closed.
+      await sleep(50);
       stack.server = await open(new URL(stack.url).port, changes);
     },
     close: async () => {

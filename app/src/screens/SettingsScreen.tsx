@@ -6,6 +6,7 @@ import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
 import { SectionBand } from '@/components/common/SectionBand';
+import { LoopSettings } from '@/components/map/LoopSettings';
 import { CacheSettings } from '@/components/settings/CacheSettings';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
 
@@ -60,6 +61,7 @@ export const SettingsScreen = (): ReactElement => {
         />
 
         <SectionBand title={t('section.loop')} />
+        <LoopSettings />
 
         <SectionBand title={t('section.data')} />
         <ChoiceSetting

@@ -5,7 +5,7 @@ import DemoIcon from 'lucide-static/icons/flask-conical.svg';
 import OfflineIcon from 'lucide-static/icons/wifi-off.svg';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormat } from '@/assets/format';
@@ -67,7 +67,8 @@ export const Page = ({ title, actions, dating, children }: Props): ReactElement 
   const demo = useIsDemo();
   const offline = useIsOffline();
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
       role="main"
       style={[
         styles.fill,
@@ -78,7 +79,7 @@ export const Page = ({ title, actions, dating, children }: Props): ReactElement 
       {demo && <Strip tone="notice" icon={DemoIcon} text={t('demo')} />}
       {offline && <OfflineStrip dating={dating} />}
       <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
-    </View>
+    </KeyboardAvoidingView>
   );
 };
 

@@ -25,7 +25,6 @@ export const usePullToRefresh = (
 export const PageScroll = ({ onRefresh, ...props }: Props): ReactElement => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
-    automaticallyAdjustKeyboardInsets
     contentContainerStyle={styles.content}
     refreshControl={usePullToRefresh(onRefresh)}
     {...props}
