@@ -1,6 +1,13 @@
 export const SENSOR_TYPES = ['weather', 'stream', 'rain', 'tide'] as const;
 export type SensorType = (typeof SENSOR_TYPES)[number];
 
+/** From a sensor's type and the agency's own id for it: `stream-11104201`. */
+export const sensorId = ({ type, code }: { type: SensorType; code: string }): string =>
+  `${type}-${code}`;
+
+export const typeOfSensor = (id: string): SensorType | undefined =>
+  SENSOR_TYPES.find((type) => id.startsWith(`${type}-`));
+
 export const FIELD_UNITS = {
   level: 'm',
   rain: 'mm',

@@ -15,10 +15,12 @@ const POSSIBLE = {
 
 export type Quantity = keyof typeof POSSIBLE;
 
+const DECIMAL = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d{1,2})?$/i;
+
 /** A plain decimal, or null. `Number` alone would read a blank as zero. */
 export const decimalOf = (value: unknown): number | null => {
   if (typeof value === 'number') return value;
-  return typeof value === 'string' && /^[-+]?\d*\.?\d+$/.test(value.trim()) ? Number(value) : null;
+  return typeof value === 'string' && DECIMAL.test(value.trim()) ? Number(value) : null;
 };
 
 export const possibleValue = (quantity: Quantity, value: unknown): number | null => {

@@ -4,6 +4,7 @@ import {
   type ReadingField,
   type Sample,
   SENSOR_FIELDS,
+  sensorId,
   type SensorSourceId,
   type SensorType,
 } from '@tfm/core/sensors/kinds';
@@ -52,9 +53,6 @@ export interface SensorStore {
   /** Changes with every `put`. */
   version(): number;
 }
-
-export const sensorId = ({ type, code }: Pick<SensorFacts, 'type' | 'code'>): string =>
-  `${type}-${code}`;
 
 /** A misdated value would stay "latest" for ever, and keep a dead sensor looking alive. */
 export const isMisdated = (timeMs: number, nowMs: number): boolean =>

@@ -5,7 +5,7 @@ import {
   sensorSchema,
   sensorsQuerySchema,
 } from '@tfm/core/schemas/sensors';
-import { SENSOR_SOURCES, SENSOR_TYPES, type SensorType } from '@tfm/core/sensors/kinds';
+import { SENSOR_SOURCES, type SensorType, typeOfSensor } from '@tfm/core/sensors/kinds';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -47,7 +47,7 @@ export const sensorRoutes = (
   const sensorCalled = (id: string): PlacedSensor => {
     const sensor = catalogue.find(id);
     if (sensor) return sensor;
-    const type = SENSOR_TYPES.find((name) => id.startsWith(`${name}-`));
+    const type = typeOfSensor(id);
     throw type && !wasRead(type)
       ? neverRead('This sensor')
       : new HttpProblem(404, 'no sensor has this id', 'id');

@@ -1,6 +1,7 @@
 import { heatIndexC } from '@tfm/core/forecast/heat-index';
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { distanceKm, KM_PER_DEGREE } from '@tfm/core/geo/position';
+import { sensorId } from '@tfm/core/sensors/kinds';
 import { toIso } from '@tfm/core/time';
 import { roundTo } from '@tfm/core/units';
 
@@ -8,7 +9,6 @@ import type { StationFinder } from '../../areas/area';
 import type { Clock } from '../../clock';
 import type { StationRow } from '../../sources/stations/read';
 import type { Document } from '../../store/documents';
-import { sensorId } from '../../store/sensors';
 import type { Catalogue } from './catalogue';
 
 const WITHIN_KM = 15;

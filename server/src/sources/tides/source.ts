@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { sensorId } from '@tfm/core/sensors/kinds';
 import { MINUTE_MS } from '@tfm/core/time';
 
 import type { Services } from '../../services';
-import { newestMs, type SensorFacts, sensorId, type SensorStore } from '../../store/sensors';
+import { newestMs, type SensorFacts, type SensorStore } from '../../store/sensors';
 import { readEachGauge } from '../each-gauge';
 import type { Source } from '../source';
 import { readTideRecord, STEP_MIN } from './read';

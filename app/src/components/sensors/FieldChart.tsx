@@ -1,0 +1,53 @@
+import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
+import { daySeries } from '@tfm/core/sensors/chart';
+import type { ReadingField } from '@tfm/core/sensors/kinds';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useNowMs } from '@/store/clock';
+
+import { useMeasures } from './appearance';
+import { DayChart } from './DayChart';
+import { ThresholdKey } from './ThresholdKey';
+import { samplesOf } from './use-sensor-summary';
+
+interface Props {
+  sensor: Sensor;
+  readings: Reading[];
+  field: ReadingField;
+}
+
+export const FieldChart = ({ sensor, readings, field }: Props): ReactElement => {
+  const { t } = useTranslation('sensors');
+  const { unit, convert, write, leastSpan } = useMeasures()[field];
+  const { stepMin, thresholds } = sensor;
+  const series = daySeries(samplesOf(readings, field), stepMin, useNowMs());
+  const known = series.values.filter((value) => value !== null);
+  const title = t(`chart.${field}`, { unit, minutes: stepMin });
+  return (
+    <Card>
+      <ThemedText bold>{title}</ThemedText>
+      {known.length === 0 ? (
+        <ThemedText variant="caption">{t('chart.empty')}</ThemedText>
+      ) : (
+        <DayChart
+          series={{
+            ...series,
+            values: series.values.map((value) => (value === null ? null : convert(value))),
+          }}
+          thresholds={thresholds}
+          reaches={field === 'rain' ? [0] : []}
+          leastSpan={leastSpan}
+          label={t('chart.summary', {
+            title,
+            low: write(Math.min(...known)),
+            high: write(Math.max(...known)),
+          })}
+        />
+      )}
+      {thresholds && <ThresholdKey thresholds={thresholds} />}
+    </Card>
+  );
+};

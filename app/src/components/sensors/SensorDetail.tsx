@@ -1,0 +1,84 @@
+import type { Dating } from '@tfm/core/freshness';
+import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
+import { SENSOR_FIELDS } from '@tfm/core/sensors/kinds';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { AgeLabel } from '@/components/common/AgeLabel';
+import { CardGrid } from '@/components/common/Card';
+import { ExplainButton } from '@/components/common/ExplainButton';
+import { Loaded } from '@/components/common/Loaded';
+import { SectionBand } from '@/components/common/SectionBand';
+import { ThemedText } from '@/components/common/ThemedText';
+import type { Resource } from '@/network/resource';
+
+import { STATE_COLORS } from './appearance';
+import { FieldChart } from './FieldChart';
+import { useSensorSummary } from './use-sensor-summary';
+
+interface Props {
+  sensor: Sensor;
+  dating: Dating | null;
+  readings: Resource<Reading[]>;
+}
+
+export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement => {
+  const { t } = useTranslation('sensors');
+  const { colors } = useTheme();
+  const summary = useSensorSummary(sensor, readings.data);
+  const { state, value, valueLine, stateLine, totalLine, incomplete } = summary;
+  const dot = { backgroundColor: colors[STATE_COLORS[state]], borderColor: colors.secondary };
+  return (
+    <>
+      <View style={styles.latest}>
+        <ThemedText variant="title">{sensor.name}</ThemedText>
+        <ThemedText variant="figure" color={state === 'silent' ? 'secondary' : 'ink'}>
+          {value}
+        </ThemedText>
+        {valueLine && <ThemedText variant="caption">{valueLine}</ThemedText>}
+        {stateLine && (
+          <View style={styles.state}>
+            <View testID="status-colour" style={[styles.dot, dot]} />
+            <ThemedText bold style={styles.stateText}>
+              {stateLine}
+            </ThemedText>
+          </View>
+        )}
+        {totalLine && <ThemedText bold>{totalLine}</ThemedText>}
+        {incomplete && <ThemedText variant="caption">{t('whyIncomplete')}</ThemedText>}
+        {sensor.latest && <AgeLabel dating={dating} />}
+      </View>
+
+      <SectionBand title={t('lastDay')}>
+        <ExplainButton title={t('about.title')}>
+          <ThemedText>{t(`about.${sensor.type}`)}</ThemedText>
+          <ThemedText>{t('about.gaps')}</ThemedText>
+        </ExplainButton>
+      </SectionBand>
+      <Loaded resource={readings} unavailable={t('readingsUnavailable')}>
+        {(data) => (
+          <CardGrid>
+            {SENSOR_FIELDS[sensor.type].map((field) => (
+              <FieldChart key={field} sensor={sensor} readings={data} field={field} />
+            ))}
+          </CardGrid>
+        )}
+      </Loaded>
+
+      <View style={styles.foot}>
+        {sensor.approximate && <ThemedText variant="caption">{t('approximate')}</ThemedText>}
+        <ThemedText variant="caption">{t('source', { credit: sensor.credit })}</ThemedText>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  latest: { gap: 4, padding: MARGIN.page },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: 4 },
+  dot: { width: 20, height: 20, borderRadius: 10, borderWidth: 1 },
+  stateText: { flex: 1 },
+  foot: { gap: 4, paddingHorizontal: MARGIN.page },
+});
