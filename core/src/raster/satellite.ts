@@ -20,10 +20,10 @@ const ANCHORS: Anchor[] = [
   [-52.5, '#14B0A0', 235],
   [-47.5, '#1673D1', 230],
   [-40, '#4FA3F0', 220],
-  [-32.5, '#A9D8FA', 205],
-  [-30, '#CBD9EA', 195],
-  [-15, '#A3B3C9', 160],
-  [0, '#788AA3', 105],
+  [-32.5, '#B4DFFC', 215],
+  [-30, '#F0F5FB', 215],
+  [-15, '#BAC6D8', 175],
+  [0, '#7C8DA6', 115],
   [10, '#566780', 45],
   [15, '#3A485D', 0],
   [20, '#212B3B', 0],
@@ -61,7 +61,7 @@ export const CLOUD_TOP_SCALE: ColorScale = {
     ...stepsOf(-90, WARM_FROM_C, COLD_STEP_C),
     ...stepsOf(WARM_FROM_C, 35, WARM_STEP_C),
   ].map(classAt),
-  noData: { color: '#9A8468', alpha: 110 },
+  noData: { color: '#A8844C', alpha: 115 },
 };
 
 /** Every turn of colour; the scale has too many classes to list. */

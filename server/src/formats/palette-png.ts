@@ -5,12 +5,16 @@ import type { ColorScale } from '@tfm/core/raster/scale';
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const CLEAR = { color: '#000000', alpha: 0 };
 
-const EFFORTS = {
-  small: { level: constants.Z_DEFAULT_COMPRESSION },
-  /** For a picture that is only stored. */
-  fast: { strategy: constants.Z_RLE },
-};
-export type Effort = keyof typeof EFFORTS;
+const FILTER = { none: 0, paeth: 4 };
+
+/** Wide areas of one class, or classes that change by a step or two from pixel to pixel. */
+export type Grain = 'flat' | 'textured';
+
+export interface IndexedPicture {
+  width: number;
+  height: number;
+  indices: Uint8Array;
+}
 
 const chunk = (type: string, data: Uint8Array): Buffer => {
   const bytes = Buffer.alloc(data.length + 12);
@@ -19,6 +23,46 @@ const chunk = (type: string, data: Uint8Array): Buffer => {
   bytes.set(data, 8);
   bytes.writeUInt32BE(crc32(bytes.subarray(4, -4)), data.length + 8);
   return bytes;
+};
+
+/** PNG's guess at a pixel, from those to its left, above it and between the two. */
+const paeth = (left: number, up: number, corner: number): number => {
+  const offLeft = Math.abs(up - corner);
+  const offUp = Math.abs(left - corner);
+  const offCorner = Math.abs(left + up - 2 * corner);
+  if (offLeft <= offUp && offLeft <= offCorner) return left;
+  return offUp <= offCorner ? up : corner;
+};
+
+const guessAt = (indices: Uint8Array, width: number, x: number, at: number): number => {
+  if (at < width) return x > 0 ? indices[at - 1] : 0;
+  const up = indices[at - width];
+  return x > 0 ? paeth(indices[at - 1], up, indices[at - width - 1]) : up;
+};
+
+const packFlat = ({ width, height, indices }: IndexedPicture): Buffer => {
+  const rows = new Uint8Array((width + 1) * height).fill(FILTER.none);
+  for (let y = 0; y < height; y += 1) {
+    rows.set(indices.subarray(y * width, (y + 1) * width), y * (width + 1) + 1);
+  }
+  return deflateSync(rows);
+};
+
+/**
+ * Classes are in order, so the Paeth guess is off by little, and what is left is noise with no
+ * repeats to search for. Coding it plainly is both smaller and faster than ordinary deflate.
+ */
+const packTextured = ({ width, height, indices }: IndexedPicture): Buffer => {
+  const rows = new Uint8Array((width + 1) * height).fill(FILTER.paeth);
+  for (let y = 0, at = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1, at += 1) {
+      rows[at + y + 1] = indices[at] - guessAt(indices, width, x, at);
+    }
+  }
+  const [runs, singles] = [constants.Z_RLE, constants.Z_HUFFMAN_ONLY].map((strategy) =>
+    deflateSync(rows, { strategy }),
+  );
+  return runs.length < singles.length ? runs : singles;
 };
 
 /**
@@ -30,16 +74,13 @@ export const encodePalettePng = (
   { width, height }: { width: number; height: number },
   indices: Uint8Array,
   scale: ColorScale,
-  effort: Effort = 'small',
+  grain: Grain = 'flat',
 ): Buffer => {
   const palette = [scale.noData ?? CLEAR, ...scale.classes];
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 3, 0, 0, 0]);
   header.writeUInt32BE(width, 0);
   header.writeUInt32BE(height, 4);
-  const rows = new Uint8Array((width + 1) * height);
-  for (let y = 0; y < height; y += 1) {
-    rows.set(indices.subarray(y * width, (y + 1) * width), y * (width + 1) + 1);
-  }
+  const pack = grain === 'flat' ? packFlat : packTextured;
   return Buffer.concat([
     SIGNATURE,
     chunk('IHDR', header),
@@ -48,23 +89,26 @@ export const encodePalettePng = (
       'tRNS',
       Uint8Array.from(palette, ({ alpha }) => alpha),
     ),
-    chunk('IDAT', deflateSync(rows, EFFORTS[effort])),
+    chunk('IDAT', pack({ width, height, indices })),
     chunk('IEND', new Uint8Array()),
   ]);
 };
 
-/** The size and indices of a picture from `encodePalettePng`. It reads no other PNG. */
-export const decodePalettePng = (
-  png: Uint8Array,
-): { width: number; height: number; indices: Uint8Array } => {
+/** Reads back a picture from `encodePalettePng`, and no other PNG. */
+export const decodePalettePng = (png: Uint8Array): IndexedPicture => {
   const file = Buffer.from(png.buffer, png.byteOffset, png.length);
   const [width, height] = [file.readUInt32BE(16), file.readUInt32BE(20)];
-  let at = SIGNATURE.length;
-  while (file.toString('latin1', at + 4, at + 8) !== 'IDAT') at += file.readUInt32BE(at) + 12;
-  const rows = inflateSync(file.subarray(at + 8, at + 8 + file.readUInt32BE(at)));
+  let start = SIGNATURE.length;
+  while (file.toString('latin1', start + 4, start + 8) !== 'IDAT') {
+    start += file.readUInt32BE(start) + 12;
+  }
+  const rows = inflateSync(file.subarray(start + 8, start + 8 + file.readUInt32BE(start)));
+  const isGuessed = rows[0] === FILTER.paeth;
   const indices = new Uint8Array(width * height);
-  for (let y = 0; y < height; y += 1) {
-    indices.set(rows.subarray(y * (width + 1) + 1, (y + 1) * (width + 1)), y * width);
+  for (let y = 0, at = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1, at += 1) {
+      indices[at] = rows[at + y + 1] + (isGuessed ? guessAt(indices, width, x, at) : 0);
+    }
   }
   return { width, height, indices };
 };

@@ -3,7 +3,7 @@ import { RAIN_RATE_SCALE } from '@tfm/core/raster/rain-rate';
 import { CLOUD_TOP_SCALE } from '@tfm/core/raster/satellite';
 import { NO_DATA_INDEX, paletteIndex } from '@tfm/core/raster/scale';
 
-import { decodePalettePng, encodePalettePng, type Effort } from '../../formats/palette-png';
+import { decodePalettePng, encodePalettePng } from '../../formats/palette-png';
 import { type Cutout, DETAIL_GRID, OVERVIEW_GRID } from './grids';
 import { estimateRainRates } from './rain-rate';
 import {
@@ -25,11 +25,7 @@ export interface SlotPictures {
 
 let classOfReading: Uint8Array | undefined;
 
-export const paintCloudTops = (
-  grid: MercatorGrid,
-  readings: Uint16Array,
-  effort?: Effort,
-): Buffer => {
+export const paintCloudTops = (grid: MercatorGrid, readings: Uint16Array): Buffer => {
   const table = (classOfReading ??= new Uint8Array(2 ** 16).map((_, reading) =>
     reading === NO_READING
       ? NO_DATA_INDEX
@@ -37,7 +33,7 @@ export const paintCloudTops = (
   ));
   const indices = new Uint8Array(readings.length);
   for (let i = 0; i < readings.length; i += 1) indices[i] = table[readings[i]];
-  return encodePalettePng(grid, indices, CLOUD_TOP_SCALE, effort);
+  return encodePalettePng(grid, indices, CLOUD_TOP_SCALE, 'textured');
 };
 
 export const paintSlot = (image: ThermalImage): SlotPictures => {
@@ -50,7 +46,7 @@ export const paintSlot = (image: ThermalImage): SlotPictures => {
   return {
     overview: paintCloudTops(OVERVIEW_GRID, readings),
     rainRate: encodePalettePng(OVERVIEW_GRID, rain, RAIN_RATE_SCALE),
-    detail: paintCloudTops(DETAIL_GRID, reproject(image, DETAIL_GRID), 'fast'),
+    detail: paintCloudTops(DETAIL_GRID, reproject(image, DETAIL_GRID)),
   };
 };
 
@@ -70,6 +66,6 @@ export const cutCloseUps = ({
       const start = (top + y) * whole.width + left;
       indices.set(whole.indices.subarray(start, start + width), y * width);
     }
-    return encodePalettePng(cutout, indices, CLOUD_TOP_SCALE);
+    return encodePalettePng(cutout, indices, CLOUD_TOP_SCALE, 'textured');
   });
 };

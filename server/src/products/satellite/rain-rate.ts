@@ -14,15 +14,25 @@ const FLAT_KELVIN = 0.5;
 export const curveRateMmH = (kelvin: number): number =>
   Math.min(MAX_RATE_MM_H, 1.1183e11 * Math.exp(-3.6382e-2 * kelvin ** 1.2));
 
+/** In kelvin; a neighbour that is missing or off the grid counts as level. */
+const warmerBy = (tops: Uint16Array, at: number, offset: number): number =>
+  ((tops[at + offset] || tops[at]) - tops[at]) / CENTI;
+
 /**
  * The cirrus screen, from the curvature of the cloud top. A cold dome keeps its rate, a slope or
  * saddle half of it, and a warm hollow or a flat sheet none.
  */
-const rainingShare = (kelvinAt: (east: number, south: number) => number): number => {
-  const centre = kelvinAt(0, 0);
-  const [west, east] = [kelvinAt(-1, 0) - centre, kelvinAt(1, 0) - centre];
-  const [north, south] = [kelvinAt(0, -1) - centre, kelvinAt(0, 1) - centre];
-  const twist = (kelvinAt(1, 1) + kelvinAt(-1, -1) - kelvinAt(1, -1) - kelvinAt(-1, 1)) / 4;
+const rainingShare = (tops: Uint16Array, width: number, at: number): number => {
+  const x = at % width;
+  const [left, right] = [x < REACH ? 0 : -REACH, x < width - REACH ? REACH : 0];
+  const [up, down] = [-REACH * width, REACH * width];
+  const west = warmerBy(tops, at, left);
+  const east = warmerBy(tops, at, right);
+  const north = warmerBy(tops, at, up);
+  const south = warmerBy(tops, at, down);
+  const falling = warmerBy(tops, at, up + left) + warmerBy(tops, at, down + right);
+  const rising = warmerBy(tops, at, up + right) + warmerBy(tops, at, down + left);
+  const twist = (falling - rising) / 4;
   const relief = Math.max(Math.abs(west), Math.abs(east), Math.abs(north), Math.abs(south));
   if (relief < FLAT_KELVIN) return 0;
   if ((west + east) * (north + south) - twist ** 2 <= FLAT_KELVIN ** 2) return 0.5;
@@ -54,11 +64,7 @@ export const estimateRainRates = (readings: Uint16Array, width: number): Float32
     const kelvin = tops[at] / CENTI;
     if (tops[at] === NO_READING) rates[at] = NaN;
     else if (kelvin < DRY_FROM_KELVIN) {
-      const x = at % width;
-      const share = rainingShare((east, south) => {
-        const column = Math.min(width - 1, Math.max(0, x + east * REACH));
-        return tops[at - x + south * REACH * width + column] / CENTI || kelvin;
-      });
+      const share = rainingShare(tops, width, at);
       rates[at] = curveRateMmH(kelvin) * (kelvin < DEEP_KELVIN ? Math.max(share, 0.5) : share);
     }
   }

@@ -5,7 +5,7 @@ export const SLOT_MS = 10 * MINUTE_MS;
 const DELAY_MS = 12.5 * MINUTE_MS;
 /** Until this age a missing slot is probably only late. */
 const LATE_UNTIL_MS = 30 * MINUTE_MS;
-export const LATE_RETRY_MS = MINUTE_MS;
+const RETRY_MS = MINUTE_MS;
 
 /** The satellite does its housekeeping at 02:40 and 14:40 UTC. */
 const isScanned = (slotMs: number): boolean =>
@@ -22,6 +22,20 @@ export const dueSlots = (nowMs: number, keptMs: number): number[] => {
 
 export const untilNextSlotMs = (nowMs: number): number => SLOT_MS - ((nowMs - DELAY_MS) % SLOT_MS);
 
-/** When to look again for a missing slot: soon while it may be late, then at twice its age. */
-export const nextLookMs = (slotMs: number, nowMs: number): number =>
-  nowMs + (nowMs - slotMs < LATE_UNTIL_MS ? LATE_RETRY_MS : nowMs - slotMs);
+/** When to look again for a slot that was not taken, and how often taking it has failed. */
+export interface Retry {
+  atMs: number;
+  failures: number;
+}
+
+/** Soon while the slot may be late, then each time its age has doubled. */
+export const retryMissing = (slotMs: number, nowMs: number): Retry => ({
+  atMs: nowMs + (nowMs - slotMs < LATE_UNTIL_MS ? RETRY_MS : nowMs - slotMs),
+  failures: 0,
+});
+
+/** Soon after a broken download, and ever more rarely for a file that stays unreadable. */
+export const retryFailed = (nowMs: number, { failures = 0 }: Partial<Retry> = {}): Retry => ({
+  atMs: nowMs + RETRY_MS * 2 ** failures,
+  failures: failures + 1,
+});

@@ -10,7 +10,7 @@ import type { PollResult, Source } from '../source';
 import { createSlotFinder } from './buckets';
 import { hostOf, type Satellite, SATELLITES, segmentRequest, SEGMENTS } from './requests';
 import type { SegmentFile } from './segments';
-import { dueSlots, nextLookMs, SLOT_MS, untilNextSlotMs } from './slots';
+import { dueSlots, type Retry, retryFailed, retryMissing, SLOT_MS, untilNextSlotMs } from './slots';
 
 /** A poll ends at whichever comes first, so that a new slot never waits behind old ones. */
 const PER_POLL = { made: 3, failed: 2, asked: 24 };
@@ -43,8 +43,7 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
   const { clock, workers } = services;
   const store = satelliteStore(services);
   const findSlot = createSlotFinder();
-  /** For each slot that was missing or unreadable, when to look again. */
-  let looksMs = new Map<number, number>();
+  const retries = new Map<number, Retry>();
 
   const unfilledSlots = (nowMs: number): number[] => {
     const held = new Set(store.slotsMs());
@@ -52,7 +51,7 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
   };
 
   const wantedSlots = (nowMs: number): number[] =>
-    unfilledSlots(nowMs).filter((slotMs) => (looksMs.get(slotMs) ?? 0) <= nowMs);
+    unfilledSlots(nowMs).filter((slotMs) => (retries.get(slotMs)?.atMs ?? 0) <= nowMs);
 
   const take = async (feed: FeedClient, slotMs: number): Promise<Attempt['outcome']> => {
     const satellite = await findSlot(feed, slotMs);
@@ -84,10 +83,22 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     return attempts;
   };
 
+  const planRetries = (attempts: Attempt[], nowMs: number): void => {
+    for (const { slotMs, outcome } of attempts) {
+      if (outcome === 'missing') retries.set(slotMs, retryMissing(slotMs, nowMs));
+      if (outcome === 'failed') retries.set(slotMs, retryFailed(nowMs, retries.get(slotMs)));
+    }
+    const unfilled = new Set(unfilledSlots(nowMs));
+    for (const slotMs of retries.keys()) if (!unfilled.has(slotMs)) retries.delete(slotMs);
+  };
+
   const pauseMs = (nowMs: number): number => {
     const [wanted] = wantedSlots(nowMs);
     if (wanted) return nowMs - wanted < URGENT_MS ? URGENT_PAUSE_MS : BACKFILL_PAUSE_MS;
-    return Math.min(untilNextSlotMs(nowMs), ...[...looksMs.values()].map((ms) => ms - nowMs));
+    return Math.min(
+      untilNextSlotMs(nowMs),
+      ...[...retries.values()].map(({ atMs }) => atMs - nowMs),
+    );
   };
 
   const poll = async (feed: FeedClient, signal: AbortSignal): Promise<PollResult> => {
@@ -96,12 +107,11 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     const failed = attempts.find(({ outcome }) => outcome === 'failed');
     // A fault behind the newest frame leaves a gap in the loop; one at its head stops the feed.
     const madeAny = attempts.some(({ outcome }) => outcome === 'made');
-    if (failed && !madeAny && failed.slotMs >= (newestMs ?? 0)) throw failed.error;
+    if (failed && !madeAny && failed.slotMs >= Math.min(newestMs ?? 0, attempts[0].slotMs))
+      throw failed.error;
 
     const nowMs = clock.nowMs();
-    for (const { slotMs } of attempts) looksMs.set(slotMs, nextLookMs(slotMs, nowMs));
-    const unfilled = unfilledSlots(nowMs);
-    looksMs = new Map([...looksMs].filter(([slotMs]) => unfilled.includes(slotMs)));
+    planRetries(attempts, nowMs);
     if (newestMs === null && wantedSlots(nowMs).length === 0) {
       throw new Error('neither satellite has a scan from the last 24 hours');
     }

@@ -38,10 +38,10 @@ const stormHeight = (storm: StormState, eastKm: number, northKm: number, hours: 
   const cells = noiseAt(eastKm * 0.3 + hours * 5, northKm * 0.3 - hours * 3);
   const arms = 0.5 + 0.4 * Math.sin(2 * spiral + 1.1 * streaks) + 0.14 * Math.sin(spiral);
 
-  const core = ramp(size * (1 - 0.3 * (arms - 0.5) - 0.14 * streaks), 430, 20) ** 0.6;
+  const core = ramp(size * (1 - 0.3 * (arms - 0.5) - 0.2 * streaks - 0.1 * cells), 460, 50) ** 0.6;
   const bands = ramp(arms + 0.3 * streaks + 0.17 * cells - size / 1350, -0.2, 0.85) * 0.88;
-  const tops = Math.max(core * 0.96, bands) + 0.1 * Math.min(core, bands);
-  const textured = tops * (1 + 0.05 * streaks + 0.025 * cells) * (0.84 + 0.12 * strength);
+  const tops = Math.max(core * 0.96, bands) + 0.06 * Math.min(core, bands);
+  const textured = tops * (1 + 0.035 * streaks + 0.04 * cells) * (0.84 + 0.12 * strength);
   const eye = ramp(storm.windKph, 105, 160) * ramp(km, 36, 8);
   return textured * (1 - 0.9 * eye) * ramp(km, STORM_REACH_KM, 0.7 * STORM_REACH_KM);
 };
