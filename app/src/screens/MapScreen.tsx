@@ -1,5 +1,5 @@
 import type { Padding } from '@tfm/core/map/camera';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,15 +33,18 @@ export const MapScreen = (): ReactElement => {
   const pictured = useRef<View>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [playerHeight, setPlayerHeight] = useState(0);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const top = summaryHeight && summaryHeight + MAP_GAP;
+  const padding = useMemo(() => ({ ...PADDING, top: PADDING.top + top }), [top]);
   const { name, def, player, shapes, dating, subject } = useMapContent(viewport);
   const { frames, shown } = player;
   const { focus, showAll } = useFocus(def, frames.resting, viewport);
   const hasPlayer = def?.animated === true && (shown !== null || !frames.unavailable);
+  const bottom = hasPlayer ? playerHeight + MAP_GAP : 0;
 
   return (
     <Page dating={dating}>
       <StormStrip />
-      <HomeSummary />
       <View style={styles.fill}>
         {/* What a shared picture shows: the map and its labels, with no buttons. */}
         <View
@@ -53,7 +56,7 @@ export const MapScreen = (): ReactElement => {
             ref={map}
             label={t('label')}
             focus={focus}
-            padding={PADDING}
+            padding={padding}
             picture={player.picture}
             awaitingPicture={player.awaitingPicture}
             areas={shapes.areas}
@@ -62,7 +65,7 @@ export const MapScreen = (): ReactElement => {
             onPictureShown={player.onPictureShown}
             onViewport={setViewport}
           />
-          <View style={[styles.labels, hasPlayer && { marginBottom: playerHeight + MAP_GAP }]}>
+          <View style={[styles.labels, { marginTop: top, marginBottom: bottom }]}>
             {name && <TimeChip name={name} def={def} player={player} />}
             {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
             {shapes.problems.length > 0 && (
@@ -85,6 +88,12 @@ export const MapScreen = (): ReactElement => {
         </View>
 
         <View style={styles.controls}>
+          <View
+            style={[styles.summary, top === 0 && styles.empty]}
+            onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
+          >
+            <HomeSummary />
+          </View>
           <MapButtons onZoom={(levels) => map.current?.zoomBy(levels)} onShowAll={showAll}>
             <ShareButton
               subject={subject}
@@ -121,5 +130,7 @@ const styles = StyleSheet.create({
   problemList: { gap: MAP_GAP / 2 },
   legend: { maxWidth: WIDEST_LEGEND, marginTop: 'auto', pointerEvents: 'none' },
   controls: { position: 'absolute', inset: MARGIN.map, gap: MAP_GAP, pointerEvents: 'box-none' },
+  summary: { maxWidth: WIDEST_PLAYER },
+  empty: { marginBottom: -MAP_GAP },
   player: { maxWidth: WIDEST_PLAYER },
 });

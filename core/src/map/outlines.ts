@@ -1,7 +1,7 @@
 import { computeDestinationPoint } from 'geolib';
 
 import { PAR_CORNERS } from '../geo/par';
-import type { Position } from '../geo/position';
+import type { Bounds, Position } from '../geo/position';
 
 const SLANT_STEPS = 6;
 const RING_STEPS = 72;
@@ -26,3 +26,10 @@ export const ringAround = ({ lat, lon }: Position, radiusKm: number): Position[]
     const point = computeDestinationPoint({ lat, lon }, radiusKm * 1000, bearingDeg);
     return { lat: point.latitude, lon: point.longitude };
   });
+
+export const frameAround = ({ north, south, east, west }: Bounds): Position[] => [
+  { lat: north, lon: west },
+  { lat: north, lon: east },
+  { lat: south, lon: east },
+  { lat: south, lon: west },
+];

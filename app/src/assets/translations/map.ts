@@ -49,7 +49,7 @@ export const map = wording(
       cloud: {
         title: 'Cloud-top temperature, {{unit}} (not rain)',
         meaning:
-          'An infrared picture, by day and night. The colder a cloud top, the taller the cloud, and the tallest are often storms. It does not measure rain: low, warm cloud can rain hard.',
+          'An infrared picture, by day and night. The colder a cloud top, the taller the cloud, and the tallest are often storms. It does not measure rain: low, warm cloud can rain hard. A sand-coloured veil means no data.',
       },
       radar: {
         title: 'National mosaic. Blank can mean no radar.',
@@ -130,6 +130,7 @@ export const map = wording(
       title: 'About this map',
       shapes: 'Lines and markers',
       par: 'The large outline is the Philippine Area of Responsibility (PAR), in which PAGASA names and tracks cyclones.',
+      edge: 'The picture ends at the thin grey frame. Nothing is known beyond it.',
       range: 'The dashed ring is {{km}} km from the radar station.',
       model: "This is guidance from a global computer model, not PAGASA's forecast.",
       ruler:
@@ -186,7 +187,7 @@ export const map = wording(
       cloud: {
         title: 'Lamig ng tuktok ng ulap, {{unit}} (hindi ulan)',
         meaning:
-          'Larawang infrared, araw man o gabi. Kapag mas malamig ang tuktok, mas mataas ang ulap, at madalas na may unos ang pinakamatataas. Hindi nito sinusukat ang ulan: maaaring bumuhos nang malakas ang mababang ulap.',
+          'Larawang infrared, araw man o gabi. Kapag mas malamig ang tuktok, mas mataas ang ulap, at madalas na may unos ang pinakamatataas. Hindi nito sinusukat ang ulan: maaaring bumuhos nang malakas ang mababang ulap. Walang datos ang bahaging kulay-buhangin.',
       },
       radar: {
         title: 'Pambansang mosaic. Ang blangko ay maaaring walang radar.',
@@ -269,6 +270,7 @@ export const map = wording(
       title: 'Tungkol sa mapang ito',
       shapes: 'Mga linya at pananda',
       par: 'Ang malaking guhit ay ang Philippine Area of Responsibility (PAR), kung saan pinapangalanan at sinusubaybayan ng PAGASA ang mga bagyo.',
+      edge: 'Hanggang sa manipis na abuhing guhit lang ang larawan. Walang datos sa labas nito.',
       range: 'Ang putol-putol na bilog ay {{km}} km mula sa istasyon ng radar.',
       model: 'Gabay ito mula sa pandaigdigang modelo ng kompyuter, hindi taya ng PAGASA.',
       ruler:

@@ -63,7 +63,7 @@ export const Legend = memo(({ def }: { def: LayerDef }): ReactElement => {
         ))}
       </View>
       <ThemedText {...SMALL} maxScale={1} numberOfLines={1}>
-        {def.credit}
+        {def.credit.split(';')[0]}
       </ThemedText>
     </View>
   );

@@ -20,7 +20,7 @@ import { PlayerBar } from './PlayerBar';
 import { ProblemChip } from './ProblemChip';
 import type { MapShapes } from './shapes';
 import { TimeChip } from './TimeChip';
-import { useGuideShapes } from './use-guide-shapes';
+import { useParShapes, usePlaceShapes } from './use-guide-shapes';
 import { usePlayer } from './use-player';
 
 const WIDEST = 480;
@@ -41,7 +41,8 @@ const CloseUpLoop = ({
   const player = usePlayer(def.id, def);
   const { picture, shown, wanted, frames } = player;
   const { areas, lines, markers } = mergeShapes([
-    useGuideShapes(),
+    useParShapes(),
+    usePlaceShapes(),
     shapesAt(shown?.timeMs ?? null),
   ]);
 

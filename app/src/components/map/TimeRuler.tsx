@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useFormat } from '@/assets/format';
+import { translucent } from '@/assets/map-theme';
 import { TOUCH_TARGET, useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
+import { Gradient } from '@/platform/Gradient';
 
 import { steppingProps } from './stepping';
 
@@ -71,6 +73,7 @@ export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): Re
   const [draggedTo, setDraggedTo] = useState<number | null>(null);
   const touch = useRef({ pageX: 0, x: 0, index: 0 });
 
+  const fade = [colors.raised, translucent(colors.raised, 0)];
   const index = Math.max(0, ticks.filter((tick) => tick.timeMs <= timeMs).length - 1);
   const frames = ticks.filter(({ state }) => state !== 'gap');
   const within = (position: number): number => Math.min(ticks.length - 1, Math.max(0, position));
@@ -118,6 +121,8 @@ export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): Re
       >
         <Marks ticks={ticks} forecastAfterMs={forecastAfterMs} />
       </View>
+      <Gradient colors={fade} style={[styles.fade, styles.leftFade]} />
+      <Gradient colors={fade} style={[styles.fade, styles.rightFade]} />
       <View style={[styles.pointer, { borderBottomColor: colors.ink }]} />
     </View>
   );
@@ -148,6 +153,9 @@ const styles = StyleSheet.create({
   tall: { height: 11 },
   bar: { width: TICK_WIDTH, height: 4 },
   gap: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
+  fade: { position: 'absolute', width: 40, height: 40, pointerEvents: 'none' },
+  leftFade: { left: -6, transform: [{ rotate: '-90deg' }] },
+  rightFade: { right: -6, transform: [{ rotate: '90deg' }] },
   pointer: {
     position: 'absolute',
     left: '50%',

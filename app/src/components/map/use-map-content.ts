@@ -16,7 +16,7 @@ import { useActiveRaster } from '@/store/layers';
 import { basisLabel, layerName } from './layer-words';
 import { type MergedShapes, mergeShapes } from './merge-shapes';
 import type { MapViewport } from './shapes';
-import { useGuideShapes } from './use-guide-shapes';
+import { useParShapes, usePlaceShapes, useReachShapes } from './use-guide-shapes';
 import { type Player, usePlayer } from './use-player';
 
 const BEFORE_LAYOUT: MapViewport = { bounds: LAND_AREA, zoom: ZOOM_LIMITS.min };
@@ -44,8 +44,10 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
   const { shown } = player;
 
   const layers = [
+    useReachShapes(def?.range, shown?.bounds),
     useHazardShapes(),
-    useGuideShapes(def?.range),
+    useParShapes(),
+    usePlaceShapes(),
     useOutlookShapes(),
     useSensorShapes(viewport ?? BEFORE_LAYOUT),
     useTyphoonShapes(shown?.timeMs ?? null),

@@ -2,7 +2,7 @@ import './browser-map.css';
 
 import { cameraFor, ZOOM_LIMITS } from '@tfm/core/map/camera';
 import { LAND_AREA } from '@tfm/core/map/land';
-import { type GeoJSONSource, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { type GeoJSONSource, type ImageSource, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
   type CSSProperties,
@@ -100,7 +100,11 @@ export const BrowserMap = (props: Props): ReactElement => {
   useEffect(() => {
     try {
       const opened = openMap(container.current!, opening.props, opening.colors);
-      void opened.once('load', () => setMap(opened));
+      void opened.once('style.load', () => {
+        // A map whose image source is empty never finishes loading.
+        opened.getSource<ImageSource>('picture')!.updateImage({ image: new ImageData(1, 1) });
+        setMap(opened);
+      });
       return () => opened.remove();
     } catch {
       // This browser has no WebGL.
