@@ -1,0 +1,68 @@
+import { summariseRain } from '@tfm/core/forecast/rain-summary';
+import { DEFAULT_SETTINGS } from '@tfm/core/settings';
+
+import { createFormat } from '@/assets/format';
+import { i18next } from '@/assets/translations';
+
+import {
+  DRY,
+  dryFor,
+  nov,
+  type RainAndChance,
+  slotsFrom,
+} from '../../../../tests/support/made-up-forecast';
+import { inOneLine } from './glance';
+import { rainSentence } from './rain-sentence';
+
+/** What is said at 12:10 on a Sunday of slots that start at 11 AM. */
+const said = (
+  rains: RainAndChance[],
+  { language = 'en', rainingAt = null as string | null } = {},
+) => {
+  const nowMs = nov(15, '12:10');
+  const speaker = {
+    t: i18next.getFixedT(language, 'forecast'),
+    format: createFormat(i18next.getFixedT(language), DEFAULT_SETTINGS),
+    nowMs,
+  };
+  const summary = summariseRain(slotsFrom(nov(15, '11:00'), rains), nowMs);
+  return inOneLine(rainSentence(summary, rainingAt, speaker)).replace(/\u00A0/g, ' ');
+};
+
+const AFTERNOON: RainAndChance[] = [DRY, [25, 90], [20, 80], DRY];
+
+it.each<[string, RainAndChance[]]>([
+  ['Heavy rain likely from 2 PM to 8 PM, about 45 mm.', AFTERNOON],
+  ['Light rain likely now until 2 PM, about 0.2 mm.', [[0.2, 80], DRY]],
+  ['Moderate rain likely now, 12 mm or more.', [[12, null]]],
+  ['Rain likely now until 2 PM.', [[null, 80], DRY]],
+  ['Light rain possible from 11 PM to 2 AM tomorrow, about 1 mm.', [...dryFor(4), [1.3, 40], DRY]],
+  ['Light rain likely from 5 AM to 8 AM tomorrow, about 3 mm.', [...dryFor(6), [3, 70], DRY]],
+  [
+    'Rain likely now until 8 PM, about 66 mm. Intense rain likely around 5 PM.',
+    [[2, 70], [4, 80], [60, 100], DRY],
+  ],
+  ['No rain expected in the next 24 hours.', dryFor(40)],
+  [
+    'Little or no rain expected in the next 24 hours. Heavy rain likely from 11 AM on Tuesday.',
+    [[0.1, 10], ...dryFor(15), [30, 90]],
+  ],
+  ['Little or no rain until 5 PM. After that it is not known.', dryFor(2)],
+  ['It is not known whether it will rain.', [[null, null]]],
+  ['This forecast has run out, so the rain is not known.', []],
+])('%s', (sentence, rains) => {
+  expect(said(rains)).toBe(sentence);
+});
+
+it('speaks Filipino', () => {
+  expect(said(AFTERNOON, { language: 'fil' })).toBe(
+    'Malakas na ulan ang inaasahan mula 2 PM hanggang 8 PM, mga 45 mm.',
+  );
+});
+
+it('never says "no rain" while a station nearby measures some', () => {
+  expect(said(dryFor(40), { rainingAt: 'Garden' })).toBe('It is raining at Garden.');
+  expect(said(AFTERNOON, { rainingAt: 'Garden' })).toBe(
+    'It is raining at Garden. Heavy rain likely from 2 PM to 8 PM, about 45 mm.',
+  );
+});

@@ -1,0 +1,88 @@
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+
+import { dryFor, forecastOf, nov, slotsFrom } from '../../../tests/support/made-up-forecast';
+import type { Current } from '../schemas/forecast';
+import { conditionsAt } from './conditions';
+import { daysAhead, outlookDaysAhead, slotsAhead, slotsByPlace } from './timeline';
+
+const READING: Current = {
+  source: 'station',
+  time: '2026-11-15T08:00:00+08:00',
+  station: { id: 'garden', name: 'Garden', distanceKm: 6, approximate: true },
+  tempC: 26.5,
+  heatIndexC: 29,
+  humidityPct: 90,
+  windKph: 4,
+  windFromDeg: null,
+  rainMmPerHour: 0,
+};
+const keptAt8 = forecastOf(slotsFrom(nov(15, '08:00'), dryFor(40)), { current: READING });
+
+describe.each([
+  ['UTC', 17],
+  ['Asia/Manila', 1],
+  ['America/Toronto', 12],
+])('on a device in %s', (zone, deviceHour) => {
+  const nowMs = Date.parse('2026-11-15T17:00Z');
+  beforeAll(() => void vi.stubEnv('TZ', zone));
+  afterAll(() => void vi.unstubAllEnvs());
+
+  it('today is Monday 16 November at 17:00Z on the 15th, led by the slot across midnight', () => {
+    expect(new Date(nowMs).getHours()).toBe(deviceHour);
+    const [today, tomorrow] = daysAhead(keptAt8, nowMs);
+    expect([today.date, tomorrow.date]).toEqual(['2026-11-16', '2026-11-17']);
+    expect(today.slots[0].start).toBe('2026-11-15T23:00:00+08:00');
+    expect(
+      slotsByPlace(today)
+        .map((slot) => slot?.start.slice(11, 13))
+        .join(' '),
+    ).toBe('02 05 08 11 14 17 20 23');
+  });
+
+  it('a copy kept at 08:00 and opened at 14:20 leads with the 14:00 slot, as a forecast', () => {
+    const opened = nov(15, '14:20');
+    expect(slotsAhead(keptAt8.slots, opened)[0].start).toBe('2026-11-15T14:00:00+08:00');
+    expect(conditionsAt(keptAt8, opened)).toMatchObject({
+      station: null,
+      timeMs: nov(15, '14:00'),
+      tempC: keptAt8.slots[2].tempC,
+    });
+    expect(slotsByPlace(daysAhead(keptAt8, opened)[0]).map(Boolean)).toEqual([
+      ...Array(4).fill(false),
+      ...Array(4).fill(true),
+    ]);
+  });
+
+  it("PAGASA's day lasts until 8 AM of the next", () => {
+    const day = { wording: 'Cloudy', minTempC: 24, maxTempC: 31, chancePct: null };
+    const days = ['2026-11-15', '2026-11-16'].map((date) => ({ ...day, date }));
+    const outlook = { name: 'Anywhere', lat: 14, lon: 121, issuedAt: READING.time, days };
+    expect(outlookDaysAhead(outlook, nov(16, '07:59'))).toEqual(days);
+    expect(outlookDaysAhead(outlook, nov(16, '08:00'))).toEqual(days.slice(1));
+  });
+});
+
+describe('current conditions', () => {
+  it("are a station's for two hours", () => {
+    expect(conditionsAt(keptAt8, nov(15, '10:00'))).toMatchObject({ tempC: 26.5 });
+    expect(conditionsAt(keptAt8, nov(15, '10:01'))).toMatchObject({ tempC: 20, station: null });
+  });
+
+  it('show measured rain over a dry model', () => {
+    const raining = { ...keptAt8, current: { ...READING, rainMmPerHour: 8 } };
+    expect(conditionsAt(raining, nov(15, '08:30'))).toMatchObject({
+      rainMeasured: true,
+      sky: { kind: 'heavy', night: false },
+    });
+  });
+
+  it('are gone, with the days, once the forecast has run out', () => {
+    expect(conditionsAt(keptAt8, nov(20, '08:00'))).toBeNull();
+    expect(daysAhead(keptAt8, nov(20, '08:00'))).toEqual([]);
+  });
+});
+
+it('negative rain is missing', () => {
+  const [slot] = slotsAhead(slotsFrom(nov(15, '08:00'), [[-0.4, 0]]), nov(15, '08:00'));
+  expect(slot.rainMm).toBeNull();
+});

@@ -1,0 +1,322 @@
+import type { Page } from '@playwright/test';
+import type { SavedPlace } from '@tfm/core/places/saved-place';
+import type { City } from '@tfm/core/schemas/cities';
+import rainIn3h from '@tfm/stand-in/scenarios/rain-in-3h';
+
+import {
+  enlargeText,
+  expect,
+  expectAccessible,
+  openTab,
+  screen,
+  screenshot,
+  seedRecord,
+  seedSettings,
+  startSite,
+  test,
+} from '../support/browser';
+import type { Stack } from '../support/stack';
+
+// At 2:25 PM, 22 of 31 members give 12 mm everywhere from 5 PM to 8 PM.
+const NEXT_RAIN = 'Moderate rain likely from 5 PM to 8 PM, about 9 mm.';
+
+let site: Stack;
+let cities: City[];
+
+test.beforeAll(async () => {
+  test.setTimeout(240_000);
+  site = await startSite({ scenario: rainIn3h });
+  await site.poll('gefs', 'stream-gauges');
+  cities = await site.json('/cities');
+});
+test.afterAll(() => site.close());
+
+const named = (name: string) => cities.find((city) => city.name.includes(name))!;
+const saved = ({ id, name, province, lat, lon }: City, sortOrder: number): SavedPlace => ({
+  ...{ id, name, province, lat, lon, sortOrder },
+  kind: 'city',
+  customLabel: null,
+  stationId: null,
+  alertsOn: false,
+  createdAt: '2026-11-01T00:00:00Z',
+});
+const seedPlaces = (page: Page, ...names: string[]) =>
+  seedRecord(page, 'places', names.map(named).map(saved));
+
+const openSaved = (page: Page) => page.goto(`${site.url}/app/menu/places`);
+const openSearch = (page: Page) => page.goto(`${site.url}/app/forecast/search`);
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const field = (page: Page) => page.getByRole('textbox', { name: 'City or municipality' });
+const results = (page: Page) =>
+  page.getByRole('group', { name: 'Search results' }).getByRole('button', { name: /^(?!Save )/ });
+const cards = (page: Page) => screen(page).getByRole('group');
+const expectOrder = (page: Page, names: string[]) =>
+  expect(cards(page)).toContainText(names.map((name) => new RegExp(`^${name}`)));
+const isWholeList = (url: URL) => url.pathname === '/cities' && url.search === '';
+
+const findMarikina = async (page: Page) => {
+  await openSearch(page);
+  await field(page).fill('marikina');
+  await results(page).first().click();
+};
+
+test('acceptance check 1: a fresh install has no places, and leads to City Forecast', async ({
+  page,
+}) => {
+  await page.goto(site.url);
+  await openTab(page, 'Menu');
+  await button(page, 'Saved Places').click();
+  await expect(page.getByText('No saved places yet')).toBeVisible();
+  await screenshot(page, 'places-empty');
+  await button(page, 'Go to City Forecast').click();
+  await expect(page.getByRole('tab', { name: 'Forecast' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect(button(page, 'Find a city')).toBeVisible();
+});
+
+test('acceptance check 2: a saved city is listed, and is there after a restart', async ({
+  page,
+}) => {
+  await findMarikina(page);
+  await expect(screen(page).getByText(NEXT_RAIN)).toBeVisible();
+  await screenshot(page, 'forecast-rain-later');
+  await button(page, 'Save').click();
+  await openTab(page, 'Menu');
+  await button(page, 'Saved Places').click();
+  await expectOrder(page, ['Marikina']);
+
+  await page.reload();
+  await expectOrder(page, ['Marikina']);
+  await expect(cards(page)).toContainText(NEXT_RAIN);
+});
+
+test('acceptance check 3: saving the same city again is refused with a message', async ({
+  page,
+}) => {
+  await seedPlaces(page, 'Marikina');
+  await findMarikina(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/^Already saved as Marikina/);
+  await openSaved(page);
+  await expect(cards(page)).toHaveCount(1);
+});
+
+test('acceptance check 4: a place is renamed, then deleted', async ({ page }) => {
+  await seedPlaces(page, 'Marikina');
+  await openSaved(page);
+  await button(page, 'Edit').click();
+  await page.getByRole('button', { name: /^Rename/ }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Home');
+  await button(page, 'Save').click();
+  await expectOrder(page, ['Home']);
+
+  await button(page, 'Delete Home').click();
+  await expect(page.getByText('No saved places yet')).toBeVisible();
+});
+
+test('a name must have 1 to 40 characters, and what was typed is kept', async ({ page }) => {
+  await seedPlaces(page, 'Virac');
+  await openSaved(page);
+  await button(page, 'Edit').click();
+  await button(page, 'Rename Virac').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+
+  await name.fill('   ');
+  await name.press('Enter');
+  await expect(cards(page).getByRole('alert')).toHaveText('Type a name.');
+  await name.fill('a'.repeat(41));
+  await button(page, 'Save').click();
+  await expect(cards(page).getByRole('alert')).toHaveText('Use at most 40 characters.');
+  await expect(name).toHaveValue('a'.repeat(41));
+  await screenshot(page, 'places-rename');
+  await expectAccessible(page);
+
+  await name.fill(`  ${'🏠'.repeat(40)} `);
+  await name.press('Enter');
+  await expectOrder(page, ['🏠'.repeat(40)]);
+});
+
+test('places are reordered, a deletion is undone, and the first leads the Map', async ({
+  page,
+}) => {
+  await seedPlaces(page, 'Marikina', 'Virac', 'Baguio');
+  await openSaved(page);
+  await expect(cards(page).last()).toContainText(NEXT_RAIN);
+  await screenshot(page, 'places');
+  await expectAccessible(page);
+
+  await button(page, 'Edit').click();
+  await button(page, 'Move Virac up').click();
+  await expectOrder(page, ['Virac', 'Marikina', 'Baguio']);
+  await page.getByRole('button', { name: /^Delete Marikina/ }).click();
+  await expect(cards(page)).toHaveCount(2);
+  await screenshot(page, 'places-editing');
+  await button(page, 'Undo').click();
+  await expectOrder(page, ['Virac', 'Marikina', 'Baguio']);
+
+  await page.goto(site.url);
+  const summary = page.getByRole('button', { name: `Virac: ${NEXT_RAIN}` });
+  await expect(summary).toBeVisible();
+  await screenshot(page, 'places-home');
+  await summary.click();
+  await expect(page.getByRole('heading', { name: 'Virac' })).toBeVisible();
+});
+
+test('a station’s row opens Sensor Detail', async ({ page }) => {
+  const [{ id, name, lat, lon }] = await site.json('/sensors');
+  await seedRecord(page, 'places', [
+    { ...saved(cities[0], 0), kind: 'station', stationId: id, province: null, name, lat, lon },
+  ]);
+  await openSaved(page);
+  await cards(page)
+    .getByRole('button', { name: /Station/ })
+    .click();
+  await expect(page).toHaveURL(`${site.url}/app/menu/sensor/${encodeURIComponent(id)}`);
+});
+
+test('of 30 stored places one is corrupt: 29 are kept in order, and one more fits', async ({
+  page,
+}) => {
+  const thirty = cities.filter((_, index) => index % 50 === 0).slice(0, 30);
+  const stored = thirty.map(saved).map((place, index) => (index === 7 ? { lat: '?' } : place));
+  await seedRecord(page, 'places', stored);
+  await openSaved(page);
+  await expect(cards(page)).toHaveCount(29);
+  const labels = await cards(page).evaluateAll((all) => all.map((card) => card.ariaLabel));
+  expect(labels).toEqual(thirty.filter((_, index) => index !== 7).map(({ name }) => name));
+  const setAside = await page.evaluate(
+    () => Object.entries(localStorage).find(([key]) => key.startsWith('places.set-aside'))?.[1],
+  );
+  expect(JSON.parse(setAside).value).toEqual(stored);
+
+  await button(page, 'Add a place').click();
+  await field(page).fill('pateros');
+  await page.getByRole('button', { name: /^Save Pateros/ }).click();
+  await expect(page.getByRole('alert')).toHaveText('Pateros is saved.');
+  await field(page).fill('itbayat');
+  await page.getByRole('button', { name: /^Save Itbayat/ }).click();
+  await expect(page.getByRole('alert')).toHaveText(/^You can save up to 30 places/);
+});
+
+test('a place saved from the search has its forecast offline', async ({ page }) => {
+  await openSearch(page);
+  await field(page).fill('virac');
+  await button(page, 'Save Virac, Catanduanes').click();
+  const isEssential = () =>
+    page.evaluate(() =>
+      JSON.parse(localStorage.getItem('cache-index') ?? '{"value":[]}').value.some(
+        (entry: { key: string; essential: boolean }) =>
+          entry.key.startsWith('forecast') && entry.essential,
+      ),
+    );
+  await expect.poll(isEssential).toBe(true);
+
+  await page.route(/\/forecast\?/, (route) => route.abort());
+  await openSaved(page);
+  await expect(cards(page)).toContainText(NEXT_RAIN);
+});
+
+test('search forgives how people type, and works from the kept list offline', async ({ page }) => {
+  const listed = page.waitForResponse((response) => isWholeList(new URL(response.url())));
+  await openSearch(page);
+  await listed;
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('cache-index')))
+    .toContain('cities.json');
+  await page.route(/\/cities/, (route) => route.abort());
+  await page.reload();
+
+  const cases = {
+    paranaque: /^Parañaque.*, Metro Manila$/,
+    'LAS PINAS': /^Las Piñas/,
+    'Dasmarin\u0303as': /^Dasmariñas.*, Cavite$/,
+    'sta rosa': /^Santa Rosa/,
+    'gen. santos': /^General Santos/,
+    'city of cebu': /^Cebu City, Cebu$/,
+    'san miguel, bulacan': /^San Miguel, Bulacan$/,
+    marikena: /^Marikina/,
+  };
+  for (const [typed, first] of Object.entries(cases)) {
+    await field(page).fill(typed);
+    await expect(results(page).first()).toHaveText(first);
+  }
+  await field(page).fill('san miguel');
+  await expect(results(page).nth(3)).toHaveText(/^San Miguel, \w/);
+  await screenshot(page, 'search-results');
+  await expectAccessible(page);
+  await field(page).fill('zzzzqq');
+  await expect(page.getByText('No place matches “zzzzqq”')).toBeVisible();
+});
+
+test('the first results do not wait for the whole list, and a search is remembered', async ({
+  page,
+}) => {
+  await page.route(isWholeList, () => {});
+  await seedPlaces(page, 'Baguio');
+  await openSearch(page);
+  await field(page).fill('virac');
+  await expect(results(page).first()).toHaveText('Virac, Catanduanes');
+  await field(page).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Virac' })).toBeVisible();
+
+  await openSearch(page);
+  const recent = page.getByRole('group', { name: 'Recent searches' });
+  await expect(recent).toContainText('Virac, Catanduanes');
+  await screenshot(page, 'search-shortcuts');
+  await button(page, 'Clear recent searches').click();
+  await expect(recent).toBeHidden();
+});
+
+test('with no list and no connection, search says so', async ({ page }) => {
+  await page.route(/\/cities/, (route) => route.abort());
+  await openSearch(page);
+  await field(page).fill('virac');
+  await expect(page.getByText('Search unavailable')).toBeVisible();
+  await page.unrouteAll();
+  await expect(results(page).first()).toHaveText('Virac, Catanduanes');
+});
+
+test('the device’s position is rounded before it leaves, and named by its town', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 13.584671, longitude: 124.233918 });
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url()));
+  await page.goto(`${site.url}/app/forecast`);
+  await button(page, 'Use my location').click();
+
+  await expect(page.getByRole('heading', { name: 'Virac' })).toBeVisible();
+  expect(sent).toContain(`${site.url}/forecast?lat=13.58&lon=124.23`);
+  const kept = await page.evaluate(() => JSON.stringify(localStorage) + location.href);
+  expect(sent.join() + kept).not.toMatch(/13\.584|124\.233/);
+});
+
+test('with location denied, search still works', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await openSearch(page);
+  await button(page, 'Use my location').click();
+  await expect(page.getByRole('alert')).toHaveText(/^Location is not allowed/);
+  await field(page).fill('virac');
+  await results(page).first().click();
+  await expect(screen(page).getByText(NEXT_RAIN)).toBeVisible();
+});
+
+test('Saved Places is usable at 200% text in Filipino, in the dark theme', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 740 });
+  await enlargeText(page, 2);
+  await seedSettings(page, { theme: 'dark', language: 'fil' });
+  await seedPlaces(page, 'Marikina');
+  await openSaved(page);
+  await expect(cards(page)).toContainText(
+    'Katamtamang ulan ang inaasahan mula 5 PM hanggang 8 PM, mga 9 mm.',
+  );
+  await button(page, 'Ayusin').click();
+  await screenshot(page, 'places-large-dark');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Burahin ang Marikina/ }).click();
+  await expect(page.getByText('Wala pang naka-save na lugar')).toBeVisible();
+});
