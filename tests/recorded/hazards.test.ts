@@ -1,10 +1,8 @@
 import { groupHazards } from '@tfm/core/hazards/groups';
-import type { Office } from '@tfm/core/hazards/sources';
 import type { HazardArea } from '@tfm/core/schemas/hazards';
 import { toIso } from '@tfm/core/time';
-import { areasOfWarning } from '@tfm/server/products/hazards/areas';
+import { hazardReaders } from '@tfm/server/areas/hazards';
 import { readAdvisoryIndex, readFloodAdvisory } from '@tfm/server/sources/flood-advisories/read';
-import { readWarningsPage } from '@tfm/server/sources/rainfall-warnings/read';
 import { capAgency } from '@tfm/stand-in/agencies/hazards/cap';
 import { warningsPage } from '@tfm/stand-in/agencies/hazards/warnings-page';
 import { recordedFile } from '@tfm/stand-in/recorded';
@@ -105,8 +103,10 @@ describe('flood advisories', () => {
 describe('heavy rainfall warnings', () => {
   const areasIn = (name: string) => {
     const message = recordedFile(`hazards/rainfall-warnings/${name}.html`).toString();
-    const warning = readWarningsPage(Buffer.from(warningsPage([message])));
-    return warning ? areasOfWarning(warning, `${name.split('-')[0]}prsd` as Office) : [];
+    return hazardReaders['rainfall-warnings'](
+      Buffer.from(warningsPage([message])),
+      {},
+    ) as HazardArea[];
   };
 
   test.each([

@@ -14,8 +14,8 @@ import { useHazardSubject } from '@/components/hazards/use-hazard-subject';
 import { useHazardWords } from '@/components/hazards/use-hazard-words';
 import { ShareButton } from '@/components/share/ShareButton';
 import { StormCards } from '@/components/typhoon/StormCards';
+import { refreshShown } from '@/network/forecast';
 import { useHazardAreas } from '@/network/hazards';
-import { queryClient } from '@/network/query-client';
 
 export const HazardsScreen = (): ReactElement => {
   const { t } = useTranslation(['common', 'hazards']);
@@ -30,7 +30,7 @@ export const HazardsScreen = (): ReactElement => {
     standing?.unknownSources ?? HAZARD_SOURCE_IDS,
     resource.dating?.dataTimeMs ?? null,
   );
-  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  const refreshControl = usePullToRefresh(refreshShown);
 
   return (
     <Page

@@ -1,14 +1,17 @@
 import {
   FLOOD_ADVISORIES,
   HAZARD_CREDIT,
+  type Office,
   OFFICES,
   warningsSourceId,
 } from '@tfm/core/hazards/sources';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { hazardAreaSchema } from '@tfm/core/schemas/hazards';
+import { toIso } from '@tfm/core/time';
 import { z } from 'zod';
 
 import { productRoute } from '../http/product-route';
+import { areasOfAdvisory, areasOfWarning } from '../products/hazards/areas';
 import { createHazardList, type HazardDocuments } from '../products/hazards/hazard-list';
 import { vectorLayer } from '../products/layers/layer';
 import type { Services } from '../services';
@@ -50,8 +53,24 @@ export const hazardsArea = (services: Services): Area => {
   };
 };
 
+/** A saved page has no address, but its warnings are tagged with their office: `#NCR_PRSD`. */
+const officeNamedIn = (page: Buffer): Office => {
+  const office = OFFICES.find((name) =>
+    new RegExp(`#${name.replace('prsd', '_?prsd')}`, 'i').test(page.toString()),
+  );
+  if (!office) throw new Error('the warning does not name its office');
+  return office;
+};
+
 export const hazardReaders: Record<string, FileReader> = {
-  'flood-advisory-index': readAdvisoryIndex,
-  'flood-advisory': readFloodAdvisory,
-  'rainfall-warnings': readWarningsPage,
+  'flood-advisory-index': (bytes) =>
+    readAdvisoryIndex(bytes).entries.map(({ updatedMs, ...entry }) => ({
+      ...entry,
+      updated: toIso(updatedMs),
+    })),
+  'flood-advisory': (bytes) => areasOfAdvisory(readFloodAdvisory(bytes)),
+  'rainfall-warnings': (bytes) => {
+    const warning = readWarningsPage(bytes);
+    return warning ? areasOfWarning(warning, officeNamedIn(bytes)) : [];
+  },
 };

@@ -9,6 +9,7 @@ export const hazards = wording(
       landslide: '{{level}} risk of landslides',
       both: '{{level}} risk of floods and landslides',
     },
+    from: 'From PAGASA',
     advisory: 'Flood advisory',
     warning: {
       low: 'Yellow rainfall warning',
@@ -28,7 +29,7 @@ export const hazards = wording(
     unknown: {
       all: 'Current warnings are not known. There may be some that are not shown.',
       some: 'Not known right now: {{sources}}. There may be warnings that are not shown.',
-      here: 'Current flood warnings for {{name}} are not known.',
+      here: 'Some warnings for {{name}} could not be checked.',
     },
     source: {
       advisories: 'flood advisories',
@@ -65,6 +66,7 @@ export const hazards = wording(
       landslide: '{{level}} ang panganib ng pagguho ng lupa',
       both: '{{level}} ang panganib ng baha at pagguho ng lupa',
     },
+    from: 'Mula sa PAGASA',
     advisory: 'Abiso sa baha',
     warning: {
       low: 'Dilaw na babala sa ulan',
@@ -84,7 +86,7 @@ export const hazards = wording(
     unknown: {
       all: 'Hindi alam ang mga kasalukuyang babala. Maaaring may hindi naipapakita.',
       some: 'Hindi alam sa ngayon: {{sources}}. Maaaring may mga babalang hindi naipapakita.',
-      here: 'Hindi alam ang mga kasalukuyang babala sa baha para sa {{name}}.',
+      here: 'May mga babala para sa {{name}} na hindi nasuri.',
     },
     source: {
       advisories: 'mga abiso sa baha',

@@ -46,7 +46,10 @@ export const HazardRow = ({ group, title, lines }: Props): ReactElement => {
             {line}
           </ThemedText>
         ))}
-        <ThemedText variant="caption">{`${kind} · ${window}`}</ThemedText>
+        <View style={styles.terms}>
+          <ThemedText variant="caption">{`${kind},`}</ThemedText>
+          <ThemedText variant="caption">{window}</ThemedText>
+        </View>
       </View>
     </>
   );
@@ -81,5 +84,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   bar: { alignSelf: 'stretch', width: 8, borderRadius: 4 },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   text: { flex: 1, gap: 1 },
 });

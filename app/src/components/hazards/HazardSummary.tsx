@@ -44,7 +44,10 @@ export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
           <>
             {unknown && <Strip tone="notice" icon={UnknownIcon} text={unknown} />}
             <View style={styles.notes}>
-              <AgeLabel dating={resource.dating} />
+              <View style={styles.dated}>
+                <AgeLabel dating={resource.dating} />
+                <ThemedText variant="caption">{t('from')}</ThemedText>
+              </View>
               {inForce.some(({ hazard }) => hazard === 'landslide') && (
                 <ThemedText variant="caption">{t('about.landslides')}</ThemedText>
               )}
@@ -60,5 +63,6 @@ export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  dated: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
   notes: { gap: 4, paddingHorizontal: MARGIN.page, paddingTop: 10, paddingBottom: 4 },
 });

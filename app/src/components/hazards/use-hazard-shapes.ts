@@ -50,6 +50,7 @@ export const useHazardShapes = (): MapShapes => {
           color,
           ...point,
           form: 'dot',
+          text: place,
           size: (scope === 'province' ? 16 : 8) + 3 * rank,
           label: `${place}. ${words.risk(group)}.`,
         });

@@ -21,16 +21,18 @@ export const readPlaceList = (text: string): NamedPlace[] => {
   );
   const parts = flat.split(/([(),;#&\n]|(?<![\p{L}-])and(?![\p{L}-]))/iu);
   let open: NamedPlace | null = null;
+  let closes = false;
   for (let i = 0; i < parts.length; i += 2) {
     const [name, mark] = [spaced(parts[i]), parts[i + 1]];
     if (mark === '(') {
       if (name) places.push({ name, towns: [] });
       open = places.at(-1) ?? null;
+      const next = parts.indexOf('(', i + 2);
+      closes = parts.slice(i + 2, next < 0 ? undefined : next).includes(')');
     } else if (name && open) open.towns.push(name);
     else if (name) places.push({ name, towns: [] });
-    // A hashtag with no closing bracket ahead of it starts the next province.
-    if (mark === ')' || (mark === '#' && !/^[^(]*\)/.test(parts.slice(i + 2).join(''))))
-      open = null;
+    // Within brackets that never close, a hashtag starts the next province.
+    if (mark === ')' || (mark === '#' && !closes)) open = null;
   }
   return places;
 };

@@ -17,7 +17,8 @@ export interface RainfallWarning {
 const LEVELS: Record<string, HazardLevel> = { yellow: 'low', orange: 'moderate', red: 'high' };
 const USUAL_LIFE_MS = 3 * HOUR_MS;
 const LONGEST_LIFE_MS = 9 * HOUR_MS;
-const LONGEST_MESSAGE = 30_000;
+/** In characters. Naming every town in the country takes about 20,000. */
+const LONGEST_SECTION = 50_000;
 
 const TITLE = /Heavy Rainfall Warning ?(?:No|Number|#)[.: ]*(\d+)(.*)/i;
 const LEVEL_HEADING = /\b(red|orange|yellow)(?: rainfall| warning| level)+ ?[:\-–]/gi;
@@ -87,11 +88,13 @@ const messagesOn = (page: string): string[] => {
   const $ = load(page.replace(/\s+/g, ' '));
   const section = $('#rainfalls');
   if (section.length === 0) throw new Error('the page has no #rainfalls section');
+  if (section.text().length > LONGEST_SECTION)
+    throw new Error('the #rainfalls section is too long');
   section.find('br').replaceWith('\n');
   section.find('p').after('\n');
   const messages = section.children('div').toArray();
   return (messages.length > 0 ? messages : section.toArray()).map((message) =>
-    $(message).text().slice(0, LONGEST_MESSAGE).split('\n').map(squeeze).join('\n'),
+    $(message).text().split('\n').map(squeeze).join('\n'),
   );
 };
 
