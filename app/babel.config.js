@@ -4,6 +4,9 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      { alias: { '@': path.join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] },
+    ],
   ],
 };

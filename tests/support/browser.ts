@@ -60,3 +60,13 @@ export const screenshot = async (page: Page, name: string) => {
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: resolve(process.env.SCREENSHOTS, `${name}.png`) });
 };
+
+/** The names of the files in the app's cache. */
+export const cachedFiles = (page: Page): Promise<string[]> =>
+  page.evaluate(`(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const name = 'typhoon-flood-monitor-cache';
+    if (!(await indexedDB.databases()).some((db) => db.name === name)) return [];
+    const db = await done(indexedDB.open(name));
+    return done(db.transaction('files').objectStore('files').getAllKeys());
+  })()`);

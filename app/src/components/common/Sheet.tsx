@@ -37,7 +37,6 @@ export const Sheet = ({ title, share = 0.7, onClose, children }: Props): ReactEl
       closeDuration={120}
       onClose={onClose}
       customModalProps={{ 'aria-label': title, onRequestClose: onClose }}
-      customAvoidingViewProps={{ enabled: true }}
       customStyles={{
         wrapper: { backgroundColor: colors.scrim },
         container: [styles.sheet, { backgroundColor: colors.raised }],
