@@ -37,15 +37,16 @@ export const unpackBzip2 = async (bytes: Uint8Array, maxBytes: number): Promise<
     throw new Error(head.startsWith('BZh') ? 'the bzip2 file is cut off' : 'not a bzip2 file');
   }
   const bzip2 = await (decoder ??= Bzip2.init());
-  let roomBytes = maxBytes;
-  const parts = starts.map((start, i) => {
-    try {
-      const part = bzip2.decompress(file.subarray(start, starts[i + 1]), roomBytes);
-      roomBytes -= part.length;
-      return part;
-    } catch (error) {
-      throw new Error(`the bzip2 file ${refusalOf(error as Error, maxBytes)}`, { cause: error });
-    }
-  });
-  return Buffer.concat(parts);
+  const unpacked = Buffer.alloc(maxBytes);
+  let length = 0;
+  try {
+    starts.forEach((start, i) => {
+      const part = bzip2.decompress(file.subarray(start, starts[i + 1]), maxBytes - length);
+      unpacked.set(part, length);
+      length += part.length;
+    });
+  } catch (error) {
+    throw new Error(`the bzip2 file ${refusalOf(error as Error, maxBytes)}`, { cause: error });
+  }
+  return unpacked.subarray(0, length);
 };

@@ -2,7 +2,7 @@ import { unpackBzip2 } from '../bzip2';
 import { readScanHeader, type ScanHeader } from './header';
 
 /** An infrared segment of the full disk unpacks to 6.05 MB. */
-const MAX_UNPACKED_BYTES = 8_000_000;
+const MAX_UNPACKED_BYTES = 6_200_000;
 
 /** One file of Himawari Standard Data: a segment of the full disk, or a whole small scan. */
 export interface Scan extends ScanHeader {
@@ -10,11 +10,17 @@ export interface Scan extends ScanHeader {
   counts: Uint16Array;
 }
 
+/** Takes over the buffer, whose memory becomes the counts. */
 export const readUnpackedScan = (file: Buffer): Scan => {
   const header = readScanHeader(file);
-  // Copied, since the header's length is odd and a typed array must be aligned.
-  const counts = new Uint16Array(header.columns * header.lines);
-  file.copy(new Uint8Array(counts.buffer), 0, header.headerBytes);
+  // A typed array must start on an even byte, and the header's length may be odd.
+  const start = file.byteOffset % 2;
+  file.copyWithin(start, header.headerBytes);
+  const counts = new Uint16Array(
+    file.buffer,
+    file.byteOffset + start,
+    header.columns * header.lines,
+  );
   return { ...header, counts };
 };
 

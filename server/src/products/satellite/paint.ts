@@ -9,7 +9,7 @@ import { estimateRainRates } from './rain-rate';
 import {
   CENTI,
   NO_READING,
-  reproject,
+  reprojectRow,
   reprojectAveraged,
   type ThermalImage,
 } from './thermal-image';
@@ -23,17 +23,25 @@ export interface SlotPictures {
   detail: Uint8Array;
 }
 
-let classOfReading: Uint8Array | undefined;
+const CLASS_OF_READING = new Uint8Array(2 ** 16).map((_, reading) =>
+  reading === NO_READING
+    ? NO_DATA_INDEX
+    : paletteIndex(CLOUD_TOP_SCALE, (reading - FREEZING_CENTI_KELVIN) / CENTI),
+);
 
-export const paintCloudTops = (grid: MercatorGrid, readings: Uint16Array): Buffer => {
-  const table = (classOfReading ??= new Uint8Array(2 ** 16).map((_, reading) =>
-    reading === NO_READING
-      ? NO_DATA_INDEX
-      : paletteIndex(CLOUD_TOP_SCALE, (reading - FREEZING_CENTI_KELVIN) / CENTI),
-  ));
-  const indices = new Uint8Array(readings.length);
-  for (let i = 0; i < readings.length; i += 1) indices[i] = table[readings[i]];
-  return encodePalettePng(grid, indices, CLOUD_TOP_SCALE, 'textured');
+const encodeCloudTops = (grid: MercatorGrid, indices: Uint8Array): Buffer =>
+  encodePalettePng(grid, indices, CLOUD_TOP_SCALE, 'textured');
+
+/** For a grid as fine as the instrument. Row by row, since the temperatures would take 10 MB. */
+export const paintDetail = (image: ThermalImage, grid: MercatorGrid): Buffer => {
+  const { width, height } = grid;
+  const row = new Uint16Array(width);
+  const indices = new Uint8Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    reprojectRow(image, grid, y, row);
+    for (let x = 0; x < width; x += 1) indices[y * width + x] = CLASS_OF_READING[row[x]];
+  }
+  return encodeCloudTops(grid, indices);
 };
 
 export const paintSlot = (image: ThermalImage): SlotPictures => {
@@ -41,12 +49,13 @@ export const paintSlot = (image: ThermalImage): SlotPictures => {
   if (readings.every((reading) => reading === NO_READING)) {
     throw new Error('the scan is blank over the whole area');
   }
+  const tops = new Uint8Array(readings.length).map((_, i) => CLASS_OF_READING[readings[i]]);
   const rates = estimateRainRates(readings, OVERVIEW_GRID.width);
   const rain = new Uint8Array(rates.length).map((_, i) => paletteIndex(RAIN_RATE_SCALE, rates[i]));
   return {
-    overview: paintCloudTops(OVERVIEW_GRID, readings),
+    overview: encodeCloudTops(OVERVIEW_GRID, tops),
     rainRate: encodePalettePng(OVERVIEW_GRID, rain, RAIN_RATE_SCALE),
-    detail: paintCloudTops(DETAIL_GRID, reproject(image, DETAIL_GRID)),
+    detail: paintDetail(image, DETAIL_GRID),
   };
 };
 
@@ -66,6 +75,6 @@ export const cutCloseUps = ({
       const start = (top + y) * whole.width + left;
       indices.set(whole.indices.subarray(start, start + width), y * width);
     }
-    return encodePalettePng(cutout, indices, CLOUD_TOP_SCALE, 'textured');
+    return encodeCloudTops(cutout, indices);
   });
 };

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { readScan } from '../../formats/himawari/scan';
 import { OVERVIEW_GRID } from './grids';
 import { paintSlot } from './paint';
-import { CENTI, NO_READING, reproject, reprojectAveraged, thermalImageOf } from './thermal-image';
+import { CENTI, NO_READING, reprojectAveraged, thermalImageOf } from './thermal-image';
 
 const scansOf = (segments: number[], kelvinAt: (lat: number, lon: number) => number) =>
   Promise.all(
@@ -30,10 +30,10 @@ test('every pixel shows its own place, across the joins of the segments too', as
 test('missing pixels stay missing, and do not cool their neighbours', async () => {
   const image = thermalImageOf(await scansOf([4], (_, lon) => (lon < 125 ? NaN : 290)));
   const grid = mercatorGrid({ north: 25, south: 12, east: 130, west: 120 }, 300);
-  for (const readings of [reproject(image, grid), reprojectAveraged(image, grid)]) {
-    const kelvins = new Set(readings.map((reading) => Math.round(reading / CENTI)));
-    expect(kelvins).toEqual(new Set([NO_READING, 290]));
-  }
+  const kelvins = new Set(
+    reprojectAveraged(image, grid).map((reading) => Math.round(reading / CENTI)),
+  );
+  expect(kelvins).toEqual(new Set([NO_READING, 290]));
 });
 
 test('segments that are not neighbours are refused', async () => {

@@ -63,41 +63,41 @@ const readingAt = ({ rows, columns }: ThermalImage, x: number, y: number): numbe
   return (north + (c + (d - c) * east - north) * south + 0.5) | 0;
 };
 
-/** The temperature at the centre of each pixel of a Web Mercator grid. */
-export const reproject = (image: ThermalImage, grid: MercatorGrid): Uint16Array => {
-  const { width, height } = grid;
-  const readings = new Uint16Array(width * height);
-  for (let y = 0; y < height; y += 1) {
-    const lat = rowLat(grid, y);
-    let from = viewPointOf(image.view, { lat, lon: columnLon(grid, 0) });
-    for (let start = 0; start < width; start += EXACT_EVERY) {
-      const to = viewPointOf(image.view, { lat, lon: columnLon(grid, start + EXACT_EVERY) });
-      const columnStep = (to.column - from.column) / EXACT_EVERY;
-      const lineStep = (to.line - from.line) / EXACT_EVERY;
-      const imageX = from.column - 1;
-      const imageY = from.line - image.firstLine;
-      const pixels = Math.min(EXACT_EVERY, width - start);
-      const at = y * width + start;
-      for (let i = 0; i < pixels; i += 1) {
-        readings[at + i] = readingAt(image, imageX + i * columnStep, imageY + i * lineStep);
-      }
-      from = to;
+/** Fills `row` with the temperatures at the pixel centres of one row of a Web Mercator grid. */
+export const reprojectRow = (
+  image: ThermalImage,
+  grid: MercatorGrid,
+  y: number,
+  row: Uint16Array,
+): void => {
+  const lat = rowLat(grid, y);
+  let from = viewPointOf(image.view, { lat, lon: columnLon(grid, 0) });
+  for (let start = 0; start < grid.width; start += EXACT_EVERY) {
+    const to = viewPointOf(image.view, { lat, lon: columnLon(grid, start + EXACT_EVERY) });
+    const columnStep = (to.column - from.column) / EXACT_EVERY;
+    const lineStep = (to.line - from.line) / EXACT_EVERY;
+    const imageX = from.column - 1;
+    const imageY = from.line - image.firstLine;
+    const pixels = Math.min(EXACT_EVERY, grid.width - start);
+    for (let i = 0; i < pixels; i += 1) {
+      row[start + i] = readingAt(image, imageX + i * columnStep, imageY + i * lineStep);
     }
+    from = to;
   }
-  return readings;
 };
 
 /** For a grid coarser than the instrument: each pixel is the mean of its four quarters. */
 export const reprojectAveraged = (image: ThermalImage, grid: MercatorGrid): Uint16Array => {
   const { width, height } = grid;
-  const fine = reproject(image, { ...grid, width: 2 * width, height: 2 * height });
+  const fine = { ...grid, width: 2 * width, height: 2 * height };
+  const [upper, lower] = [new Uint16Array(fine.width), new Uint16Array(fine.width)];
   const means = new Uint16Array(width * height);
   for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const upper = 4 * y * width + 2 * x;
-      const lower = upper + 2 * width;
-      const known = fine[upper] && fine[upper + 1] && fine[lower] && fine[lower + 1];
-      const sum = fine[upper] + fine[upper + 1] + fine[lower] + fine[lower + 1];
+    reprojectRow(image, fine, 2 * y, upper);
+    reprojectRow(image, fine, 2 * y + 1, lower);
+    for (let x = 0, left = 0; x < width; x += 1, left += 2) {
+      const known = upper[left] && upper[left + 1] && lower[left] && lower[left + 1];
+      const sum = upper[left] + upper[left + 1] + lower[left] + lower[left + 1];
       means[y * width + x] = known ? (sum + 2) >> 2 : NO_READING;
     }
   }

@@ -1,4 +1,3 @@
-import type { Scan } from '../../formats/himawari/scan';
 import { cutStation, type StationCut } from '../../products/radar/cut';
 import { RADAR_STATIONS } from '../../products/radar/stations';
 import { paintSlot, type SlotPictures } from '../../products/satellite/paint';
@@ -9,9 +8,7 @@ import { readMosaic } from '../../sources/radar/mosaic';
 export { cutCloseUps } from '../../products/satellite/paint';
 
 export const paintSegments = async (files: SegmentFile[]): Promise<SlotPictures> => {
-  const scans: Scan[] = [];
-  // One at a time, so that only one unpacked file is held at once.
-  for (const file of files) scans.push(await readSegment(file));
+  const scans = await Promise.all(files.map(readSegment));
   return paintSlot(thermalImageOf(scans));
 };
 
