@@ -5,12 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { ToggleRow } from '@/components/common/ToggleRow';
-import { changeSettings, useSetting } from '@/store/settings';
+import { changeSettings, settingsRecord, useSetting } from '@/store/settings';
 
 import { ClockTimeField } from './ClockTimeField';
 
 const NIGHT = { quietStart: '22:00', quietEnd: '06:00' };
 const NONE = { quietStart: null, quietEnd: null };
+
+/** A field reports what was left in it as it goes away, also when the switch is what removed it. */
+const changeTime = (name: keyof typeof NIGHT, time: string): void => {
+  if (settingsRecord.get()[name] !== null) void changeSettings({ [name]: time });
+};
 
 export const QuietHours = (): ReactElement => {
   const { t } = useTranslation('alerts');
@@ -31,12 +36,12 @@ export const QuietHours = (): ReactElement => {
           <ClockTimeField
             label={t('quiet.from')}
             value={start}
-            onChange={(quietStart) => void changeSettings({ quietStart })}
+            onChange={(time) => changeTime('quietStart', time)}
           />
           <ClockTimeField
             label={t('quiet.until')}
             value={end}
-            onChange={(quietEnd) => void changeSettings({ quietEnd })}
+            onChange={(time) => changeTime('quietEnd', time)}
           />
           {start === end && (
             <ThemedText role="alert" variant="caption" color="error" style={styles.note}>

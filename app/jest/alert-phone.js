@@ -1,0 +1,117 @@
+// A phone for the rain alert tests: the real app over the faked native modules, with a clock that
+// can be set, and a server that answers in fixed JSON.
+const { deviceSchema } = require('@tfm/core/schemas/devices');
+const { HOUR_MS, toIso } = require('@tfm/core/time');
+
+const REAL_TIMERS = ['nextTick', 'queueMicrotask', 'performance', 'hrtime'].concat(
+  ...['Timeout', 'Interval', 'Immediate'].map((kind) => [`set${kind}`, `clear${kind}`]),
+);
+
+/** On the hour of a slot, and mid-afternoon by the clock of whatever zone the tests run in. */
+const START_MS = Math.floor(new Date(2026, 10, 15, 15).getTime() / (3 * HOUR_MS)) * 3 * HOUR_MS;
+const MARIKINA = {
+  kind: 'city',
+  name: 'Marikina',
+  province: 'Metro Manila',
+  lat: 14.65,
+  lon: 121.1,
+  stationId: null,
+};
+
+const createServer = () => {
+  const server = {
+    online: true,
+    /** For each 3-hour slot from the start. */
+    chances: [0, 70, 0, 0],
+    issuedAtMs: START_MS,
+    headers: {},
+    registration: { push: true, lastAlerts: {} },
+    postStatus: 200,
+    writes: [],
+    fetch: async (url, { method = 'GET', body }) => {
+      if (!server.online) throw new TypeError('Network request failed');
+      if (method === 'GET') return Response.json(server.forecast(), { headers: server.headers });
+      const sent = JSON.parse(body);
+      server.writes.push({ method, ...(method === 'POST' ? deviceSchema.parse(sent) : sent) });
+      return method === 'POST'
+        ? Response.json(server.registration, { status: server.postStatus })
+        : new Response(null, { status: 204 });
+    },
+    forecast: () => ({
+      issuedAt: toIso(server.issuedAtMs),
+      slots: server.chances.map((chancePct, index) => ({
+        start: toIso(START_MS + 3 * index * HOUR_MS),
+        end: toIso(START_MS + 3 * (index + 1) * HOUR_MS),
+        rainMm: 12,
+        chancePct,
+      })),
+    }),
+  };
+  return server;
+};
+
+/** Loads the app's code afresh, as a launch does. Only the disk and the system carry over. */
+const launch = async (phone, stored) => {
+  jest.resetModules();
+  require('react-native').Platform.OS = phone.os;
+  const permissions = require('react-native-permissions');
+  permissions.checkNotifications.mockImplementation(async () => ({ status: phone.permission }));
+  phone.storage = require('@react-native-async-storage/async-storage').default;
+  await phone.storage.setMany(stored);
+  phone.app = {
+    ...require('../src/alerts/check'),
+    ...require('../src/alerts/listen'),
+    ...require('../src/navigators/navigation'),
+    ...require('../src/network/forecast'),
+    ...require('../src/network/query-client'),
+    ...require('../src/network/resource'),
+    ...require('../src/store/places'),
+    ...require('../src/store/record'),
+    ...require('../src/store/settings'),
+  };
+  // Otherwise each query leaves a timer that keeps Jest alive.
+  phone.app.queryClient.setQueryDefaults([], { gcTime: Infinity });
+  phone.app.listenForAlerts();
+};
+
+const startPhone = async (os, { pushToken = null } = {}) => {
+  jest.useFakeTimers({ now: START_MS, doNotFake: REAL_TIMERS });
+  global.resetPhoneSystem();
+  global.wipePhoneDisk?.();
+  const phone = {
+    os,
+    permission: 'granted',
+    system: Object.assign(global.phoneSystem, { pushToken }),
+    server: createServer(),
+    check: () => phone.app.checkRainAlerts(),
+    titles: () => phone.system.shown.map(({ title }) => title),
+    /** Minutes from the start at which each alert was shown. */
+    shownAt: () => phone.system.shown.map(({ realMs }) => (realMs - START_MS) / 60_000),
+    /** Lets time pass with the app asleep. Alarms ring on time. */
+    pass: (ms) => {
+      const endMs = Date.now() + ms;
+      const alarms = [...phone.system.waiting.values()].map(({ trigger }) => trigger.timestamp);
+      for (const atMs of [...alarms.filter((atMs) => atMs < endMs).sort(), endMs]) {
+        jest.setSystemTime(Math.max(atMs, Date.now()));
+        phone.system.ring();
+      }
+    },
+    watch: async (place = MARIKINA) => {
+      await phone.app.loadRecords();
+      phone.app.savePlace(place);
+      const { id } = phone.app.placesRecord.get().find(({ lat }) => lat === place.lat);
+      await phone.app.changePlace(id, { alertsOn: true });
+      // Saving a place fetches its forecast. Let that end before the clock is moved.
+      await phone.app.fetchCopy(phone.app.forecastEndpoint(place));
+      return id;
+    },
+    restart: async () => {
+      await launch(phone, await phone.storage.getMany(await phone.storage.getAllKeys()));
+    },
+  };
+  global.fetch = phone.server.fetch;
+  await launch(phone, {});
+  return phone;
+};
+
+module.exports = { MARIKINA, START_MS, startPhone };

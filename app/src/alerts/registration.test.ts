@@ -1,0 +1,142 @@
+import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+
+import { START_MS, startPhone } from '../../jest/alert-phone';
+
+const TOKEN = 'ab'.repeat(32);
+const KEY = '14.650,121.100';
+
+let phone;
+let placeId;
+beforeEach(async () => {
+  phone = await startPhone('ios', { pushToken: TOKEN });
+  placeId = await phone.watch();
+});
+
+const methods = () => phone.server.writes.map(({ method }) => method);
+const checkAfter = (minutes: number) => (phone.pass(minutes * MINUTE_MS), phone.check());
+const loseContact = async () => {
+  phone.server.online = false;
+  await checkAfter(10);
+};
+
+test('a phone that the server pushes to posts its places and raises nothing itself', async () => {
+  await phone.check();
+  await phone.check();
+  expect(phone.server.writes).toEqual([
+    {
+      method: 'POST',
+      token: TOKEN,
+      places: [{ name: 'Marikina', lat: 14.65, lon: 121.1, stationId: null, lastAlertAt: null }],
+      rainAlertPct: 60,
+      quietStart: null,
+      quietEnd: null,
+      timeZone: 'Asia/Manila',
+      language: 'en',
+      rainUnit: 'mm',
+    },
+  ]);
+  phone.pass(6 * HOUR_MS);
+  expect(phone.titles()).toEqual([]);
+});
+
+test('Android tells the server nothing', async () => {
+  phone = await startPhone('android', { pushToken: TOKEN });
+  await phone.watch();
+  await phone.check();
+  expect(phone.server.writes).toEqual([]);
+});
+
+test('where the server cannot push, the phone checks for itself, until it can', async () => {
+  phone.server.chances = Array(8).fill(90);
+  phone.server.registration.push = false;
+  await phone.check();
+  expect(phone.shownAt()).toEqual([0]);
+
+  phone.server.registration.push = true;
+  await checkAfter(10);
+  expect(phone.server.writes.at(-1).places[0].lastAlertAt).toBe(toIso(START_MS));
+  expect(phone.system.waiting.size).toBe(0);
+});
+
+test('offline, it waits 15 minutes, also across a restart, and then tells the server', async () => {
+  await phone.check();
+  await loseContact();
+  await phone.restart();
+  await checkAfter(14);
+  expect(phone.titles()).toEqual([]);
+  await checkAfter(1);
+  expect(phone.shownAt()).toEqual([25]);
+
+  phone.server.online = true;
+  await checkAfter(5);
+  expect(phone.server.writes.at(-1).places[0].lastAlertAt).toBe(toIso(START_MS + 25 * MINUTE_MS));
+});
+
+test('it does not repeat a push that the server told it of', async () => {
+  phone.server.registration.lastAlerts = { [KEY]: toIso(START_MS) };
+  await phone.check();
+  await loseContact();
+  await checkAfter(60);
+  expect(phone.titles()).toEqual([]);
+});
+
+test('nor one that came while the app was closed and is still in the status bar', async () => {
+  await phone.check();
+  phone.system.statusBar.set('pushed', {
+    data: { key: KEY, lat: '14.65', lon: '121.1', atMs: `${START_MS}` },
+  });
+  await loseContact();
+  await checkAfter(60);
+  expect(phone.titles()).toEqual([]);
+});
+
+test.each([
+  [502, 1],
+  [429, 0],
+])('a server that answers %i leaves %i alert to the phone', async (status, alerts) => {
+  await phone.check();
+  phone.server.postStatus = status;
+  await checkAfter(10);
+  await checkAfter(15);
+  expect(phone.titles()).toHaveLength(alerts);
+});
+
+test('a record that the server refuses is withdrawn, and the phone takes over', async () => {
+  await phone.check();
+  phone.server.postStatus = 400;
+  await checkAfter(10);
+  expect(methods()).toEqual(['POST', 'POST', 'DELETE']);
+  expect(phone.titles()).toHaveLength(1);
+});
+
+test('turning off the last alert deletes the record, as soon as there is a signal', async () => {
+  await phone.check();
+  await phone.app.changePlace(placeId, { alertsOn: false });
+  await loseContact();
+  expect(phone.system.wakesApp).toBe(true);
+
+  phone.server.online = true;
+  await phone.restart();
+  await phone.check();
+  await phone.check();
+  expect(phone.server.writes.slice(1)).toEqual([{ method: 'DELETE', token: TOKEN }]);
+  expect(phone.system.wakesApp).toBe(false);
+});
+
+test('withdrawing permission deletes the record', async () => {
+  await phone.check();
+  phone.permission = 'blocked';
+  await phone.check();
+  expect(methods()).toEqual(['POST', 'DELETE']);
+});
+
+test("a new token replaces the old one's record", async () => {
+  await phone.check();
+  phone.system.pushToken = 'cd'.repeat(32);
+  await phone.restart();
+  await phone.check();
+  expect(phone.server.writes.slice(1)).toMatchObject([
+    { method: 'DELETE', token: TOKEN },
+    { method: 'POST', token: 'cd'.repeat(32) },
+  ]);
+});

@@ -1,0 +1,95 @@
+import '@/assets/translations';
+
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '@tfm/core/settings';
+import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
+
+import { changeAlertRecord } from '@/alerts/alert-record';
+import { changePlace, placesRecord, savePlace, useSavedPlaces } from '@/store/places';
+import { changeSettings, settingsRecord } from '@/store/settings';
+
+import { MARIKINA } from '../../../jest/alert-phone';
+import { AlertSettings } from './AlertSettings';
+import { PlaceAlertRow } from './PlaceAlertRow';
+
+const Both = () => (
+  <NavigationContainer>
+    <PlaceAlertRow place={useSavedPlaces()[0]} />
+    <AlertSettings />
+  </NavigationContainer>
+);
+
+const show = async (status: string, place = MARIKINA) => {
+  checkNotifications.mockResolvedValue({ status });
+  await placesRecord.update(() => []);
+  savePlace(place);
+  render(<Both />);
+  await act(async () => undefined);
+};
+const press = (role: string, name: string | RegExp) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const type = async (label: string, text: string) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+};
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await changeSettings(DEFAULT_SETTINGS);
+});
+
+test('turning an alert on asks for permission; refused, a banner links to system settings', async () => {
+  await show('denied');
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  requestNotifications.mockResolvedValue({ status: 'blocked' });
+  await press('switch', /Rain alerts for Marikina/);
+
+  expect(screen.getByText('On, but notifications are not allowed')).toBeTruthy();
+  expect(screen.getByText(/Notifications are off for this app/)).toBeTruthy();
+  await press('button', 'Open system settings');
+  expect(openSettings).toHaveBeenCalledWith('notifications');
+});
+
+test("a station's switch says that it means rain at that spot", async () => {
+  await show('granted', { ...MARIKINA, kind: 'station', stationId: 'st-101' });
+  expect(screen.getByText(/For rain at this spot/)).toBeTruthy();
+});
+
+test('says which channel is in use', async () => {
+  await show('granted');
+  await act(() => changePlace(placesRecord.get()[0].id, { alertsOn: true }));
+  expect(screen.getByText(/This phone checks for itself/)).toBeTruthy();
+  await act(() => changeSettings({ pushToken: 'ab' }));
+  expect(screen.getByText(/The server sends them through Apple/)).toBeTruthy();
+  await act(() => changeAlertRecord(() => ({ contactLostMs: 1 })));
+  expect(screen.getByText(/The server cannot be reached/)).toBeTruthy();
+});
+
+test('quiet hours take a time as typed, and a bad one loses nothing', async () => {
+  await show('granted');
+  await press('switch', /Quiet hours/);
+  await type('Quiet from', ' 9.30pm');
+  expect(screen.getByDisplayValue('9:30 PM')).toBeTruthy();
+
+  await type('Quiet until', '25:00');
+  expect(screen.getByText('Type a time such as 10:00 PM or 22:00.')).toBeTruthy();
+  expect(screen.getByDisplayValue('25:00')).toBeTruthy();
+  expect(settingsRecord.get()).toMatchObject({ quietStart: '21:30', quietEnd: '06:00' });
+
+  await type('Quiet until', '2130');
+  expect(screen.getByText(/no hours are quiet/)).toBeTruthy();
+});
+
+test('a time still being typed is kept on leaving, but does not undo switching off', async () => {
+  await show('granted');
+  await press('switch', /Quiet hours/);
+  fireEvent.changeText(screen.getByLabelText('Quiet from'), '8pm');
+  await press('switch', /Quiet hours/);
+  expect(screen.getByRole('switch', { name: /Quiet hours/ })).not.toBeChecked();
+
+  await press('switch', /Quiet hours/);
+  fireEvent.changeText(screen.getByLabelText('Quiet until'), '5am');
+  screen.unmount();
+  expect(settingsRecord.get().quietEnd).toBe('05:00');
+});
