@@ -12,11 +12,13 @@ import { SnackHost } from '@/components/common/Snack';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { queryClient } from '@/network/query-client';
 import { useRefreshSchedule } from '@/network/use-refresh-schedule';
+import { useStormPrefetch } from '@/network/use-storm-prefetch';
 import { loadRecords } from '@/store/record';
 
 const Running = (): ReactElement => {
   const { dark } = useTheme();
   useRefreshSchedule();
+  useStormPrefetch();
   useRainAlerts();
   return (
     <>

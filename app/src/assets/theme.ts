@@ -30,6 +30,8 @@ const LIGHT = {
   accent: '#3A66E3',
   onAccent: '#FFFFFF',
   chartLine: '#3A66E3',
+  /** The status yellow, dark enough to see as a thin line. */
+  yellowLine: '#A38600',
   text: '#000000',
   secondary: '#434752',
   error: '#940214',
@@ -48,6 +50,7 @@ const DARK: typeof LIGHT = {
   accent: '#FFFFFF',
   onAccent: '#191B22',
   chartLine: '#7594EB',
+  yellowLine: IN_BOTH.yellow,
   text: '#FFFFFF',
   // Lighter than the idle tabs' grey, which is under 4.5 to 1 on a section band.
   secondary: '#9DA1AE',

@@ -37,6 +37,8 @@ export const request = async <Result>(
     const result = ok || status === 304 ? { value: await read(response) } : null;
     useIsOffline.setState(false);
     if (result) return result.value;
+    // Read to its end, so that the connection can be used again.
+    void response.text().catch(() => undefined);
     throw new RequestError(status < 500 && status !== 429 ? 'rejected' : 'unavailable', status);
   } catch (error) {
     if (error instanceof RequestError) throw error;

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderBottomWidth: 1,
   },
-  title: { paddingVertical: 6 },
+  title: { flexShrink: 1, paddingVertical: 6 },
 });
