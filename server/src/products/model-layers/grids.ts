@@ -1,4 +1,4 @@
-import { chancePctOf, FEWEST_MEMBERS, shownChancePct } from '@tfm/core/forecast/chance';
+import { chancePctOf, FEWEST_MEMBERS } from '@tfm/core/forecast/chance';
 import { countMembers } from '@tfm/core/forecast/ensemble';
 import { DAY_MS } from '@tfm/core/time';
 
@@ -6,13 +6,15 @@ import { MODEL_POINTS } from '../forecast/model-grid';
 import { type ModelRun, type ModelSlot, SLOT_MS } from '../forecast/model-run';
 import type { ModelLayerId } from './definitions';
 
-/** Rounded as a town's forecast is, so that the map and the table agree. */
+/** A town shows 65% as 70%, so on the map too the band of 70 starts there. */
+const HALF_SHOWN_STEP_PCT = 5;
+
 const chanceGrid = ({ rain, members }: ModelSlot): Float32Array | undefined => {
   if (!rain || members < FEWEST_MEMBERS) return undefined;
   const values = new Float32Array(MODEL_POINTS);
   for (let point = 0; point < MODEL_POINTS; point += 1) {
     const chancePct = chancePctOf(countMembers(rain.wet[point]), countMembers(rain.present[point]));
-    values[point] = chancePct === null ? NaN : shownChancePct(chancePct);
+    values[point] = chancePct === null ? NaN : chancePct + HALF_SHOWN_STEP_PCT;
   }
   return values;
 };

@@ -40,7 +40,8 @@ export const modelLayers = ({ frames, workers }: Services, runs: ModelRuns): Mod
       });
       const pngs = await workers.run('forecast', 'paintModelFrames', {
         id,
-        grids: shown.map(({ grid }) => grid),
+        // A stored grid is a view of its whole block, all of which would be sent with it.
+        grids: shown.map(({ grid }) => grid.slice()),
       });
       frames.replaceAll(
         id,

@@ -6,14 +6,13 @@ import { MODEL_LATS, MODEL_LONS, MODEL_POINTS } from '../../products/forecast/mo
 import { type ModelSlot, SLOT_HOURS } from '../../products/forecast/model-run';
 import { inventoryNameOf, startHourOf, VARIABLES, type Wanted } from './variables';
 
-/** The kept part of a message, in our units. It refuses any field but the one that was asked for. */
-export const cropField = ({
-  bytes,
-  wanted,
-}: {
+export interface SentField {
   bytes: Uint8Array;
   wanted: Wanted;
-}): Float32Array => {
+}
+
+/** The kept part of a message, in our units. It refuses any field but the one that was asked for. */
+export const readField = ({ bytes, wanted }: SentField): Float32Array => {
   const { parameter, convert } = VARIABLES[wanted.variable];
   const fields = readGrib(bytes);
   const field = fields.find((candidate) => candidate.parameter === parameter) ?? fields[0];

@@ -4,9 +4,12 @@ import type { FeedClient } from '../../feeds/client';
 import { type InventoryEntry, readInventory } from '../../formats/grib2/inventory';
 import type { RunId } from '../../products/forecast/model-run';
 import type { Workers } from '../../workers/pool';
+import { noteSpentBytes } from './spent-bytes';
 import { inventoryNameOf, type Variable } from './variables';
 
 const REQUESTS_AT_ONCE = 8;
+/** Fetched or being fetched, and not yet cropped: downloads wait when the workers are busy. */
+const MESSAGES_IN_HAND = 12;
 const INDEX_MAX_BYTES = 256 * 2 ** 10;
 
 /** Where one of NOAA's models keeps its files. */
@@ -36,6 +39,7 @@ export const openRunFiles = (
   workers: Workers,
 ): RunFiles => {
   const limit = pLimit(REQUESTS_AT_ONCE);
+  const inHand = pLimit(MESSAGES_IN_HAND);
   const run = new Date(runMs).toISOString().replace(/\D/g, '').slice(0, 10);
   const indexes = new Map<string, Promise<InventoryEntry[] | null>>();
 
@@ -70,8 +74,13 @@ export const openRunFiles = (
       const [url, wanted] = [urlOf(member, hour), { variable, runMs, hour }];
       const name = inventoryNameOf(wanted);
       const range = (await indexOf(url))?.find((entry) => entry.name === name)?.range;
-      const bytes = range && (await limit(() => feed.getIfPresent({ url, range })));
-      return bytes ? workers.run('forecast', 'cropField', { bytes, wanted }) : null;
+      if (!range) return null;
+      return inHand(async () => {
+        const bytes = await limit(() => feed.getIfPresent({ url, range }));
+        if (!bytes) return null;
+        noteSpentBytes(bytes.length);
+        return workers.run('forecast', 'cropField', { bytes, wanted });
+      });
     },
   };
 };

@@ -52,7 +52,10 @@ export const takeInRun = async (
         problems.push(`the model's ground: ${causeOf(error)}`);
       });
     signal.throwIfAborted();
-    if (groundM) runs.putGround(offer, groundM);
+    // The ground does not change from run to run, so the last one's will do.
+    const served = runs.served();
+    const knownM = groundM ?? (served?.model === offer.model ? served.groundM : null);
+    if (knownM) runs.putGround(offer, knownM);
   }
 
   let failure: unknown;

@@ -93,7 +93,7 @@ const airOf = (world: World, timeMs: number, rainMm: Float32Array): Air => {
     }
     return pa;
   });
-  const wet = (point: number): number => rainMm[point] / (rainMm[point] + 4);
+  const wet = (point: number): number => rainMm[point] / (rainMm[point] + 10);
   const warming = (point: number): number =>
     sun * (0.5 + 3.6 * LAND[point]) * (1 - 0.75 * wet(point));
   return {

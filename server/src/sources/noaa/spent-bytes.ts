@@ -1,0 +1,21 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+const COLLECT_EVERY_BYTES = 16 * 2 ** 20;
+
+let collect: (() => void) | undefined;
+let spentBytes = 0;
+
+/**
+ * A run passes some 700 MB of short-lived buffers through the main thread and each worker. Left to
+ * itself V8 lets 64 MB or more of them pile up in every thread, which nearly doubles the server's
+ * peak memory, so each thread collects after a fixed amount instead.
+ */
+export const noteSpentBytes = (bytes: number): void => {
+  spentBytes += bytes;
+  if (spentBytes < COLLECT_EVERY_BYTES) return;
+  spentBytes = 0;
+  setFlagsFromString('--expose-gc');
+  collect ??= runInNewContext('gc') as () => void;
+  collect();
+};
