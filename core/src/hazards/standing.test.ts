@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
 import type { HazardArea } from '../schemas/hazards';
+import type { Typhoon } from '../schemas/typhoons';
+import { worstInForce } from './badge';
 import { boundsOfAreas } from './geometry';
 import { groupHazards } from './groups';
 import { HAZARD_SOURCE_IDS } from './sources';
@@ -73,4 +75,25 @@ test('a point is given room on the map, and an unplaced name has none', () => {
   expect(town.north).toBeGreaterThan(10.8);
   expect(province.north).toBeGreaterThan(town.north);
   expect(boundsOfAreas([unplaced])).toBeNull();
+});
+
+test('the badge takes the worst of warnings and wind signals, and is blank only when all is known', () => {
+  const storm = (...levels: number[]) =>
+    ({ insidePar: true, signals: levels.map((level) => ({ level })) }) as Typhoon;
+  const worst = (
+    inForce: HazardArea[],
+    storms: Typhoon[],
+    isUnknown = false,
+    unknownSources: string[] = [],
+  ) => worstInForce({ inForce, unknownSources }, { storms, isUnknown });
+  expect(worst([area('Oton')], [storm(4, 1)])).toEqual({
+    kind: 'signal',
+    level: 'high',
+    signal: 4,
+  });
+  expect(worst([wholeIloilo], [storm(2)], true)).toEqual({ kind: 'areas', level: 'high' });
+  expect(worst([], [storm()])).toEqual({ kind: 'cyclone', level: 'low' });
+  expect(worst([], [], true)).toEqual({ kind: 'unknown' });
+  expect(worst([], [], false, [VISAYAS])).toEqual({ kind: 'unknown' });
+  expect(worst([], [{ ...storm(), insidePar: false }])).toBeNull();
 });

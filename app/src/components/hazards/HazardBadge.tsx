@@ -1,30 +1,42 @@
-import { LEVEL_RANK, worstLevel } from '@tfm/core/hazards/standing';
+import { worstInForce } from '@tfm/core/hazards/badge';
+import { LEVEL_RANK } from '@tfm/core/hazards/standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useStorms } from '@/components/typhoon/use-storms';
 import { useHazardAreas } from '@/network/hazards';
 
 import { LEVEL_COLORS } from './level-colors';
 import { useHazardStanding } from './use-hazard-standing';
 
 const UNKNOWN = { fill: 'unknown', ink: 'black' } as const;
+const LOADING = { inForce: [], unknownSources: [] };
 
 /** The worst level in force, as a colour and as one to three marks; a question mark if not known. */
 export const HazardBadge = (): ReactElement | null => {
   const { t } = useTranslation('hazards');
   const { colors } = useTheme();
   const standing = useHazardStanding(useHazardAreas());
-  const level = worstLevel(standing?.inForce ?? []);
-  if (!level && !standing?.unknownSources.length) return null;
+  const { storms, state, bulletinsUnread, isStale } = useStorms();
+  const worst = worstInForce(standing ?? LOADING, {
+    storms,
+    isUnknown: state === 'unknown' || bulletinsUnread || isStale(),
+  });
+  if (!worst) return null;
 
+  const level = worst.kind === 'unknown' ? null : worst.level;
   const { fill, ink } = level ? LEVEL_COLORS[level] : UNKNOWN;
+  const label =
+    worst.kind === 'signal'
+      ? t('badge.signal', { signal: worst.signal })
+      : t(`badge.${worst.kind === 'areas' ? worst.level : worst.kind}`);
   return (
     <View
       role="img"
-      aria-label={t(`badge.${level ?? 'unknown'}`)}
+      aria-label={label}
       style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors.raised }]}
     >
       <ThemedText variant="small" bold center color={ink} maxScale={1}>

@@ -47,8 +47,10 @@ export const HazardRow = ({ group, title, lines }: Props): ReactElement => {
           </ThemedText>
         ))}
         <View style={styles.terms}>
-          <ThemedText variant="caption">{`${kind},`}</ThemedText>
-          <ThemedText variant="caption">{window}</ThemedText>
+          <ThemedText variant="caption" style={styles.term}>{`${kind},`}</ThemedText>
+          <ThemedText variant="caption" style={styles.term}>
+            {window}
+          </ThemedText>
         </View>
       </View>
     </>
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
   },
   bar: { alignSelf: 'stretch', width: 8, borderRadius: 4 },
   terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  term: { flexShrink: 1 },
   text: { flex: 1, gap: 1 },
 });
