@@ -33,7 +33,7 @@ export const radarSource = ({ frames, workers, clock, db }: Services): Source =>
     db.transaction(() => cuts.forEach(({ id, ...cut }) => frames.put(id, { timeMs, ...cut })))();
   };
 
-  const poll = async (feed: FeedClient, most: number): Promise<PollResult> => {
+  const poll = async (feed: FeedClient, signal: AbortSignal, most: number): Promise<PollResult> => {
     const links = await listMosaics(feed);
     const newestMs = links[0].timeMs;
     // The newest is kept however old, and is then served as stale.
@@ -44,6 +44,7 @@ export const radarSource = ({ frames, workers, clock, db }: Services): Source =>
       .slice(0, most);
     const errors: unknown[] = [];
     for (const link of wanted) await take(feed, link).catch((error: unknown) => errors.push(error));
+    signal.throwIfAborted();
     if (errors.length === wanted.length && !heldMs().includes(newestMs)) throw errors[0];
 
     frames.prune('doppler-*', Math.min(keptFromMs, Math.max(...heldMs())));
@@ -59,7 +60,7 @@ export const radarSource = ({ frames, workers, clock, db }: Services): Source =>
     hosts: ['www.pagasa.dost.gov.ph', 'api.meteopilipinas.gov.ph'],
     everyMs: 5 * MINUTE_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.radar, since: 'data' },
-    poll: (feed) => poll(feed, MAX_PER_POLL),
-    probe: (feed) => poll(feed, 1),
+    poll: (feed, signal) => poll(feed, signal, MAX_PER_POLL),
+    probe: (feed, signal) => poll(feed, signal, 1),
   };
 };

@@ -19,7 +19,6 @@ const [WEST, NORTH, PIXEL_DEG] = [115.969111093, 22.322581275, 0.013284];
 /** The rain field is smooth, so it is worked out once for each block of this many pixels a side. */
 const BLOCK = 3;
 const LIGHTEST_MM_H = 0.6;
-const LEVEL_RATIO = 1.45;
 
 /** A mosaic in PAGASA's layout. `colorAt` gives 0xRRGGBBAA for a pixel. */
 export const writeMosaic = (colorAt: (x: number, y: number) => number): Promise<Buffer> => {
@@ -45,9 +44,9 @@ const mosaicOf = (world: World, timeMs: number): Promise<Buffer> => {
       rates[x] = x % BLOCK === 0 ? rainAt(lat, lon) : rates[x - 1];
     }
     if (rates[x] < LIGHTEST_MM_H / 5) return CLEAR;
-    const rate = rates[x] * Math.exp(1.5 * noiseAt((x + drift) * 0.8, y * 0.8));
-    const level = Math.floor(Math.log(rate / LIGHTEST_MM_H) / Math.log(LEVEL_RATIO));
-    if (level < 0) return level === -1 ? FRINGE : CLEAR;
+    const rate = rates[x] * Math.exp(1.2 * noiseAt((x + drift) * 1.3, y * 1.3));
+    const level = Math.floor(1.3 * (Math.sqrt(rate / LIGHTEST_MM_H) - 1));
+    if (level < 0) return rate > 0.9 * LIGHTEST_MM_H ? FRINGE : CLEAR;
     return ECHOES[Math.min(level, ECHOES.length - 1)];
   });
 };
