@@ -49,7 +49,7 @@ test('a first visit goes from a search to when and how hard it will rain', async
   await page.getByRole('textbox', { name: 'City or municipality' }).fill(' virac ');
   await page.getByRole('button', { name: 'Virac, Catanduanes', exact: true }).click();
 
-  await expect(screen(page).getByText(/ain likely now until .*, about \d+\smm\./)).toBeVisible();
+  await expect(screen(page).getByText(/likely now until .*, about \d+\smm\./)).toBeVisible();
   await expect(screen(page).getByText('not an official forecast')).toBeVisible();
 
   await page.goto(`${site.url}/app/forecast`);
@@ -103,7 +103,7 @@ test('the chart is loaded only when asked for, and the info sheet explains chanc
   await page.getByRole('radio', { name: 'Chart' }).click();
   await expect(page.getByRole('img', { name: /^Rain in 3 hours: highest \d+ mm/ })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Chance of rain: highest 100 %/ })).toBeVisible();
-  await page.getByRole('img', { name: /^Temperature: highest/ }).scrollIntoViewIfNeeded();
+  await page.getByText('Tap a day for its hours').scrollIntoViewIfNeeded();
   expect(chunks.join()).toContain('ForecastChart');
   await screenshot(page, 'forecast-chart');
   await expectAccessible(page);
@@ -241,7 +241,9 @@ for (const theme of ['light', 'dark'] as const) {
   test(`a storm by day and by night, in the ${theme} theme`, async ({ page }) => {
     await seedSettings(page, { theme });
     await open(page, towns.Virac);
-    await expect(dayRows(page).first()).toHaveAccessibleName(/ to (heavy|intense|torrential) rain/);
+    await expect(dayRows(page).first()).toHaveAccessibleName(
+      / to (heavy|intense|torrential) total/,
+    );
     await screenshot(page, `forecast-stormy-${theme}`);
     await expectAccessible(page);
 
@@ -263,7 +265,7 @@ for (const theme of ['light', 'dark'] as const) {
     await open(page, towns.Virac);
     await expect(hours(page).getByRole('listitem').first()).toHaveText(/^Ngayon\d+°\d+%\d+ mm$/);
     const today = page.getByRole('button', { name: /^Ngayon, Linggo 15 Nobyembre/ });
-    await expect(today).toContainText(/\d+%\d+ mm/);
+    await expect(today.locator('..')).toContainText(/\d+%\d+ mm/);
     await screenshot(page, `forecast-large-${theme}`);
     expect(await clippedText(page)).toEqual([]);
 

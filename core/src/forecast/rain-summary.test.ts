@@ -27,6 +27,8 @@ describe('a spell of rain', () => {
       underWay: false,
       untilMs: nov(15, '20:00'),
       rainMm: 45,
+      atTimes: false,
+      peakMs: null,
       later: null,
     });
   });
@@ -54,10 +56,15 @@ describe('a spell of rain', () => {
     expect(summary([null, 90], DRY)).toMatchObject({ rainMm: null, rainClass: null });
   });
 
-  it('is not named after a peak that is hours away', () => {
-    expect(summary([2, 70], [4, 80], [9, 90], [60, 100], DRY)).toMatchObject({
-      rainClass: null,
-      later: { rainClass: 'intense', fromMs: nov(15, '20:00'), withinSpell: true },
+  it('is only "at times" as heavy as a peak that is hours away, or brief', () => {
+    expect(summary([2, 70], [4, 80], [60, 100], [50, 100], DRY)).toMatchObject({
+      rainClass: 'intense',
+      atTimes: true,
+      peakMs: nov(15, '17:00'),
+    });
+    expect(summary([60, 100], [4, 80], [2, 70], DRY)).toMatchObject({
+      atTimes: true,
+      peakMs: null,
     });
   });
 
@@ -65,7 +72,7 @@ describe('a spell of rain', () => {
     expect(summary([1, 40], DRY, DRY, [30, 90], DRY)).toMatchObject({
       prospect: 'possible',
       rainClass: 'light',
-      later: { prospect: 'likely', rainClass: 'heavy', withinSpell: false },
+      later: { prospect: 'likely', rainClass: 'heavy' },
     });
   });
 });

@@ -3,14 +3,12 @@ import { DAY_MS } from '../time';
 import { isWet, type RainClass, rainProspect, rainRank, slotRainClass } from './rain-class';
 import { endMsOf, slotsAhead, startMsOf } from './timeline';
 
-/** A spell takes its name from its first six hours, so that drizzle now is not called torrential. */
-const OPENING_SLOTS = 2;
 /** Less than this in a day prints as zero. */
 const TRACE_MM = 0.05;
 
 export interface Rain {
   prospect: 'likely' | 'possible';
-  /** Null when no one class is true of it. */
+  /** Null when its amount is missing. */
   rainClass: RainClass | null;
   fromMs: number;
 }
@@ -21,8 +19,12 @@ export interface RainSpell extends Rain {
   /** Null when the forecast does not see it end. */
   untilMs: number | null;
   rainMm: number | null;
-  /** Heavier or surer rain that the spell's own words would hide. */
-  later: (Rain & { withinSpell: boolean }) | null;
+  /** `rainClass` is that of its peak, and is not true of most of it. */
+  atTimes: boolean;
+  /** When that peak comes, unless the spell opens with it. */
+  peakMs: number | null;
+  /** Heavier or surer rain after it, which the spell's own words would hide. */
+  later: Rain | null;
 }
 
 export type RainSummary =
@@ -71,23 +73,32 @@ const spellOf = (slots: Slot[], nowMs: number): RainSpell => {
   const rest = isEdge ? slots.slice(1) : slots;
   const spell = leadingRun(rest, (slot) => rainProspect(slot) === rainProspect(rest[0]));
   const after = rest.slice(spell.length);
-  const opening = worstSlot(spell.slice(0, OPENING_SLOTS));
+  const fromMs = startMsOf(spell[0]);
+  const underWay = fromMs <= nowMs;
+
+  const peak = spell.reduce((top, slot) => ((slot.rainMm ?? -1) > (top.rainMm ?? -1) ? slot : top));
+  const { prospect, rainClass } = rainOf(peak);
+  const alike = spell.filter((slot) => slotRainClass(slot) === rainClass);
+  // Drizzle now must not be called torrential, nor a long wet day named after one burst.
+  const namesSpell =
+    2 * alike.length >= spell.length && spell.indexOf(alike[0]) <= (underWay ? 0 : 1);
+  const atTimes = !namesSpell && rainClass !== 'light';
+
   const worst = worstSlot([
-    opening,
-    ...spell,
+    peak,
     ...after.filter((slot) => isWet(slot) && startMsOf(slot) < nowMs + DAY_MS),
   ]);
-  const withinSpell = spell.includes(worst);
-  const fromMs = startMsOf(spell[0]);
   return {
     kind: 'rain',
-    prospect: rainOf(opening).prospect,
-    rainClass: worst !== opening && withinSpell ? null : slotRainClass(opening),
+    prospect,
+    rainClass,
     fromMs,
-    underWay: fromMs <= nowMs,
+    underWay,
     untilMs: after.length > 0 && rainProspect(after[0]) !== 'unknown' ? startMsOf(after[0]) : null,
     rainMm: totalMm(spell),
-    later: worst === opening ? null : { ...rainOf(worst), withinSpell },
+    atTimes,
+    peakMs: atTimes && peak !== spell[0] ? startMsOf(peak) : null,
+    later: worst === peak ? null : rainOf(worst),
   };
 };
 

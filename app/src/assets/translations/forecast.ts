@@ -9,7 +9,7 @@ export const forecast = wording(
     stale: 'Stale forecast, made {{age}}',
     badLink: 'That link does not name a place.',
     welcome: {
-      title: 'Will it rain where you are?',
+      title: 'Will it rain where\u00A0you\u00A0are?',
       detail: 'See when and how hard, every 3 hours for 5 days, in any city or municipality.',
       privacy: 'Your location is rounded to about a kilometre before it leaves this device.',
     },
@@ -31,9 +31,9 @@ export const forecast = wording(
       unknown: 'Weather not known',
     },
     dayRain: {
-      'moderate-to-heavy': 'Moderate to heavy rain',
-      'heavy-to-intense': 'Heavy to intense rain',
-      'intense-to-torrential': 'Intense to torrential rain',
+      'moderate-to-heavy': 'Moderate to heavy total',
+      'heavy-to-intense': 'Heavy to intense total',
+      'intense-to-torrential': 'Intense to torrential total',
     },
     heat: {
       caution: 'Caution',
@@ -41,22 +41,31 @@ export const forecast = wording(
       danger: 'Danger',
       'extreme-danger': 'Extreme danger',
     },
-    when: { tomorrow: '{{hour}} tomorrow', weekday: '{{hour}} on {{weekday}}' },
+    when: {
+      today: '{{hour}} today',
+      tomorrow: '{{hour}} tomorrow',
+      weekday: '{{hour}} on {{weekday}}',
+    },
     summary: {
       rain: 'Rain',
+      atTimes: {
+        moderate: 'Rain, moderate at times,',
+        heavy: 'Rain, heavy at times,',
+        intense: 'Rain, intense at times,',
+        torrential: 'Rain, torrential at times,',
+      },
+      peak: 'Heaviest around {{time}}.',
       likely: {
         between: '{{rain}} likely from {{from}} to {{until}}',
         until: '{{rain}} likely now until {{until}}',
         from: '{{rain}} likely from {{from}}',
         now: '{{rain}} likely now',
-        around: '{{rain}} likely around {{from}}',
       },
       possible: {
         between: '{{rain}} possible from {{from}} to {{until}}',
         until: '{{rain}} possible now until {{until}}',
         from: '{{rain}} possible from {{from}}',
         now: '{{rain}} possible now',
-        around: '{{rain}} possible around {{from}}',
       },
       about: '{{spell}}, about {{amount}}.',
       orMore: '{{spell}}, {{amount}} or more.',
@@ -69,8 +78,8 @@ export const forecast = wording(
       measured: 'It is raining at {{station}}.',
     },
     now: {
-      station: 'Measured at {{station}} (PAGASA, {{km}} km), {{time}}',
-      stationNear: 'Measured at {{station}} (PAGASA, about {{km}} km), {{time}}',
+      station: 'Measured at {{station}} (PAGASA, {{km}}\u00A0km), {{time}}',
+      stationNear: 'Measured at {{station}} (PAGASA, about {{km}}\u00A0km), {{time}}',
       model: 'Model forecast for {{time}}, not a measurement',
       label: 'Now',
       hours: 'The coming hours',
@@ -100,7 +109,7 @@ export const forecast = wording(
       next: 'Next day',
       sheet: 'Every 3 hours',
       chartUnavailable: 'The chart could not be loaded.',
-      chartHint: 'Tap a day for its hours. A gap is a value that is not known.',
+      chartHint: 'Tap a day for its hours. Gaps and grey are not known.',
       chartRain: 'Rain in 3 hours',
     },
     spoken: {
@@ -147,7 +156,9 @@ export const forecast = wording(
       below: 'under {{rate}} mm an hour',
       from: 'from {{rate}} mm an hour',
       strip:
-        'Each day’s strip has one bar for every 3 hours. A taller bar is heavier rain, a flat one is dry, and a grey one is not known.',
+        'Each day’s strip has one bar for every 3 hours. A taller bar is heavier rain, a flat one is dry, and a grey one is not known. Dots are hours that are past or beyond the forecast.',
+      totals:
+        'A day with {{amount}} or more is marked in red, because steady rain adds up to floods.',
       missingTitle: 'Dashes and times',
       missing:
         'A dash is a value that is not known. It never means zero. Times are Philippine time, and each names the start of its 3 hours.',
@@ -185,9 +196,9 @@ export const forecast = wording(
       unknown: 'Hindi alam ang panahon',
     },
     dayRain: {
-      'moderate-to-heavy': 'Katamtaman hanggang malakas na ulan',
-      'heavy-to-intense': 'Malakas hanggang matinding ulan',
-      'intense-to-torrential': 'Matindi hanggang napakatinding ulan',
+      'moderate-to-heavy': 'Kabuuan: katamtaman hanggang malakas',
+      'heavy-to-intense': 'Kabuuan: malakas hanggang matindi',
+      'intense-to-torrential': 'Kabuuan: matindi hanggang napakatindi',
     },
     heat: {
       caution: 'Mag-ingat',
@@ -195,22 +206,31 @@ export const forecast = wording(
       danger: 'Mapanganib',
       'extreme-danger': 'Lubhang mapanganib',
     },
-    when: { tomorrow: '{{hour}} bukas', weekday: '{{hour}} sa {{weekday}}' },
+    when: {
+      today: '{{hour}} ngayong araw',
+      tomorrow: '{{hour}} bukas',
+      weekday: '{{hour}} sa {{weekday}}',
+    },
     summary: {
       rain: 'Ulan',
+      atTimes: {
+        moderate: 'Ulang minsan ay katamtaman',
+        heavy: 'Ulang minsan ay malakas',
+        intense: 'Ulang minsan ay matindi',
+        torrential: 'Ulang minsan ay napakatindi',
+      },
+      peak: 'Pinakamalakas bandang {{time}}.',
       likely: {
         between: '{{rain}} ang inaasahan mula {{from}} hanggang {{until}}',
         until: '{{rain}} ang inaasahan ngayon hanggang {{until}}',
         from: '{{rain}} ang inaasahan mula {{from}}',
         now: '{{rain}} ang inaasahan ngayon',
-        around: '{{rain}} ang inaasahan bandang {{from}}',
       },
       possible: {
         between: '{{rain}} ang posible mula {{from}} hanggang {{until}}',
         until: '{{rain}} ang posible ngayon hanggang {{until}}',
         from: '{{rain}} ang posible mula {{from}}',
         now: '{{rain}} ang posible ngayon',
-        around: '{{rain}} ang posible bandang {{from}}',
       },
       about: '{{spell}}, mga {{amount}}.',
       orMore: '{{spell}}, {{amount}} o higit pa.',
@@ -223,8 +243,8 @@ export const forecast = wording(
       measured: 'Umuulan sa {{station}}.',
     },
     now: {
-      station: 'Sukat sa {{station}} (PAGASA, {{km}} km), {{time}}',
-      stationNear: 'Sukat sa {{station}} (PAGASA, mga {{km}} km), {{time}}',
+      station: 'Sukat sa {{station}} (PAGASA, {{km}}\u00A0km), {{time}}',
+      stationNear: 'Sukat sa {{station}} (PAGASA, mga {{km}}\u00A0km), {{time}}',
       model: 'Taya ng modelo para sa {{time}}, hindi aktuwal na sukat',
       label: 'Ngayon',
       hours: 'Mga susunod na oras',
@@ -254,7 +274,8 @@ export const forecast = wording(
       next: 'Susunod na araw',
       sheet: 'Tuwing 3 oras',
       chartUnavailable: 'Hindi ma-load ang tsart.',
-      chartHint: 'I-tap ang isang araw para sa mga oras nito. Ang patlang ay bilang na hindi alam.',
+      chartHint:
+        'I-tap ang isang araw para sa mga oras nito. Hindi alam ang mga patlang at kulay-abo.',
       chartRain: 'Ulan sa 3 oras',
     },
     spoken: {
@@ -302,7 +323,9 @@ export const forecast = wording(
       below: 'kulang sa {{rate}} mm bawat oras',
       from: 'mula {{rate}} mm bawat oras',
       strip:
-        'May isang bar ang bawat 3 oras ng araw. Mas mataas ang bar, mas malakas ang ulan. Tuyo ang patag, at hindi alam ang kulay-abo.',
+        'May isang bar ang bawat 3 oras ng araw. Mas mataas ang bar, mas malakas ang ulan. Tuyo ang patag, at hindi alam ang kulay-abo. Ang mga tuldok ay oras na lumipas na o lampas sa taya.',
+      totals:
+        'Pula ang marka ng araw na may {{amount}} o higit pa, dahil nakapagpapabaha ang tuloy-tuloy na ulan.',
       missingTitle: 'Mga gitling at oras',
       missing:
         'Ang gitling ay bilang na hindi alam. Hindi ito kailanman sero. Oras sa Pilipinas ang gamit, at simula ng 3 oras ang nakasulat.',

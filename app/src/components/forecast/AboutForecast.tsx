@@ -1,5 +1,6 @@
 import { WET_SLOT_MM } from '@tfm/core/forecast/chance';
 import {
+  DAY_RAIN_CLASSES,
   LIKELY_FROM_PCT,
   POSSIBLE_FROM_PCT,
   RAIN_CLASS_FROM_MM_PER_HOUR,
@@ -50,6 +51,9 @@ export const AboutForecast = (): ReactElement => {
         </View>
       ))}
       <ThemedText>{t('about.strip')}</ThemedText>
+      <ThemedText>
+        {t('about.totals', { amount: format.rain(DAY_RAIN_CLASSES[0].fromMm) })}
+      </ThemedText>
       <Heading text={t('about.missingTitle')} />
       <ThemedText>{t('about.missing')}</ThemedText>
       <ThemedText bold>{t('about.official')}</ThemedText>

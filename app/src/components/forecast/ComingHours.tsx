@@ -9,6 +9,7 @@ import { ON_BACKDROP } from '@/assets/sky-colors';
 import { RADIUS } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 
+import { Chance } from './Chance';
 import { chanceText, slotSentence, slotTime } from './row-words';
 import { SkySymbol } from './SkySymbol';
 import { useSpeaker } from './use-speaker';
@@ -41,9 +42,7 @@ export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement 
               </ThemedText>
               <SkySymbol {...slotSky(slot, forecast.place)} size={36} onBackdrop />
               <ThemedText color="white">{format.temperature(slot.tempC)}</ThemedText>
-              <ThemedText variant="caption" color="white" bold={likely}>
-                {chanceText(slot.chancePct, speaker)}
-              </ThemedText>
+              <Chance text={chanceText(slot.chancePct, speaker)} color="white" bold={likely} />
               <ThemedText variant="caption" color="white" bold={likely}>
                 {format.rain(slot.rainMm)}
               </ThemedText>
@@ -57,9 +56,8 @@ export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement 
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
-  hours: { flexGrow: 1, flexDirection: 'row', gap: 2, padding: 8 },
+  hours: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: 2, padding: 8 },
   slot: {
-    flexGrow: 1,
     alignItems: 'center',
     minWidth: 62,
     paddingHorizontal: 6,

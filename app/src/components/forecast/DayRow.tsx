@@ -8,11 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
-import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 
+import { Chance } from './Chance';
 import { RainStrip } from './RainStrip';
 import { chanceText, daySentence, shortDayName } from './row-words';
+import { SentenceButton } from './SentenceButton';
 import { SkySymbol } from './SkySymbol';
 import { useIsCramped } from './use-is-cramped';
 import { useSpeaker } from './use-speaker';
@@ -30,8 +31,8 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
   const cramped = useIsCramped();
   const rainClass = dayRainClass(day.rainMm);
   return (
-    <Tappable
-      aria-label={daySentence(day, place, speaker)}
+    <SentenceButton
+      sentence={daySentence(day, place, speaker)}
       onPress={onPress}
       style={[styles.row, { borderColor: colors.hairline }]}
     >
@@ -42,7 +43,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
           </ThemedText>
           <ThemedText variant="caption">{format.date(day.midnightMs)}</ThemedText>
         </View>
-        <SkySymbol {...daySky(day.slots, place)} size={40} />
+        <SkySymbol {...daySky(day.slots, place)} size={38} />
         <View style={!cramped && styles.temperatures}>
           <ThemedText color="secondary" center maxScale={1.5}>
             {format.temperature(day.minTempC)}{' '}
@@ -53,7 +54,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
         </View>
         <View style={cramped ? styles.wideRain : styles.rain}>
           <View style={styles.figures}>
-            <ThemedText variant="caption">{chanceText(day.chancePct, speaker)}</ThemedText>
+            <Chance text={chanceText(day.chancePct, speaker)} />
             <ThemedText variant="caption" color="text" bold>
               {format.rain(day.rainMm)}
             </ThemedText>
@@ -64,32 +65,44 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
       </View>
       {(rainClass || day.partial) && (
         <View style={styles.notes}>
-          <ThemedText variant="small">{day.partial && t('days.partial')}</ThemedText>
-          <ThemedText variant="small" color="error" bold style={styles.warning}>
-            {rainClass && t(`dayRain.${rainClass}`)}
-          </ThemedText>
+          {day.partial && <ThemedText variant="small">{t('days.partial')}</ThemedText>}
+          {rainClass && (
+            <ThemedText
+              variant="small"
+              color="error"
+              bold
+              style={[styles.warning, !cramped && styles.underStrip]}
+            >
+              {t(`dayRain.${rainClass}`)}
+            </ThemedText>
+          )}
         </View>
       )}
-    </Tappable>
+    </SentenceButton>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 70, marginHorizontal: MARGIN.page, paddingVertical: 10, borderBottomWidth: 1 },
+  row: {
+    minHeight: 70,
+    justifyContent: 'center',
+    marginHorizontal: MARGIN.page,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+  },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  day: { flex: 6 },
-  temperatures: { flex: 7 },
-  rain: { flex: 11 },
+  day: { flex: 6.2 },
+  temperatures: { flex: 6.8 },
+  rain: { flex: 12, marginLeft: 4 },
   wideDay: { flexGrow: 1 },
   wideRain: { width: '100%' },
-  figures: { flexDirection: 'row', justifyContent: 'space-between' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   notes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: 8,
-    marginTop: 2,
-    paddingRight: 22,
+    marginTop: 4,
   },
   warning: { flexShrink: 1 },
+  underStrip: { marginLeft: 'auto', marginRight: 22 },
 });

@@ -3,7 +3,7 @@ import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FLOATING_SHADOW, RADIUS, useTheme } from '@/assets/theme';
+import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
@@ -19,7 +19,7 @@ const PlaceLine = ({ place }: { place: SavedPlace }): ReactElement => {
   return (
     <Tappable
       onPress={() => showForecast(place)}
-      style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
+      style={[styles.strip, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
     >
       {sky && <SkySymbol {...sky} size={32} />}
       <ThemedText variant="caption" color="text" maxScale={1.3} style={styles.text}>
@@ -40,15 +40,13 @@ export const HomeSummary = (): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
-  card: {
+  strip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 10,
+    paddingHorizontal: MARGIN.map,
     paddingVertical: 6,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    boxShadow: FLOATING_SHADOW,
+    borderBottomWidth: 1,
   },
   text: { flex: 1 },
 });

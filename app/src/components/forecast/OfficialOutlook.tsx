@@ -9,6 +9,7 @@ import { Card, CardGrid } from '@/components/common/Card';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
 
+import { Chance } from './Chance';
 import { officialDaySentence, shortDayName } from './row-words';
 import { useSpeaker } from './use-speaker';
 
@@ -73,9 +74,9 @@ const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
               <ThemedText variant="caption" color="text">
                 {format.temperature(day.minTempC)} / {format.temperature(day.maxTempC)}
               </ThemedText>
-              <ThemedText variant="caption" color="text" bold style={styles.chance}>
-                {format.percent(day.chancePct)}
-              </ThemedText>
+              <View style={styles.chance}>
+                <Chance text={format.percent(day.chancePct)} color="text" bold />
+              </View>
             </View>
             <ThemedText variant="caption">{day.wording}</ThemedText>
           </View>
@@ -147,6 +148,6 @@ const styles = StyleSheet.create({
   entry: { paddingVertical: 8, borderTopWidth: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   day: { flexGrow: 1 },
-  chance: { minWidth: 40, textAlign: 'right' },
+  chance: { minWidth: 54 },
   none: { padding: MARGIN.page },
 });

@@ -6,8 +6,13 @@ import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { useTheme } from '@/assets/theme';
 
 export const PLOT_HEIGHT = 84;
-/** The library leaves this much above its plot. */
-const LIBRARY_HEADROOM = 10;
+/** The library clips at its plot's edges, so a line at the top or bottom needs room beyond them. */
+const HEADROOM = 10;
+const FOOTROOM = 6;
+/** It also draws a line this much higher than a bar of the same value. */
+const LINE_LIFT = 2;
+/** Its bars sit in a touchable that a browser would otherwise stop at with the Tab key. */
+const UNREACHABLE = { 'aria-hidden': true, inert: true };
 const BAR_GAP = 1.5;
 
 export interface PlotProps {
@@ -22,10 +27,11 @@ export interface PlotProps {
 /** The marks of one series and nothing else: its axes are drawn around it, in the app's own text. */
 export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactElement => {
   const { colors } = useTheme();
+  const span = range.max - range.min;
+  const foot = (span * FOOTROOM) / PLOT_HEIGHT;
   const bare = {
-    height: PLOT_HEIGHT,
+    yAxisExtraHeight: HEADROOM,
     width: slotWidth * values.length,
-    maxValue: range.max - range.min,
     noOfSections: 2,
     endSpacing: 0,
     hideAxesAndRules: true,
@@ -35,11 +41,15 @@ export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactEleme
     disableScroll: true,
   };
   return (
-    <View aria-hidden style={styles.plot}>
+    <View {...UNREACHABLE} style={[styles.plot, typeof color === 'string' && styles.line]}>
       {typeof color === 'string' ? (
         <LineChart
           {...bare}
-          data={values.map((value) => ({ value: value === null ? undefined : value - range.min }))}
+          height={PLOT_HEIGHT + FOOTROOM}
+          maxValue={span + foot}
+          data={values.map((value) => ({
+            value: value === null ? undefined : value - range.min + foot,
+          }))}
           interpolateMissingValues={false}
           initialSpacing={slotWidth / 2}
           spacing={slotWidth}
@@ -51,6 +61,8 @@ export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactEleme
       ) : (
         <BarChart
           {...bare}
+          height={PLOT_HEIGHT}
+          maxValue={span}
           // An empty place reads as dry, so a missing amount is a grey column instead.
           data={values.map((value, slot) =>
             value === null
@@ -70,5 +82,6 @@ export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactEleme
 };
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute', left: 0, right: 0, top: -LIBRARY_HEADROOM, pointerEvents: 'none' },
+  plot: { position: 'absolute', left: 0, right: 0, top: -HEADROOM, pointerEvents: 'none' },
+  line: { top: LINE_LIFT - HEADROOM },
 });

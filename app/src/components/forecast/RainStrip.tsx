@@ -8,8 +8,7 @@ import { type Theme, useTheme } from '@/assets/theme';
 
 const HEIGHT = { flat: 3, lightest: 7, step: 3.25, full: 20 };
 
-const cellOf = (slot: Slot | null, theme: Theme): ViewStyle => {
-  if (!slot) return {};
+const cellOf = (slot: Slot, theme: Theme): ViewStyle => {
   if (rainProspect(slot) === 'dry') {
     return { height: HEIGHT.flat, backgroundColor: theme.colors.hairline };
   }
@@ -22,13 +21,15 @@ const cellOf = (slot: Slot | null, theme: Theme): ViewStyle => {
     : { height: HEIGHT.lightest, backgroundColor: theme.colors.unknown };
 };
 
-/** A day's rain, a cell for each slot: taller and deeper when heavier, blank when not covered. */
+/** A day's rain, a cell for each slot: taller and deeper when heavier, a dot when not covered. */
 export const RainStrip = ({ slots }: { slots: (Slot | null)[] }): ReactElement => {
   const theme = useTheme();
   return (
     <View aria-hidden style={styles.strip}>
       {slots.map((slot, place) => (
-        <View key={place} style={[styles.cell, cellOf(slot, theme)]} />
+        <View key={place} style={[styles.cell, slot && cellOf(slot, theme)]}>
+          {!slot && <View style={[styles.dot, { backgroundColor: theme.colors.hairline }]} />}
+        </View>
       ))}
     </View>
   );
@@ -36,5 +37,6 @@ export const RainStrip = ({ slots }: { slots: (Slot | null)[] }): ReactElement =
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT.full },
-  cell: { flex: 1, borderRadius: 2 },
+  cell: { flex: 1, alignItems: 'center', borderRadius: 2 },
+  dot: { width: HEIGHT.flat, height: HEIGHT.flat, borderRadius: 2 },
 });

@@ -13,6 +13,7 @@ import { MARGIN, useTheme } from '@/assets/theme';
 import { type Drawing, Glyph } from '@/components/common/Glyph';
 import { ThemedText } from '@/components/common/ThemedText';
 
+import { Chance } from './Chance';
 import { chanceText, wholeSlotSentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
 import { useIsCramped } from './use-is-cramped';
@@ -56,16 +57,17 @@ export const SlotRow = ({ slot, place }: { slot: Slot; place: Position }): React
         <SkySymbol {...sky} size={40} />
         <View style={cramped ? styles.wideRain : styles.rain}>
           <ThemedText>{t(`sky.${sky.kind}`)}</ThemedText>
-          <ThemedText variant="caption">
-            {chanceText(slot.chancePct, speaker)}
-            {' · '}
+          <View style={styles.details}>
+            <Chance text={chanceText(slot.chancePct, speaker)} />
             <ThemedText variant="caption" color="text" bold>
               {format.rain(slot.rainMm)}
             </ThemedText>
-            {slot.rainUpToMm
-              ? `, ${t('figure.upTo', { amount: format.rain(slot.rainUpToMm) })}`
-              : null}
-          </ThemedText>
+            {slot.rainUpToMm !== null && (
+              <ThemedText variant="caption">
+                {t('figure.upTo', { amount: format.rain(slot.rainUpToMm) })}
+              </ThemedText>
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.details}>
@@ -89,11 +91,11 @@ export const SlotRow = ({ slot, place }: { slot: Slot; place: Position }): React
 const styles = StyleSheet.create({
   row: { gap: 4, marginHorizontal: MARGIN.page, paddingVertical: 10, borderTopWidth: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  time: { flex: 1 },
+  time: { flex: 1.1 },
   rain: { flex: 4 },
   wideTime: { flexGrow: 1, flexDirection: 'row', gap: 16 },
   wideRain: { width: '100%' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   shrink: { flexShrink: 1 },
 });

@@ -36,10 +36,13 @@ it.each<[string, RainAndChance[]]>([
   ['Light rain likely now until 2 PM, about 0.2 mm.', [[0.2, 80], DRY]],
   ['Moderate rain likely now, 12 mm or more.', [[12, null]]],
   ['Rain likely now until 2 PM.', [[null, 80], DRY]],
-  ['Light rain possible from 11 PM to 2 AM tomorrow, about 1 mm.', [...dryFor(4), [1.3, 40], DRY]],
+  [
+    'Light rain possible from 11 PM today to 2 AM tomorrow, about 1 mm.',
+    [...dryFor(4), [1.3, 40], DRY],
+  ],
   ['Light rain likely from 5 AM to 8 AM tomorrow, about 3 mm.', [...dryFor(6), [3, 70], DRY]],
   [
-    'Rain likely now until 8 PM, about 66 mm. Intense rain likely around 5 PM.',
+    'Rain, intense at times, likely now until 8 PM, about 66 mm. Heaviest around 5 PM today.',
     [[2, 70], [4, 80], [60, 100], DRY],
   ],
   ['No rain expected in the next 24 hours.', dryFor(40)],

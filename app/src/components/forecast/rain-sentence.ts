@@ -12,35 +12,51 @@ export interface Speaker {
 
 export interface RainSentence {
   main: string;
-  /** Worse rain further on. It goes wherever `main` goes. */
+  /** The spell's peak, or worse rain further on. It goes wherever `main` goes. */
   later: string | null;
 }
 
 /** Keeps a figure and its unit on one line. */
 const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
 
-/** `2 PM`, `2 AM tomorrow`, `8 AM on Thursday` */
+/** `2 PM today`, `2 AM tomorrow`, `8 AM on Thursday` */
 export const hourAndDay = (ms: number, { t, format, nowMs }: Speaker): string => {
   const hour = unbroken(format.hour(ms));
-  if (phDate(ms) === phDate(nowMs)) return hour;
+  if (phDate(ms) === phDate(nowMs)) return t('when.today', { hour });
   if (phDate(ms) === phDate(nowMs + DAY_MS)) return t('when.tomorrow', { hour });
   return t('when.weekday', { hour, weekday: format.weekday(ms) });
 };
 
+/** Today goes without saying, unless another day is named beside it. */
+const hourAndOtherDay = (ms: number, speaker: Speaker): string =>
+  phDate(ms) === phDate(speaker.nowMs)
+    ? unbroken(speaker.format.hour(ms))
+    : hourAndDay(ms, speaker);
+
 const nameOf = ({ rainClass }: Rain, { t }: Speaker): string =>
   rainClass ? t(`sky.${rainClass}`) : t('summary.rain');
 
+const spanWords = (fromMs: number, untilMs: number | null, speaker: Speaker) => {
+  if (untilMs === null) return { from: hourAndOtherDay(fromMs, speaker), until: '' };
+  const withinOneDay = phDate(fromMs) === phDate(untilMs);
+  return {
+    from: withinOneDay ? unbroken(speaker.format.hour(fromMs)) : hourAndDay(fromMs, speaker),
+    until: hourAndOtherDay(untilMs, speaker),
+  };
+};
+
 const spellSentence = (spell: RainSpell, speaker: Speaker): string => {
   const { t, format } = speaker;
-  const { prospect, fromMs, untilMs, underWay, rainMm } = spell;
+  const { prospect, fromMs, untilMs, underWay, rainMm, rainClass, atTimes } = spell;
   const [closedForm, openForm] = underWay
     ? (['until', 'now'] as const)
     : (['between', 'from'] as const);
-  const withinOneDay = untilMs !== null && phDate(fromMs) === phDate(untilMs);
   const text = t(`summary.${prospect}.${untilMs === null ? openForm : closedForm}`, {
-    rain: nameOf(spell, speaker),
-    from: withinOneDay ? unbroken(format.hour(fromMs)) : hourAndDay(fromMs, speaker),
-    until: untilMs === null ? '' : hourAndDay(untilMs, speaker),
+    rain:
+      atTimes && rainClass && rainClass !== 'light'
+        ? t(`summary.atTimes.${rainClass}`)
+        : nameOf(spell, speaker),
+    ...spanWords(fromMs, untilMs, speaker),
   });
   if (!rainMm) return t('summary.plain', { spell: text });
   // "About 4.3 mm" would claim more than the model knows.
@@ -48,13 +64,21 @@ const spellSentence = (spell: RainSpell, speaker: Speaker): string => {
   return t(untilMs === null ? 'summary.orMore' : 'summary.about', { spell: text, amount });
 };
 
-const laterSentence = (rain: Rain & { withinSpell?: boolean }, speaker: Speaker): string =>
-  speaker.t('summary.plain', {
-    spell: speaker.t(`summary.${rain.prospect}.${rain.withinSpell ? 'around' : 'from'}`, {
-      rain: nameOf(rain, speaker),
-      from: hourAndDay(rain.fromMs, speaker),
-    }),
-  });
+const laterSentence = (summary: RainSummary, speaker: Speaker): string | null => {
+  const { t } = speaker;
+  if ('later' in summary && summary.later) {
+    const { later } = summary;
+    return t('summary.plain', {
+      spell: t(`summary.${later.prospect}.from`, {
+        rain: nameOf(later, speaker),
+        from: hourAndDay(later.fromMs, speaker),
+      }),
+    });
+  }
+  return 'peakMs' in summary && summary.peakMs !== null
+    ? t('summary.peak', { time: hourAndDay(summary.peakMs, speaker) })
+    : null;
+};
 
 const mainSentence = (summary: RainSummary, speaker: Speaker): string => {
   const { t } = speaker;
@@ -64,7 +88,7 @@ const mainSentence = (summary: RainSummary, speaker: Speaker): string => {
     case 'dry':
       return t(summary.trace ? 'summary.trace' : 'summary.dry');
     case 'dry-then-unknown':
-      return t('summary.dryThenUnknown', { until: hourAndDay(summary.untilMs, speaker) });
+      return t('summary.dryThenUnknown', { until: hourAndOtherDay(summary.untilMs, speaker) });
     case 'unknown':
       return t('summary.unknown');
     case 'run-out':
@@ -79,7 +103,7 @@ export const rainSentence = (
   speaker: Speaker,
 ): RainSentence => {
   const main = mainSentence(summary, speaker);
-  const later = 'later' in summary && summary.later ? laterSentence(summary.later, speaker) : null;
+  const later = laterSentence(summary, speaker);
   if (rainingAt === null || (summary.kind === 'rain' && summary.underWay)) return { main, later };
   const stillTrue = summary.kind === 'rain' ? [main, later] : [later];
   return {

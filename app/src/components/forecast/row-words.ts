@@ -63,13 +63,19 @@ export const daySentence = (day: DayAhead, place: Position, speaker: Speaker): s
   const rainClass = dayRainClass(day.rainMm);
   const sentence = t('spoken.day', {
     day: dayName(day.midnightMs, speaker),
-    sky: rainClass ? t(`dayRain.${rainClass}`) : t(`sky.${daySky(day.slots, place).kind}`),
+    sky: t(`sky.${daySky(day.slots, place).kind}`),
     low: aloud(format.temperature(day.minTempC)),
     high: aloud(format.temperature(day.maxTempC)),
     chance: aloud(chanceText(day.chancePct, speaker)),
     rain: aloud(format.rain(day.rainMm)),
   });
-  return day.partial ? `${sentence} ${t('days.partialNote')}` : sentence;
+  return [
+    sentence,
+    rainClass && `${t(`dayRain.${rainClass}`)}.`,
+    day.partial && t('days.partialNote'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 };
 
 export const officialDaySentence = (day: CityOutlook['days'][number], speaker: Speaker): string => {

@@ -1,3 +1,4 @@
+import { withRoomForBadge } from '@tfm/core/forecast/outlook-markers';
 import { LIKELY_FROM_PCT, POSSIBLE_FROM_PCT } from '@tfm/core/forecast/rain-class';
 import { outlookDaysAhead } from '@tfm/core/forecast/timeline';
 import { VECTOR_LAYER } from '@tfm/core/layers';
@@ -8,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
-import type { MapMarker, MapShapes } from '@/components/map/shapes';
+import type { MapMarker, MapShapes, MapViewport } from '@/components/map/shapes';
 import { showForecast } from '@/navigators/navigation';
 import { useCityOutlooks } from '@/network/outlook';
 import { useNowMs } from '@/store/clock';
@@ -18,40 +19,47 @@ import { aloud } from './row-words';
 
 const NONE: MapShapes = {};
 const BADGE_SIZE = 36;
+const DOT_SIZE = 10;
+/** About that of the whole country on a phone. */
+const USUAL_ZOOM = 4.5;
 
 const chanceColor = (chancePct: number): string =>
   RAIN_COLORS[chancePct >= LIKELY_FROM_PCT ? 3 : chancePct >= POSSIBLE_FROM_PCT ? 1 : 0];
 
 /** PAGASA's cities, each with its chance of rain for the day. A marker opens that forecast. */
-export const useOutlookShapes = (): MapShapes => {
+export const useOutlookShapes = (viewport?: MapViewport | null): MapShapes => {
   const { t } = useTranslation('forecast');
   const format = useFormat();
   const { colors } = useTheme();
   const on = useLayerOn(VECTOR_LAYER.weatherOutlook);
   const { data, dating, failure } = useCityOutlooks(on);
+  const zoom = viewport?.zoom ?? USUAL_ZOOM;
   const hourMs = useNowMs((nowMs) => floorTo(nowMs, HOUR_MS));
 
   return useMemo(() => {
     if (!on) return NONE;
-    const markers = (data ?? []).flatMap((city): MapMarker[] =>
+    const cities = (data ?? []).flatMap((city) =>
       outlookDaysAhead(city, hourMs)
         .slice(0, 1)
-        .map(({ wording, chancePct }) => ({
-          id: `outlook-${city.name}`,
-          lat: city.lat,
-          lon: city.lon,
-          form: 'badge',
-          size: BADGE_SIZE,
-          color: chancePct === null ? colors.unknown : chanceColor(chancePct),
-          text: format.percent(chancePct),
-          label: t('map.marker', {
-            name: city.name,
-            wording,
-            chance: aloud(format.percent(chancePct)),
-          }),
-          onPress: () => showForecast(city),
-        })),
+        .map((day) => ({ ...city, ...day })),
     );
+    const badged = withRoomForBadge(cities, zoom, BADGE_SIZE);
+    const dotted = cities.filter((city) => !badged.includes(city));
+    const markers = [...dotted, ...badged].map((city): MapMarker => {
+      const { name, lat, lon, wording, chancePct } = city;
+      const chance = format.percent(chancePct);
+      return {
+        id: `outlook-${name}`,
+        lat,
+        lon,
+        color: chancePct === null ? colors.unknown : chanceColor(chancePct),
+        label: t('map.marker', { name, wording, chance: aloud(chance) }),
+        onPress: () => showForecast(city),
+        ...(badged.includes(city)
+          ? { form: 'badge', size: BADGE_SIZE, text: chance }
+          : { form: 'dot', size: DOT_SIZE }),
+      };
+    });
     const unavailable = failure !== null && (failure !== 'offline' || !data);
     return {
       markers,
@@ -63,5 +71,5 @@ export const useOutlookShapes = (): MapShapes => {
         ...(data && markers.length === 0 ? [t('map.runOut')] : []),
       ],
     };
-  }, [on, data, dating, failure, hourMs, colors, format, t]);
+  }, [on, data, dating, failure, hourMs, zoom, colors, format, t]);
 };

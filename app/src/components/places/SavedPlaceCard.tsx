@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/assets/format';
-import { MARGIN } from '@/assets/theme';
+import { MARGIN, useTheme } from '@/assets/theme';
 import { PlaceAlertRow } from '@/components/alerts/PlaceAlertRow';
 import { Card } from '@/components/common/Card';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { SkySymbol } from '@/components/forecast/SkySymbol';
+import { useIsCramped } from '@/components/forecast/use-is-cramped';
 import { useNextRain } from '@/components/forecast/use-next-rain';
 import { showForecast, useStack } from '@/navigators/navigation';
 
@@ -20,6 +21,7 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
   const { t } = useTranslation('places');
   const format = useFormat();
   const stack = useStack();
+  const cramped = useIsCramped();
   const { sky, tempC, text } = useNextRain(place);
   const { name, province, customLabel, stationId } = place;
   const cityDetail = customLabel ? t('fullName', { name, province }) : province;
@@ -30,7 +32,7 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
   return (
     <Tappable onPress={open} style={styles.summary}>
       <View style={styles.heading}>
-        <View style={styles.name}>
+        <View style={cramped ? styles.wholeLine : styles.name}>
           <ThemedText variant="title" role={undefined}>
             {placeLabel(place)}
           </ThemedText>
@@ -60,6 +62,7 @@ interface Props {
 /** A saved place with its next rain, over its alert switch or, while editing, its actions. */
 export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement => {
   const { place } = position;
+  const rule = { backgroundColor: useTheme().colors.hairline };
   const [renaming, setRenaming] = useState(false);
   return (
     <Card role="group" aria-label={placeLabel(place)} style={styles.card}>
@@ -68,6 +71,7 @@ export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement =>
       ) : (
         <>
           <Summary place={place} />
+          <View style={[styles.rule, rule]} />
           {editing ? (
             <PlaceActions {...position} onRename={() => setRenaming(true)} />
           ) : (
@@ -83,9 +87,11 @@ export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement =>
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  summary: { gap: 6, paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { gap: 6, paddingHorizontal: MARGIN.page, paddingVertical: 12 },
+  rule: { height: 1, marginHorizontal: MARGIN.page },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
+  wholeLine: { width: '100%' },
   // The card's edge takes the place of the row's own hairline.
   alert: { marginBottom: -1 },
 });

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 44,
     padding: 0,
+    marginRight: 8,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Tappable } from '@/components/common/Tappable';
+
+interface Props extends ViewProps {
+  sentence: string;
+  onPress(): void;
+}
+
+/** A row of bare figures that a screen reader meets as one button, named by a whole sentence. */
+export const SentenceButton = ({ sentence, onPress, style, children }: Props): ReactElement => {
+  const [pressed, setPressed] = useState(false);
+  return (
+    <View>
+      <View aria-hidden style={[style, pressed && styles.pressed]}>
+        {children}
+      </View>
+      <Tappable
+        aria-label={sentence}
+        onPress={onPress}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
