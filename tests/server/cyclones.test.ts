@@ -231,7 +231,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   });
 
   it('ends a storm with its final bulletin, which stays in the news', async () => {
-    await start({ scenario: typhoonAt(48) });
+    await start({ scenario: typhoonAt(54) });
     await stack.poll('cyclone-bulletins');
     expect(await stormsOf(stack)).toHaveLength(1);
 

@@ -1,5 +1,60 @@
-import type { ReactElement } from 'react';
+import NewsIcon from 'lucide-static/icons/newspaper.svg';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Loaded } from '@/components/common/Loaded';
+import { LoadingRows } from '@/components/common/LoadingRows';
+import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
+import { PageScroll } from '@/components/common/PageScroll';
+import { NewsText } from '@/components/news/NewsText';
+import { ShareButton } from '@/components/share/ShareButton';
+import type { ScreenProps } from '@/navigators/routes';
+import { useNews } from '@/network/news';
 
-export const NewsItemScreen = (): ReactElement => <Page title="NewsItem" />;
+export const NewsItemScreen = ({ route, navigation }: ScreenProps<'NewsItem'>): ReactElement => {
+  const { t } = useTranslation(['news', 'common']);
+  const resource = useNews();
+  const { data, dating, failure, refresh } = resource;
+  const { id } = route.params;
+  const item = data?.find((one) => one.id === id);
+
+  // A storm's newest bulletin can be known before the saved list has it.
+  const missing = data !== undefined && !item;
+  const [soughtId, setSoughtId] = useState<string | null>(null);
+  useEffect(() => {
+    if (missing) void refresh().then(() => setSoughtId(id));
+  }, [missing, id, refresh]);
+
+  const absence = (): ReactElement =>
+    soughtId === id ? (
+      <Notice
+        icon={NewsIcon}
+        title={t(failure ? 'unavailable' : 'gone')}
+        detail={failure === 'offline' ? t('common:noCopy') : undefined}
+        action={{ label: t('seeAll'), onPress: () => navigation.replace('News') }}
+      />
+    ) : (
+      <LoadingRows />
+    );
+
+  const share = item && {
+    title: item.title,
+    lines: [item.body],
+    dataTimeMs: Date.parse(item.publishedAt),
+    credit: item.credit,
+  };
+  return (
+    <Page
+      title={t('common:screen.NewsItem')}
+      dating={dating}
+      actions={share && <ShareButton subject={share} />}
+    >
+      <PageScroll onRefresh={refresh}>
+        <Loaded resource={resource} unavailable={t('unavailable')}>
+          {() => (item ? <NewsText item={item} /> : absence())}
+        </Loaded>
+      </PageScroll>
+    </Page>
+  );
+};

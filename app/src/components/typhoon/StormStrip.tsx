@@ -1,4 +1,60 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
+import { highestSignal, isThreat } from '@tfm/core/cyclones/state';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import UnknownIcon from 'lucide-static/icons/circle-help.svg';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const StormStrip = (): ReactElement | null => null;
+import { useFormat } from '@/assets/format';
+import { Strip } from '@/components/common/Strip';
+import { useStack } from '@/navigators/navigation';
+import { useNowMs } from '@/store/clock';
+
+import CycloneIcon from './cyclone.svg';
+import { showStorms } from './show-storms';
+import { useStormWords } from './use-storm-words';
+import { useStorms } from './use-storms';
+
+/** Above the Map: names the active storms and frames them, or says that it is not known. */
+export const StormStrip = (): ReactElement | null => {
+  const { t } = useTranslation('typhoon');
+  const format = useFormat();
+  const words = useStormWords();
+  const stack = useStack();
+  const nowMs = useNowMs();
+  const { state, storms, bulletinsUnread, isStale, resource } = useStorms();
+  const threats = storms.filter(isThreat);
+
+  const doubt = (text: string): ReactElement => (
+    <Strip tone="notice" icon={UnknownIcon} text={text} onPress={() => stack.navigate('Typhoon')} />
+  );
+  if (threats.length === 0 && bulletinsUnread) return doubt(t('unknownStrip'));
+  if (state !== 'active') {
+    // Offline, the page's own strip gives the age of everything.
+    const checkedMs = resource.dating?.dataTimeMs;
+    const overdue = nowMs > (resource.dating?.staleAfterMs ?? Infinity) && !resource.failure;
+    return overdue && checkedMs
+      ? doubt(t('outdatedStrip', { time: format.when(checkedMs, nowMs) }))
+      : null;
+  }
+
+  const named = threats.length > 0 ? threats : storms;
+  const nameOne = (storm: Typhoon): string =>
+    t(storm.insidePar ? 'strip.inside' : 'strip.outside', { storm: words.title(storm) });
+  const level = Math.max(...named.map(highestSignal));
+  const stale = named.find(isStale);
+  const parts = [
+    named.length === 1
+      ? nameOne(named[0])
+      : t('strip.several', { amount: named.length, names: named.map(words.title).join(', ') }),
+    level > 0 && t('signal', { level }),
+    stale && t('strip.asOf', { time: format.when(Date.parse(stale.issuedAt), nowMs) }),
+  ];
+  return (
+    <Strip
+      tone={threats.length > 0 ? 'urgent' : 'notice'}
+      icon={CycloneIcon}
+      text={parts.filter(Boolean).join(' · ')}
+      onPress={() => showStorms(named)}
+    />
+  );
+};

@@ -1,0 +1,41 @@
+import type { NewsItem } from '@tfm/core/schemas/news';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useNowMs } from '@/store/clock';
+
+/** The agency sets its headings in capitals. */
+const isHeading = (paragraph: string): boolean => paragraph === paragraph.toUpperCase();
+
+/** An item as issued: plain text, and never translated. */
+export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
+  const { t } = useTranslation('news');
+  const format = useFormat();
+  const nowMs = useNowMs();
+  const publishedMs = Date.parse(item.publishedAt);
+  return (
+    <View style={styles.text}>
+      <View style={styles.head}>
+        <ThemedText variant="title">{item.title}</ThemedText>
+        <ThemedText variant="caption">
+          {`${t('issued', { time: format.full(publishedMs) })} · ${format.age(nowMs - publishedMs)}`}
+        </ThemedText>
+      </View>
+      {item.body.split('\n\n').map((paragraph, index) => (
+        <ThemedText key={index} selectable bold={isHeading(paragraph)}>
+          {paragraph}
+        </ThemedText>
+      ))}
+      <ThemedText variant="caption">{t('source', { credit: item.credit })}</ThemedText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { gap: 12, maxWidth: 720, padding: MARGIN.page },
+  head: { gap: 4 },
+});

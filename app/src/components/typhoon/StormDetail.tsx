@@ -1,0 +1,52 @@
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import type { Dating } from '@tfm/core/freshness';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { type ReactElement, type RefObject, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { StormCloseUp } from '@/components/map/StormCloseUp';
+
+import { BulletinCard } from './BulletinCard';
+import { PlaceApproaches } from './PlaceApproaches';
+import { Remark } from './Rows';
+import { StormFigures } from './StormFigures';
+import { StormHeading } from './StormHeading';
+import { ForecastRows, HistoryRows } from './TrackRows';
+import { useStormShapes } from './use-storm-shapes';
+import { WindSignals } from './WindSignals';
+
+interface Props {
+  storm: Typhoon;
+  dating: Dating | null;
+  /** Given the part that a shared picture shows. */
+  pictured: RefObject<View | null>;
+}
+
+export const StormDetail = ({ storm, dating, pictured }: Props): ReactElement => {
+  const { t } = useTranslation('typhoon');
+  const { colors } = useTheme();
+  const shapesAt = useStormShapes(useMemo(() => [storm], [storm]));
+  return (
+    <>
+      <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
+        <View style={styles.heading}>
+          <StormHeading storm={storm} />
+        </View>
+        <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} />
+        <StormFigures storm={storm} />
+      </View>
+      <BulletinCard storm={storm} dating={dating} />
+      <PlaceApproaches storm={storm} />
+      <WindSignals storm={storm} />
+      <ForecastRows storm={storm} />
+      <HistoryRows storm={storm} />
+      <Remark>{t('source', { credit: CYCLONE_CREDIT })}</Remark>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
+});

@@ -1,0 +1,50 @@
+import { highestSignal } from '@tfm/core/cyclones/state';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '@/components/common/ThemedText';
+
+import { CategoryBadge, Tag } from './Badges';
+import { useStormWords } from './use-storm-words';
+
+/** A storm's names and category, where it is, and its highest signal. */
+export const StormHeading = ({
+  storm,
+  trailing,
+}: {
+  storm: Typhoon;
+  trailing?: ReactNode;
+}): ReactElement => {
+  const { t } = useTranslation('typhoon');
+  const words = useStormWords();
+  const level = highestSignal(storm);
+  return (
+    <View style={styles.heading}>
+      <View style={styles.row}>
+        <CategoryBadge category={storm.category} large />
+        <View style={styles.names}>
+          <ThemedText variant="title" maxScale={1.6}>
+            {words.title(storm)}
+          </ThemedText>
+          <ThemedText variant="caption" maxScale={1.6}>
+            {words.otherName(storm)}
+          </ThemedText>
+        </View>
+        {trailing}
+      </View>
+      <View style={styles.tags}>
+        <Tag text={words.side(storm)} urgent={storm.insidePar} />
+        {level > 0 && <Tag text={t(level > 1 ? 'upToSignal' : 'signal', { level })} urgent />}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  names: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

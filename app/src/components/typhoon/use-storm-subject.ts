@@ -1,0 +1,38 @@
+import { CYCLONE_CREDIT, highestSignal } from '@tfm/core/cyclones/state';
+import { closeUpLayerId } from '@tfm/core/layers';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { useTranslation } from 'react-i18next';
+
+import type { ShareSubject } from '@/components/share/subject';
+import { useLayerDefs } from '@/network/layers';
+
+import { useStormWords } from './use-storm-words';
+import type { Storms } from './use-storms';
+
+/** What a share of Typhoon Detail says about itself. */
+export const useStormSubject = (storms: Storms, storm?: Typhoon): ShareSubject => {
+  const { t } = useTranslation('typhoon');
+  const words = useStormWords();
+  const layers = useLayerDefs().data;
+  if (!storm) {
+    const none = storms.state === 'none';
+    return {
+      title: t(none ? 'none' : 'unknown'),
+      lines: none && storms.advisoriesUnread ? [t('advisoriesUnread')] : [],
+      dataTimeMs: none ? (storms.datingOf()?.dataTimeMs ?? null) : null,
+      credit: CYCLONE_CREDIT,
+    };
+  }
+  const level = highestSignal(storm);
+  const picture = layers?.find(({ id }) => id === closeUpLayerId(storm.id));
+  return {
+    title: `${words.title(storm)}, ${words.issue(storm)}`,
+    lines: [
+      words.winds(storm),
+      storm.location,
+      level > 0 && t(level > 1 ? 'upToSignal' : 'signal', { level }),
+    ].flatMap((line) => line || []),
+    dataTimeMs: Date.parse(storm.issuedAt),
+    credit: [CYCLONE_CREDIT, picture?.credit].filter(Boolean).join('; '),
+  };
+};

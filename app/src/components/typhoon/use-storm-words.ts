@@ -1,0 +1,80 @@
+import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
+import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
+import { properName, stormName } from '@tfm/core/cyclones/names';
+import { compassPoint, type Position } from '@tfm/core/geo/position';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { floorTo, HOUR_MS } from '@tfm/core/time';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/assets/format';
+
+export interface StormWords {
+  /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
+  title(storm: Typhoon): string;
+  /** `Uwan`, or the category of a storm with no name. */
+  name(storm: Typhoon): string;
+  /** The name that the title leaves out, or why there is none. */
+  otherName(storm: Typhoon): string;
+  /** `Bulletin No. 8` */
+  issue(storm: Typhoon): string;
+  /** `Inside the PAR` */
+  side(storm: Typhoon): string;
+  /** `Winds 175 km/h, gusts 215 km/h`; null where none is given. */
+  winds(storm: Typhoon): string | null;
+  /** `Mon 2 AM` */
+  dayHour(ms: number): string;
+  /** `13.8°N 126.0°E` */
+  coordinates(position: Position): string;
+  /** Where the centre is from a place, and how close it comes. */
+  approach(storm: Typhoon, place: Position, nowMs: number): { now: string; closest: string | null };
+}
+
+export const useStormWords = (): StormWords => {
+  const { t } = useTranslation(['typhoon', 'common']);
+  const format = useFormat();
+  return useMemo(() => {
+    const dayHour = (ms: number): string => `${format.shortWeekday(ms)} ${format.hour(ms)}`;
+    return {
+      dayHour,
+      title: (storm) => [CATEGORY_NAMES[storm.category], stormName(storm)].join(' ').trim(),
+      name: (storm) => stormName(storm) ?? CATEGORY_NAMES[storm.category],
+      otherName: ({ localName, intlName }) => {
+        if (localName === null) return t('noLocalName');
+        return intlName === null ? t('noIntlName') : t('intlName', { name: properName(intlName) });
+      },
+      issue: (storm) => t(`issue.${storm.bulletinKind}`, { number: storm.bulletinNumber }),
+      side: ({ insidePar }) => t(insidePar ? 'inside' : 'outside'),
+      winds: ({ maxWindKph, gustKph }) =>
+        maxWindKph === null
+          ? null
+          : t(gustKph === null ? 'winds' : 'windsAndGusts', {
+              wind: format.wind(maxWindKph),
+              gusts: format.wind(gustKph),
+            }),
+      coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N ${lon.toFixed(1)}°E`,
+      approach: ({ track }, place, nowMs) => {
+        const approach = approachTo(track, place, nowMs);
+        if (!approach) return { now: t('places.unplaced'), closest: null };
+        const { asOfMs, closest } = approach;
+        const where = {
+          km: shownDistanceKm(approach.distanceKm),
+          direction: t(`common:compass.${compassPoint(approach.bearingDeg)}`),
+        };
+        return {
+          now:
+            asOfMs === null
+              ? t('places.now', where)
+              : t('places.then', { ...where, time: format.when(asOfMs, nowMs) }),
+          closest:
+            'timeMs' in closest
+              ? t(`places.${closest.kind}`, {
+                  km: shownDistanceKm(closest.distanceKm),
+                  time: dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS)),
+                })
+              : t(`places.${closest.kind}`),
+        };
+      },
+    };
+  }, [t, format]);
+};
