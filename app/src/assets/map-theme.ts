@@ -1,3 +1,7 @@
+import { SATELLITE_OPAQUE } from '@tfm/core/layers';
+import { useMemo } from 'react';
+
+import { useActiveRaster } from '@/store/layers';
 import { useSetting } from '@/store/settings';
 
 import { useTheme } from './theme';
@@ -18,13 +22,13 @@ export interface MapColors {
 
 const ON_DARK = { casing: '#000000', text: '#FFFFFF', textHalo: '#0A0F1A' };
 
-/** The road map's sea is a middle tone, so that white cloud stands out on it. */
+/** The road map's sea is greyed, so that neither white cloud nor blue rain is lost on it. */
 const MAP_COLORS: Record<'road' | 'satellite', Record<'light' | 'dark', MapColors>> = {
   road: {
     light: {
-      sea: '#9CC2E5',
-      shallows: '#B4D3EE',
-      land: '#F3F0E2',
+      sea: '#BDD2E6',
+      shallows: '#CFE0F0',
+      land: '#F7F4E6',
       coast: '#2F3A56',
       boundary: '#303193',
       casing: '#FFFFFF',
@@ -60,8 +64,15 @@ const MAP_COLORS: Record<'road' | 'satellite', Record<'light' | 'dark', MapColor
   },
 };
 
-export const useMapColors = (): MapColors =>
-  MAP_COLORS[useSetting('baseMap')][useTheme().dark ? 'dark' : 'light'];
+const OVER_OPAQUE_CLOUD = { ...ON_DARK, coast: '#F4F1D0', boundary: '#FFFFFF' };
+
+export const useMapColors = (): MapColors => {
+  const base = MAP_COLORS[useSetting('baseMap')][useTheme().dark ? 'dark' : 'light'];
+  const raster = useActiveRaster();
+  // The opaque satellite picture is a dark ground of its own, whatever the theme.
+  const covered = raster?.layerId === SATELLITE_OPAQUE && raster.opacity > 0.5;
+  return useMemo(() => (covered ? { ...base, ...OVER_OPAQUE_CLOUD } : base), [base, covered]);
+};
 
 export const CASING = { extraWidth: 2, opacity: 0.55 } as const;
 

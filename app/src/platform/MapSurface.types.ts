@@ -34,5 +34,7 @@ export interface MapSurfaceProps {
   markers: MapMarker[];
   /** The last picture stays until the next can be drawn. This says which is on screen. */
   onPictureShown(picture: MapPicture | null): void;
+  /** Only a map that reports a picture it cannot decode calls this. */
+  onPictureFailed(picture: MapPicture): void;
   onViewport?(viewport: MapViewport): void;
 }

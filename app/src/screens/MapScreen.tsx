@@ -1,5 +1,5 @@
 import type { Padding } from '@tfm/core/map/camera';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useMapColors } from '@/assets/map-theme';
 import { MARGIN, TOUCH_TARGET } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
 import { HomeSummary } from '@/components/forecast/HomeSummary';
-import { Floating } from '@/components/map/Floating';
+import { Floating, MAP_TEXT_SCALE } from '@/components/map/Floating';
 import { Legend } from '@/components/map/Legend';
 import { MAP_GAP, MapButtons } from '@/components/map/MapButtons';
 import { MapInfo } from '@/components/map/MapInfo';
@@ -19,11 +19,14 @@ import { useFocus } from '@/components/map/use-focus';
 import { useMapContent } from '@/components/map/use-map-content';
 import { ShareButton } from '@/components/share/ShareButton';
 import { StormStrip } from '@/components/typhoon/StormStrip';
+import { device } from '@/platform/device';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
 /** Clear of the time chip above, and of the legend and the player below. */
 const PADDING: Padding = { top: 48, right: MARGIN.map, bottom: 150, left: MARGIN.map };
+/** Below this, the legend gives its words back to the map. They stay in the info sheet. */
+const ROOMY_HEIGHT = 360;
 const WIDEST_PLAYER = 560;
 const WIDEST_LEGEND = 264;
 
@@ -33,9 +36,8 @@ export const MapScreen = (): ReactElement => {
   const pictured = useRef<View>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [playerHeight, setPlayerHeight] = useState(0);
-  const [summaryHeight, setSummaryHeight] = useState(0);
-  const top = summaryHeight && summaryHeight + MAP_GAP;
-  const padding = useMemo(() => ({ ...PADDING, top: PADDING.top + top }), [top]);
+  const [height, setHeight] = useState(Infinity);
+  const cramped = height < ROOMY_HEIGHT * Math.min(device.useTextScale(), MAP_TEXT_SCALE);
   const { name, def, player, shapes, dating, subject } = useMapContent(viewport);
   const { frames, shown } = player;
   const { focus, showAll } = useFocus(def, frames.resting, viewport);
@@ -45,7 +47,11 @@ export const MapScreen = (): ReactElement => {
   return (
     <Page dating={dating}>
       <StormStrip />
-      <View style={styles.fill}>
+      <HomeSummary />
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
         {/* What a shared picture shows: the map and its labels, with no buttons. */}
         <View
           ref={pictured}
@@ -56,16 +62,17 @@ export const MapScreen = (): ReactElement => {
             ref={map}
             label={t('label')}
             focus={focus}
-            padding={padding}
+            padding={PADDING}
             picture={player.picture}
             awaitingPicture={player.awaitingPicture}
             areas={shapes.areas}
             lines={shapes.lines}
             markers={shapes.markers}
             onPictureShown={player.onPictureShown}
+            onPictureFailed={frames.skip}
             onViewport={setViewport}
           />
-          <View style={[styles.labels, { marginTop: top, marginBottom: bottom }]}>
+          <View style={[styles.labels, { marginBottom: bottom }]}>
             {name && <TimeChip name={name} def={def} player={player} />}
             {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
             {shapes.problems.length > 0 && (
@@ -81,19 +88,13 @@ export const MapScreen = (): ReactElement => {
             )}
             {def && shown && (
               <Floating style={styles.legend}>
-                <Legend def={def} />
+                <Legend def={def} bare={cramped} />
               </Floating>
             )}
           </View>
         </View>
 
         <View style={styles.controls}>
-          <View
-            style={[styles.summary, top === 0 && styles.empty]}
-            onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
-          >
-            <HomeSummary />
-          </View>
           <MapButtons onZoom={(levels) => map.current?.zoomBy(levels)} onShowAll={showAll}>
             <ShareButton
               subject={subject}
@@ -130,7 +131,6 @@ const styles = StyleSheet.create({
   problemList: { gap: MAP_GAP / 2 },
   legend: { maxWidth: WIDEST_LEGEND, marginTop: 'auto', pointerEvents: 'none' },
   controls: { position: 'absolute', inset: MARGIN.map, gap: MAP_GAP, pointerEvents: 'box-none' },
-  summary: { maxWidth: WIDEST_PLAYER },
-  empty: { marginBottom: -MAP_GAP },
+
   player: { maxWidth: WIDEST_PLAYER },
 });

@@ -144,7 +144,7 @@ export const map = wording(
     zoomIn: 'Ilapit',
     zoomOut: 'Ilayo',
     showAll: 'Ipakita ang buong PAR',
-    unavailable: 'Hindi makuha ang layer',
+    unavailable: 'Hindi magamit ang layer',
     loadingPicture: 'Kinukuha ang larawan',
     savedPlace: 'Naka-save na lugar: {{name}}',
     runAge: 'kinalkula, {{age}}',

@@ -17,8 +17,14 @@ const SMALL = { variant: 'small', maxScale: MAP_TEXT_SCALE } as const;
 
 const figure = (value: number): string => String(value).replace('-', '−');
 
+interface Props {
+  def: LayerDef;
+  /** Only the colours and their figures. */
+  bare?: boolean;
+}
+
 /** A raster's colour scale in the user's units, with what it measures and whose data it is. */
-export const Legend = memo(({ def }: { def: LayerDef }): ReactElement => {
+export const Legend = memo(({ def, bare }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors: theme } = useTheme();
   const units = {
@@ -41,9 +47,11 @@ export const Legend = memo(({ def }: { def: LayerDef }): ReactElement => {
       testID="legend"
       style={styles.legend}
     >
-      <ThemedText {...SMALL} color="text">
-        {title}
-      </ThemedText>
+      {!bare && (
+        <ThemedText {...SMALL} color="text">
+          {title}
+        </ThemedText>
+      )}
       <View style={[styles.bar, { borderColor: theme.hairline }]}>
         {colors.map((backgroundColor, index) => (
           <View key={index} style={[styles.swatch, { backgroundColor }]} />
@@ -62,9 +70,11 @@ export const Legend = memo(({ def }: { def: LayerDef }): ReactElement => {
           </ThemedText>
         ))}
       </View>
-      <ThemedText {...SMALL} maxScale={1} numberOfLines={1}>
-        {def.credit.split(';')[0]}
-      </ThemedText>
+      {!bare && (
+        <ThemedText {...SMALL} maxScale={1} numberOfLines={1}>
+          {def.credit.split(';')[0]}
+        </ThemedText>
+      )}
     </View>
   );
 });

@@ -75,6 +75,7 @@ const CloseUpLoop = ({
             lines={lines}
             markers={markers}
             onPictureShown={player.onPictureShown}
+            onPictureFailed={frames.skip}
           />
         )}
         <View style={styles.chips}>

@@ -33,15 +33,18 @@ export interface LoopFrames {
   retry(): void;
 }
 
-const useHeld = (urls: string[]): readonly string[] => {
+const useHeld = (urls: string[]): { held: readonly string[]; checked: boolean } => {
   const [held, setHeld] = useState<string[]>([]);
+  const [checkedUrls, setCheckedUrls] = useState<string[] | null>(null);
   useEffect(() => {
     let latest = 0;
     const look = async (): Promise<void> => {
       const turn = (latest += 1);
       const holds = await Promise.all(urls.map(holdsFrame));
       const found = urls.filter((_, index) => holds[index]);
-      if (turn === latest) setHeld((before) => (before.join() === found.join() ? before : found));
+      if (turn !== latest) return;
+      setHeld((before) => (before.join() === found.join() ? before : found));
+      setCheckedUrls(urls);
     };
     void look();
     const stops = [useFrameChanges, useCacheBytes, useCacheClearings].map((store) =>
@@ -52,7 +55,7 @@ const useHeld = (urls: string[]): readonly string[] => {
       stops.forEach((stop) => stop());
     };
   }, [urls]);
-  return held;
+  return { held, checked: checkedUrls === urls };
 };
 
 const useSkipped = (): { skipped: string[]; skip(url: string): void; forgive(): void } => {
@@ -90,7 +93,9 @@ export const useLoopFrames = (layerId: string | null, def: LayerDef | undefined)
     () => (data && dating ? dateFrames(data, dating, isModel) : []),
     [data, dating, isModel],
   );
-  const held = useHeld(useMemo(() => [...listed, ...saved].map(({ url }) => url), [listed, saved]));
+  const { held, checked } = useHeld(
+    useMemo(() => [...listed, ...saved].map(({ url }) => url), [listed, saved]),
+  );
   const { skipped, skip, forgive } = useSkipped();
 
   const frames = useMemo(() => {
@@ -110,11 +115,13 @@ export const useLoopFrames = (layerId: string | null, def: LayerDef | undefined)
   }, [listed, saved, held, skipped, offline, isModel, animated, frameCount, nowMs]);
 
   const failed = failure !== null || frames.lost;
+  // Offline, a saved copy is the normal path and no error.
+  const excused = offline && (frames.resting !== undefined || !checked);
   return {
     ...frames,
     list,
     held,
-    unavailable: unreadSources.length > 0 || (failed && !(offline && frames.resting)),
+    unavailable: unreadSources.length > 0 || (failed && !excused),
     skip: useCallback(
       ({ url }) => {
         skip(url);

@@ -48,7 +48,7 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
     useHazardShapes(),
     useParShapes(),
     usePlaceShapes(),
-    useOutlookShapes(),
+    useOutlookShapes(viewport),
     useSensorShapes(viewport ?? BEFORE_LAYOUT),
     useTyphoonShapes(shown?.timeMs ?? null),
   ];

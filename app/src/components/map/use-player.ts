@@ -54,14 +54,15 @@ const usePicture = (
     onFailure,
   }: { enabled: boolean; delayMs: number; onFailure(frame: DatedFrame): void },
 ): MapPicture | null => {
-  const [ready, setReady] = useState<{ layerId: string; picture: MapPicture } | null>(null);
-  const clearings = useCacheClearings();
+  const [ready, setReady] = useState<{ source: string; picture: MapPicture } | null>(null);
+  // A picture goes with its layer, and with its file when the cache is cleared.
+  const source = `${layerId} ${useCacheClearings()}`;
   useEffect(() => {
     if (layerId === null || !frame || !enabled) return;
     let current = true;
     const start = (): void =>
       void fetchPicture(layerId, frame, look).then(
-        (picture) => current && setReady({ layerId, picture }),
+        (picture) => current && setReady({ source, picture }),
         () => current && onFailure(frame),
       );
     const timer = delayMs > 0 ? setTimeout(start, delayMs) : void start();
@@ -69,8 +70,8 @@ const usePicture = (
       current = false;
       clearTimeout(timer);
     };
-  }, [layerId, frame, look, enabled, delayMs, onFailure, clearings]);
-  return ready?.layerId === layerId ? ready.picture : null;
+  }, [layerId, frame, look, enabled, delayMs, onFailure, source]);
+  return ready?.source === source ? ready.picture : null;
 };
 
 /** Plays one raster layer. It downloads the still, and the rest only once asked to play. */

@@ -88,6 +88,7 @@ export const BrowserMap = (props: Props): ReactElement => {
     markers,
     visible,
     onPictureShown,
+    onPictureFailed,
     onViewport,
     onDrawn,
     onFailed,
@@ -119,6 +120,9 @@ export const BrowserMap = (props: Props): ReactElement => {
   useImperativeHandle(ref, () => ({ zoomBy, snapshot: async () => null }));
 
   useLayoutEffect(() => onPictureShown(shown), [shown, onPictureShown]);
+  useEffect(() => {
+    if (tried && tried !== shown) onPictureFailed(tried);
+  }, [tried, shown, onPictureFailed]);
   useEffect(() => void (viewport && onViewport?.(viewport)), [viewport, onViewport]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
 

@@ -28,7 +28,13 @@ const pathOf = (camera: Camera, size: Size, points: Position[]): string =>
     .join('L')}`;
 
 /** The next picture loads unseen beside the last, so that nothing blinks. */
-const Pictures = ({ camera, size, picture, onPictureShown }: DrawingProps): ReactElement[] => {
+const Pictures = ({
+  camera,
+  size,
+  picture,
+  onPictureShown,
+  onPictureFailed,
+}: DrawingProps): ReactElement[] => {
   const [loaded, setLoaded] = useState<MapPicture | null>(null);
   const shown = picture && (picture.uri === loaded?.uri ? picture : loaded);
   useEffect(() => onPictureShown(shown), [shown, onPictureShown]);
@@ -46,6 +52,7 @@ const Pictures = ({ camera, size, picture, onPictureShown }: DrawingProps): Reac
         resizeMode="stretch"
         fadeDuration={0}
         onLoad={() => setLoaded(each)}
+        onError={() => onPictureFailed(each)}
         style={[styles.placed, place, each !== shown && styles.unseen]}
       />
     );

@@ -79,13 +79,13 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
       ...LINE,
       id: 'coast-casing',
       source: 'land',
-      paint: { ...casing, 'line-width': byZoom(1.8, 3) },
+      paint: { ...casing, 'line-width': byZoom(2.2, 3.2) },
     },
     {
       ...LINE,
       id: 'coast',
       source: 'land',
-      paint: { 'line-color': colors.coast, 'line-width': byZoom(0.6, 1.2) },
+      paint: { 'line-color': colors.coast, 'line-width': byZoom(0.9, 1.3) },
     },
     {
       id: 'area',
@@ -97,7 +97,7 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
       ...LINE,
       id: 'area-edge',
       source: 'areas',
-      paint: { 'line-color': OWN_COLOR, 'line-width': 1.5 },
+      paint: { 'line-color': OWN_COLOR, 'line-width': 1.2 },
     },
     {
       ...LINE,

@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+
+import { placeCaptions } from './captions';
+
+const marker = (lon: number, optional = false) => ({
+  lat: 14,
+  lon,
+  size: 10,
+  caption: { width: 60, height: 16 },
+  optional,
+});
+
+test('a caption moves off its neighbour, and returns when there is room', () => {
+  expect(placeCaptions([marker(121), marker(122)], 5)).toEqual(['left', 'right']);
+  expect(placeCaptions([marker(121), marker(122)], 8)).toEqual(['right', 'right']);
+});
+
+test('where no side is free, the later captions are dropped', () => {
+  const sides = placeCaptions(Array(6).fill(marker(121)), 5);
+  expect(sides.slice(0, 2)).toEqual(['right', 'left']);
+  expect(sides.slice(4)).toEqual([null, null]);
+});
+
+test("a town's name gives way to a marker's caption", () => {
+  expect(placeCaptions([marker(121), marker(122, true)], 5)).toEqual(['right', null]);
+});

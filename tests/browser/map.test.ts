@@ -1,0 +1,274 @@
+import type { Page } from '@playwright/test';
+import { isWithin } from '@tfm/core/geo/position';
+import { CLOUD_TOP_SCALE } from '@tfm/core/raster/satellite';
+import type { Frame } from '@tfm/core/schemas/layers';
+import { HOUR_MS } from '@tfm/core/time';
+import oneFrame from '@tfm/stand-in/scenarios/one-frame';
+
+import {
+  enlargeText,
+  expect,
+  expectAccessible,
+  screenshot,
+  seedSettings,
+  startSite,
+  test,
+} from '../support/browser';
+import {
+  chooseRaster,
+  colorDistance,
+  drawnMap,
+  expectShown,
+  inPicker,
+  legend,
+  mapOn,
+  openMap,
+  playButton,
+  rgb,
+  seedLayers,
+  timeChip,
+  watchDownloads,
+} from '../support/map';
+import { fetchPicture } from '../support/pictures';
+import type { Stack } from '../support/stack';
+
+const SATELLITE_LIST = /\/layers\/satellite-\w+\/frames/;
+const PAR_EAST_EDGE = { lat: 20, lon: 135 };
+const CLEAR_SEA = { lat: 23, lon: 131 };
+
+let site: Stack;
+let newest: Frame;
+
+test.beforeAll(async () => {
+  site = await startSite();
+  await site.poll('himawari', 'radar', 'gefs');
+  [newest] = await site.json('/layers/satellite-transparent/frames?limit=1');
+});
+test.afterAll(() => site.close());
+
+/** A place inside an even patch of the storm's solid cloud, and the colour that it should have. */
+const solidCloud = async () => {
+  const picture = await fetchPicture(site, newest);
+  const place = picture
+    .placesWhere((index) => CLOUD_TOP_SCALE.classes[index - 1]?.alpha === 255)
+    .find(
+      ({ lat, lon }) =>
+        lon > 125.9 &&
+        lon < 130 &&
+        lat > 12 &&
+        [-0.05, 0.05].every((north) =>
+          [-0.05, 0.05].every(
+            (east) =>
+              picture.indexAt({ lat: lat + north, lon: lon + east }) ===
+              picture.indexAt({ lat, lon }),
+          ),
+        ),
+    )!;
+  return { place, color: rgb(CLOUD_TOP_SCALE.classes[picture.indexAt(place) - 1].color) };
+};
+
+const expectColor = (page: Page, place: { lat: number; lon: number }, color: number[]) =>
+  expect
+    .poll(async () => colorDistance((await drawnMap(page)).colorAt(place), color))
+    .toBeLessThan(12);
+
+const parLineStrength = async (page: Page) => {
+  const pixels = (await drawnMap(page)).around(PAR_EAST_EDGE, 4);
+  return Math.max(...pixels.map(({ color }) => colorDistance(color, pixels[0].color)));
+};
+
+test('a fresh install shows the PAR and the newest frame, with its time and legend', async ({
+  page,
+}) => {
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+  const downloads = watchDownloads(page);
+  await openMap(page, site.url);
+
+  await expectShown(page, newest);
+  await expect(timeChip(page)).toHaveText(/^Satellite, transparent2:10 PM · \d+ min ago$/);
+  await expect(legend(page)).toContainText('Cloud-top temperature, °C (not rain)');
+  await expect(legend(page)).toContainText('JMA');
+  const { place, color } = await solidCloud();
+  await expectColor(page, place, color);
+  expect(await parLineStrength(page)).toBeGreaterThan(100);
+
+  expect(downloads).toEqual([newest.url]);
+  const order = [newest.url, 'BrowserMap'].map((part) =>
+    requests.findIndex((url) => url.includes(part)),
+  );
+  expect(order[0]).toBeLessThan(order[1]);
+  expect(requests.filter((url) => !url.includes(site.url))).toEqual([]);
+  await expectAccessible(page);
+  await screenshot(page, 'map-light');
+});
+
+test('acceptance check 5: turning on Doppler Cebu turns the temperature contour off', async ({
+  page,
+}) => {
+  await seedLayers(page, ['temperature', 'overview']);
+  await openMap(page, site.url);
+  await expect(timeChip(page)).toContainText('Model guidance');
+  await expect(legend(page)).toContainText('Air temperature, °C');
+
+  await inPicker(page, async () => {
+    const temperature = page.getByRole('radio', { name: /^Temperature contour/ });
+    await expect(temperature).toBeChecked();
+    await page.getByRole('radio', { name: 'Doppler Cebu', exact: true }).click();
+    await expect(temperature).not.toBeChecked();
+    await expectAccessible(page);
+  });
+
+  await expectShown(page, (await site.json('/layers/doppler-cebu/frames?limit=1'))[0]);
+  await expect(legend(page)).toContainText('National mosaic. Blank can mean no radar.');
+  await expect(legend(page)).toContainText('LightHeavy');
+  await expect(legend(page)).not.toContainText('mm');
+  await expect
+    .poll(async () => isWithin((await drawnMap(page)).bounds, { lat: 14.6, lon: 118 }))
+    .toBe(false);
+});
+
+test('acceptance check 7: one satellite frame is a still, with play disabled', async ({ page }) => {
+  const sparse = await startSite({ scenario: oneFrame });
+  await sparse.poll('himawari');
+  const frames = await sparse.json('/layers/satellite-transparent/frames');
+  expect(frames).toHaveLength(1);
+  await openMap(page, sparse.url);
+  await expectShown(page, frames[0]);
+  await expect(playButton(page)).toBeDisabled();
+  await screenshot(page, 'map-one-frame');
+  await sparse.close();
+});
+
+test('opacity, the opaque layer and the base map cost no download, and are remembered', async ({
+  page,
+}) => {
+  await openMap(page, site.url);
+  await expectShown(page, newest);
+  const downloads = watchDownloads(page);
+  const { place, color } = await solidCloud();
+  const sea = (await drawnMap(page)).colorAt(CLEAR_SEA);
+  const opacity = page.getByRole('slider', { name: 'Opacity' });
+
+  await chooseRaster(page, 'Satellite, opaque');
+  await expect
+    .poll(async () => Math.max(...(await drawnMap(page)).colorAt(CLEAR_SEA)))
+    .toBeLessThan(130);
+  expect(await parLineStrength(page)).toBeGreaterThan(100);
+
+  await inPicker(page, async () => {
+    await opacity.click();
+    await expect(opacity).toHaveAttribute('aria-valuetext', '50%');
+    await expectColor(
+      page,
+      place,
+      color.map((channel, at) => (channel + sea[at]) / 2),
+    );
+    await opacity.press('Home');
+    await expectColor(page, place, sea);
+    await page.getByRole('radio', { name: 'Satellite', exact: true }).click();
+    await page.getByRole('switch', { name: 'PAR boundary' }).click();
+  });
+
+  await openMap(page, site.url);
+  await expect(timeChip(page)).toContainText('Satellite, opaque');
+  await expectColor(page, place, rgb('#12376B'));
+  expect(await parLineStrength(page)).toBeLessThan(10);
+  expect(downloads).toEqual([]);
+});
+
+test("legends are in the user's units and language", async ({ page }) => {
+  await seedSettings(page, { temperatureUnit: 'F', language: 'fil', theme: 'dark' });
+  await openMap(page, site.url);
+  await expect(legend(page)).toContainText('°F (hindi ulan)');
+  await expect(legend(page)).toContainText('−112');
+  await expectAccessible(page);
+  await screenshot(page, 'map-dark');
+});
+
+test('a failing layer says so, keeps its saved picture, and leaves the others working', async ({
+  page,
+}) => {
+  await openMap(page, site.url);
+  await expectShown(page, newest);
+  await page.route(SATELLITE_LIST, (route) => route.fulfill({ status: 503 }));
+  await openMap(page, site.url);
+  const problem = page.getByText('Layer unavailable', { exact: true });
+  await expect(problem).toBeVisible();
+  await expectShown(page, newest);
+  await expect(timeChip(page)).toContainText('2:10 PM');
+  await screenshot(page, 'map-unavailable');
+
+  await chooseRaster(page, /^Rain rate/);
+  await expect(timeChip(page)).toContainText('2:10 PM');
+  await expect(timeChip(page)).toContainText('Rough estimate');
+  await expect(problem).toBeHidden();
+});
+
+test('a layer whose source is down is unavailable, though the server still lists its frames', async ({
+  page,
+}) => {
+  await page.route(SATELLITE_LIST, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      headers: { ...response.headers(), 'x-unread-sources': 'himawari' },
+    });
+  });
+  await openMap(page, site.url);
+  await expect(page.getByText('Layer unavailable', { exact: true })).toBeVisible();
+  await expectShown(page, newest);
+});
+
+test("a server that keeps answering with yesterday's frame is Stale", async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() + 24 * HOUR_MS);
+  await openMap(page, site.url);
+  await expect(timeChip(page)).toContainText('Stale · 24 h ago · 15 Nov, 2:10 PM');
+});
+
+test('with no map library, the picture and the buttons still work', async ({ page }) => {
+  await page.route(/BrowserMap/, (route) => route.abort());
+  await page.goto(site.url);
+  await expect(timeChip(page)).toContainText('2:10 PM');
+  const picture = page.getByTestId('flat-picture');
+  const { width } = (await picture.boundingBox())!;
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await expect.poll(async () => (await picture.boundingBox())!.width).toBeCloseTo(2 * width, 0);
+  await expect(mapOn(page)).toHaveCount(0);
+});
+
+test('at 200% text on a 320-wide screen, in Filipino, no control covers another', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page, 2);
+  await seedSettings(page, { language: 'fil' });
+  await openMap(page, site.url);
+  await expectShown(page, newest);
+  await screenshot(page, 'map-large-text');
+
+  const parts = [
+    timeChip(page),
+    legend(page),
+    page.getByTestId('player'),
+    ...['Mga layer', 'Ibahagi', 'Tungkol sa mapang ito'].map((name) =>
+      page.getByRole('button', { name }),
+    ),
+  ];
+  const boxes = await Promise.all(parts.map(async (part) => (await part.boundingBox())!));
+  for (const [index, a] of boxes.entries()) {
+    expect(a.x).toBeGreaterThanOrEqual(0);
+    expect(a.x + a.width).toBeLessThanOrEqual(320);
+    const covered = boxes
+      .slice(index + 1)
+      .filter(
+        (b) =>
+          a.x < b.x + b.width &&
+          b.x < a.x + a.width &&
+          a.y < b.y + b.height &&
+          b.y < a.y + a.height,
+      );
+    expect(covered).toEqual([]);
+  }
+  await expect(page.getByTestId('frame-time')).toBeInViewport({ ratio: 1 });
+});
