@@ -31,19 +31,21 @@ it('takes the reading nearest each step', () => {
 });
 
 it('chooses round ticks', () => {
-  expect(axisTicks([9.1, 12.5, 14], 0.5)).toEqual([9, 10, 11, 12, 13, 14]);
-  expect(axisTicks([0, 0], 2)).toEqual([0, 0.5, 1, 1.5, 2]);
+  expect(axisTicks([9.1, 12.5, 14], { leastSpan: 0.5 })).toEqual([9, 10, 11, 12, 13, 14, 15]);
+  expect(axisTicks([30], { leastSpan: 4 })).toEqual([28, 29, 30, 31, 32]);
+  expect(axisTicks([99, 100], { leastSpan: 10, most: 100 })).toEqual([90, 92, 94, 96, 98, 100]);
+  expect(axisTicks([0, 0], { leastSpan: 2, from: 0 })).toEqual([0, 0.5, 1, 1.5, 2]);
 });
 
 it('spans any values with a few rising ticks', () => {
   const value = fc.integer({ min: -3000, max: 105_000 }).map((cents) => cents / 100);
   fc.assert(
     fc.property(fc.array(value, { minLength: 1 }), (values) => {
-      const ticks = axisTicks(values, 0.5);
+      const ticks = axisTicks(values, { leastSpan: 0.5 });
       expect(ticks[0]).toBeLessThanOrEqual(Math.min(...values));
       expect(ticks[ticks.length - 1]).toBeGreaterThanOrEqual(Math.max(...values));
       expect(new Set(ticks).size).toBe(ticks.length);
-      expect([2, 3, 4, 5, 6]).toContain(ticks.length);
+      expect([2, 3, 4, 5, 6, 7]).toContain(ticks.length);
     }),
     { seed: 1 },
   );

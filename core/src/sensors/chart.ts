@@ -30,12 +30,24 @@ export const daySeries = (
   return { startMs, endMs, values };
 };
 
-const MOST_SECTIONS = 5;
+const MOST_SECTIONS = 6;
 
-/** Rising round values that span all of `values`, and at least `leastSpan` upwards from the lowest. */
-export const axisTicks = (values: readonly number[], leastSpan: number): number[] => {
-  const low = Math.min(...values);
-  const high = Math.max(...values, low + leastSpan);
+export interface AxisRule {
+  /** So that noise does not look like a surge. */
+  leastSpan: number;
+  /** A fixed foot, as zero is for rain. */
+  from?: number;
+  /** What the quantity cannot pass. */
+  most?: number;
+}
+
+/** Rising round values that span all of `values`, with a little room on each side. */
+export const axisTicks = (values: readonly number[], rule: AxisRule): number[] => {
+  const { leastSpan, from, most = Infinity } = rule;
+  const [least, greatest] = [Math.min(...values), Math.max(...values)];
+  const room = Math.max((leastSpan - (greatest - least)) / 2, (greatest - least) / 50);
+  const low = from ?? Math.min(least - room, most - leastSpan);
+  const high = Math.min(most, Math.max(greatest + room, low + leastSpan));
   const power = 10 ** Math.floor(Math.log10((high - low) / MOST_SECTIONS));
   const sectionsOf = (size: number): number => Math.ceil(high / size) - Math.floor(low / size);
   const step = power * ([1, 2, 5, 10].find((by) => sectionsOf(by * power) <= MOST_SECTIONS) ?? 20);

@@ -47,11 +47,11 @@ export const sensors = wording(
       grey: 'A grey sensor has sent no reading in the last 2 hours, or has no alert levels.',
     },
     latest: {
-      level: 'Water level at {{time}}',
-      rain: 'Rain in the {{minutes}} minutes to {{time}}',
-      temperature: 'Temperature at {{time}}',
-      humidity: 'Humidity at {{time}}',
-      pressure: 'Pressure at {{time}}',
+      level: 'Water level',
+      rain: 'Rain in {{minutes}} minutes',
+      temperature: 'Temperature',
+      humidity: 'Humidity',
+      pressure: 'Pressure',
     },
     chart: {
       level: 'Water level, m',
@@ -127,11 +127,11 @@ export const sensors = wording(
       grey: 'Ang kulay-abong sensor ay walang sukat sa nakaraang 2 oras, o walang antas ng alerto.',
     },
     latest: {
-      level: 'Taas ng tubig noong {{time}}',
-      rain: 'Ulan sa {{minutes}} minuto hanggang {{time}}',
-      temperature: 'Temperatura noong {{time}}',
-      humidity: 'Halumigmig noong {{time}}',
-      pressure: 'Presyon noong {{time}}',
+      level: 'Taas ng tubig',
+      rain: 'Ulan sa loob ng {{minutes}} minuto',
+      temperature: 'Temperatura',
+      humidity: 'Halumigmig',
+      pressure: 'Presyon',
     },
     chart: {
       level: 'Taas ng tubig, m',

@@ -1,5 +1,5 @@
 import type { Thresholds } from '@tfm/core/schemas/sensors';
-import { axisTicks, type DaySeries } from '@tfm/core/sensors/chart';
+import { type AxisRule, axisTicks, type DaySeries } from '@tfm/core/sensors/chart';
 import { THRESHOLD_NAMES } from '@tfm/core/sensors/status';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,44 +9,35 @@ import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
 import { textStyleOf, ThemedText } from '@/components/common/ThemedText';
 
-import { STATE_COLORS } from './appearance';
+import { THRESHOLD_LINES } from './appearance';
 
 const HEIGHT = 160;
 const AXIS_WIDTH = 44;
 const AXIS_TEXT_SCALE = 1.2;
 const EDGE = 4;
-
-/** Each threshold has a dash of its own, so that the lines differ in more than colour. */
-export const THRESHOLD_DASHES = { alert: [3, 4], alarm: [10, 4], critical: [1000, 0] } as const;
+const RULE_WIDTH = 3;
 
 interface Props {
   /** In the units shown, with at least one value. */
   series: DaySeries;
   thresholds: Thresholds | null;
-  /** Values that the axis must reach, whatever the series does. */
-  reaches: number[];
-  leastSpan: number;
+  axis: AxisRule;
   /** What a screen reader says in its place. */
   label: string;
 }
 
 /** A 24-hour line that breaks where readings are missing. */
-export const DayChart = ({
-  series,
-  thresholds,
-  reaches,
-  leastSpan,
-  label,
-}: Props): ReactElement => {
+export const DayChart = ({ series, thresholds, axis, label }: Props): ReactElement => {
   const { colors } = useTheme();
   const format = useFormat();
   const [outerWidth, setOuterWidth] = useState(0);
   const width = outerWidth - AXIS_WIDTH;
   const { values, startMs, endMs } = series;
   const known = values.filter((value) => value !== null);
-  const ticks = axisTicks([...known, ...reaches, ...Object.values(thresholds ?? {})], leastSpan);
+  const ticks = axisTicks([...known, ...Object.values(thresholds ?? {})], axis);
   // The library stands a missing value at zero, so the axis is shifted to start there.
   const [floor] = ticks;
+  const span = ticks[ticks.length - 1] - floor;
 
   const data = values.map((value, at) => ({
     value: value === null ? undefined : value - floor,
@@ -56,12 +47,14 @@ export const DayChart = ({
 
   const references = THRESHOLD_NAMES.flatMap((name, index) => {
     if (!thresholds) return [];
-    const [dashWidth, dashGap] = THRESHOLD_DASHES[name];
-    const color = colors[STATE_COLORS[name]];
+    const { color, dashWidth, dashGap } = THRESHOLD_LINES[name];
+    const line = { type: 'dashed', width, thickness: RULE_WIDTH, dashWidth, dashGap };
+    // The library places such a line by its lower edge.
+    const position = thresholds[name] - floor - (span * RULE_WIDTH) / 2 / HEIGHT;
     return [
       [`showReferenceLine${index + 1}`, true],
-      [`referenceLine${index + 1}Position`, thresholds[name] - floor],
-      [`referenceLine${index + 1}Config`, { color, width, thickness: 3, dashWidth, dashGap }],
+      [`referenceLine${index + 1}Position`, position],
+      [`referenceLine${index + 1}Config`, { ...line, color: colors[color] }],
     ];
   });
 
@@ -85,7 +78,7 @@ export const DayChart = ({
             endSpacing={0}
             spacing={(width - 2 * EDGE) / (values.length - 1)}
             disableScroll
-            maxValue={ticks[ticks.length - 1] - floor}
+            maxValue={span}
             noOfSections={ticks.length - 1}
             yAxisLabelTexts={ticks.map(String)}
             yAxisLabelWidth={AXIS_WIDTH}

@@ -21,7 +21,7 @@ interface Props {
 
 export const FieldChart = ({ sensor, readings, field }: Props): ReactElement => {
   const { t } = useTranslation('sensors');
-  const { unit, convert, write, leastSpan } = useMeasures()[field];
+  const { unit, convert, write, axis } = useMeasures()[field];
   const { stepMin, thresholds } = sensor;
   const series = daySeries(samplesOf(readings, field), stepMin, useNowMs());
   const known = series.values.filter((value) => value !== null);
@@ -38,8 +38,7 @@ export const FieldChart = ({ sensor, readings, field }: Props): ReactElement => 
             values: series.values.map((value) => (value === null ? null : convert(value))),
           }}
           thresholds={thresholds}
-          reaches={field === 'rain' ? [0] : []}
-          leastSpan={leastSpan}
+          axis={axis}
           label={t('chart.summary', {
             title,
             low: write(Math.min(...known)),

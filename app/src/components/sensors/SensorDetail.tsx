@@ -34,10 +34,11 @@ export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement 
     <>
       <View style={styles.latest}>
         <ThemedText variant="title">{sensor.name}</ThemedText>
+        {valueLine && <ThemedText variant="caption">{valueLine}</ThemedText>}
         <ThemedText variant="figure" color={state === 'silent' ? 'secondary' : 'ink'}>
           {value}
         </ThemedText>
-        {valueLine && <ThemedText variant="caption">{valueLine}</ThemedText>}
+        {sensor.latest && <AgeLabel dating={dating} />}
         {stateLine && (
           <View style={styles.state}>
             <View testID="status-colour" style={[styles.dot, dot]} />
@@ -48,7 +49,6 @@ export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement 
         )}
         {totalLine && <ThemedText bold>{totalLine}</ThemedText>}
         {incomplete && <ThemedText variant="caption">{t('whyIncomplete')}</ThemedText>}
-        {sensor.latest && <AgeLabel dating={dating} />}
       </View>
 
       <SectionBand title={t('lastDay')}>

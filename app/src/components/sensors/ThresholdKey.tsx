@@ -8,8 +8,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 
-import { STATE_COLORS, useMeasures } from './appearance';
-import { THRESHOLD_DASHES } from './DayChart';
+import { THRESHOLD_LINES, useMeasures } from './appearance';
 
 /** Names a chart's threshold lines, in the order in which they are drawn. */
 export const ThresholdKey = ({ thresholds }: { thresholds: Thresholds }): ReactElement => {
@@ -23,9 +22,9 @@ export const ThresholdKey = ({ thresholds }: { thresholds: Thresholds }): ReactE
           <Svg width={38} height={4}>
             <Path
               d="M0 2H38"
-              stroke={colors[STATE_COLORS[name]]}
+              stroke={colors[THRESHOLD_LINES[name].color]}
               strokeWidth={3}
-              strokeDasharray={THRESHOLD_DASHES[name]}
+              strokeDasharray={[THRESHOLD_LINES[name].dashWidth, THRESHOLD_LINES[name].dashGap]}
             />
           </Svg>
           <ThemedText variant="caption" style={styles.text}>

@@ -1,3 +1,4 @@
+import type { AxisRule } from '@tfm/core/sensors/chart';
 import type { ReadingField } from '@tfm/core/sensors/kinds';
 import type { SensorState } from '@tfm/core/sensors/status';
 import { rainIn, temperatureIn } from '@tfm/core/units';
@@ -16,25 +17,31 @@ export const STATE_COLORS: Record<SensorState, ColorName> = {
   reporting: 'chartLine',
 };
 
+/** Each has a dash of its own, so that they differ in more than colour. The last looks solid. */
+export const THRESHOLD_LINES = {
+  alert: { color: 'yellowLine', dashWidth: 3, dashGap: 4 },
+  alarm: { color: 'orange', dashWidth: 10, dashGap: 4 },
+  critical: { color: 'red', dashWidth: 4000, dashGap: 1 },
+} as const;
+
 /** How one field is shown in the user's units. */
 export interface Measure {
   unit: string;
   convert(value: number): number;
   /** `12.50 m` */
   write(value: number): string;
-  /** The least that a chart's axis spans, so that noise does not look like a surge. */
-  leastSpan: number;
+  axis: AxisRule;
 }
 
 export type Measures = Record<ReadingField, Measure>;
 
 const measure = (
   unit: string,
-  leastSpan: number,
+  axis: AxisRule,
   { convert = Number, decimals }: { convert?: Measure['convert']; decimals?: number },
 ): Measure => ({
   unit,
-  leastSpan,
+  axis,
   convert,
   write: (value) =>
     `${decimals ? convert(value).toFixed(decimals) : convert(value)}${unit === '%' ? '' : ' '}${unit}`,
@@ -45,13 +52,21 @@ export const useMeasures = (): Measures => {
   const temperatureUnit = useSetting('temperatureUnit');
   return useMemo(
     () => ({
-      level: measure('m', 0.5, { decimals: 2 }),
-      rain: measure(rainUnit, rainIn(rainUnit, 2), { convert: (mm) => rainIn(rainUnit, mm) }),
-      temperature: measure(`°${temperatureUnit}`, 4, {
-        convert: (tempC) => temperatureIn(temperatureUnit, tempC),
-      }),
-      humidity: measure('%', 10, {}),
-      pressure: measure('hPa', 4, { decimals: 1 }),
+      level: measure('m', { leastSpan: 0.5 }, { decimals: 2 }),
+      rain: measure(
+        rainUnit,
+        { leastSpan: rainIn(rainUnit, 2), from: 0 },
+        { convert: (mm) => rainIn(rainUnit, mm) },
+      ),
+      temperature: measure(
+        `°${temperatureUnit}`,
+        { leastSpan: 4 },
+        {
+          convert: (tempC) => temperatureIn(temperatureUnit, tempC),
+        },
+      ),
+      humidity: measure('%', { leastSpan: 10, most: 100 }, {}),
+      pressure: measure('hPa', { leastSpan: 4 }, { decimals: 1 }),
     }),
     [rainUnit, temperatureUnit],
   );

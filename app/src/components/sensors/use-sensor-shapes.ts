@@ -1,4 +1,4 @@
-import { boundsAround, boundsOf, FORECAST_AREA } from '@tfm/core/geo/position';
+import { boundsAround, boundsOf, FORECAST_AREA, KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import { SENSOR_SOURCES, type SensorType } from '@tfm/core/sensors/kinds';
@@ -20,7 +20,9 @@ import { markerOf } from './markers';
 
 const WHOLE_COUNTRY: MapViewport = { bounds: FORECAST_AREA, zoom: 5 };
 /** Framing this much round each sensor ends close enough for any that share a spot to be spread. */
-const ROOM_KM = 1;
+const LEAST_ROOM_KM = 1;
+/** Of a cluster's size, to keep its outer sensors clear of the map's buttons. */
+const ROOM_SHARE = 0.25;
 
 interface SensorLayer extends Resource<Sensor[]> {
   type: SensorType;
@@ -46,8 +48,10 @@ const problemsOf = (layer: SensorLayer, t: TFunction<'sensors'>): string[] => {
 };
 
 const zoomTo = (sensors: Sensor[]): void => {
+  const box = boundsOf(sensors);
+  const acrossKm = Math.max(box.north - box.south, box.east - box.west) * KM_PER_DEGREE;
   const corners = sensors
-    .map((sensor) => boundsAround(sensor, ROOM_KM))
+    .map((sensor) => boundsAround(sensor, Math.max(LEAST_ROOM_KM, ROOM_SHARE * acrossKm)))
     .flatMap(({ north, south, east, west }) => [
       { lat: north, lon: east },
       { lat: south, lon: west },

@@ -39,12 +39,7 @@ export const useSensorSummary = (sensor: Sensor, readings?: Reading[]): SensorSu
   return {
     state,
     value: latest ? measures[latest.field].write(latest.value) : DASH,
-    valueLine:
-      latest &&
-      t(`latest.${latest.field}`, {
-        time: format.when(Date.parse(latest.time), nowMs),
-        minutes: stepMin,
-      }),
+    valueLine: latest && t(`latest.${latest.field}`, { minutes: stepMin }),
     stateLine: state === 'reporting' ? null : t(`state.${state}`),
     totalLine:
       rain && t('total', { amount: totalMm === null ? t('incomplete') : format.rain(totalMm) }),
