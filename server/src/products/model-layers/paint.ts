@@ -26,13 +26,7 @@ const between = (values: Float32Array): ((lat: number, lon: number) => number) =
   };
 };
 
-export const paintModelFrames = ({
-  id,
-  grids,
-}: {
-  id: ModelLayerId;
-  grids: Float32Array[];
-}): Uint8Array[] =>
-  grids.map(
-    (values) => new Uint8Array(paintRaster(PICTURE, MODEL_LAYERS[id].scale, between(values))),
-  );
+export const PIXELS_A_FRAME = PICTURE.width * PICTURE.height;
+
+export const paintModelFrame = (id: ModelLayerId, values: Float32Array): Uint8Array =>
+  new Uint8Array(paintRaster(PICTURE, MODEL_LAYERS[id].scale, between(values)));

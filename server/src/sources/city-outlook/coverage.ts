@@ -21,14 +21,7 @@ const AREAS = new Map(
     ),
     'Metro Davao': [
       ...townsIn('Davao del Sur', 'Davao', 'Digos', 'Santa Cruz'),
-      ...townsIn(
-        'Davao del Norte',
-        'Carmen',
-        'Panabo',
-        'Samal',
-        'Island Garden City of Samal',
-        'Tagum',
-      ),
+      ...townsIn('Davao del Norte', 'Carmen', 'Panabo', 'Samal', 'Tagum'),
     ],
     'Sbma (Olongapo)': townsIn('Zambales', 'Olongapo'),
     'Kalayaan Group Of Islands': townsIn('Palawan', 'Kalayaan'),
