@@ -44,7 +44,8 @@ export const thermalImageOf = (scans: Scan[]): ThermalImage => {
 /** Bilinear; next to missing data, the nearest pixel, so that a gap never blends into a cold top. */
 const readingAt = ({ rows, columns }: ThermalImage, x: number, y: number): number => {
   if (!(x >= 0 && y >= 0 && x < columns - 1 && y < rows.length - 1)) {
-    return rows[Math.round(y)]?.[Math.round(x)] ?? NO_READING;
+    const isOnRim = x > -0.5 && y > -0.5 && x < columns - 0.5 && y < rows.length - 0.5;
+    return isOnRim ? rows[(y + 0.5) | 0][(x + 0.5) | 0] : NO_READING;
   }
   const left = x | 0;
   const top = y | 0;
