@@ -14,6 +14,11 @@ export interface AlertPlace extends Position {
   stationId: string | null;
 }
 
+/** With its `alertKeyOf`, worked out once. */
+export interface KeyedPlace extends AlertPlace {
+  key: string;
+}
+
 /** When each place was last alerted, by `alertKeyOf`. */
 export type LastAlerts = Record<string, number>;
 

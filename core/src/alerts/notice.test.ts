@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { noticeIdOf, type NoticeOptions, readNoticeData, wordNotice } from './notice';
 
 const at = (time: string) => Date.parse(`2026-11-15T${time}:00+08:00`);
-const MARIKINA = { name: 'Marikina', lat: 14.65, lon: 121.1, stationId: null };
+const MARIKINA = {
+  name: 'Marikina',
+  lat: 14.65,
+  lon: 121.1,
+  stationId: null,
+  key: '14.650,121.100',
+};
 const ALERT = { startMs: at('17:00'), endMs: at('20:00'), chancePct: 70, rainMm: 12.4 };
 const OPTIONS: NoticeOptions = {
   language: 'en',
@@ -58,6 +64,7 @@ test('its data reads back, and other data does not', () => {
     lat: 14.65,
     lon: 121.1,
     atMs: at('14:00'),
+    demo: false,
   });
   for (const other of [undefined, null, 'text', {}, { ...word().data, lat: '' }]) {
     expect(readNoticeData(other)).toBeNull();

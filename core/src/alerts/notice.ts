@@ -2,7 +2,7 @@ import type { Position } from '../geo/position';
 import type { Language, Settings } from '../settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS, PH_OFFSET_MS } from '../time';
 import { rainIn } from '../units';
-import { alertKeyOf, type AlertPlace } from './last-alerts';
+import type { KeyedPlace } from './last-alerts';
 import type { RainAlert } from './rain-alert';
 
 /** One notification, the same whether the server or the phone raises it. */
@@ -10,7 +10,7 @@ export interface AlertNotice {
   title: string;
   body: string;
   /** Text only, which is all that the notification systems carry. See `readNoticeData`. */
-  data: { key: string; lat: string; lon: string; atMs: string };
+  data: { key: string; lat: string; lon: string; atMs: string; demo: string };
 }
 
 export interface NoticeOptions {
@@ -57,7 +57,7 @@ const phHour = (ms: number): string => {
 
 /** Says where, when and how much. */
 export const wordNotice = (
-  place: AlertPlace,
+  place: KeyedPlace,
   { startMs, endMs, chancePct, rainMm }: RainAlert,
   { language, rainUnit, demo, atMs, utcOffsetMin }: NoticeOptions,
 ): AlertNotice => {
@@ -65,16 +65,20 @@ export const wordNotice = (
   const isStation = place.stationId !== null;
   const title = (isStation ? words.station : words.city)(chancePct, place.name);
   const end = phHour(endMs) + (utcOffsetMin * MINUTE_MS === PH_OFFSET_MS ? '' : ' PHT');
-  const sentences = [
-    startMs <= atMs ? words.underWay(end) : words.later(phHour(startMs), end),
-    rainMm === null ? words.noAmount : words.amount(`${rainIn(rainUnit, rainMm)} ${rainUnit}`),
-    ...(isStation ? [words.atStation] : []),
-    words.source,
-  ];
+  const when = startMs <= atMs ? words.underWay(end) : words.later(phHour(startMs), end);
+  const howMuch =
+    rainMm === null ? words.noAmount : words.amount(`${rainIn(rainUnit, rainMm)} ${rainUnit}`);
+  const caveat = isStation ? `${words.atStation} ${words.source}` : words.source;
   return {
     title: demo ? `${words.demo}: ${title}` : title,
-    body: sentences.join(' '),
-    data: { key: alertKeyOf(place), lat: `${place.lat}`, lon: `${place.lon}`, atMs: `${atMs}` },
+    body: `${when} ${howMuch} ${caveat}`,
+    data: {
+      key: place.key,
+      lat: `${place.lat}`,
+      lon: `${place.lon}`,
+      atMs: `${atMs}`,
+      demo: `${demo}`,
+    },
   };
 };
 
@@ -85,12 +89,13 @@ export const noticeIdOf = (key: string): string =>
 export interface NoticeData extends Position {
   key: string;
   atMs: number;
+  demo: boolean;
 }
 
 /** Reads back the `data` of a notification; null if it is not a rain alert's. */
 export const readNoticeData = (data: unknown): NoticeData | null => {
-  const { key, ...texts } = (data ?? {}) as Record<string, unknown>;
+  const { key, demo, ...texts } = (data ?? {}) as Record<string, unknown>;
   const [lat, lon, atMs] = [texts.lat, texts.lon, texts.atMs].map((text) => parseFloat(`${text}`));
   const sound = typeof key === 'string' && [lat, lon, atMs].every(Number.isFinite);
-  return sound ? { key, lat, lon, atMs } : null;
+  return sound ? { key, lat, lon, atMs, demo: demo === 'true' } : null;
 };

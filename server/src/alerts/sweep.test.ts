@@ -32,7 +32,10 @@ const createWorld = () => {
     store: openDeviceStore(db),
     outcome: 'sent' as Delivery['outcome'] | 'crash',
     sent: [] as { token: string; key: string; atMs: number }[],
-    rows: () => db.prepare('SELECT token, record, last_alerts AS times FROM devices').all(),
+    rows: () =>
+      db
+        .prepare('SELECT token, record, times FROM devices FULL JOIN last_alerts ON device_id = id')
+        .all(),
     restart: () => void (world.store = openDeviceStore(db)),
     put: (record: DeviceRecord | null, token = 'aa') =>
       world.store.put(token, record, {}, world.nowMs),
@@ -94,7 +97,7 @@ test('deleting leaves only last alert times, which lapse after 6 h', async () =>
   world.put({ ...RECORD, places: [PLACES[0]] });
   await world.sweep();
   world.put(null);
-  const times = JSON.stringify({ [PLACES[0].key]: world.nowMs });
+  const times = JSON.stringify([[PLACES[0].key, world.nowMs]]);
   expect(world.rows()).toEqual([{ token: null, record: null, times }]);
   world.nowMs += 6 * HOUR_MS;
   await world.sweep();

@@ -16,7 +16,7 @@ export const SWEEP_EVERY_MS = MINUTE_MS;
 
 const SILENT_FOR_MS = 90 * DAY_MS;
 /** Small enough that requests are answered between pages, and that a crash loses few alerts. */
-const PAGE_DEVICES = 200;
+const PAGE_DEVICES = 250;
 /** Slots beyond these cannot come within an alert's reach during one sweep. */
 const NEAR_SLOTS = 4;
 
@@ -62,13 +62,13 @@ const outlooksFrom = (rain: RainFinder): OutlookAt => {
 /** Finds what a device is due and notes it as sent, so that a crash cannot send it twice. */
 const claimPushes = (
   { store, demo }: SweepParts,
-  { id, registration, lastAlerts, seenMs }: StoredDevice,
+  { id, registration, times, seenMs }: StoredDevice,
   outlookAt: OutlookAt,
   nowMs: number,
 ): Push[] => {
-  const lapsed = Object.keys(lastAlerts).filter((key) => nowMs - lastAlerts[key] >= ALERT_GAP_MS);
-  for (const key of lapsed) delete lastAlerts[key];
-  if (registration ? nowMs - seenMs >= SILENT_FOR_MS : Object.keys(lastAlerts).length === 0) {
+  const heldCount = times.size;
+  for (const [key, atMs] of times) if (nowMs - atMs >= ALERT_GAP_MS) times.delete(key);
+  if (registration ? nowMs - seenMs >= SILENT_FOR_MS : times.size === 0) {
     store.erase(id);
     return [];
   }
@@ -80,16 +80,16 @@ const claimPushes = (
     const utcOffsetMin = utcOffsetMinIn(record.timeZone, nowMs);
     for (const place of record.places) {
       const outlook = outlookAt(place);
-      const lastAlertMs = lastAlerts[place.key];
+      const lastAlertMs = times.get(place.key);
       const alert =
         outlook && rainAlertDue({ outlook, rules: record, lastAlertMs, nowMs, utcOffsetMin });
       if (!alert) continue;
-      lastAlerts[place.key] = nowMs;
+      times.set(place.key, nowMs);
       const options = { language, rainUnit, demo, atMs: nowMs, utcOffsetMin };
       pushes.push({ token, notice: wordNotice(place, alert, options) });
     }
   }
-  if (lapsed.length + pushes.length > 0) store.setLastAlerts(id, lastAlerts);
+  if (pushes.length > 0 || times.size !== heldCount) store.setTimes(id, times);
   return pushes;
 };
 

@@ -5,7 +5,12 @@ export default `
     token_hash BLOB NOT NULL UNIQUE,
     token TEXT,
     record TEXT,
-    last_alerts TEXT NOT NULL,
     seen_ms INTEGER NOT NULL
+  ) STRICT;
+
+  -- Apart from the devices, so that a sweep that alerts everyone rewrites only these few bytes.
+  CREATE TABLE last_alerts (
+    device_id INTEGER PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+    times TEXT NOT NULL
   ) STRICT;
 `;
