@@ -6,13 +6,14 @@ import { notifications } from '@/platform/notifications';
 import { nowMs } from '@/store/clock';
 import { loadRecords } from '@/store/record';
 
-import { noteAlerts } from './alert-record';
+import { isDemo, noteAlerts } from './alert-record';
 import { checkRainAlerts } from './check';
 import { type AlertMessage, pushChannel } from './push-channel';
 
-const hear = async ({ kind, key, atMs, lat, lon }: AlertMessage): Promise<void> => {
+const hear = async ({ kind, key, atMs, demo, lat, lon }: AlertMessage): Promise<void> => {
   if (kind === 'tapped') showForecast({ lat, lon });
   await loadRecords();
+  if (demo !== isDemo()) return;
   // An alarm may ring late, and the 6 h run from when it did.
   await noteAlerts({ [key]: kind === 'shown' ? nowMs() : atMs });
   if (kind === 'shown') await checkRainAlerts();

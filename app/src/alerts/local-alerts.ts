@@ -12,7 +12,7 @@ import { demoOffsetRecord, nowMs } from '@/store/clock';
 import { loadCopy } from '@/store/copies';
 import { settingsRecord } from '@/store/settings';
 
-import { alertRecord, changeAlertRecord, noteAlerts, withAlerts } from './alert-record';
+import { alertRecord, changeAlertRecord, isDemo, noteAlerts, withAlerts } from './alert-record';
 
 /** iOS keeps no more than 64 waiting. */
 const MOST_SCHEDULED = 60;
@@ -33,9 +33,9 @@ const withSavedForecast = async (place: AlertPlace): Promise<Watched[]> => {
 /** Counts toward the 6 h what the system showed without us: scheduled alerts, and pushes. */
 export const noteShownAlerts = async (): Promise<void> => {
   const waitingIds = (await notifications.schedule?.waitingIds()) ?? [];
-  const inStatusBar = (await notifications.inStatusBar()).flatMap(
-    (data) => readNoticeData(data) ?? [],
-  );
+  const inStatusBar = (await notifications.inStatusBar())
+    .flatMap((data) => readNoticeData(data) ?? [])
+    .filter(({ demo }) => demo === isDemo());
   await changeAlertRecord((record) => {
     // An alarm can be late. One that still waits has not been shown, whatever its time.
     const waiting = record.scheduled.filter(({ id }) => waitingIds.includes(id));
@@ -60,10 +60,10 @@ const planNotices = ({ place, outlook }: Watched, checkMs: number): TimedNotice[
   const plan =
     settings.pushToken === null ? planAlerts(question) : planBehindPush(question, contactLostMs);
   return plan.map(({ atMs, ...alert }) => ({
-    ...wordNotice(place, alert, {
+    ...wordNotice({ ...place, key }, alert, {
       language: currentLanguage(),
       rainUnit: settings.rainUnit,
-      demo: demoOffsetRecord.get() !== null,
+      demo: isDemo(),
       atMs,
       utcOffsetMin: utcOffsetMinAt(atMs),
     }),

@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '@tfm/core/settings';
 import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
 
 import { changeAlertRecord } from '@/alerts/alert-record';
-import { changePlace, placesRecord, savePlace, useSavedPlaces } from '@/store/places';
+import { changePlace, placesRecord, useSavedPlaces } from '@/store/places';
 import { changeSettings, settingsRecord } from '@/store/settings';
 
 import { MARIKINA } from '../../../jest/alert-phone';
@@ -22,8 +22,7 @@ const Both = () => (
 
 const show = async (status: string, place = MARIKINA) => {
   checkNotifications.mockResolvedValue({ status });
-  await placesRecord.update(() => []);
-  savePlace(place);
+  await placesRecord.update(() => [{ ...place, id: 'one', customLabel: null, alertsOn: false }]);
   render(<Both />);
   await act(async () => undefined);
 };

@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import rainIn3h from '@tfm/stand-in/scenarios/rain-in-3h';
+
+import {
+  enlargeText,
+  expect,
+  expectAccessible,
+  screen,
+  screenshot,
+  seedRecord,
+  seedSettings,
+  startSite,
+  test,
+} from '../support/browser';
+import type { Stack } from '../support/stack';
+
+const TITLE = 'Demo data: 70% chance of rain in Marikina';
+const MARIKINA = {
+  id: 'marikina',
+  kind: 'city',
+  name: 'Marikina',
+  province: 'Metro Manila',
+  customLabel: null,
+  lat: 14.65,
+  lon: 121.1,
+  stationId: null,
+  sortOrder: 0,
+  alertsOn: false,
+  createdAt: '2026-11-01T00:00:00Z',
+};
+
+let site: Stack;
+test.beforeAll(async () => {
+  site = await startSite({ scenario: rainIn3h });
+  await site.poll('gefs');
+});
+test.afterAll(() => site.close());
+
+/** Lists each real Notification that the page makes, across reloads, and keeps the last to click. */
+const watchNotifications = async (page: Page) => {
+  const shown: string[][] = [];
+  await page.exposeFunction('noteShown', (...texts: string[]) => void shown.push(texts));
+  await page.addInitScript(`
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.lastShown = this;
+        window.noteShown(title, options.body);
+      }
+    }`);
+  return shown;
+};
+
+const forecastFetched = (page: Page) => page.waitForResponse(/\/forecast\?/);
+
+test('acceptance check 9: 70% in 3 h gives one notification, and a second run within 6 h none', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  await seedRecord(page, 'places', [MARIKINA]);
+  await page.clock.install();
+  const shown = await watchNotifications(page);
+  await page.goto(`${site.url}/app/menu/places`);
+  await page.getByRole('switch', { name: /Rain alerts for Marikina/ }).click();
+
+  await expect
+    .poll(() => shown)
+    .toEqual([
+      [TITLE, 'From 5 PM to 8 PM PHT. About 8.5 mm. Model guidance, not a PAGASA warning.'],
+    ]);
+  await screenshot(page, 'alerts-place');
+
+  await page.evaluate("lastShown.dispatchEvent(new Event('click'))");
+  await expect(page).toHaveURL(/\/app\/forecast\?lat=14\.65&lon=121\.1$/);
+
+  // Only the alert check fetches a forecast on this screen, so each fetch marks a run of it.
+  await page.goto(`${site.url}/app/menu/settings`);
+  await expect(screen(page).getByText(/only while it is open/)).toBeVisible();
+  for (const laterMs of [20 * MINUTE_MS, 2 * HOUR_MS, 20 * MINUTE_MS]) {
+    await Promise.all([forecastFetched(page), page.clock.fastForward(laterMs)]);
+    await page.waitForLoadState('networkidle');
+  }
+  expect(shown).toHaveLength(1);
+});
+
+test('with permission denied, Settings explains it', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await seedRecord(page, 'places', [{ ...MARIKINA, alertsOn: true }]);
+  const shown = await watchNotifications(page);
+  await page.goto(`${site.url}/app/menu/settings`);
+  await screen(page)
+    .getByRole('switch', { name: /Quiet hours/ })
+    .click();
+  await screen(page).getByLabel('Quiet from').fill('9.30pm');
+  await screen(page).getByLabel('Quiet until').fill('half past');
+  await page.keyboard.press('Enter');
+
+  await expect(screen(page).getByText(/Notifications are not allowed for this site/)).toBeVisible();
+  await expect(screen(page).getByLabel('Quiet from')).toHaveValue('9:30 PM');
+  await expect(screen(page).getByText(/Type a time such as/)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'alerts-denied');
+  expect(shown).toEqual([]);
+});
+
+test('the settings fit at 200% text on a 320-wide screen, in Filipino', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 740 });
+  await enlargeText(page, 2);
+  await seedSettings(page, {
+    language: 'fil',
+    theme: 'dark',
+    quietStart: '22:00',
+    quietEnd: '06:00',
+  });
+  await page.goto(`${site.url}/app/menu/settings`);
+  const field = screen(page).getByLabel('Tahimik mula');
+  await screen(page).getByLabel('Tahimik hanggang').scrollIntoViewIfNeeded();
+  await expect(field).toBeInViewport({ ratio: 1 });
+  expect(await field.evaluate((input) => input.scrollWidth <= input.clientWidth)).toBe(true);
+  await screenshot(page, 'alerts-large');
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the worker shows the alert, and passes a tap on to the page', async ({ page, context }) => {
+    await context.grantPermissions(['notifications']);
+    await seedRecord(page, 'places', [MARIKINA]);
+    await page.goto(`${site.url}/app/menu/places`);
+    await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+    await page.getByRole('switch', { name: /Rain alerts for Marikina/ }).click();
+
+    const [worker] = context.serviceWorkers();
+    const titles = 'registration.getNotifications().then((all) => all.map(({ title }) => title))';
+    await expect.poll(() => worker.evaluate(titles)).toEqual([TITLE]);
+    await worker.evaluate(`registration.getNotifications().then(([notification]) =>
+      dispatchEvent(new NotificationEvent('notificationclick', { notification })))`);
+    await expect(page).toHaveURL(/\/app\/forecast\?lat=14\.65&lon=121\.1$/);
+  });
+});
