@@ -9,6 +9,7 @@ import { PAR_LAYER } from '../products/layers/layer';
 import type { Services } from '../services';
 import { isDemo } from '../settings';
 import { answerProblems, sendProblem } from './problems';
+import { keepPreparedReplies } from './product-route';
 import { layerRoutes } from './routes/layers';
 import { statusRoutes } from './routes/status';
 import { serveWebApp } from './web-app';
@@ -34,6 +35,7 @@ export const createHttpApp = async (
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   answerProblems(app);
+  keepPreparedReplies(app, services);
 
   const demo = isDemo(settings);
   app.addHook('onRequest', (_request, reply, done) => {

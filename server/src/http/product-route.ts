@@ -4,9 +4,11 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { HEADER } from '@tfm/core/headers';
 import { problemSchema } from '@tfm/core/schemas/common';
 import { toIso } from '@tfm/core/time';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
+
+import type { Services } from '../services';
 
 /** A reply's body and how it is dated. */
 export interface Product<Body> {
@@ -26,7 +28,10 @@ interface ProductRoute<Query, Params, Body> {
   response: z.ZodType<Body>;
   /** How long a cache in front may serve it. */
   maxAgeS?: number;
-  /** Names the reply without making it. While the key is the same, `load` is not called again. */
+  /**
+   * Changes whenever the reply may have; until then `load` is not called again. Without it, a reply
+   * is kept until anything is stored or the second ends.
+   */
   key?(input: { query: Query; params: Params }): string;
   load(input: { query: Query; params: Params }): Product<Body>;
 }
@@ -40,46 +45,64 @@ const ENCODERS = {
       },
     }),
   gzip: (json: Buffer) => gzipSync(json),
+  identity: (json: Buffer) => json,
 };
 type Encoding = keyof typeof ENCODERS;
 
-/** A body in each encoding that has been asked for. */
-type Encoded = { json: Buffer; etag: string } & Partial<Record<Encoding, Buffer>>;
-
+/** A reply that is ready to send. */
 interface Prepared {
-  encoded: Encoded;
+  version: string;
+  etag: string;
+  bytes: Buffer;
+  /** Those that a 304 carries too. */
   headers: Record<string, string>;
 }
 
-const SMALLEST_WORTH_COMPRESSING = 256;
-const CACHE_BYTES = 24 * 2 ** 20;
-
-const encodingFor = (accepted = ''): Encoding | undefined =>
-  /\bbr\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted)
-    ? 'br'
-    : /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted)
-      ? 'gzip'
-      : undefined;
-
-const send = (
-  request: FastifyRequest,
-  reply: FastifyReply,
-  { encoded, headers }: Prepared,
-): void => {
-  reply.headers(headers);
-  if (request.headers['if-none-match']?.includes(encoded.etag)) {
-    reply.code(304).send();
-    return;
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** By encoding and address. */
+    preparedReplies: LRUCache<string, Prepared>;
+    storeVersion(): string;
   }
-  reply.header('content-type', 'application/json; charset=utf-8');
-  const encoding = encodingFor(request.headers['accept-encoding']);
-  if (!encoding || encoded.json.length < SMALLEST_WORTH_COMPRESSING) {
-    reply.send(encoded.json);
-    return;
-  }
+}
+
+const encodingFor = (accepted = ''): Encoding => {
+  if (/\bbr\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted)) return 'br';
+  return /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted) ? 'gzip' : 'identity';
+};
+
+/** Gives an app what its product routes share. */
+export const keepPreparedReplies = (app: FastifyInstance, { db, clock }: Services): void => {
+  const changes = db.prepare('SELECT total_changes()').pluck();
+  app.decorate('storeVersion', () => `${changes.get()} ${Math.floor(clock.nowMs() / 1000)}`);
+  app.decorate(
+    'preparedReplies',
+    new LRUCache<string, Prepared>({
+      maxSize: 32 * 2 ** 20,
+      sizeCalculation: ({ bytes }, key) => bytes.length + key.length + 1024,
+    }),
+  );
+};
+
+const prepare = (
+  { body, dataTimeMs, staleAfterMs, unreadSources }: Product<unknown>,
+  encoding: Encoding,
+  maxAgeS: number,
+  earlier?: Prepared,
+): Omit<Prepared, 'version'> => {
+  const json = Buffer.from(JSON.stringify(body));
+  const etag = `"${hash('sha1', json, 'base64url').slice(0, 16)}"`;
+  const headers: Record<string, string> = {
+    etag: `W/${etag}`,
+    'cache-control': `public, max-age=${maxAgeS}`,
+    vary: 'accept-encoding',
+  };
+  if (dataTimeMs !== null) headers[HEADER.dataTime] = toIso(dataTimeMs);
+  if (staleAfterMs !== null) headers[HEADER.staleAfter] = toIso(staleAfterMs);
+  if (unreadSources?.length) headers[HEADER.unreadSources] = unreadSources.join(',');
   // Copied, since zlib returns a view that would pin its whole work buffer in the cache.
-  encoded[encoding] ??= Buffer.from(ENCODERS[encoding](encoded.json));
-  reply.header('content-encoding', encoding).send(encoded[encoding]);
+  const bytes = earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](json));
+  return { etag, bytes, headers };
 };
 
 /** Serves a stored product with validation, ETag, compression, cache and dating headers. */
@@ -88,31 +111,6 @@ export const productRoute = <Query, Params, Body>(
   route: ProductRoute<Query, Params, Body>,
 ): void => {
   const { url, summary, query, params, response, maxAgeS = 60 } = route;
-  const bodies = new LRUCache<string, Encoded>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ json }) => json.length + 256,
-  });
-  const replies = new LRUCache<string, Prepared>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ encoded }) => encoded.json.length + 512,
-  });
-
-  const prepare = ({ body, dataTimeMs, staleAfterMs, unreadSources }: Product<Body>): Prepared => {
-    const json = Buffer.from(JSON.stringify(body));
-    const etag = `"${hash('sha1', json, 'base64url').slice(0, 16)}"`;
-    const encoded = bodies.get(etag) ?? { json, etag };
-    bodies.set(etag, encoded);
-    const headers: Record<string, string> = {
-      etag: `W/${etag}`,
-      'cache-control': `public, max-age=${maxAgeS}`,
-      vary: 'accept-encoding',
-    };
-    if (dataTimeMs !== null) headers[HEADER.dataTime] = toIso(dataTimeMs);
-    if (staleAfterMs !== null) headers[HEADER.staleAfter] = toIso(staleAfterMs);
-    if (unreadSources?.length) headers[HEADER.unreadSources] = unreadSources.join(',');
-    return { encoded, headers };
-  };
-
   const schema = {
     summary,
     ...(query && { querystring: query }),
@@ -121,12 +119,21 @@ export const productRoute = <Query, Params, Body>(
   };
   app.get(url, { schema }, (request, reply) => {
     const input = { query: request.query as Query, params: request.params as Params };
-    const key = route.key?.(input);
-    let prepared = key === undefined ? undefined : replies.get(key);
-    if (!prepared) {
-      prepared = prepare(route.load(input));
-      if (key !== undefined) replies.set(key, prepared);
+    const encoding = encodingFor(request.headers['accept-encoding']);
+    const key = encoding + request.url;
+    const version = route.key?.(input) ?? app.storeVersion();
+    let prepared = app.preparedReplies.get(key);
+    if (prepared?.version !== version) {
+      prepared = { version, ...prepare(route.load(input), encoding, maxAgeS, prepared) };
+      app.preparedReplies.set(key, prepared);
     }
-    send(request, reply, prepared);
+
+    reply.headers(prepared.headers);
+    if (request.headers['if-none-match']?.includes(prepared.etag)) {
+      reply.code(304).send();
+      return;
+    }
+    if (encoding !== 'identity') reply.header('content-encoding', encoding);
+    reply.header('content-type', 'application/json; charset=utf-8').send(prepared.bytes);
   });
 };

@@ -21,7 +21,8 @@ export const createWorkers = (): Workers => {
   const pool = new Piscina<TaskCall>({
     filename: new URL('./worker.mjs', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 2,
+    // Each thread holds its own decoders and their garbage: a second costs some 200 MB.
+    maxThreads: 1,
     idleTimeout: 30_000,
     execArgv: [],
     recordTiming: false,
