@@ -31,7 +31,6 @@ export default defineConfig(({ mode }) => ({
     react(),
     svgr({ include: '**/*.svg' }),
     VitePWA({
-      registerType: 'autoUpdate',
       injectRegister: 'script-defer',
       manifest: {
         name: 'Typhoon Flood Monitor',
@@ -42,6 +41,7 @@ export default defineConfig(({ mode }) => ({
       // The service worker holds the app itself. Data goes through the app's own cache.
       workbox: {
         importScripts: ['notice-taps.js'],
+        clientsClaim: true,
         globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,jpg,webp,woff2}'],
         navigateFallbackAllowlist: [/^\/(app\/.*)?(\?.*)?$/],
         maximumFileSizeToCacheInBytes: 4 * 2 ** 20,

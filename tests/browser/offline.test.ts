@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import outage from '@tfm/stand-in/scenarios/outage';
+
+import {
+  cachedFiles,
+  expect,
+  openTab,
+  screen,
+  screenshot,
+  seedRecord,
+  startSite,
+  test,
+} from '../support/browser';
+import { savedCity } from '../support/places';
+
+test.use({ serviceWorkers: 'allow' });
+
+let site;
+test.beforeAll(async () => {
+  site = await startSite();
+  await site.pollAll();
+});
+test.afterAll(() => site.close());
+
+const installed = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+const chip = (page: Page) => page.getByTestId('time-chip');
+const holds = (page: Page, ...patterns: RegExp[]) =>
+  expect
+    .poll(() => cachedFiles(page))
+    .toEqual(expect.arrayContaining(patterns.map((pattern) => expect.stringMatching(pattern))));
+
+test('acceptance check 8: reopened in airplane mode, cached layers show with the Offline banner', async ({
+  page,
+  context,
+}) => {
+  await page.goto(site.url);
+  await expect(chip(page)).toContainText('min ago');
+  const [shownAt] = /\d+:\d\d PM/.exec(await chip(page).innerText())!;
+  await installed(page);
+
+  await context.setOffline(true);
+  await page.reload();
+  await expect(screen(page)).toContainText(`Offline – data as of ${shownAt}`);
+  await expect(chip(page)).toContainText(shownAt);
+  await expect(screen(page)).toContainText('Halimbawa');
+  await expect(screen(page)).not.toContainText('unavailable');
+  await screenshot(page, 'offline-map');
+
+  await context.setOffline(false);
+  await expect(screen(page)).not.toContainText('Offline');
+});
+
+test('during a storm, screens never visited are there after a 503 and 72 hours offline, dated', async ({
+  page,
+  context,
+}) => {
+  await seedRecord(page, 'places', [savedCity('Marikina'), savedCity('Virac', 1)]);
+  await page.goto(`${site.url}/app/menu`);
+  await holds(
+    page,
+    /^typhoons/,
+    /^news/,
+    /^hazard/,
+    /^cities/,
+    /^forecast_lat_14/,
+    /^forecast_lat_13/,
+    /satellite.*png/,
+  );
+  await installed(page);
+
+  await context.route(/\/(forecast\?|typhoons|news|hazard-areas|layers)/, (route) =>
+    route.fulfill({ status: 503 }),
+  );
+  await page.reload();
+  await openTab(page, 'Forecast');
+  await expect(screen(page)).toContainText('This is the last saved copy');
+  await context.unrouteAll();
+
+  await page.close();
+  await context.setOffline(true);
+  const later = await context.newPage();
+  await later.clock.setSystemTime(Date.now() + 72 * HOUR_MS);
+  await later.goto(site.url);
+  await expect(screen(later)).toContainText(/Offline – data as of 15 Nov, \d:\d\d PM/);
+  await expect(chip(later)).toContainText('Stale · 3 days ago');
+  await screenshot(later, 'offline-72h-map');
+
+  for (const [path, shows] of [
+    ['forecast', 'Marikina'],
+    ['hazards', 'Halimbawa'],
+    ['map/typhoon', 'Halimbawa'],
+    ['menu/news', 'Halimbawa'],
+  ]) {
+    await later.goto(`${site.url}/app/${path}`);
+    for (const text of [shows, 'Offline – data as of 15 Nov', 'Stale']) {
+      await expect(screen(later), path).toContainText(text, { ignoreCase: true });
+    }
+    await screenshot(later, `offline-72h-${path.replace('/', '-')}`);
+  }
+  await later.goto(`${site.url}/app/forecast/search`);
+  await screen(later)
+    .getByRole('textbox')
+    .or(screen(later).getByRole('searchbox'))
+    .fill('paranaque');
+  await expect(screen(later)).toContainText('Parañaque');
+});
+
+test.describe('with no service worker in between', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a connection that carries nothing is offline, and the label turns stale by itself', async ({
+    page,
+  }) => {
+    await page.clock.install();
+    await seedRecord(page, 'places', [savedCity()]);
+    await page.goto(`${site.url}/app/forecast`);
+    await expect(screen(page)).toContainText(/\d mm/);
+    await expect(screen(page)).not.toContainText('Stale');
+
+    await page.route('**/*', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>You have no load</h1>' }),
+    );
+    await page.clock.fastForward(21 * MINUTE_MS);
+    await expect(screen(page)).toContainText('Offline – data as of');
+    await expect(screen(page)).toContainText('Stale');
+    await expect(screen(page)).toContainText(/\d mm/);
+  });
+
+  test('with every feed failing, each screen says what is unavailable', async ({ page }) => {
+    const down = await startSite({ scenario: outage });
+    await down.pollAll();
+    await seedRecord(page, 'places', [savedCity()]);
+    await page.goto(down.url);
+    await expect(screen(page)).toContainText('Layer unavailable');
+    await screenshot(page, 'outage-map');
+    for (const path of ['forecast', 'hazards', 'map/typhoon', 'menu/news']) {
+      await page.goto(`${down.url}/app/${path}`);
+      await expect(screen(page), path).toContainText(/unavailable|unknown/i);
+      await expect(screen(page), path).toContainText('Demo data');
+      await expect(screen(page), path).not.toContainText(/No active tropical cyclone|Offline/);
+      await screenshot(page, `outage-${path.replace('/', '-')}`);
+    }
+    await down.close();
+  });
+});

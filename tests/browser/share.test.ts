@@ -1,0 +1,100 @@
+import { writeFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { expect, screen, screenshot, seedRecord, startSite, test } from '../support/browser';
+import { mapOn } from '../support/map';
+import { savedCity } from '../support/places';
+
+const FULL_TIME = /Data as of \w{3} \d+ Nov 2026, \d+:\d\d [AP]M PHT/;
+
+let site;
+test.beforeAll(async () => {
+  site = await startSite();
+  await site.pollAll();
+});
+test.afterAll(() => site.close());
+
+// The system's share sheet is the edge: it hands what it is given to the test.
+const watchShares = async (page: Page) => {
+  const shares = [];
+  await page.exposeFunction('report', (share) => shares.push(share));
+  await page.addInitScript(() => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ text, files }) =>
+      window.report({
+        text,
+        png: files && new Uint8Array(await files[0].arrayBuffer()).toBase64(),
+      });
+  });
+  return shares;
+};
+
+const tapShare = (page: Page) =>
+  screen(page).getByRole('button', { name: 'Share', exact: true }).click();
+
+const VIEWS = {
+  map: { path: () => 'map', ready: /min ago/, says: /Halimbawa[^]*JMA/ },
+  forecast: { path: () => 'forecast', ready: /\d mm/, says: /Marikina[^]*NOAA/ },
+  typhoon: { path: () => 'map/typhoon', ready: /km\/h/, says: /Halimbawa[^]*PAGASA/ },
+  hazards: { path: () => 'hazards', ready: /Flood/i, says: /PAGASA/ },
+  sensor: {
+    path: async () =>
+      `map/sensor/${(await site.json('/sensors')).find(({ status }) => status === 'alarm').id}`,
+    ready: /Alarm/i,
+    says: /PAGASA/,
+  },
+};
+
+for (const [name, { path, ready, says }] of Object.entries(VIEWS)) {
+  test(`the ${name} view is shared as a picture with its time and credit`, async ({ page }) => {
+    const shares = await watchShares(page);
+    await seedRecord(page, 'places', [savedCity()]);
+    await page.goto(`${site.url}/app/${await path()}`);
+    await expect(screen(page)).toContainText(ready);
+    if (name === 'map' || name === 'typhoon')
+      await expect(mapOn(page)).toHaveAttribute('data-picture', /png/);
+    await tapShare(page);
+    await expect.poll(() => shares.length, { timeout: 60_000 }).toBe(1);
+
+    const [{ text, png }] = shares;
+    for (const words of [FULL_TIME, says, /Demo data/]) {
+      expect(text).toMatch(words);
+      await expect(page.getByRole('dialog')).toContainText(words);
+    }
+    const picture = Buffer.from(png, 'base64');
+    expect((await sharp(picture).stats()).entropy).toBeGreaterThan(1);
+    if (process.env.SCREENSHOTS)
+      writeFileSync(`${process.env.SCREENSHOTS}/shared-${name}.png`, picture);
+    await screenshot(page, `share-sheet-${name}`);
+  });
+}
+
+const CAPTURE_FAULTS = {
+  fails: () => {
+    HTMLCanvasElement.prototype.toDataURL = () => {
+      throw new Error('no capture');
+    };
+  },
+  'comes back blank': () => {
+    const blank = document.createElement('canvas').toDataURL();
+    HTMLCanvasElement.prototype.toDataURL = () => blank;
+  },
+};
+
+for (const [name, fault] of Object.entries(CAPTURE_FAULTS)) {
+  test(`acceptance check 11: a capture that ${name} says so, and offers a text share`, async ({
+    page,
+  }) => {
+    const shares = await watchShares(page);
+    await page.goto(site.url);
+    await expect(page.getByTestId('time-chip')).toContainText('min ago');
+    await page.evaluate(fault);
+    await tapShare(page);
+    await expect(page.getByText("Couldn't capture view")).toBeVisible({ timeout: 60_000 });
+    await screenshot(page, 'share-failed');
+    await page.getByRole('button', { name: 'Share as text' }).click();
+    await expect.poll(() => shares).toEqual([{ text: expect.stringMatching(FULL_TIME) }]);
+  });
+}
