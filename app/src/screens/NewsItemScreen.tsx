@@ -8,7 +8,6 @@ import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
 import { NewsText } from '@/components/news/NewsText';
-import { ShareButton } from '@/components/share/ShareButton';
 import type { ScreenProps } from '@/navigators/routes';
 import { useNews } from '@/network/news';
 
@@ -38,18 +37,8 @@ export const NewsItemScreen = ({ route, navigation }: ScreenProps<'NewsItem'>): 
       <LoadingRows />
     );
 
-  const share = item && {
-    title: item.title,
-    lines: [item.body],
-    dataTimeMs: Date.parse(item.publishedAt),
-    credit: item.credit,
-  };
   return (
-    <Page
-      title={t('common:screen.NewsItem')}
-      dating={dating}
-      actions={share && <ShareButton subject={share} />}
-    >
+    <Page title={t('common:screen.NewsItem')} dating={dating}>
       <PageScroll onRefresh={refresh}>
         <Loaded resource={resource} unavailable={t('unavailable')}>
           {() => (item ? <NewsText item={item} /> : absence())}

@@ -10,6 +10,7 @@ export const news = wording(
     gone: 'This item is no longer in the list',
     seeAll: 'See the latest news',
     issued: 'Issued {{time}}',
+    shareText: 'Share text',
     source: 'Source: {{credit}}. Shown as issued, with tables written out as lines.',
   },
   {
@@ -21,6 +22,7 @@ export const news = wording(
     gone: 'Wala na ito sa listahan',
     seeAll: 'Tingnan ang pinakabagong balita',
     issued: 'Inilabas {{time}}',
+    shareText: 'Ibahagi ang teksto',
     source: 'Pinagkunan: {{credit}}. Hindi isinalin; ginawang mga linya ang mga talahanayan.',
   },
 );

@@ -1,11 +1,16 @@
 import type { NewsItem } from '@tfm/core/schemas/news';
+import ShareIcon from 'lucide-static/icons/share-2.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { MARGIN } from '@/assets/theme';
+import { ActionButton } from '@/components/common/ActionButton';
 import { ThemedText } from '@/components/common/ThemedText';
+import { reportShare } from '@/components/share/report-share';
+import { captionText, useCaption } from '@/components/share/use-caption';
+import { sharing } from '@/platform/share';
 import { useNowMs } from '@/store/clock';
 
 /** The agency sets its headings in capitals. */
@@ -17,6 +22,12 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
   const format = useFormat();
   const nowMs = useNowMs();
   const publishedMs = Date.parse(item.publishedAt);
+  const caption = useCaption({
+    title: item.title,
+    lines: [item.body],
+    dataTimeMs: publishedMs,
+    credit: item.credit,
+  });
   return (
     <View style={styles.text}>
       <View style={styles.head}>
@@ -25,6 +36,12 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
           {`${t('issued', { time: format.full(publishedMs) })} · ${format.age(nowMs - publishedMs)}`}
         </ThemedText>
       </View>
+      <ActionButton
+        icon={ShareIcon}
+        label={t('shareText')}
+        onPress={() => reportShare(sharing.text(captionText(caption)))}
+        style={styles.share}
+      />
       {item.body.split('\n\n').map((paragraph, index) => (
         <ThemedText key={index} selectable bold={isHeading(paragraph)}>
           {paragraph}
@@ -38,4 +55,5 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
 const styles = StyleSheet.create({
   text: { gap: 12, maxWidth: 720, padding: MARGIN.page },
   head: { gap: 4 },
+  share: { alignSelf: 'flex-start' },
 });

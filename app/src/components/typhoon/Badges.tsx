@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   large: { minWidth: 48, minHeight: 48, borderRadius: RADIUS.card },
   tag: {
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: RADIUS.control,
   },

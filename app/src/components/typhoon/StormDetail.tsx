@@ -32,7 +32,7 @@ export const StormDetail = ({ storm, dating, pictured }: Props): ReactElement =>
     <>
       <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
         <View style={styles.heading}>
-          <StormHeading storm={storm} />
+          <StormHeading storm={storm} withWind />
         </View>
         <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} />
         <StormFigures storm={storm} />

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
+    columnGap: 12,
     rowGap: 8,
     paddingHorizontal: MARGIN.page,
     paddingBottom: 12,

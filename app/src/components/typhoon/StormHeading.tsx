@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/assets/format';
 import { ThemedText } from '@/components/common/ThemedText';
 
 import { CategoryBadge, Tag } from './Badges';
@@ -13,11 +14,14 @@ import { useStormWords } from './use-storm-words';
 export const StormHeading = ({
   storm,
   trailing,
+  withWind,
 }: {
   storm: Typhoon;
   trailing?: ReactNode;
+  withWind?: boolean;
 }): ReactElement => {
   const { t } = useTranslation('typhoon');
+  const format = useFormat();
   const words = useStormWords();
   const level = highestSignal(storm);
   return (
@@ -35,6 +39,7 @@ export const StormHeading = ({
         {trailing}
       </View>
       <View style={styles.tags}>
+        {withWind && storm.maxWindKph !== null && <Tag text={format.wind(storm.maxWindKph)} />}
         <Tag text={words.side(storm)} urgent={storm.insidePar} />
         {level > 0 && <Tag text={t(level > 1 ? 'upToSignal' : 'signal', { level })} urgent />}
       </View>

@@ -53,8 +53,9 @@ export const namesOf = (storm: Storm): Names => {
 };
 
 /** Local names come round every four years, so the id has the year. */
-export const newStormId = ({ localName, intlName, issuedMs }: Bulletin): string => {
-  const name = localName ?? intlName ?? `unnamed-${phTime(issuedMs).format('MMDD-HH')}`;
+export const newStormId = ({ localName, intlName, issuedMs, centre }: Bulletin): string => {
+  const unnamed = `unnamed-${phTime(issuedMs).format('MMDD')}-${Math.round(centre?.lon ?? 0)}e`;
+  const name = localName ?? intlName ?? unnamed;
   const slug = name
     .normalize('NFD')
     .toLowerCase()
@@ -63,7 +64,7 @@ export const newStormId = ({ localName, intlName, issuedMs }: Bulletin): string 
 };
 
 /** A storm can dissolve and form again, or leave the PAR and come back, under the same name. */
-const NAME_HOLDS_MS = 21 * DAY_MS;
+export const NAME_HOLDS_MS = 21 * DAY_MS;
 const FOLLOWED_FOR_MS = 36 * HOUR_MS;
 /** Two storms' centres are never this close, and a weak one's may be moved this far. */
 const RELOCATION_KM = 250;

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { causeOf } from '../../cause';
 import type { FeedClient } from '../../feeds/client';
 import type { StormLedger } from '../../products/cyclones/ledger';
-import { isSameIssue } from '../../products/cyclones/storm';
+import { isSameIssue, NAME_HOLDS_MS } from '../../products/cyclones/storm';
 import type { Services } from '../../services';
 import type { Source } from '../source';
 import { type Bulletin, FILE_HOSTS, SITE, SITE_HOSTS } from './bulletin';
@@ -38,7 +38,7 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: StormLedger
       const bulletin = await readPdf(feed, url, once);
       const names = [bulletin.localName, bulletin.intlName];
       // A file of the same name can be left from the storm of four years ago.
-      const weeksApart = Math.abs(bulletin.issuedMs - shown.issuedMs) > 21 * 24 * HOUR_MS;
+      const weeksApart = Math.abs(bulletin.issuedMs - shown.issuedMs) > NAME_HOLDS_MS;
       if (!names.includes(shown.localName) || weeksApart)
         throw new Error('it is for another storm');
       ledger.record('pdf', bulletin);

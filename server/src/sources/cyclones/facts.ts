@@ -10,26 +10,28 @@ const WESTERN_PACIFIC: Bounds = { north: 60, south: 0, east: 180, west: 95 };
 export const plausible = (position: Position): Position | null =>
   isWithin(WESTERN_PACIFIC, position) ? position : null;
 
-const DEGREES = String.raw`(\d{1,3}(?:[.,] ?\d{0,2})?)\s*[°º˚⁰o0]?\s*`;
-const COORDINATES = new RegExp(
-  String.raw`${DEGREES}N?\s*[,;\s]\s*${DEGREES}E\b|${DEGREES}N\s*,?\s*${DEGREES}`,
-);
+/** Two figures with only degree signs and compass letters between; `1,175 km` is not a pair. */
+const COORDINATES =
+  /(?<![\d.,])(\d{1,2}(?:[.,] ?\d{1,2}|\.)?)((?:[\s°º˚⁰oNE,;/]){1,8})(\d{2,3}(?:[.,] ?\d{1,2})?)/g;
 
-/** `(13.8°N, 126.0°E)` or `(22.2 °N, 132. °E )`; one of the two letters may be missing. */
-export const readCoordinates = (text: string): Position | null => {
-  const [lat, lon] = (COORDINATES.exec(text) ?? [])
-    .slice(1)
-    .filter(Boolean)
-    .map((degrees) => Number(degrees.replace(',', '.').replace(' ', '')));
-  return lon === undefined ? null : plausible({ lat, lon });
-};
+export const degreesOf = (text: string): number => Number(text.replace(',', '.').replace(' ', ''));
+
+/** `(13.8°N, 126.0°E)` or `(22.2 °N, 132. °E )`; a sign or a letter may be missing or wrong. */
+export const readCoordinates = (text: string): Position | null =>
+  [...text.matchAll(COORDINATES)]
+    .filter(([, lat, between]) => lat.includes('.') || /[^\s,]/.test(between))
+    .flatMap(([, lat, , lon]) => plausible({ lat: degreesOf(lat), lon: degreesOf(lon) }) ?? [])
+    .at(0) ?? null;
 
 const PLACE_BEGINS =
   /\d[\d,]*\s*km\b|\b(?:over|in the vicinity|off the coast|along|near|in the coastal)\b/i;
 
 /** The place in a "The center of … was estimated …" sentence, without its coordinates. */
 export const readLocation = (sentence: string): string | null => {
-  const estimate = sentence.replace(/^.*?\b(?:estimated|located)\b/i, '');
+  const estimate = sentence.replace(
+    /^.*?\b(?:estimated|located)\b|(?:Intensity\W*)?Maximum sustained.*/gi,
+    '',
+  );
   const start = estimate.search(PLACE_BEGINS);
   if (start < 0) return null;
   const place = squeeze(

@@ -2,14 +2,18 @@ import { CATEGORIES, isCategory } from '@tfm/core/cyclones/category';
 import type { ForecastRow } from '@tfm/core/schemas/typhoons';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
-import { plausible } from './facts';
+import { degreesOf, plausible } from './facts';
 import { mendLeads, type PrintedLead, readDateTimeMs } from './printed-times';
 
 export type PrintedRow = PrintedLead & Omit<ForecastRow, 'time'>;
 
 const ROW_START = /(\d{1,3})\s*\p{Pd}?\s*(?:Hours?|Hrs?)\s*Forecast/iu;
 const DEGREES = String.raw`(\d{1,3}(?:[.,]\d{1,2}|\.)?)\s*°?`;
-const POSITION = new RegExp(String.raw`(?<![\d:.,])${DEGREES}N?\s+${DEGREES}(?:E\b)?(?=\s|$)`, 'g');
+/** It looks ahead, so that a figure before the latitude cannot use it up. */
+const POSITION = new RegExp(
+  String.raw`(?<![\d:.,])(?=(${DEGREES}N?\s+${DEGREES}(?:E\b)?)(?:\s|$))`,
+  'g',
+);
 const INTENSITY = new RegExp(
   String.raw`\s(?:(\d{2,3})\s+|[\p{Pd}\s]*|<\s*\d+\s+)(${CATEGORIES.join('|')}|Low|Remnant\s*Low|REMNANT\s*LOW)(?=\s|$)`,
   'u',
@@ -19,20 +23,18 @@ const OTHER_INTENSITY = /\s(?:(\d{2,3})|\p{Pd})\s+(?:\p{Pd}|[A-Z]{2,4})(?=\s|$)/
 const LONGEST_ROW = 400;
 const LONGEST_LEAD_MS = 7 * 24 * HOUR_MS;
 
-const degreesOf = (text: string): number => Number(text.replace(',', '.'));
-
 const readRow = (lead: string, text: string): PrintedRow => {
-  const match = [...text.matchAll(POSITION)].find(([, lat, lon]) =>
+  const match = [...text.matchAll(POSITION)].find(([, , lat, lon]) =>
     plausible({ lat: degreesOf(lat), lon: degreesOf(lon) }),
   );
-  const rest = match ? text.slice(match.index + match[0].length) : text.replace(/^.*?\d{4}/, '');
+  const rest = match ? text.slice(match.index + match[1].length) : text.replace(/^.*?\d{4}/, '');
   const intensity = INTENSITY.exec(rest) ?? OTHER_INTENSITY.exec(rest);
   const category = intensity?.[2]?.toUpperCase().slice(-3) ?? '';
   return {
     leadH: Number(lead),
     timeMs: readDateTimeMs(text),
-    lat: match ? degreesOf(match[1]) : null,
-    lon: match ? degreesOf(match[2]) : null,
+    lat: match ? degreesOf(match[2]) : null,
+    lon: match ? degreesOf(match[3]) : null,
     location: rest.slice(0, intensity?.index).trim(),
     category: isCategory(category) ? category : null,
     windKph: intensity?.[1] ? Number(intensity[1]) : null,

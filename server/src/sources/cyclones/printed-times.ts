@@ -48,6 +48,7 @@ export const centreTimeBefore = (issuedMs: number, text: string): number => {
 /** Leads count from this long before issue. */
 export const LEAD_START_MS = 3 * HOUR_MS;
 const SLACK_MS = 6 * HOUR_MS;
+const HALF_DAY_MS = DAY_MS / 2;
 
 export interface PrintedLead {
   leadH: number;
@@ -81,10 +82,11 @@ export const trueIssueMs = (
 
   const { startMs, votes } = commonStart(rows);
   if (votes === 0) return madeAround(printedMs + DAY_MS) ? printedMs + DAY_MS : printedMs;
-  const days = Math.round((startMs + LEAD_START_MS - printedMs) / DAY_MS);
-  const impliedMs = printedMs + days * DAY_MS;
-  const fits = Math.abs(startMs + LEAD_START_MS - impliedMs) <= SLACK_MS;
-  return fits && (votes > 1 || days === 1 || madeAround(impliedMs)) ? impliedMs : printedMs;
+  // In half days, since AM and PM can be mixed up too.
+  const slipMs = HALF_DAY_MS * Math.round((startMs + LEAD_START_MS - printedMs) / HALF_DAY_MS);
+  const proven =
+    madeAround(printedMs + slipMs) || slipMs === DAY_MS || (votes > 1 && slipMs % DAY_MS === 0);
+  return proven ? printedMs + slipMs : printedMs;
 };
 
 /**
@@ -96,16 +98,19 @@ export const mendLeads = (
   rows: readonly PrintedLead[],
 ): { leadH: number; timeMs: number }[] => {
   const usualMs = issuedMs - LEAD_START_MS;
-  const common = commonStart(rows).startMs;
-  const startMs = Math.abs(common - usualMs) <= SLACK_MS ? common : usualMs;
+  const common = commonStart(rows);
+  const allowedMs = common.votes > 1 ? HALF_DAY_MS : SLACK_MS;
+  const startMs = Math.abs(common.startMs - usualMs) <= allowedMs ? common.startMs : usualMs;
   return rows.map(({ leadH, timeMs }, index) => {
     const dueMs = startMs + leadH * HOUR_MS;
     if (timeMs === null) return { leadH, timeMs: dueMs };
     if (Math.abs(timeMs - dueMs) <= SLACK_MS) return { leadH, timeMs };
-    const inOrder =
-      leadH > (rows[index - 1]?.leadH ?? 0) && leadH < (rows[index + 1]?.leadH ?? 121);
-    return inOrder
-      ? { leadH, timeMs: dueMs }
-      : { leadH: Math.round((timeMs - startMs) / HOUR_MS), timeMs };
+    const [before, after] = [rows[index - 1], rows[index + 1]];
+    const leadInOrder = leadH > (before?.leadH ?? 0) && leadH < (after?.leadH ?? Infinity);
+    const timeInOrder =
+      timeMs > (before?.timeMs ?? issuedMs) && timeMs < (after?.timeMs ?? Infinity);
+    return timeInOrder && !leadInOrder
+      ? { leadH: Math.round((timeMs - startMs) / HOUR_MS), timeMs }
+      : { leadH, timeMs: dueMs };
   });
 };

@@ -16,12 +16,14 @@ const TITLE = /^(?:TROPICAL\s*CYCLONE|SEVERE\s*WEATHER)\s*(BULLETIN|ADVISORY)\s*
 const ISSUED = /^Issued\s*(at|on|:)/i;
 const VALIDITY = /^\(?Valid\s*(for|until)/i;
 const FOOTER = /^Prepared\s*by/i;
-const PAGE_NUMBER = /^Page\s*\d+\s*of\s*\d+$|^\d\d$/i;
+const PAGE_NUMBER = /^Page\s*\d+\s*of\s*\d+$/i;
+/** In points from the bottom: the footer begins below this. */
+const FOOT_HEIGHT = 250;
 /** The header is within this many lines of type below the title. */
 const HEADER_LINES = 8;
 
 const HEADINGS = {
-  centre: /^Location\s*of\s*(the\s*)?(Cent|Eye)/i,
+  centre: /^(?:Location|LOCATION)\s*(?:(?:of|OF)\s*\w|\(|:)/,
   strength: /^(Intensity|Strength)\s*:?$|^Extent\s*of\s*Tropical/i,
   movement: /^(Present\s*)?Movement\s*:?$/i,
   forecast: /^TRACK\s*AND\s*INTENSITY\s*FORECAST|^\d+\W*Hour\s*Forecast/,
@@ -42,17 +44,14 @@ const bodyOf = (lines: PdfLine[]): PdfLine[] =>
         (ISSUED.test(text) || VALIDITY.test(text)),
     );
     const top = Math.min(...header.map(({ y, size }) => y - size / 2));
-    const footer = onPage.find(({ text }) => FOOTER.test(text));
+    const footer = onPage.find(({ text, y }) => y < FOOT_HEIGHT && FOOTER.test(text));
     const bottom = footer ? footer.y + footer.size / 2 : 0;
-    return onPage.filter(
-      ({ y, text, x }) =>
-        y < top && y > bottom && !(PAGE_NUMBER.test(text) && isAtFoot(text, x, y)),
-    );
+    // In some files stray characters are left under the page number.
+    const numbered = onPage.find(({ text }) => PAGE_NUMBER.test(text));
+    const isNumbering = ({ x, y }: PdfLine): boolean =>
+      numbered !== undefined && x >= numbered.x && y <= numbered.y;
+    return onPage.filter((line) => line.y < top && line.y > bottom && !isNumbering(line));
   });
-
-/** A stray figure can be left beside the page number; inside a table, the same text is data. */
-const isAtFoot = (text: string, x: number, y: number): boolean =>
-  text.length > 2 || (x > 500 && y < 110);
 
 const sectionsOf = (body: PdfLine[]): Record<Section, PdfLine[]> => {
   const sections: Record<Section, PdfLine[]> = {
@@ -104,11 +103,12 @@ const readHeader = (
   return {
     kind: /ADVISORY/i.test(title.text) ? 'advisory' : 'bulletin',
     number,
-    nameLine: rest.slice(0, issuedAt)[0]?.text ?? '',
+    nameLine: joinLines(rest.slice(0, issuedAt)),
     printedMs,
   };
 };
 
+const CENTRE_OF = /\bcent(?:er|re) of (?:the eye of )?(.{3,60}?) was\b/i;
 const SAYS_FINAL =
   /\bthis\s+(?:is|will be|serves as)\s+the\s+(?:final|last|only)\s+(?:tropical\s+cyclone\s+)?(?:bulletin|advisory)/i;
 const SAYS_NEXT = /\bnext\s+(?:tropical\s+cyclone\s+)?(?:bulletin|advisory)\b.{0,50}/i;
@@ -126,7 +126,10 @@ export const readBulletinPdf = ({ runs, createdMs }: PdfText): Bulletin => {
   const centreText = joinLines(sections.centre);
   const position = readCoordinates(centreText);
   const strength = readStrength(joinLines([...sections.centre, ...sections.strength]));
-  const { category, ...names } = readNameLine(nameLine, kind);
+  const { category, ...names } = readNameLine(
+    nameLine || CENTRE_OF.exec(centreText)?.[1] || '',
+    kind,
+  );
 
   // Text boxes are drawn after the text that flows round them, so prose goes by place on the page.
   const prose = paragraphsOf(sections.prose.toSorted((a, b) => a.page - b.page || b.y - a.y));

@@ -4,10 +4,12 @@ import { joinLines, linesOf, middleOf, type PdfLine, type PdfRun } from '../../f
 import { isBlankArea } from './facts';
 
 const ISLAND_GROUPS = ['Luzon', 'Visayas', 'Mindanao'];
-const HEADER_ROW = /^(TCWS|Wind Signal|Signal).{0,12}Luzon.*Visayas.*Mindanao/i;
+const HEADER_ROW = /^.{0,20}Luzon\s*Visayas\s*Mindanao$/i;
 const FOOTNOTE = /^(Warning lead|Range of wind|Potential impact)/i;
 const NO_SIGNAL = /\bno\b.{0,40}\bsignals?\b|\b(lifted|none)\b/i;
+/** In points. */
 const CELL_PADDING = 5.4;
+const USUAL_LABEL_WIDTH = 64;
 /** Headings in neighbouring columns are at least this many type sizes apart. */
 const HEADING_GAP = 1;
 
@@ -22,10 +24,11 @@ const columnEdges = (header: PdfLine, below: PdfLine[], pageMargin: number): num
   );
   if (!luzon || !visayas) return null;
   const footnote = below.find(({ text, page }) => page === header.page && FOOTNOTE.test(text));
-  const first =
-    footnote && footnote.x > headings[0].right
-      ? footnote.x - CELL_PADDING
-      : 2 * middleOf(headings[0]) - pageMargin;
+  const [label] = headings.filter(({ x }) => x < luzon.x);
+  const mirrored = label ? 2 * middleOf(label) - pageMargin : pageMargin + USUAL_LABEL_WIDTH;
+  const indented =
+    footnote && footnote.x > pageMargin + USUAL_LABEL_WIDTH / 2 && footnote.x < luzon.x;
+  const first = indented ? footnote.x - CELL_PADDING : mirrored;
   const second = 2 * middleOf(luzon) - first;
   return [first, second, 2 * middleOf(visayas) - second];
 };

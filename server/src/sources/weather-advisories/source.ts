@@ -23,10 +23,13 @@ export const weatherAdvisorySource = (services: Services, news: NewsStore): Sour
   const { workers, clock } = services;
   const taken = openDocument<string[]>(services, 'weather-advisory-files');
 
-  const take = async (feed: FeedClient, { url }: ListedFile): Promise<void> => {
+  const take = async (feed: FeedClient, { url, listedMs }: ListedFile): Promise<void> => {
     const bytes = await feed.get({ url, maxBytes: MAX_PDF_BYTES, once: true });
     const advisory = await workers.run('cyclones', 'weatherAdvisoryPdf', bytes);
-    if (advisory) news.put(weatherAdvisoryNews(advisory));
+    if (!advisory) return;
+    // A date misprinted far ahead would pin the item to the top of News.
+    const issuedMs = advisory.issuedMs > listedMs + DAY_MS ? listedMs : advisory.issuedMs;
+    news.put(weatherAdvisoryNews({ ...advisory, issuedMs }));
   };
 
   return {

@@ -11,6 +11,7 @@ export const ISSUE_GAP_MS = 6 * HOUR_MS;
 /** Issues come at 05, 11, 17 and 23 h Philippine time. */
 const ISSUE_OFFSET_MS = 3 * HOUR_MS;
 const LEADS_H = [12, 24, 36, 48, 60, 72, 96, 120];
+const SIGNAL_HOURS = [0, 5, 10, 15, 20, 25, 30];
 
 export interface Fix extends Position {
   timeMs: number;
@@ -73,6 +74,9 @@ export const issuesOf = (world: World, storm: Storm): Issue[] => {
       const fix = fixAt(world, storm, issuedMs + (leadH - 3) * HOUR_MS);
       return fix ? [{ ...fix, leadH }] : [];
     });
+    const ahead = SIGNAL_HOURS.flatMap(
+      (hour) => stormAt(world, storm, issuedMs + hour * HOUR_MS) ?? [],
+    );
     counts[kind] += 1;
     issues.push({
       kind,
@@ -87,7 +91,7 @@ export const issuesOf = (world: World, storm: Storm): Issue[] => {
       windRadiusKm: 10 * Math.round(18 + centre.windKph / 5),
       movement: movementOf(centre, forecast[0]),
       forecast,
-      signals: kind === 'bulletin' && !final ? signalsFor([centre, ...forecast.slice(0, 3)]) : [],
+      signals: kind === 'bulletin' && !final ? signalsFor(ahead) : [],
     });
   }
   return issues;

@@ -1,0 +1,136 @@
+import { typhoonSchema } from '@tfm/core/schemas/typhoons';
+import {
+  advisoryPage,
+  bulletinPage,
+  pageAround,
+} from '@tfm/stand-in/agencies/cyclones/bulletin-page';
+import { bulletinPdf as writePdf } from '@tfm/stand-in/agencies/cyclones/bulletin-pdf';
+import { issuesOf } from '@tfm/stand-in/agencies/cyclones/issues';
+import { trackFile } from '@tfm/stand-in/agencies/cyclones/track-file';
+import {
+  advisoryListing,
+  weatherAdvisoryPdf as writeAdvisory,
+} from '@tfm/stand-in/agencies/cyclones/weather-advisories';
+import { LUZON_TYPHOON } from '@tfm/stand-in/world';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { expectSurvivesMutations } from '../../../../tests/support/mutations';
+import { extractPdfText } from '../../formats/pdf/extract';
+import { toTyphoon } from '../../products/cyclones/typhoon';
+import { bulletinPdf, weatherAdvisoryPdf } from '../../workers/tasks/cyclones';
+import { readAdvisoryListing } from '../weather-advisories/read-listing';
+import type { Bulletin } from './bulletin';
+import { readAdvisoryPage } from './read-advisory-page';
+import { readBulletinPage } from './read-bulletin-page';
+import { readBulletinPdf } from './read-bulletin-pdf';
+import { readTrackFile } from './read-track-file';
+
+const world = { startMs: Date.parse('2026-11-15T14:25:00+08:00'), storms: [LUZON_TYPHOON] };
+const issues = issuesOf(world, LUZON_TYPHOON).filter(({ issuedMs }) => issuedMs < world.startMs);
+const bulletins = issues.filter(({ kind }) => kind === 'bulletin');
+const newest = bulletins.at(-1)!;
+const page = bulletinPage([bulletins]);
+const track = trackFile(world, [{ storm: LUZON_TYPHOON, issues }]);
+
+const expectServable = (pdf: Bulletin) =>
+  expect(
+    typhoonSchema.safeParse(toTyphoon({ id: 'id', issues: [{ pdf }], delistedMs: {} })).error,
+  ).toBeUndefined();
+
+describe('the bulletin page', () => {
+  const read = (text: string) => readBulletinPage(Buffer.from(text));
+
+  it('says what the PDF says, and takes no signal from the prose', async () => {
+    const [{ bulletin }] = read(page);
+    const { number, issuedMs, nextIssueMs, centre, signals, location, headline } =
+      await bulletinPdf(await writePdf(newest));
+    expect(bulletin).toMatchObject({
+      number,
+      issuedMs,
+      nextIssueMs,
+      centre,
+      signals,
+      location,
+      headline,
+    });
+    expect(signals?.map(({ level }) => level)).toEqual([4, 3, 2, 1]);
+  });
+
+  it('is never "no storm" unless it says so', () => {
+    expect(read(bulletinPage([]))).toEqual([]);
+    expect(() => read(pageAround(''))).toThrow(/neither shows a storm/);
+    expect(() => read('<h3>No Active Tropical Cyclone within the PAR</h3>')).toThrow(/not the/);
+    expect(() => read(page.replace('<ul>', '<a href="#tcwb-2"></a><ul>'))).toThrow(
+      /names 2 storms/,
+    );
+  });
+
+  it('gives unknown signals, not none, when their table changes', () => {
+    expect(read(page.replaceAll('signalno', 'level'))[0].bulletin.signals).toBeNull();
+  });
+
+  it("mends an issue that kept the day before's date", () => {
+    const slipped = page.replace('am, 15 November', 'am, 14 November');
+    expect(read(slipped)[0].bulletin.issuedMs).toBe(newest.issuedMs);
+  });
+});
+
+it('reads storms from the track file with or without EOF between, in Philippine time', () => {
+  const rows =
+    'ISA{}\r\nTD,2026-09-05,08:00,10,135.3,0\r\nbroken\r\nTS,2026-09-05,20:00,11,133,60\r\n';
+  for (const between of ['', 'EOF\n']) {
+    expect(
+      readTrackFile(Buffer.from(`${rows}${between}{One}\nLPA,2026-09-05,08:00,9,120,0`)),
+    ).toMatchObject([
+      {
+        localName: 'ISA',
+        intlName: null,
+        past: [{ timeMs: Date.parse('2026-09-05T00:00Z'), lat: 10 }],
+        forecast: [{ category: 'TS' }],
+      },
+      { localName: null, intlName: 'ONE' },
+    ]);
+  }
+});
+
+describe('damaged files', { timeout: 120_000 }, () => {
+  it.each([
+    [
+      'bulletin page',
+      page,
+      (bytes: Buffer) => readBulletinPage(bytes).map((s) => expectServable(s.bulletin)),
+    ],
+    ['advisory page', advisoryPage(['/tcadvisory.pdf']), readAdvisoryPage],
+    ['track file', track, readTrackFile],
+    ['advisory listing', advisoryListing(bulletins), readAdvisoryListing],
+  ])('%s', (_name, text, read) => expectSurvivesMutations(Buffer.from(text), read));
+
+  it('bulletin PDF', async () =>
+    expectSurvivesMutations(
+      await writePdf(newest),
+      async (bytes) => expectServable(await bulletinPdf(bytes)),
+      80,
+    ));
+
+  it('weather advisory PDF', async () =>
+    expectSurvivesMutations(await writeAdvisory(newest, 3), weatherAdvisoryPdf, 80));
+
+  // A PDF's text is compressed, so damage to its bytes seldom reaches the reader of the text.
+  it('bulletin text with pieces missing', async () => {
+    const { runs, createdMs } = await extractPdfText(await writePdf(newest));
+    const HEADER_RUNS = 3;
+    const kept = fc.subarray(runs.slice(HEADER_RUNS), { minLength: runs.length - 30 });
+    fc.assert(
+      fc.property(kept, (rest) => {
+        const text = { runs: [...runs.slice(0, HEADER_RUNS), ...rest], createdMs };
+        if (rest.some((run) => run.text.startsWith('Location of'))) {
+          expectServable(readBulletinPdf(text));
+        } else {
+          expect(() => readBulletinPdf(text)).toThrow(/does not locate/);
+        }
+      }),
+      { seed: 20261115, numRuns: 200 },
+    );
+  });
+});
