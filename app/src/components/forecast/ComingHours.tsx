@@ -1,6 +1,6 @@
 import { isWet, rainProspect } from '@tfm/core/forecast/rain-class';
 import { slotSky } from '@tfm/core/forecast/sky';
-import { SLOTS_A_DAY, slotsAhead } from '@tfm/core/forecast/timeline';
+import { SLOTS_A_DAY, slotsAhead, startMsOf } from '@tfm/core/forecast/timeline';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,12 +10,18 @@ import { RADIUS } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 
 import { Chance } from './Chance';
-import { chanceText, slotSentence, slotTime } from './row-words';
+import { chanceText, slotSentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
 import { useSpeaker } from './use-speaker';
 
+interface Props {
+  forecast: Forecast;
+  /** A station's reading is shown as the present, so no slot is also called "now". */
+  measured: boolean;
+}
+
 /** The next 24 hours, sideways. Slots with rain are lit, so that a spell shows as one shape. */
-export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement => {
+export const ComingHours = ({ forecast, measured }: Props): ReactElement => {
   const speaker = useSpeaker();
   const { t, format, nowMs } = speaker;
   const slots = slotsAhead(forecast.slots, nowMs).slice(0, SLOTS_A_DAY + 1);
@@ -29,6 +35,7 @@ export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement 
       <View role="list" aria-label={t('now.hours')} style={styles.hours}>
         {slots.map((slot) => {
           const likely = rainProspect(slot) === 'likely';
+          const isNow = !measured && startMsOf(slot) <= nowMs;
           return (
             <View
               key={slot.start}
@@ -38,7 +45,7 @@ export const ComingHours = ({ forecast }: { forecast: Forecast }): ReactElement 
               style={[styles.slot, isWet(slot) && styles.wet]}
             >
               <ThemedText variant="caption" color="white">
-                {slotTime(slot, speaker)}
+                {isNow ? t('now.label') : format.hour(startMsOf(slot))}
               </ThemedText>
               <SkySymbol {...slotSky(slot, forecast.place)} size={36} onBackdrop />
               <ThemedText color="white">{format.temperature(slot.tempC)}</ThemedText>

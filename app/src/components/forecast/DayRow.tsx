@@ -18,6 +18,8 @@ import { SkySymbol } from './SkySymbol';
 import { useIsCramped } from './use-is-cramped';
 import { useSpeaker } from './use-speaker';
 
+const CHEVRON_NEEDS_WIDTH = 350;
+
 interface Props {
   day: DayAhead;
   place: Position;
@@ -29,6 +31,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
   const { t, format } = speaker;
   const { colors } = useTheme();
   const cramped = useIsCramped();
+  const chevron = !useIsCramped(CHEVRON_NEEDS_WIDTH);
   const rainClass = dayRainClass(day.rainMm);
   return (
     <SentenceButton
@@ -61,7 +64,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
           </View>
           <RainStrip slots={slotsByPlace(day)} />
         </View>
-        {!cramped && <Glyph icon={ChevronIcon} size={16} />}
+        {chevron && <Glyph icon={ChevronIcon} size={16} />}
       </View>
       {(rainClass || day.partial) && (
         <View style={styles.notes}>
@@ -71,7 +74,11 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
               variant="small"
               color="error"
               bold
-              style={[styles.warning, !cramped && styles.underStrip]}
+              style={[
+                styles.warning,
+                !cramped && styles.underStrip,
+                chevron && styles.besideChevron,
+              ]}
             >
               {t(`dayRain.${rainClass}`)}
             </ThemedText>
@@ -104,5 +111,6 @@ const styles = StyleSheet.create({
     marginTop: 4,
   },
   warning: { flexShrink: 1 },
-  underStrip: { marginLeft: 'auto', marginRight: 22 },
+  underStrip: { marginLeft: 'auto' },
+  besideChevron: { marginRight: 22 },
 });

@@ -17,7 +17,7 @@ import { useSpeaker } from './use-speaker';
 
 const HEADING_HEIGHT = 56;
 /** A stub of a day that is narrower than this has no room for its name. */
-const NAMED_FROM_WIDTH = 26;
+const NAMED_FROM_WIDTH = 22;
 
 interface Props {
   days: DayAhead[];
@@ -60,7 +60,7 @@ export const ForecastChart = ({ days, place, onOpenDay }: Props): ReactElement =
                   <ThemedText variant="small" color="ink" bold maxScale={1.1}>
                     {format.shortWeekday(day.midnightMs)}
                   </ThemedText>
-                  <SkySymbol {...daySky(day.slots, place)} size={26} />
+                  <SkySymbol {...daySky(day.slots, place)} size={24} />
                 </>
               )}
             </Tappable>

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 12,
+    columnGap: 8,
     rowGap: 6,
   },
   figure: { flexShrink: 1 },

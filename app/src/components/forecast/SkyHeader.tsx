@@ -84,7 +84,7 @@ export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactEl
         </View>
         {conditions && (
           <View style={styles.band}>
-            <ComingHours forecast={forecast} />
+            <ComingHours forecast={forecast} measured={conditions.station !== null} />
             <NowFigures conditions={conditions} />
           </View>
         )}

@@ -18,9 +18,6 @@ export const aloud = (figure: string): string => (figure === DASH ? i18next.t('n
 export const chanceText = (chancePct: number | null, { format }: Speaker): string =>
   format.percent(chancePct === null ? null : shownChancePct(chancePct));
 
-export const slotTime = (slot: Slot, { t, format, nowMs }: Speaker): string =>
-  startMsOf(slot) <= nowMs ? t('now.label') : format.hour(startMsOf(slot));
-
 /** `Today` or `Wed` */
 export const shortDayName = (dayMs: number, { t, format, nowMs }: Speaker): string =>
   phDate(dayMs) === phDate(nowMs) ? t('days.today') : format.shortWeekday(dayMs);

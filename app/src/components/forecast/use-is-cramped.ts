@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { device } from '@/platform/device';
 
-const ROW_NEEDS_WIDTH = 300;
+const ROW_NEEDS_WIDTH = 310;
 
-/** Whether text is so large for the screen that a row of figures has to take two lines. */
-export const useIsCramped = (): boolean =>
-  useWindowDimensions().width / device.useTextScale() < ROW_NEEDS_WIDTH;
+/** Whether the screen, measured in the user's size of text, is too narrow for a row of figures. */
+export const useIsCramped = (neededWidth = ROW_NEEDS_WIDTH): boolean =>
+  useWindowDimensions().width / device.useTextScale() < neededWidth;
