@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
-import type { LayerDef } from '@tfm/core/schemas/layers';
+import { pixelAt } from '@tfm/core/geo/mercator';
+import type { Frame, LayerDef } from '@tfm/core/schemas/layers';
+import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import { HOUR_MS } from '@tfm/core/time';
 
 import { expect, screenshot, seedRecord, startSite, test } from '../support/browser';
-import { drawnMap, expectShown, inPicker, legend, mapOn, openMap, timeChip } from '../support/map';
+import {
+  drawnMap,
+  expectShown,
+  inPicker,
+  legend,
+  mapOn,
+  openMap,
+  ruler,
+  seedLayers,
+  timeChip,
+} from '../support/map';
 import type { Stack } from '../support/stack';
 
 const GROUPS = {
@@ -80,3 +93,47 @@ for (const [group, title] of Object.entries(GROUPS)) {
     }
   });
 }
+
+test('a tap on the track opens the storm', async ({ page }) => {
+  const [storm]: Typhoon[] = await site.json('/typhoons');
+  await openMap(page, site.url);
+  await expect(mapOn(page).getByRole('button', { name: storm.localName! }).first()).toBeVisible();
+  // On the past track, well clear of the storm's own marker.
+  const point = storm.track.findLast(({ lon, forecast }) => !forecast && lon > 128.5)!;
+  const { bounds } = await drawnMap(page);
+  const box = (await mapOn(page).boundingBox())!;
+  const { x, y } = pixelAt({ bounds, ...box }, point);
+  await page.mouse.click(box.x + x, box.y + y + 6);
+  await expect(page).toHaveURL(/typhoon/);
+});
+
+test("a storm's close-up follows its frames, and says so when there is none", async ({ page }) => {
+  const closeUp = defs.find(({ typhoonId }) => typhoonId)!;
+  const frames: Frame[] = await site.json(`/layers/${closeUp.id}/frames`);
+  await openMap(page, `${site.url}/app/hazards/typhoon`);
+  await expectShown(page, frames.at(-1)!);
+  await ruler(page).press('Home');
+  await expectShown(page, frames[0]);
+  await expect
+    .poll(async () => (await drawnMap(page)).bounds.west)
+    .toBeCloseTo(frames[0].bounds.west, 1);
+
+  await page.route('**/layers', async (route) =>
+    route.fulfill({
+      response: await route.fetch({ headers: {} }),
+      json: defs.filter((def) => def !== closeUp),
+    }),
+  );
+  await page.reload();
+  await expect(page.getByText('No satellite close-up of this storm')).toBeVisible();
+});
+
+test('markers with no picture are dated, and turn Stale by themselves', async ({ page }) => {
+  await page.clock.install();
+  await seedLayers(page, ['stream-gauges', 'sensors']);
+  await openMap(page, site.url);
+  const chip = page.getByTestId('shapes-time-chip');
+  await expect(chip).toHaveText(/^Lines and markers\d+:\d\d PM · \d+ min ago$/);
+  await page.clock.fastForward(3 * HOUR_MS);
+  await expect(chip).toContainText('Stale · 3 h ago');
+});

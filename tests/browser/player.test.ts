@@ -218,13 +218,17 @@ test('offline, it shows what it holds, under any settings and for either satelli
 
 test('a refresh fetches only the new frame, and the still moves on to it', async ({ page }) => {
   await page.clock.install();
+  // Routing turns off the browser's HTTP cache, which does not follow the page's clock.
+  await page.route('**/layers/**', (route) => route.continue());
   await openStill(page);
   const downloads = watchDownloads(page);
   site.skip(10 * MINUTE_MS);
   await site.poll('himawari');
   const newest = (await listed())[5];
   expect(newest.url).not.toBe(frames[5].url);
-  await page.clock.fastForward(10 * MINUTE_MS);
+  // In two jumps, since timers that fall due in one jump fire out of order.
+  await page.clock.fastForward(5 * MINUTE_MS);
+  await page.clock.fastForward(5 * MINUTE_MS);
   await expectShown(page, newest);
   expect(downloads).toEqual([newest.url]);
 });

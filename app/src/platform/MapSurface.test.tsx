@@ -107,6 +107,12 @@ test('a new focus moves the map, and the map reports its zoom', () => {
   expect(onViewport.mock.lastCall[0].zoom).toBeCloseTo(7.98, 1);
 });
 
+test("the map keeps its maker's notices above the player, and frames its focus there", () => {
+  show({ padding: { ...BASE.padding, bottom: 280 } });
+  expect(handed('native-map').mapPadding.bottom).toBe(280);
+  expect(handed('native-map').initialRegion.latitudeDelta).toBeCloseTo(20);
+});
+
 test('the theme and the base map reach the map', async () => {
   show();
   expect(handed('native-map')).toMatchObject({ mapType: 'standard', customMapStyle: [] });

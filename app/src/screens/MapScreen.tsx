@@ -1,20 +1,18 @@
 import type { Padding } from '@tfm/core/map/camera';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMapColors } from '@/assets/map-theme';
-import { MARGIN, TOUCH_TARGET } from '@/assets/theme';
+import { MARGIN } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
 import { HomeSummary } from '@/components/forecast/HomeSummary';
 import { Floating, MAP_TEXT_SCALE } from '@/components/map/Floating';
-import { Legend } from '@/components/map/Legend';
 import { MAP_GAP, MapButtons } from '@/components/map/MapButtons';
 import { MapInfo } from '@/components/map/MapInfo';
+import { MapLabels } from '@/components/map/MapLabels';
 import { PlayerBar } from '@/components/map/PlayerBar';
-import { ProblemChip } from '@/components/map/ProblemChip';
 import type { MapViewport } from '@/components/map/shapes';
-import { TimeChip } from '@/components/map/TimeChip';
 import { useFocus } from '@/components/map/use-focus';
 import { useMapContent } from '@/components/map/use-map-content';
 import { ShareButton } from '@/components/share/ShareButton';
@@ -24,11 +22,9 @@ import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
 /** Clear of the time chip above, and of the legend and the player below. */
-const PADDING: Padding = { top: 48, right: MARGIN.map, bottom: 150, left: MARGIN.map };
-/** Below this, the legend gives its words back to the map. They stay in the info sheet. */
+const PADDING: Padding = { top: 48, right: MARGIN.map, bottom: 168, left: MARGIN.map };
 const ROOMY_HEIGHT = 360;
 const WIDEST_PLAYER = 560;
-const WIDEST_LEGEND = 264;
 
 export const MapScreen = (): ReactElement => {
   const { t } = useTranslation('map');
@@ -38,11 +34,11 @@ export const MapScreen = (): ReactElement => {
   const [playerHeight, setPlayerHeight] = useState(0);
   const [height, setHeight] = useState(Infinity);
   const cramped = height < ROOMY_HEIGHT * Math.min(device.useTextScale(), MAP_TEXT_SCALE);
-  const { name, def, player, shapes, dating, subject } = useMapContent(viewport);
+  const content = useMapContent(viewport);
+  const { def, player, shapes, dating, subject } = content;
   const { frames, shown } = player;
   const { focus, showAll } = useFocus(def, frames.resting, viewport);
   const hasPlayer = def?.animated === true && (shown !== null || !frames.unavailable);
-  const bottom = hasPlayer ? playerHeight + MAP_GAP : 0;
 
   return (
     <Page dating={dating}>
@@ -72,26 +68,11 @@ export const MapScreen = (): ReactElement => {
             onPictureFailed={frames.skip}
             onViewport={setViewport}
           />
-          <View style={[styles.labels, { marginBottom: bottom }]}>
-            {name && <TimeChip name={name} def={def} player={player} />}
-            {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
-            {shapes.problems.length > 0 && (
-              <ScrollView
-                tabIndex={0}
-                style={styles.problems}
-                contentContainerStyle={styles.problemList}
-              >
-                {shapes.problems.map((text) => (
-                  <ProblemChip key={text} text={text} />
-                ))}
-              </ScrollView>
-            )}
-            {def && shown && (
-              <Floating style={styles.legend}>
-                <Legend def={def} bare={cramped} />
-              </Floating>
-            )}
-          </View>
+          <MapLabels
+            content={content}
+            bottom={hasPlayer ? playerHeight + MAP_GAP : 0}
+            cramped={cramped}
+          />
         </View>
 
         <View style={styles.controls}>
@@ -120,16 +101,6 @@ export const MapScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  labels: {
-    flex: 1,
-    gap: MAP_GAP,
-    padding: MARGIN.map,
-    paddingRight: MARGIN.map + TOUCH_TARGET + MAP_GAP,
-    pointerEvents: 'box-none',
-  },
-  problems: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
-  problemList: { gap: MAP_GAP / 2 },
-  legend: { maxWidth: WIDEST_LEGEND, marginTop: 'auto', pointerEvents: 'none' },
   controls: { position: 'absolute', inset: MARGIN.map, gap: MAP_GAP, pointerEvents: 'box-none' },
 
   player: { maxWidth: WIDEST_PLAYER },

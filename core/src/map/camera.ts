@@ -59,6 +59,11 @@ export const boundsSeenBy = ({ lat, lon, zoom }: Camera, { width, height }: Size
   };
 };
 
+export const viewportOf = (camera: Camera, size: Size): { bounds: Bounds; zoom: number } => ({
+  bounds: boundsSeenBy(camera, size),
+  zoom: camera.zoom,
+});
+
 /** Where a position is drawn, from the map's top left corner. */
 export const pointOf = (
   camera: Camera,

@@ -10,17 +10,23 @@ const marker = (lon: number, optional = false) => ({
   optional,
 });
 
+const at = (zoom: number) => ({ zoom, bounds: { north: 25, south: 5, east: 135, west: 115 } });
+
 test('a caption moves off its neighbour, and returns when there is room', () => {
-  expect(placeCaptions([marker(121), marker(122)], 5)).toEqual(['left', 'right']);
-  expect(placeCaptions([marker(121), marker(122)], 8)).toEqual(['right', 'right']);
+  expect(placeCaptions([marker(121), marker(122)], at(5))).toEqual(['left', 'right']);
+  expect(placeCaptions([marker(121), marker(122)], at(8))).toEqual(['right', 'right']);
 });
 
 test('where no side is free, the later captions are dropped', () => {
-  const sides = placeCaptions(Array(6).fill(marker(121)), 5);
+  const sides = placeCaptions(Array(6).fill(marker(121)), at(5));
   expect(sides.slice(0, 2)).toEqual(['right', 'left']);
   expect(sides.slice(4)).toEqual([null, null]);
 });
 
 test("a town's name gives way to a marker's caption", () => {
-  expect(placeCaptions([marker(121), marker(122, true)], 5)).toEqual(['right', null]);
+  expect(placeCaptions([marker(121), marker(122, true)], at(5))).toEqual(['right', null]);
+});
+
+test('a caption is never cut off by the edge of the map', () => {
+  expect(placeCaptions([marker(134), marker(140)], at(5))).toEqual(['left', null]);
 });

@@ -1,5 +1,5 @@
 import { mercatorY } from '../geo/mercator';
-import type { Position } from '../geo/position';
+import type { Bounds, Position } from '../geo/position';
 import { pointsPerDegree } from './camera';
 
 export const CAPTION_SIDES = ['right', 'left', 'above', 'below'] as const;
@@ -34,10 +34,13 @@ export const captionOffset = (
   y: ({ right: 0, left: 0, above: -1, below: 1 }[side] * (size + height)) / 2,
 });
 
-/** The side on which each caption covers no marker and no earlier caption; null where none is free. */
+/**
+ * The side on which each caption is wholly in view, and covers no marker and no earlier caption.
+ * Null where none is free.
+ */
 export const placeCaptions = (
   markers: readonly Captioned[],
-  zoom: number,
+  { zoom, bounds }: { zoom: number; bounds: Bounds },
 ): (CaptionSide | null)[] => {
   const scale = pointsPerDegree(zoom);
   const bodies = markers.map<Box>(({ lat, lon, size }) => ({
@@ -47,7 +50,12 @@ export const placeCaptions = (
     height: size,
   }));
   const taken = bodies.filter((_, index) => !markers[index].optional);
-  const isFree = (box: Box): boolean => !taken.some((other) => overlap(box, other));
+  const inView = ({ x, y, width, height }: Box): boolean =>
+    x - width / 2 >= bounds.west * scale &&
+    x + width / 2 <= bounds.east * scale &&
+    y - height / 2 >= -mercatorY(bounds.north) * scale &&
+    y + height / 2 <= -mercatorY(bounds.south) * scale;
+  const isFree = (box: Box): boolean => inView(box) && !taken.some((other) => overlap(box, other));
   return markers.map(({ size, caption, optional }, index) => {
     const body = bodies[index];
     if (!caption || (optional && !isFree(body))) return null;

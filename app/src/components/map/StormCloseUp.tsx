@@ -18,7 +18,7 @@ import { MAP_GAP } from './MapButtons';
 import { mergeShapes } from './merge-shapes';
 import { PlayerBar } from './PlayerBar';
 import { ProblemChip } from './ProblemChip';
-import type { MapShapes } from './shapes';
+import type { MapMarker, MapShapes } from './shapes';
 import { TimeChip } from './TimeChip';
 import { useParShapes, usePlaceShapes } from './use-guide-shapes';
 import { usePlayer } from './use-player';
@@ -30,6 +30,10 @@ interface Props {
   /** The storm's track, and its marker at the time of the picture on screen. */
   shapesAt(frameTimeMs: number | null): MapShapes;
 }
+
+/** At this scale the cyclone symbol would hide the eye, which is what the picture is for. */
+const offTheEye = (marker: MapMarker): MapMarker =>
+  marker.form === 'storm' ? { ...marker, form: 'dot', size: 7, text: undefined } : marker;
 
 const CloseUpLoop = ({
   def,
@@ -73,7 +77,7 @@ const CloseUpLoop = ({
             awaitingPicture={player.awaitingPicture}
             areas={areas}
             lines={lines}
-            markers={markers}
+            markers={markers.map(offTheEye)}
             onPictureShown={player.onPictureShown}
             onPictureFailed={frames.skip}
           />

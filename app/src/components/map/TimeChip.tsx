@@ -1,5 +1,6 @@
+import { type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,10 +9,55 @@ import { useTheme } from '@/assets/theme';
 import { useFreshness } from '@/components/common/AgeLabel';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useNowMs } from '@/store/clock';
+import { useSetting } from '@/store/settings';
 
 import { Floating, MAP_TEXT_SCALE } from './Floating';
 import { basisLabel } from './layer-words';
+import { dataTimeOf } from './merge-shapes';
 import type { Player } from './use-player';
+
+const CAPTION = { variant: 'caption', maxScale: MAP_TEXT_SCALE } as const;
+
+const Chip = ({
+  name,
+  testID,
+  children,
+}: {
+  name: string;
+  testID: string;
+  children: ReactNode;
+}): ReactElement => (
+  <Floating accessible testID={testID} style={styles.chip}>
+    <ThemedText {...CAPTION} bold color="ink">
+      {name}
+    </ThemedText>
+    {children}
+  </Floating>
+);
+
+const TimeLine = ({
+  timeMs,
+  age,
+  state,
+}: {
+  timeMs: number;
+  age: string;
+  state: Freshness['state'];
+}): ReactElement => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const time = useFormat().when(timeMs, useNowMs());
+  const doubtful = state !== 'fresh';
+  return (
+    <ThemedText
+      {...CAPTION}
+      color={doubtful ? 'noticeInk' : 'text'}
+      style={doubtful && [styles.marked, { backgroundColor: colors.noticeFill }]}
+    >
+      {t(`dated.${state}`, { time, age })}
+    </ThemedText>
+  );
+};
 
 interface Props {
   name: string;
@@ -19,46 +65,61 @@ interface Props {
   player: Player;
 }
 
-const CAPTION = { variant: 'caption', maxScale: MAP_TEXT_SCALE } as const;
-
 /** Names the layer, and dates the picture that is on screen. */
 export const TimeChip = ({ name, def, player: { shown, dating, frames } }: Props): ReactElement => {
-  const { t } = useTranslation(['map', 'common']);
-  const { t: tMap } = useTranslation('map');
-  const { colors } = useTheme();
-  const format = useFormat();
-  const nowMs = useNowMs();
+  const { t } = useTranslation('map');
   const state = useFreshness(dating)?.state ?? 'fresh';
   const ageMs = useFreshness(shown?.dating ?? null)?.ageMs;
-  const basis = def && basisLabel(tMap, def);
-  const doubtful = state !== 'fresh';
-  // A model's age is that of its run, which says nothing of the time that the picture is for.
-  const age = format.age(ageMs ?? 0);
-  const words = shown && {
-    time: format.when(shown.timeMs, nowMs),
-    age: def?.basis === 'model' ? t('runAge', { age }) : age,
-  };
+  const age = useFormat().age(ageMs ?? 0);
+  const basis = def && basisLabel(t, def);
   return (
-    <Floating accessible testID="time-chip" style={styles.chip}>
-      <ThemedText {...CAPTION} bold color="ink">
-        {name}
-      </ThemedText>
-      {words && (
-        <ThemedText
-          {...CAPTION}
-          color={doubtful ? 'noticeInk' : 'text'}
-          style={doubtful && [styles.marked, { backgroundColor: colors.noticeFill }]}
-        >
-          {t(`common:dated.${ageMs === null ? 'age-unknown' : state}`, words)}
-        </ThemedText>
+    <Chip name={name} testID="time-chip">
+      {shown && (
+        <TimeLine
+          timeMs={shown.timeMs}
+          // A model's age is that of its run, which says nothing of the time that the picture is for.
+          age={def?.basis === 'model' ? t('runAge', { age }) : age}
+          state={ageMs === null ? 'age-unknown' : state}
+        />
       )}
-      {!words && !frames.unavailable && <ThemedText {...CAPTION}>{t('loadingPicture')}</ThemedText>}
+      {!shown && !frames.unavailable && <ThemedText {...CAPTION}>{t('loadingPicture')}</ThemedText>}
       {basis && (
         <ThemedText variant="small" maxScale={MAP_TEXT_SCALE}>
           {basis}
         </ThemedText>
       )}
-    </Floating>
+    </Chip>
+  );
+};
+
+interface ShapesProps {
+  /** Oldest first. */
+  datings: Dating[];
+  /** A picture has the chip, so this one shows only to warn. */
+  onlyIfDoubtful: boolean;
+}
+
+/** Dates the vector layers by the oldest that is stale, or else by the oldest. */
+export const ShapesTimeChip = ({ datings, onlyIfDoubtful }: ShapesProps): ReactElement | null => {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+  const nowMs = useNowMs();
+  const refreshMin = useSetting('refreshMin');
+  const judged = datings.map((dating) => ({
+    dating,
+    ...judgeFreshness(dating, nowMs, refreshMin),
+  }));
+  const worst =
+    judged.find(({ state }) => state !== 'fresh') ?? (onlyIfDoubtful ? null : judged.at(0));
+  if (!worst) return null;
+  return (
+    <Chip name={t('info.shapes')} testID="shapes-time-chip">
+      <TimeLine
+        timeMs={dataTimeOf(worst.dating)}
+        age={format.age(worst.ageMs ?? 0)}
+        state={worst.state}
+      />
+    </Chip>
   );
 };
 

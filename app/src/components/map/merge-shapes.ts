@@ -1,6 +1,15 @@
+import type { Dating } from '@tfm/core/freshness';
+
 import type { MapShapes } from './shapes';
 
-export type MergedShapes = Required<Omit<MapShapes, 'credit' | 'dating'>> & { credits: string[] };
+export type MergedShapes = Required<Omit<MapShapes, 'credit' | 'dating'>> & {
+  credits: string[];
+  /** Oldest first. */
+  datings: Dating[];
+};
+
+export const dataTimeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number =>
+  dataTimeMs ?? fetchedAtMs;
 
 /** Later layers are drawn over earlier ones. */
 export const mergeShapes = (layers: MapShapes[]): MergedShapes => {
@@ -15,5 +24,8 @@ export const mergeShapes = (layers: MapShapes[]): MergedShapes => {
     notes: sentences(({ notes }) => notes),
     captions: sentences(({ captions }) => captions),
     credits: sentences(({ credit }) => credit),
+    datings: layers
+      .flatMap(({ dating }) => dating ?? [])
+      .sort((a, b) => dataTimeOf(a) - dataTimeOf(b)),
   };
 };

@@ -14,14 +14,14 @@ import { useLayerDefs } from '@/network/layers';
 import { useActiveRaster } from '@/store/layers';
 
 import { basisLabel, layerName } from './layer-words';
-import { type MergedShapes, mergeShapes } from './merge-shapes';
+import { dataTimeOf, type MergedShapes, mergeShapes } from './merge-shapes';
 import type { MapViewport } from './shapes';
 import { useParShapes, usePlaceShapes, useReachShapes } from './use-guide-shapes';
 import { type Player, usePlayer } from './use-player';
 
 const BEFORE_LAYOUT: MapViewport = { bounds: LAND_AREA, zoom: ZOOM_LIMITS.min };
 
-interface MapContent {
+export interface MapContent {
   /** Of the raster that is on, if any. */
   name: string | undefined;
   def: LayerDef | undefined;
@@ -32,8 +32,6 @@ interface MapContent {
   subject: ShareSubject;
 }
 
-const timeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number => dataTimeMs ?? fetchedAtMs;
-
 /** Every layer that is on, gathered for the Map. */
 export const useMapContent = (viewport: MapViewport | null): MapContent => {
   const { t } = useTranslation('map');
@@ -43,7 +41,7 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
   const player = usePlayer(raster?.layerId ?? null, def, raster?.opacity);
   const { shown } = player;
 
-  const layers = [
+  const shapes = mergeShapes([
     useReachShapes(def?.range, shown?.bounds),
     useHazardShapes(),
     useParShapes(),
@@ -51,15 +49,11 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
     useOutlookShapes(viewport),
     useSensorShapes(viewport ?? BEFORE_LAYOUT),
     useTyphoonShapes(shown?.timeMs ?? null),
-  ];
-  const shapes = mergeShapes(layers);
-  const oldest = layers
-    .flatMap(({ dating }) => dating ?? [])
-    .sort((a, b) => timeOf(a) - timeOf(b))[0];
+  ]);
 
   const name = raster && layerName(t, raster.layerId, def);
   const drawn = shown && def;
-  const dating = shown?.dating ?? oldest ?? null;
+  const dating = shown?.dating ?? shapes.datings.at(0) ?? null;
   return {
     name,
     def,
@@ -74,7 +68,7 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
         ...shapes.captions,
         ...shapes.problems,
       ].flatMap((line) => line || []),
-      dataTimeMs: dating && timeOf(dating),
+      dataTimeMs: dating && dataTimeOf(dating),
       credit: [...new Set([...(drawn ? [def.credit] : []), ...shapes.credits])].join('; '),
     },
   };

@@ -33,6 +33,9 @@ const TAP_REACH = 12;
 /** Keeps the square edges of the bundled land out of sight. */
 const EDGE_DEG = 0.5;
 
+/** One blurred shadow is too faint behind a caption on cloud. */
+const HALO = ['1px 1px 1px', '-1px 1px 1px', '1px -1px 1px', '-1px -1px 1px', '0 0 2px', '0 0 3px'];
+
 interface Props extends MapSurfaceProps {
   visible: boolean;
   onDrawn(): void;
@@ -160,10 +163,8 @@ export const BrowserMap = (props: Props): ReactElement => {
 
   const zoom = viewport?.zoom ?? 0;
   const landmarks = useMemo(() => landmarksAt(zoom, colors.text), [zoom, colors]);
-  const placed = usePlacedMarkers(markers, zoom, landmarks);
-  const halo = ['1px 0 1px', '-1px 0 1px', '0 1px 1px', '0 -1px 1px', '0 0 3px'].map(
-    (shadow) => `${shadow} ${colors.textHalo}`,
-  );
+  const placed = usePlacedMarkers(markers, viewport, landmarks);
+  const halo = HALO.map((shadow) => `${shadow} ${colors.textHalo}`);
   return (
     <div
       ref={container}

@@ -1,11 +1,11 @@
 import type { Position } from '@tfm/core/geo/position';
 import {
-  boundsSeenBy,
   type Camera,
   cameraFor,
   limitZoom,
   pointOf,
   type Size,
+  viewportOf,
 } from '@tfm/core/map/camera';
 import { type ReactElement, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -66,7 +66,7 @@ const Drawing = (props: DrawingProps): ReactElement => {
     () => COARSE_LAND.map((ring) => pathOf(camera, size, ring)).join(''),
     [camera, size],
   );
-  const placed = usePlacedMarkers(markers, camera.zoom);
+  const placed = usePlacedMarkers(markers, viewportOf(camera, size));
   const stroke = (
     d: string,
     { color, width, dashed }: Omit<MapLine, 'id' | 'points'>,
@@ -143,7 +143,7 @@ export const FlatMap = (props: MapSurfaceProps): ReactElement => {
     snapshot: async () => null,
   }));
   useEffect(() => {
-    if (camera && size) onViewport?.({ bounds: boundsSeenBy(camera, size), zoom: camera.zoom });
+    if (camera && size) onViewport?.(viewportOf(camera, size));
   }, [camera, size, onViewport]);
 
   return (

@@ -4,10 +4,19 @@ import {
   type Camera,
   cameraFor,
   limitZoom,
+  NO_PADDING,
   type Size,
+  viewportOf,
   zoomShowing,
 } from '@tfm/core/map/camera';
-import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapStyleElement, Overlay, type Region } from 'react-native-maps';
 
@@ -70,7 +79,13 @@ const useLifts = (uri: string | undefined): number => {
   return lifts;
 };
 
-const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
+interface SizedProps extends MapSurfaceProps {
+  /** Of the part that the map's regions refer to: all but `footHeight`. */
+  size: Size;
+  footHeight: number;
+}
+
+const SizedMap = (props: SizedProps): ReactElement => {
   const {
     ref,
     label,
@@ -100,10 +115,8 @@ const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
     map.current?.animateToRegion(region, fixed ? 0 : MOVE_MS);
   }, [ready, focus, size, padding, fixed]);
 
-  useEffect(
-    () => onViewport?.({ bounds: boundsSeenBy(camera, size), zoom: camera.zoom }),
-    [camera, size, onViewport],
-  );
+  const viewport = useMemo(() => viewportOf(camera, size), [camera, size]);
+  useEffect(() => onViewport?.(viewport), [viewport, onViewport]);
 
   useImperativeHandle(ref, () => ({
     zoomBy: (levels) => {
@@ -120,7 +133,7 @@ const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
   const picture = useThrottled(props.picture);
   useEffect(() => onPictureShown(picture), [picture, onPictureShown]);
   const miterLimit = 10 + (useLifts(picture?.uri) % 2);
-  const placed = usePlacedMarkers(markers, camera.zoom);
+  const placed = usePlacedMarkers(markers, viewport);
 
   return (
     <MapView
@@ -128,6 +141,7 @@ const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
+      mapPadding={{ ...NO_PADDING, bottom: props.footHeight }}
       mapType={baseMap === 'satellite' ? 'hybrid' : 'standard'}
       userInterfaceStyle={dark ? 'dark' : 'light'}
       customMapStyle={dark ? darkStyleIn(colors) : []}
@@ -167,17 +181,30 @@ const SizedMap = (props: MapSurfaceProps & { size: Size }): ReactElement => {
 
 /** The map opens on its focus, so it waits to know its size. */
 export const PhoneMap = (props: MapSurfaceProps): ReactElement => {
-  const [size, setSize] = useState<Size | null>(null);
+  const [whole, setWhole] = useState<Size | null>(null);
+  // The map is told of the controls at its foot, so that they do not cover its maker's notices.
+  const footHeight = Math.min(props.padding.bottom, (whole?.height ?? 0) / 2);
+  const size = useMemo(
+    () => whole && { ...whole, height: whole.height - footHeight },
+    [whole, footHeight],
+  );
   return (
     <View
       testID="map"
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && layout.height > 0)
-          setSize({ width: layout.width, height: layout.height });
+          setWhole({ width: layout.width, height: layout.height });
       }}
     >
-      {size && <SizedMap {...props} size={size} />}
+      {size && (
+        <SizedMap
+          {...props}
+          size={size}
+          footHeight={footHeight}
+          padding={{ ...props.padding, bottom: 0 }}
+        />
+      )}
     </View>
   );
 };

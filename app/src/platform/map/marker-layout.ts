@@ -1,7 +1,7 @@
 import { type CaptionSide, captionOffset, placeCaptions } from '@tfm/core/map/captions';
 import { useMemo } from 'react';
 
-import type { MapMarker } from '@/components/map/shapes';
+import type { MapMarker, MapViewport } from '@/components/map/shapes';
 
 import { device } from '../device';
 
@@ -21,12 +21,12 @@ export interface PlacedMarker extends MapMarker {
 const NONE: MapMarker[] = [];
 
 /**
- * Lays markers out at a zoom so that no caption covers another, the storms' first. Each of
+ * Lays markers out so that no caption covers another, the storms' first. Each of
  * `optional` is left out unless its caption fits. They come back in drawing order, storms on top.
  */
 export const usePlacedMarkers = (
   markers: MapMarker[],
-  zoom: number,
+  viewport: MapViewport | null,
   optional: MapMarker[] = NONE,
 ): PlacedMarker[] => {
   const scale = Math.min(device.useTextScale(), MARKER_TEXT_SCALE);
@@ -45,7 +45,7 @@ export const usePlacedMarkers = (
             }
           : null,
     }));
-    const sides = placeCaptions(wanted, zoom);
+    const sides = viewport ? placeCaptions(wanted, viewport) : [];
     const placed = wanted.flatMap(({ optional, caption, ...marker }, index): PlacedMarker[] => {
       const side = sides[index];
       if (!side || !caption) return optional ? [] : [{ ...marker, caption: null }];
@@ -53,5 +53,5 @@ export const usePlacedMarkers = (
       return [{ ...marker, caption: { side, ...offset, ...caption } }];
     });
     return [...placed.slice(storms.length), ...placed.slice(0, storms.length)];
-  }, [markers, optional, zoom, scale]);
+  }, [markers, optional, viewport, scale]);
 };
