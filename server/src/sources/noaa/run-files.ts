@@ -4,12 +4,15 @@ import type { FeedClient } from '../../feeds/client';
 import { type InventoryEntry, readInventory } from '../../formats/grib2/inventory';
 import type { RunId } from '../../products/forecast/model-run';
 import type { Workers } from '../../workers/pool';
+import { byteBudget } from './byte-budget';
 import { noteSpentBytes } from './spent-bytes';
 import { inventoryNameOf, type Variable } from './variables';
 
 const REQUESTS_AT_ONCE = 8;
 /** Fetched or being fetched, and not yet cropped: downloads wait when the workers are busy. */
-const MESSAGES_IN_HAND = 12;
+const BYTES_IN_HAND = 6 * 2 ** 20;
+/** For a file's last message, whose size the index does not give. */
+const USUAL_MESSAGE_BYTES = 2 ** 20;
 const INDEX_MAX_BYTES = 256 * 2 ** 10;
 
 /** Where one of NOAA's models keeps its files. */
@@ -39,7 +42,7 @@ export const openRunFiles = (
   workers: Workers,
 ): RunFiles => {
   const limit = pLimit(REQUESTS_AT_ONCE);
-  const inHand = pLimit(MESSAGES_IN_HAND);
+  const inHand = byteBudget(BYTES_IN_HAND);
   const run = new Date(runMs).toISOString().replace(/\D/g, '').slice(0, 10);
   const indexes = new Map<string, Promise<InventoryEntry[] | null>>();
 
@@ -75,7 +78,8 @@ export const openRunFiles = (
       const name = inventoryNameOf(wanted);
       const range = (await indexOf(url))?.find((entry) => entry.name === name)?.range;
       if (!range) return null;
-      return inHand(async () => {
+      const size = range.last === undefined ? USUAL_MESSAGE_BYTES : range.last - range.first + 1;
+      return inHand(size, async () => {
         const bytes = await limit(() => feed.getIfPresent({ url, range }));
         if (!bytes) return null;
         noteSpentBytes(bytes.length);

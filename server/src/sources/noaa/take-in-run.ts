@@ -45,7 +45,8 @@ export const takeInRun = async (
   };
   runs.begin(offer);
 
-  if (!runs.hasGround(offer)) {
+  const takeGround = async (): Promise<void> => {
+    if (runs.hasGround(offer)) return;
     const groundM = await openFiles()
       .field(model.meanMember, 'groundM', 0)
       .catch((error: unknown) => {
@@ -56,7 +57,8 @@ export const takeInRun = async (
     const served = runs.served();
     const knownM = groundM ?? (served?.model === offer.model ? served.groundM : null);
     if (knownM) runs.putGround(offer, knownM);
-  }
+  };
+  const grounding = takeGround();
 
   let failure: unknown;
   let failuresInRow = 0;
@@ -64,7 +66,10 @@ export const takeInRun = async (
   for (const hour of unsoundHours(runs.blocksOf(offer), runMs, clock.nowMs())) {
     const tried = (tries.get(hour) ?? 0) + 1;
     if (tried > MOST_TRIES) continue;
-    const block = await fetchBlock(model, openFiles(), workers, { runMs, hour });
+    const [block] = await Promise.all([
+      fetchBlock(model, openFiles(), workers, { runMs, hour }),
+      grounding,
+    ]);
     signal.throwIfAborted();
     if (!isInLine(offer, runs.served(), clock.nowMs())) return undefined;
     const { errors, members, fields } = block;
@@ -99,6 +104,7 @@ export const takeInRun = async (
     serveIfDue();
     if (isSameRun(offer, runs.served())) await onServed();
   }
+  await grounding;
   if (failure && taken === 0) throw failure;
   serveIfDue();
   return problems[0];
