@@ -1,0 +1,30 @@
+import type { Scenario } from '../agency';
+import calm from './calm';
+import cycloneUnknown from './cyclone-unknown';
+import oneFrame from './one-frame';
+import outage from './outage';
+import radarRefused from './radar-refused';
+import rainIn3h from './rain-in-3h';
+import regionDown from './region-down';
+import replayGfs from './replay-gfs';
+import replayNepartak from './replay-nepartak';
+import replayTwoStorms from './replay-two-storms';
+import satelliteGap from './satellite-gap';
+import twoStorms from './two-storms';
+import typhoon from './typhoon';
+
+export const SCENARIOS = new Map<string, Scenario>([
+  ['calm', calm],
+  ['cyclone-unknown', cycloneUnknown],
+  ['one-frame', oneFrame],
+  ['outage', outage],
+  ['radar-refused', radarRefused],
+  ['rain-in-3h', rainIn3h],
+  ['region-down', regionDown],
+  ['replay-gfs', replayGfs],
+  ['replay-nepartak', replayNepartak],
+  ['replay-two-storms', replayTwoStorms],
+  ['satellite-gap', satelliteGap],
+  ['two-storms', twoStorms],
+  ['typhoon', typhoon],
+]);
