@@ -76,7 +76,11 @@ test.describe('one storm', () => {
       for (const name of ['Sustained wind: 170 km/h', 'Gusts: 210 km/h', 'Pressure: 945 hPa']) {
         await expect(screen(page).getByRole('group', { name })).toBeVisible();
       }
-      for (const name of [/^\+24 h, Mon 8 AM, Typhoon/, /^\+48 h, Tue 8 AM/, /^\+72 h, Wed 8 AM/]) {
+      for (const name of [
+        /^\+24 h, Mon 8 AM, Super Typhoon, 185 km/,
+        /^\+48 h, Tue 8 AM/,
+        /^\+72 h, Wed 8 AM/,
+      ]) {
         await expect(screen(page).getByRole('listitem', { name })).toBeVisible();
       }
       await expect(

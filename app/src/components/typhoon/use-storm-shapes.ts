@@ -39,6 +39,8 @@ export const useStormShapes = (
       const ahead = track.filter(({ forecast }) => forecast);
       for (const point of ahead) {
         const time = words.dayHour(timeOf(point));
+        // In a close-up, the first point's caption would lie across the eyewall.
+        const captioned = onPress !== undefined || point !== ahead[0];
         dots.push({
           id: `${id}-forecast-${point.time}`,
           form: 'dot',
@@ -46,7 +48,7 @@ export const useStormShapes = (
           lat: point.lat,
           lon: point.lon,
           color: colorOf(point.category),
-          text: [time, point.category].filter(Boolean).join(' · '),
+          text: captioned ? [time, point.category].filter(Boolean).join(' · ') : undefined,
           label: [t('forecast.point', { time }), point.category && CATEGORY_NAMES[point.category]]
             .filter(Boolean)
             .join(': '),

@@ -52,7 +52,7 @@ export const useStormWords = (): StormWords => {
               wind: format.wind(maxWindKph),
               gusts: format.wind(gustKph),
             }),
-      coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N ${lon.toFixed(1)}°E`,
+      coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
       approach: ({ track }, place, nowMs) => {
         const approach = approachTo(track, place, nowMs);
         if (!approach) return { now: t('places.unplaced'), closest: null };
