@@ -9,7 +9,7 @@ import { useTheme } from './theme';
 export interface MapColors {
   sea: string;
   /** A band of shallow water round the land. */
-  shallows: string;
+  shallows?: string;
   land: string;
   coast: string;
   /** The PAR and radar ranges. */
@@ -27,7 +27,7 @@ const MAP_COLORS: Record<'road' | 'satellite', Record<'light' | 'dark', MapColor
   road: {
     light: {
       sea: '#BDD2E6',
-      shallows: '#CFE0F0',
+
       land: '#F7F4E6',
       coast: '#2F3A56',
       boundary: '#303193',
@@ -38,7 +38,7 @@ const MAP_COLORS: Record<'road' | 'satellite', Record<'light' | 'dark', MapColor
     dark: {
       ...ON_DARK,
       sea: '#0D1524',
-      shallows: '#142138',
+
       land: '#30353F',
       coast: '#DDE3F0',
       boundary: '#A9BFF7',

@@ -23,6 +23,7 @@ import type { MapHandle } from '@/platform/MapSurface.types';
 
 /** Clear of the time chip above, and of the legend and the player below. */
 const PADDING: Padding = { top: 48, right: MARGIN.map, bottom: 168, left: MARGIN.map };
+const CRAMPED_PADDING: Padding = { ...PADDING, top: MARGIN.map, bottom: 110 };
 const ROOMY_HEIGHT = 360;
 const WIDEST_PLAYER = 560;
 
@@ -58,7 +59,7 @@ export const MapScreen = (): ReactElement => {
             ref={map}
             label={t('label')}
             focus={focus}
-            padding={PADDING}
+            padding={cramped ? CRAMPED_PADDING : PADDING}
             picture={player.picture}
             awaitingPicture={player.awaitingPicture}
             areas={shapes.areas}

@@ -58,17 +58,20 @@ const OWN_WIDTH: ExpressionSpecification = ['get', 'width'];
 const DASHED: ExpressionSpecification = ['to-boolean', ['get', 'dashed']];
 const LINE = { type: 'line', layout: { 'line-join': 'round' } } as const;
 
+/** The coast is most of the work of a redraw, and round joins would multiply its triangles. */
+const COAST = { type: 'line', source: 'land', layout: { 'line-join': 'miter' } } as const;
+
 /** From the bottom up: everything that gives bearings lies above the picture. */
 export const layersIn = (colors: MapColors): LayerSpecification[] => {
   const casing = { 'line-color': colors.casing, 'line-opacity': CASING.opacity };
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': colors.sea } },
     {
-      ...LINE,
+      ...COAST,
       id: 'shallows',
-      source: 'land',
       paint: {
-        'line-color': colors.shallows,
+        'line-color': colors.shallows ?? colors.sea,
+        'line-opacity': colors.shallows ? 1 : 0,
         'line-width': byZoom(7, 40),
         'line-blur': byZoom(5, 30),
       },
@@ -76,15 +79,13 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
     { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.land } },
     { id: 'picture', type: 'raster', source: 'picture', paint: { 'raster-fade-duration': 0 } },
     {
-      ...LINE,
+      ...COAST,
       id: 'coast-casing',
-      source: 'land',
       paint: { ...casing, 'line-width': byZoom(2.2, 3.2) },
     },
     {
-      ...LINE,
+      ...COAST,
       id: 'coast',
-      source: 'land',
       paint: { 'line-color': colors.coast, 'line-width': byZoom(0.9, 1.3) },
     },
     {
@@ -130,6 +131,7 @@ export const styleIn = (colors: MapColors): StyleSpecification => ({
     land: {
       type: 'geojson',
       maxzoom: 10,
+      tolerance: 0.7,
       data: {
         type: 'MultiPolygon',
         coordinates: packedLand.map((ring) => [pairs(unpackRing(ring))]),
