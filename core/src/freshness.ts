@@ -10,6 +10,10 @@ export const OVERDUE_AFTER_MS = {
   /** Counted from the last time that a warnings or cyclone page was read. */
   page: HOUR_MS,
   modelRun: 15 * HOUR_MS,
+  /** Issued once a day. */
+  cityOutlook: 30 * HOUR_MS,
+  /** Issued twice a day. */
+  synopsis: 15 * HOUR_MS,
 } as const;
 
 /** Phones' clocks drift; only data further ahead than this has an unknown age. */

@@ -5,7 +5,6 @@ import type { Forecast } from '@tfm/core/schemas/forecast';
 import { keepCopy, loadCopy } from '@/store/copies';
 import { onPlaceAdded, placesRecord, useSavedPlaces } from '@/store/places';
 
-import { queryClient } from './query-client';
 import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
 
 const WHOLE_FORECAST_SLOTS = 40;
@@ -22,10 +21,6 @@ export const useForecast = (position: Position | null): Resource<Forecast> => {
   useSavedPlaces();
   return useResource(position && forecastEndpoint(position));
 };
-
-/** For pull-to-refresh on a screen of many parts: a forecast's warnings, or every saved place. */
-export const refreshShown = (): Promise<void> =>
-  queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
 
 /** From the moment a place is saved, its forecast is held, and is among the last to be evicted. */
 onPlaceAdded(async (place) => {

@@ -4,3 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
 });
+
+/** Asks again for everything that a mounted screen draws. */
+export const refreshShown = (): Promise<void> =>
+  queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });

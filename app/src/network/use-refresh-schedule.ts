@@ -7,12 +7,12 @@ import { device } from '@/platform/device';
 import { tick } from '@/store/clock';
 import { useSetting } from '@/store/settings';
 
-import { queryClient } from './query-client';
+import { queryClient, refreshShown } from './query-client';
 import { useIsOffline } from './request';
 
 const TICK_MS = 20_000;
 
-const refreshShown = (): void =>
+const refreshDue = (): void =>
   void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
 
 /** Refreshes what is on screen every `refreshMin`, on return to the app and on reconnecting. */
@@ -23,7 +23,7 @@ export const useRefreshSchedule = (): void => {
     () =>
       device.every(refreshMin * MINUTE_MS, () => {
         // Data costs money: nothing is fetched for a screen that nobody is looking at.
-        if (AppState.currentState !== 'background') refreshShown();
+        if (AppState.currentState !== 'background') refreshDue();
       }),
     [refreshMin],
   );
@@ -33,13 +33,11 @@ export const useRefreshSchedule = (): void => {
     const foreground = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       tick();
-      refreshShown();
+      refreshDue();
     });
     const stopWatching = device.watchConnection(`${config.serverUrl}/ping`, (connected) => {
       if (!connected) useIsOffline.setState(true);
-      else if (useIsOffline.getState()) {
-        void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
-      }
+      else if (useIsOffline.getState()) void refreshShown();
     });
     return () => {
       clearInterval(ticking);

@@ -14,7 +14,7 @@ import { useHazardSubject } from '@/components/hazards/use-hazard-subject';
 import { useHazardWords } from '@/components/hazards/use-hazard-words';
 import { ShareButton } from '@/components/share/ShareButton';
 import { StormCards } from '@/components/typhoon/StormCards';
-import { refreshShown } from '@/network/forecast';
+import { refreshShown } from '@/network/query-client';
 import { useHazardAreas } from '@/network/hazards';
 
 export const HazardsScreen = (): ReactElement => {

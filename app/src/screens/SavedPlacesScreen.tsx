@@ -15,7 +15,8 @@ import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { SavedPlaceCard } from '@/components/places/SavedPlaceCard';
 import { showForecast, useStack } from '@/navigators/navigation';
-import { forecastEndpoint, refreshShown } from '@/network/forecast';
+import { forecastEndpoint } from '@/network/forecast';
+import { refreshShown } from '@/network/query-client';
 import { useCopy } from '@/store/copies';
 import { useSavedPlaces } from '@/store/places';
 

@@ -18,12 +18,14 @@ import { useStormSubject } from '@/components/typhoon/use-storm-subject';
 import { useStormWords } from '@/components/typhoon/use-storm-words';
 import { useStorms } from '@/components/typhoon/use-storms';
 import type { ScreenProps } from '@/navigators/routes';
-import { queryClient } from '@/network/query-client';
+import { refreshShown } from '@/network/query-client';
+import type { MapHandle } from '@/platform/MapSurface.types';
 
 export const TyphoonScreen = ({ route, navigation }: ScreenProps<'Typhoon'>): ReactElement => {
   const { t } = useTranslation(['typhoon', 'common']);
   const words = useStormWords();
   const pictured = useRef<View>(null);
+  const closeUpMap = useRef<MapHandle>(null);
   const known = useStorms();
   const { state, storms } = known;
   const askedId = route.params?.id;
@@ -38,11 +40,17 @@ export const TyphoonScreen = ({ route, navigation }: ScreenProps<'Typhoon'>): Re
       actions={
         <>
           <AboutCyclones />
-          {state !== 'loading' && <ShareButton subject={subject} view={pictured} />}
+          {state !== 'loading' && (
+            <ShareButton
+              subject={subject}
+              view={pictured}
+              snapshot={async () => closeUpMap.current?.snapshot() ?? null}
+            />
+          )}
         </>
       }
     >
-      <PageScroll onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <PageScroll onRefresh={refreshShown}>
         <StormDoubts storms={known} storm={storm} />
         {storm && askedId && storm.id !== askedId && (
           <Strip tone="notice" icon={EndedIcon} text={t('ended')} />
@@ -64,6 +72,7 @@ export const TyphoonScreen = ({ route, navigation }: ScreenProps<'Typhoon'>): Re
             storm={storm}
             dating={known.datingOf(storm)}
             pictured={pictured}
+            closeUpMap={closeUpMap}
           />
         )}
         {state === 'loading' && <LoadingRows />}

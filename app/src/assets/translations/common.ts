@@ -31,6 +31,7 @@ export const common = wording(
     notUpdated: 'Could not be updated. This is the last saved copy.',
     notStored: 'That change could not be stored on this device. Free some space and try again.',
     crashed: 'This screen could not be shown.',
+    chartUnavailable: 'The chart could not be loaded.',
     notKnown: 'not known',
     dated: {
       fresh: '{{time}} · {{age}}',
@@ -92,6 +93,7 @@ export const common = wording(
     notUpdated: 'Hindi na-update. Ito ang huling naka-save na kopya.',
     notStored: 'Hindi naitabi sa device ang pagbabago. Magbakante ng espasyo at subukan muli.',
     crashed: 'Hindi maipakita ang screen na ito.',
+    chartUnavailable: 'Hindi ma-load ang tsart.',
     notKnown: 'hindi alam',
     dated: {
       fresh: '{{time}} · {{age}}',

@@ -108,7 +108,6 @@ export const forecast = wording(
       previous: 'Previous day',
       next: 'Next day',
       sheet: 'Every 3 hours',
-      chartUnavailable: 'The chart could not be loaded.',
       chartHint: 'Tap a day for its hours. Gaps and grey are not known.',
       chartRain: 'Rain in 3 hours',
     },
@@ -273,7 +272,6 @@ export const forecast = wording(
       previous: 'Nakaraang araw',
       next: 'Susunod na araw',
       sheet: 'Tuwing 3 oras',
-      chartUnavailable: 'Hindi ma-load ang tsart.',
       chartHint:
         'I-tap ang isang araw para sa mga oras nito. Hindi alam ang mga patlang at kulay-abo.',
       chartRain: 'Ulan sa 3 oras',

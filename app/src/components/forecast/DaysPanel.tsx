@@ -1,15 +1,14 @@
 import { daysAhead } from '@tfm/core/forecast/timeline';
 import type { Dating } from '@tfm/core/freshness';
 import type { Forecast } from '@tfm/core/schemas/forecast';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { ChoicePills } from '@/components/common/ChoicePills';
 import { ExplainButton } from '@/components/common/ExplainButton';
-import { LoadingRows } from '@/components/common/LoadingRows';
-import { Notice } from '@/components/common/Notice';
+import { lazyChart } from '@/components/common/lazy-chart';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
 
@@ -24,17 +23,7 @@ type DaysView = (typeof VIEWS)[number];
 /** Forty slots reach into a sixth day. That stub is left to the chart and the day sheet. */
 const DAY_ROWS = 5;
 
-const ChartUnavailable = (): ReactElement => (
-  <Notice title={useSpeaker().t('days.chartUnavailable')} />
-);
-
-// The chart library is large, and a launch does not need it.
-const ForecastChart = lazy(() =>
-  import('./ForecastChart').then(
-    (module) => ({ default: module.ForecastChart }),
-    () => ({ default: ChartUnavailable }),
-  ),
-);
+const ForecastChart = lazyChart(async () => (await import('./ForecastChart')).ForecastChart, 330);
 
 interface Props {
   forecast: Forecast;
@@ -68,9 +57,7 @@ export const DaysPanel = ({ forecast, dating }: Props): ReactElement => {
         </SectionBand>
       )}
       {view === 'chart' && days.length > 0 ? (
-        <Suspense fallback={<LoadingRows height={110} />}>
-          <ForecastChart days={days} place={place} onOpenDay={setOpenDate} />
-        </Suspense>
+        <ForecastChart days={days} place={place} onOpenDay={setOpenDate} />
       ) : (
         days
           .slice(0, DAY_ROWS)

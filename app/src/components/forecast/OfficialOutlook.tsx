@@ -1,6 +1,6 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { midnightMsOf, outlookDaysAhead } from '@tfm/core/forecast/timeline';
 import type { CityOutlook, Forecast, Synopsis } from '@tfm/core/schemas/forecast';
-import { HOUR_MS } from '@tfm/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +12,6 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { Chance } from './Chance';
 import { officialDaySentence, shortDayName } from './row-words';
 import { useSpeaker } from './use-speaker';
-
-/** PAGASA issues the cities daily and the synopsis twice a day. Two more hours are allowed. */
-const OVERDUE_AFTER_MS = { city: 26 * HOUR_MS, synopsis: 14 * HOUR_MS };
 
 interface HeadingProps {
   title: string;
@@ -56,7 +53,7 @@ const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
       <Heading
         title={t('official.city', { name: outlook.name })}
         issuedAt={outlook.issuedAt}
-        overdueAfterMs={OVERDUE_AFTER_MS.city}
+        overdueAfterMs={OVERDUE_AFTER_MS.cityOutlook}
       />
       <View role="list">
         {outlookDaysAhead(outlook, nowMs).map((day) => (

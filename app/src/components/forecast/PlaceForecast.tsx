@@ -14,7 +14,7 @@ import { Strip } from '@/components/common/Strip';
 import { ThemedText } from '@/components/common/ThemedText';
 import { PlaceWarnings } from '@/components/hazards/PlaceWarnings';
 import { StormApproach } from '@/components/typhoon/StormApproach';
-import { refreshShown } from '@/network/forecast';
+import { refreshShown } from '@/network/query-client';
 import type { Resource } from '@/network/resource';
 
 import { BareHeader } from './BareHeader';

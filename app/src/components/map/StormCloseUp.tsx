@@ -2,7 +2,7 @@ import { closeUpLayerId } from '@tfm/core/layers';
 import { NO_PADDING } from '@tfm/core/map/camera';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import NoPictureIcon from 'lucide-static/icons/satellite.svg';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
 import { useLayerDefs } from '@/network/layers';
 import { MapSurface } from '@/platform/MapSurface';
+import type { MapHandle } from '@/platform/MapSurface.types';
 
 import { Legend } from './Legend';
 import { MAP_GAP } from './MapButtons';
@@ -29,6 +30,7 @@ interface Props {
   typhoonId: string;
   /** The storm's track, and its marker at the time of the picture on screen. */
   shapesAt(frameTimeMs: number | null): MapShapes;
+  map: Ref<MapHandle>;
 }
 
 /** At this scale the cyclone symbol would hide the eye, which is what the picture is for. */
@@ -38,7 +40,8 @@ const offTheEye = (marker: MapMarker): MapMarker =>
 const CloseUpLoop = ({
   def,
   shapesAt,
-}: { def: LayerDef } & Pick<Props, 'shapesAt'>): ReactElement => {
+  map,
+}: { def: LayerDef } & Omit<Props, 'typhoonId'>): ReactElement => {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const { sea } = useMapColors();
@@ -69,6 +72,7 @@ const CloseUpLoop = ({
       <View style={[styles.map, { backgroundColor: sea }]}>
         {focus && (
           <MapSurface
+            ref={map}
             fixed
             label={t('closeUp.title')}
             focus={focus}
@@ -96,7 +100,7 @@ const CloseUpLoop = ({
 };
 
 /** One storm's 2 km satellite loop on a map of its own, in a card that brings its own margins. */
-export const StormCloseUp = ({ typhoonId, shapesAt }: Props): ReactElement => {
+export const StormCloseUp = ({ typhoonId, ...loop }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const defs = useLayerDefs();
@@ -108,7 +112,7 @@ export const StormCloseUp = ({ typhoonId, shapesAt }: Props): ReactElement => {
         style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
       >
         {def ? (
-          <CloseUpLoop key={def.id} def={def} shapesAt={shapesAt} />
+          <CloseUpLoop key={def.id} def={def} {...loop} />
         ) : (
           <Loaded resource={defs} unavailable={t('closeUp.unavailable')}>
             {() => (

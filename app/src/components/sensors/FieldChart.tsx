@@ -5,13 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
+import { lazyChart } from '@/components/common/lazy-chart';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useNowMs } from '@/store/clock';
 
 import { useMeasures } from './appearance';
-import { DayChart } from './DayChart';
 import { ThresholdKey } from './ThresholdKey';
 import { samplesOf } from './use-sensor-summary';
+
+const DayChart = lazyChart(async () => (await import('./DayChart')).DayChart, 160);
 
 interface Props {
   sensor: Sensor;

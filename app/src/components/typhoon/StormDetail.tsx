@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
 import { StormCloseUp } from '@/components/map/StormCloseUp';
+import type { MapHandle } from '@/platform/MapSurface.types';
 
 import { BulletinCard } from './BulletinCard';
 import { PlaceApproaches } from './PlaceApproaches';
@@ -22,9 +23,10 @@ interface Props {
   dating: Dating | null;
   /** Given the part that a shared picture shows. */
   pictured: RefObject<View | null>;
+  closeUpMap: RefObject<MapHandle | null>;
 }
 
-export const StormDetail = ({ storm, dating, pictured }: Props): ReactElement => {
+export const StormDetail = ({ storm, dating, pictured, closeUpMap }: Props): ReactElement => {
   const { t } = useTranslation('typhoon');
   const { colors } = useTheme();
   const shapesAt = useStormShapes(useMemo(() => [storm], [storm]));
@@ -34,7 +36,7 @@ export const StormDetail = ({ storm, dating, pictured }: Props): ReactElement =>
         <View style={styles.heading}>
           <StormHeading storm={storm} withWind />
         </View>
-        <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} />
+        <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} map={closeUpMap} />
         <StormFigures storm={storm} />
       </View>
       <BulletinCard storm={storm} dating={dating} />

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { MINUTE_MS } from '@tfm/core/time';
 
 import type { CoveringOutlook } from '../../products/forecast/outlook';
 import type { Document } from '../../store/documents';
@@ -17,7 +18,7 @@ export const cityOutlookSource = (
   hosts: [HOST, 'bagong.pagasa.dost.gov.ph'],
   everyMs: 60 * MINUTE_MS,
   // It is issued once a day.
-  overdue: { afterMs: 30 * HOUR_MS, since: 'data' },
+  overdue: { afterMs: OVERDUE_AFTER_MS.cityOutlook, since: 'data' },
   poll: async (feed) => {
     const page = await feed.get({
       url: `https://${HOST}/weather/weather-outlook-selected-philippine-cities`,

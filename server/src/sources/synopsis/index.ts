@@ -1,5 +1,6 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Synopsis } from '@tfm/core/schemas/forecast';
-import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { MINUTE_MS } from '@tfm/core/time';
 
 import type { Document } from '../../store/documents';
 import type { Workers } from '../../workers/pool';
@@ -13,7 +14,7 @@ export const synopsisSource = (stored: Document<Synopsis>, workers: Workers): So
   hosts: [HOST, 'bagong.pagasa.dost.gov.ph'],
   everyMs: 30 * MINUTE_MS,
   // It is issued every twelve hours.
-  overdue: { afterMs: 15 * HOUR_MS, since: 'data' },
+  overdue: { afterMs: OVERDUE_AFTER_MS.synopsis, since: 'data' },
   poll: async (feed) => {
     const page = await feed.get({ url: `https://${HOST}/weather` });
     const synopsis = await workers.run('forecast', 'readSynopsis', page);
