@@ -1,5 +1,7 @@
 // A phone for the rain alert tests: the real app over the faked native modules, with a clock that
 // can be set, and a server that answers in fixed JSON.
+const { randomUUID } = require('node:crypto');
+
 const { deviceSchema } = require('@tfm/core/schemas/devices');
 const { HOUR_MS, toIso } = require('@tfm/core/time');
 
@@ -50,8 +52,17 @@ const createServer = () => {
   return server;
 };
 
+let runningCache;
+
+/** A read makes the cache open its folder without waiting. That must end before the disk is reused. */
+const letDiskSettle = async () => {
+  await runningCache?.has('anything');
+};
+afterEach(letDiskSettle);
+
 /** Loads the app's code afresh, as a launch does. Only the disk and the system carry over. */
 const launch = async (phone, stored) => {
+  await letDiskSettle();
   jest.resetModules();
   require('react-native').Platform.OS = phone.os;
   const permissions = require('react-native-permissions');
@@ -62,21 +73,21 @@ const launch = async (phone, stored) => {
     ...require('../src/alerts/check'),
     ...require('../src/alerts/listen'),
     ...require('../src/navigators/navigation'),
-    ...require('../src/network/forecast'),
     ...require('../src/network/query-client'),
-    ...require('../src/network/resource'),
     ...require('../src/store/places'),
     ...require('../src/store/record'),
     ...require('../src/store/settings'),
   };
   // Otherwise each query leaves a timer that keeps Jest alive.
   phone.app.queryClient.setQueryDefaults([], { gcTime: Infinity });
+  runningCache = require('../src/store/cache').cache;
   phone.app.listenForAlerts();
 };
 
 const startPhone = async (os, { pushToken = null } = {}) => {
   jest.useFakeTimers({ now: START_MS, doNotFake: REAL_TIMERS });
   global.resetPhoneSystem();
+  await letDiskSettle();
   global.wipePhoneDisk?.();
   const phone = {
     os,
@@ -96,13 +107,19 @@ const startPhone = async (os, { pushToken = null } = {}) => {
         phone.system.ring();
       }
     },
+    /** Not through `savePlace`, whose own fetch and disk write would race the test's clock. */
     watch: async (place = MARIKINA) => {
+      const id = randomUUID();
+      const saved = {
+        ...place,
+        id,
+        customLabel: null,
+        sortOrder: 0,
+        alertsOn: true,
+        createdAt: toIso(Date.now()),
+      };
       await phone.app.loadRecords();
-      phone.app.savePlace(place);
-      const { id } = phone.app.placesRecord.get().find(({ lat }) => lat === place.lat);
-      await phone.app.changePlace(id, { alertsOn: true });
-      // Saving a place fetches its forecast. Let that end before the clock is moved.
-      await phone.app.fetchCopy(phone.app.forecastEndpoint(place));
+      await phone.app.placesRecord.update((places) => [...places, saved]);
       return id;
     },
     restart: async () => {

@@ -70,6 +70,15 @@ describe('pushing', () => {
     expect((await post(token)).lastAlerts).toEqual({ [KEY]: toIso(Number(payload.atMs)) });
   });
 
+  test('a started server checks by itself', async () => {
+    const token = newToken();
+    await post(token);
+    stack.server.areas.find((area) => 'sweep' in area)!.start!();
+    await expect.poll(() => gateway.pushesTo(token), { timeout: 30_000 }).toHaveLength(1);
+    // Stops the timer, which would race the tests that follow.
+    await stack.restart();
+  });
+
   test('a repeated POST replaces the record', async () => {
     const token = newToken();
     await post(token);
