@@ -16,7 +16,7 @@ export const SWEEP_EVERY_MS = MINUTE_MS;
 
 const SILENT_FOR_MS = 90 * DAY_MS;
 /** Small enough that requests are answered between pages, and that a crash loses few alerts. */
-const PAGE_DEVICES = 250;
+const PAGE_DEVICES = 100;
 /** Slots beyond these cannot come within an alert's reach during one sweep. */
 const NEAR_SLOTS = 4;
 
