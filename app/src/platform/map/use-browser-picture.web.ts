@@ -20,6 +20,7 @@ export const useBrowserPicture = (
     shown: null,
   });
   const decoding = useRef(false);
+  const painted = useRef<unknown>(null);
   const bitmap = useRef<ImageBitmap | null>(null);
 
   useEffect(() => {
@@ -30,12 +31,14 @@ export const useBrowserPicture = (
       return;
     }
     decoding.current = true;
-    void decode(picture.uri)
-      .then((image) => {
+    // On a busy device the last picture may not have been painted yet, and must not be skipped.
+    void Promise.all([decode(picture.uri), painted.current])
+      .then(([image]) => {
         map
           .getSource<ImageSource>('picture')!
           .updateImage({ image, coordinates: cornersOf(picture.bounds) });
         map.setPaintProperty('picture', 'raster-opacity', 1);
+        painted.current = map.once('render');
         bitmap.current?.close();
         bitmap.current = image;
         return picture;
