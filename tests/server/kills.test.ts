@@ -1,0 +1,97 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { forecastSchema } from '@tfm/core/schemas/forecast';
+import typhoon from '@tfm/stand-in/scenarios/typhoon';
+import { startStandIn } from '@tfm/stand-in/stand-in';
+import Sqlite from 'better-sqlite3';
+import sharp from 'sharp';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { startCli } from '../support/process';
+import { PRODUCT_PATHS } from '../support/routes';
+import { DEFAULT_START, startStack } from '../support/stack';
+
+const KILLS = 20;
+const [FORECAST] = PRODUCT_PATHS;
+const FRAMES = '/layers/satellite-opaque/frames?limit=144';
+
+test(
+  'killed 20 times while taking in, it loses nothing and serves nothing half made',
+  { timeout: 400_000 },
+  async () => {
+    const whole = await startStack();
+    await whole.poll('gefs');
+    const trueSlots = (await whole.json(FORECAST)).slots;
+    await whole.close();
+
+    const standIn = await startStandIn(typhoon, () => Date.parse(DEFAULT_START));
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'tfm-kills-'));
+    onTestFinished(async () => {
+      await standIn.close();
+      await rm(DATA_DIR, { recursive: true });
+    });
+    const start = async () => {
+      const server = await startCli(['serve'], {
+        DATA_DIR,
+        FEED_MIRROR: standIn.url,
+        CLOCK_START: DEFAULT_START,
+      });
+      onTestFinished(async () => void (await server.stop('SIGKILL')));
+      return server;
+    };
+
+    const served = { paths: [], frames: [], slots: 0 };
+    const inspect = async (url: string) => {
+      const replies = await Promise.all(PRODUCT_PATHS.map((path) => fetch(url + path)));
+      expect(replies.filter(({ status }) => status !== 200 && status !== 503)).toEqual([]);
+      const paths = PRODUCT_PATHS.filter((_, index) => replies[index].ok);
+      expect(paths).toEqual(expect.arrayContaining(served.paths));
+
+      const { slots, model } = replies[0].ok
+        ? forecastSchema.parse(await replies[0].json())
+        : { slots: [], model: null };
+      if (model?.name === 'GEFS') {
+        expect(slots.length).toBeGreaterThanOrEqual(served.slots);
+        expect(slots).toEqual(trueSlots.slice(0, slots.length));
+        served.slots = slots.length;
+      }
+
+      const list = await fetch(url + FRAMES);
+      const frames = list.ok ? (await list.json()).map((frame) => frame.url) : [];
+      expect(frames).toEqual(expect.arrayContaining(served.frames));
+      for (const frame of frames.filter((other) => !served.frames.includes(other))) {
+        await sharp(await (await fetch(url + frame)).bytes()).stats();
+      }
+      Object.assign(served, { paths, frames });
+    };
+
+    for (let kill = 0; kill < KILLS; kill += 1) {
+      standIn.requests.length = 0;
+      const server = await start();
+      // Counted in requests, not time, so that the kills land inside the ingest on any machine.
+      await vi
+        .waitUntil(() => standIn.requests.length >= 30 + ((kill * 37) % 120), {
+          timeout: 5000,
+          interval: 2,
+        })
+        .catch(() => undefined);
+      await inspect(server.url);
+      await server.stop('SIGKILL');
+    }
+
+    const server = await start();
+    await vi.waitUntil(
+      async () => {
+        await inspect(server.url);
+        return served.slots === 40 && served.paths.length === PRODUCT_PATHS.length;
+      },
+      { timeout: 120_000, interval: 500 },
+    );
+    expect(await server.stop()).toBe(0);
+    expect(
+      new Sqlite(join(DATA_DIR, 'monitor.sqlite')).pragma('integrity_check', { simple: true }),
+    ).toBe('ok');
+  },
+);

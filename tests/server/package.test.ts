@@ -1,0 +1,39 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join, resolve } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import manifest from '../../package.json' with { type: 'json' };
+import { startCli } from '../support/process';
+import { PRODUCT_PATHS } from '../support/routes';
+
+test('the packed files, with only the declared dependencies, serve the whole demo', async () => {
+  const dir = mkdtempSync(join(tmpdir(), 'tfm-package-'));
+  onTestFinished(() => rmSync(dir, { recursive: true }));
+  // The suite has built already, and other tests are running that build.
+  const env = { ...process.env, TFM_INSTALLING: '1' };
+  execFileSync('npm', ['pack', '--silent', '--pack-destination', dir], { env });
+  execFileSync('tar', ['xzf', `${manifest.name}-${manifest.version}.tgz`], { cwd: dir });
+  for (const name of Object.keys(manifest.dependencies)) {
+    const link = join(dir, 'node_modules', name);
+    mkdirSync(dirname(link), { recursive: true });
+    symlinkSync(resolve('node_modules', name), link);
+  }
+
+  const demo = await startCli(
+    ['demo'],
+    {},
+    join(dir, 'package', manifest.bin['typhoon-flood-monitor']),
+  );
+  onTestFinished(async () => void (await demo.stop()));
+  const unserved = async () => {
+    const paths = ['/', '/sw.js', '/cities', ...PRODUCT_PATHS];
+    const replies = await Promise.all(
+      paths.map((path) => fetch(demo.url + path, { method: 'HEAD' })),
+    );
+    return paths.filter((_, index) => !replies[index].ok);
+  };
+  await expect.poll(unserved, { timeout: 150_000, interval: 1000 }).toEqual([]);
+});
