@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { openServer } from '../server';
 import { type Environment, readSettings } from '../settings';
+import { toldToStop } from './told-to-stop';
 
 /** Beside the bundled executable, or in the checkout's build. */
 const findWebDir = (): string | undefined =>
@@ -13,9 +13,9 @@ const findWebDir = (): string | undefined =>
 
 /** Serves until the process is told to stop. */
 export const serve = async (env: Environment): Promise<void> => {
+  const told = toldToStop();
   const webDir = findWebDir();
   const server = await openServer(readSettings(env), { webDir });
-  const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   server.start();
   console.error(
     webDir ? `Open ${server.url}` : `API at ${server.url}. For the browser app: npm run build`,
