@@ -3,9 +3,11 @@ import type { Settings } from './settings';
 const KPH_PER = { kph: 1, mps: 3.6, kt: 1.852 } as const;
 const MM_PER_INCH = 25.4;
 
-/** Rounds to a number of decimals, never to negative zero. */
+const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
+
+/** Rounds to at most six decimals, and never to negative zero. */
 export const roundTo = (value: number, decimals = 0): number =>
-  Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
+  Math.round(value * POWERS_OF_TEN[decimals]) / POWERS_OF_TEN[decimals] + 0;
 
 export const kelvinToC = (kelvin: number): number => kelvin - 273.15;
 

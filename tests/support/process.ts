@@ -28,7 +28,9 @@ export const runCli = async (args: string[], env: Env = {}) => {
 /** Starts `serve` or `demo` in a process of its own, and waits until it listens. */
 export const startCli = async (args: string[], env: Env = {}, program = CLI) => {
   const child = launch(args, env, program);
-  const exited = once(child, 'close');
+  const kill = () => child.kill();
+  process.on('exit', kill);
+  const exited = once(child, 'close').finally(() => process.off('exit', kill));
   let output = '';
   const url = await new Promise<string>((listening, failed) => {
     for (const stream of [child.stdout, child.stderr]) {

@@ -47,7 +47,7 @@ export const hazardsArea = (services: Services): Area => {
         url: '/hazard-areas',
         summary: 'Places under a flood advisory or a heavy rainfall warning, worst first',
         response: z.array(hazardAreaSchema),
-        key: list.version,
+        version: list.version,
         load: list.current,
       }),
   };

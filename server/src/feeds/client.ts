@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { causeOf } from '../cause';
+import { noteSpentBytes } from '../spent-bytes';
 import { FeedError } from './feed-error';
 
 const USER_AGENT = `${manifest.name}/${manifest.version}`;
@@ -67,6 +68,7 @@ const readCapped = async (response: Response, maxBytes: number, host: string): P
     }
     chunks.push(chunk);
   }
+  noteSpentBytes(bytes);
   return Buffer.concat(chunks, bytes);
 };
 

@@ -32,19 +32,15 @@ interface ProductRoute<Query, Params, Body> {
    * Changes whenever the reply may have; until then `load` is not called again. Without it, a reply
    * is kept until anything is stored or the second ends.
    */
-  key?(input: { query: Query; params: Params }): string;
+  version?(input: { query: Query; params: Params }): string;
   load(input: { query: Query; params: Params }): Product<Body>;
 }
 
+/** Light settings: heavier ones save a tenth of the size for three times the wait. */
+const BROTLI = { [constants.BROTLI_PARAM_QUALITY]: 3, [constants.BROTLI_PARAM_LGWIN]: 16 };
 const ENCODERS = {
-  br: (json: Buffer) =>
-    brotliCompressSync(json, {
-      params: {
-        [constants.BROTLI_PARAM_QUALITY]: 5,
-        [constants.BROTLI_PARAM_SIZE_HINT]: json.length,
-      },
-    }),
-  gzip: (json: Buffer) => gzipSync(json),
+  br: (json: Buffer) => brotliCompressSync(json, { params: BROTLI }),
+  gzip: (json: Buffer) => gzipSync(json, { level: 4 }),
   identity: (json: Buffer) => json,
 };
 type Encoding = keyof typeof ENCODERS;
@@ -121,7 +117,7 @@ export const productRoute = <Query, Params, Body>(
     const input = { query: request.query as Query, params: request.params as Params };
     const encoding = encodingFor(request.headers['accept-encoding']);
     const key = encoding + request.url;
-    const version = route.key?.(input) ?? app.storeVersion();
+    const version = route.version?.(input) ?? app.storeVersion();
     let prepared = app.preparedReplies.get(key);
     if (prepared?.version !== version) {
       prepared = { version, ...prepare(route.load(input), encoding, maxAgeS, prepared) };

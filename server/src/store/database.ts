@@ -15,6 +15,8 @@ export const openDatabase = (file: string, migrations = MIGRATIONS): Database =>
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = NORMAL');
   db.pragma(`journal_size_limit = ${16 * 2 ** 20}`);
+  // What is read often is cached above the database.
+  db.pragma('cache_size = -4000');
   db.pragma('foreign_keys = ON');
   migrations.slice(applied).forEach((sql, index) =>
     db.transaction(() => {

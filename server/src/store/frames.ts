@@ -50,7 +50,7 @@ export const openFrameStore = (db: Database): FrameStore => {
       selectList.all(product).map((row) => ({ ...row, bounds: JSON.parse(row.bounds) })),
   });
   const pictures = new LRUCache<string, Buffer>({
-    maxSize: 24 * 2 ** 20,
+    maxSize: 16 * 2 ** 20,
     sizeCalculation: (png) => png.length,
   });
 

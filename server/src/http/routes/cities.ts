@@ -31,7 +31,7 @@ export const cityRoutes = (app: FastifyInstance): void => {
     query,
     response: z.array(citySchema),
     maxAgeS: 86_400,
-    key: ({ query: { q = '', limit } }) => (q.trim() ? `${limit} ${q}` : ''),
+    version: () => 'bundled',
     load: ({ query: { q = '', limit } }) => ({
       body: q.trim() ? search(q, limit) : CITIES,
       dataTimeMs: null,

@@ -36,7 +36,7 @@ export const cycloneRoutes = (
     summary:
       'Active tropical cyclones, greatest threat first. An empty list means "none" unless X-Unread-Sources names cyclone-bulletins',
     response: z.array(typhoonSchema),
-    key: () => `${ledger.version()} ${healthOf(STORM_SOURCES)}`,
+    version: () => `${ledger.version()} ${healthOf(STORM_SOURCES)}`,
     load: () => {
       const storms = ledger.active();
       const pageOverdueMs = health.overdueAtMs(bulletins);
@@ -54,7 +54,7 @@ export const cycloneRoutes = (
     url: '/news',
     summary: 'The latest cyclone bulletins and weather advisories, newest first',
     response: z.array(newsItemSchema),
-    key: () => `${news.version()} ${ledger.version()} ${healthOf(NEWS_SOURCES)}`,
+    version: () => `${news.version()} ${ledger.version()} ${healthOf(NEWS_SOURCES)}`,
     load: () => {
       const dueMs = NEWS_SOURCES.map(health.overdueAtMs);
       const latest = news.latest(NEWS_ITEMS);

@@ -38,10 +38,9 @@ export const forecastRoutes = (
     summary: 'Five days in 3-hour slots for a place, with the official outlook',
     query: forecastQuerySchema,
     response: forecastSchema,
-    key: ({ query: { lat, lon } }) =>
+    maxAgeS: REMAKE_EVERY_MS / 1000,
+    version: () =>
       [
-        lat,
-        lon,
         Math.floor(clock.nowMs() / REMAKE_EVERY_MS),
         runs.version(),
         stations.stationsVersion(),

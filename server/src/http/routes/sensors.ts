@@ -59,13 +59,8 @@ export const sensorRoutes = (
     query: sensorsQuerySchema,
     response: z.array(sensorSchema),
     // A status lapses with time, so a list is good for a minute at most.
-    key: ({ query: { type } }) =>
-      [
-        type,
-        store.version(),
-        floorTo(clock.nowMs(), MINUTE_MS),
-        health.unread(sourcesOf(type)),
-      ].join(),
+    version: ({ query: { type } }) =>
+      [store.version(), floorTo(clock.nowMs(), MINUTE_MS), health.unread(sourcesOf(type))].join(),
     load: ({ query: { type } }) => {
       const sensors = catalogue.list(type);
       if (sensors.length === 0 && !wasRead(type)) throw neverRead('The list of sensors');

@@ -4,10 +4,14 @@ import { heatIndexC } from '@tfm/core/forecast/heat-index';
 import type { Current, Slot } from '@tfm/core/schemas/forecast';
 import { floorTo, HOUR_MS, toIso } from '@tfm/core/time';
 import { roundTo } from '@tfm/core/units';
+import { LRUCache } from 'lru-cache';
 
 import { type AirField, type ModelRun, SLOT_HOURS, SLOT_MS } from './model-run';
 
 const SLOTS_SERVED = 40;
+
+/** Every reply names the same few times, and writing them was a fifth of its cost. */
+const slotEdges = new LRUCache<number, string>({ max: 64, memoMethod: toIso });
 
 /** A grid point of a run, and what its temperatures need added for the town's height. */
 export interface Spot {
@@ -39,8 +43,8 @@ export const rainAt = (run: ModelRun, cell: number, startMs: number): RainFigure
   const rain = run.slots.get(startMs)?.rain;
   const [rainMm, upToMm] = [known(rain?.meanMm[cell], 1), known(rain?.upToMm[cell], 1)];
   return {
-    start: toIso(startMs),
-    end: toIso(startMs + SLOT_MS),
+    start: slotEdges.memo(startMs),
+    end: slotEdges.memo(startMs + SLOT_MS),
     rainMm,
     rainUpToMm: rainMm !== null && upToMm !== null && upToMm > rainMm ? upToMm : null,
     chancePct: chanceOfAnyPct([votesAt(run, cell, startMs)]),
@@ -73,10 +77,22 @@ export const slotAt = (spot: Spot, startMs: number): Slot => {
     airValue(spot, 'gustKph', startMs + SLOT_MS) || 0,
     air.windKph ?? 0,
   );
-  return Object.assign(rainAt(run, cell, startMs), air, {
+  const rain = rainAt(run, cell, startMs);
+  // Spelt out, since merging objects takes longer than all the sums.
+  return {
+    start: rain.start,
+    end: rain.end,
+    rainMm: rain.rainMm,
+    rainUpToMm: rain.rainUpToMm,
+    chancePct: rain.chancePct,
+    tempC: air.tempC,
+    heatIndexC: air.heatIndexC,
+    humidityPct: air.humidityPct,
+    windKph: air.windKph,
+    windFromDeg: air.windFromDeg,
     gustKph: known(gustKph),
     cloudPct: known(run.slots.get(startMs)?.cloudPct?.[cell]),
-  });
+  };
 };
 
 /** What a day is summed from. Rain is unrounded, so that eight small amounts still add up. */

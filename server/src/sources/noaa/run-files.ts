@@ -5,7 +5,6 @@ import { type InventoryEntry, readInventory } from '../../formats/grib2/inventor
 import type { RunId } from '../../products/forecast/model-run';
 import type { Workers } from '../../workers/pool';
 import { byteBudget } from './byte-budget';
-import { noteSpentBytes } from './spent-bytes';
 import { inventoryNameOf, type Variable } from './variables';
 
 const REQUESTS_AT_ONCE = 8;
@@ -82,7 +81,6 @@ export const openRunFiles = (
       return inHand(size, async () => {
         const bytes = await limit(() => feed.getIfPresent({ url, range }));
         if (!bytes) return null;
-        noteSpentBytes(bytes.length);
         return workers.run('forecast', 'cropField', { bytes, wanted });
       });
     },

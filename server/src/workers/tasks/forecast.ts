@@ -1,7 +1,7 @@
 import type { ModelLayerId } from '../../products/model-layers/definitions';
 import { paintModelFrame, PIXELS_A_FRAME } from '../../products/model-layers/paint';
 import { readField, type SentField } from '../../sources/noaa/read-fields';
-import { noteSpentBytes } from '../../sources/noaa/spent-bytes';
+import { noteSpentBytes } from '../../spent-bytes';
 
 export { readCityOutlook } from '../../sources/city-outlook/read';
 export { reduceBlock } from '../../sources/noaa/read-fields';

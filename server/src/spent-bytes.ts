@@ -7,9 +7,9 @@ let collect: (() => void) | undefined;
 let spentBytes = 0;
 
 /**
- * A run passes over 500 MB of short-lived buffers through the main thread and each worker. Left to
- * itself V8 lets 64 MB or more of them pile up in every thread, which nearly doubles the server's
- * peak memory, so each thread collects after a fixed amount instead.
+ * A model run passes over 500 MB of short-lived buffers through each thread, and a satellite slot
+ * some 50 MB. Left to itself V8 lets 64 MB or more of them pile up in every thread, which nearly
+ * doubles the server's peak memory, so each thread collects after a fixed amount instead.
  */
 export const noteSpentBytes = (bytes: number): void => {
   spentBytes += bytes;
