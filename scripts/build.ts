@@ -1,4 +1,5 @@
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -52,4 +53,12 @@ const buildWeb = async (): Promise<void> => {
 };
 
 await rm(outDir, { recursive: true, force: true });
-await Promise.all([buildPrograms(), buildWeb()]);
+
+// Workbox leaves a temporary folder behind at every build, so it gets one that is removed.
+const scratchDir = await mkdtemp(join(tmpdir(), 'typhoon-flood-monitor-build-'));
+Object.assign(process.env, { TMPDIR: scratchDir, TEMP: scratchDir });
+try {
+  await Promise.all([buildPrograms(), buildWeb()]);
+} finally {
+  await rm(scratchDir, { recursive: true, force: true });
+}
