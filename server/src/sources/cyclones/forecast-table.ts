@@ -7,20 +7,22 @@ import { mendLeads, type PrintedLead, readDateTimeMs } from './printed-times';
 
 export type PrintedRow = PrintedLead & Omit<ForecastRow, 'time'>;
 
-const ROW_START = /(\d{1,3})\s*\p{Pd}?\s*(?:Hours?|Hrs?)\s*Forecast/iu;
-const DEGREES = String.raw`(\d{1,3}(?:[.,]\d{1,2}|\.)?)\s*°?`;
+const ROW_START = /(\d{1,3})\s*\p{Pd}?\s*(?:Hours?|Hrs?)[\s.\p{Pd}]*Forecast/iu;
+const DEGREES = String.raw`(\d{1,3}(?:[.,]\d{1,2}|\.)?)\s*[°º˚•]?`;
 /** It looks ahead, so that a figure before the latitude cannot use it up. */
 const POSITION = new RegExp(
-  String.raw`(?<![\d:.,])(?=(${DEGREES}N?\s+${DEGREES}(?:E\b)?)(?:\s|$))`,
+  String.raw`(?<![\d:.,])(?=(${DEGREES}N?,?\s+${DEGREES}(?:E\b)?)(?:\s|$))`,
   'g',
 );
 const INTENSITY = new RegExp(
-  String.raw`\s(?:(\d{2,3})\s+|[\p{Pd}\s]*|<\s*\d+\s+)(${CATEGORIES.join('|')}|Low|Remnant\s*Low|REMNANT\s*LOW)(?=\s|$)`,
+  String.raw`\s(?:(\d{2,3})\s+|[\p{Pd}\s]*|<\s*\d+\s+)(${CATEGORIES.join('|')}|Low|Remnant\s*[Ll]ow|REMNANT\s*LOW)(?=\s|$)`,
   'u',
 );
 /** Wind, category and movement, where the category is not one that is known. */
 const OTHER_INTENSITY = /\s(?:(\d{2,3})|\p{Pd})\s+(?:\p{Pd}|[A-Z]{2,4})(?=\s|$)/u;
 const LONGEST_ROW = 400;
+/** A table has up to eight rows, and each row is compared with every other. */
+export const MAX_ROWS = 40;
 const LONGEST_LEAD_MS = 7 * 24 * HOUR_MS;
 
 const readRow = (lead: string, text: string): PrintedRow => {
@@ -43,7 +45,7 @@ const readRow = (lead: string, text: string): PrintedRow => {
 
 /** The table's text in content order: lead, time, date, position, place, wind, category. */
 export const readForecastTable = (text: string): PrintedRow[] => {
-  const [, ...parts] = text.split(ROW_START);
+  const [, ...parts] = text.split(ROW_START, 1 + 2 * MAX_ROWS);
   return parts
     .flatMap((lead, index) =>
       index % 2 === 0 ? readRow(lead, parts[index + 1].slice(0, LONGEST_ROW)) : [],

@@ -1,20 +1,22 @@
 import type { Category } from '@tfm/core/cyclones/category';
+import { squeeze } from '@tfm/core/text';
 
 import type { Bulletin, BulletinKind } from './bulletin';
 
-/** Longer names come first, since they contain the shorter ones. */
+/** Longer names come first, since they contain the shorter ones. A misspelt one must not pass for a name. */
 const PRINTED_CATEGORIES: [RegExp, Category][] = [
   [/LOW[\s-]*PRESSURE(\s*AREA)?|REMNANTS?(\s*LOW)?|\bLPA\b/, 'LPA'],
   [/(EXTRA|POST)[\s-]*TROPICAL(\s*(CYCLONE|LOW|STORM))?/, 'XT'],
-  [/SUPER\s*TYPHOON|\bSTY\b/, 'STY'],
-  [/SEVERE\s*TROPICAL\s*STORM|\bSTS\b/, 'STS'],
-  [/TROPICAL\s*STORM|\bTS\b/, 'TS'],
-  [/TROPICAL\s*DEPRESSION|\bTD\b/, 'TD'],
-  [/TYPHOON|\bTY\b/, 'TY'],
+  [/SUPER[\s-]*TYPH?O+N|\bSTY\b/, 'STY'],
+  [/SEVERE\s*(TROP[A-Z]{0,5}\s*)?ST(OR|RO)M|\bSTS\b/, 'STS'],
+  [/TROP[A-Z]{0,5}\s*ST(OR|RO)M|\bTS\b/, 'TS'],
+  [/(TROP[A-Z]{0,5}\s*)?DEPR[ES]+I?ON|\bTD\b/, 'TD'],
+  [/TYPH?O+N|\bTY\b/, 'TY'],
+  [/\bLOW\b/, 'LPA'],
 ];
 
 const NOT_NAMES = new Set(
-  'FOR OF OR AND THE AS KNOWN NAME NAMED INTERNATIONAL LOCAL LOCALLY TROPICAL CYCLONE UNNAMED OUTSIDE INSIDE PAR'.split(
+  'FOR OF OR AND THE AS KNOWN NAME NAMED INTERNATIONAL LOCAL LOCALLY TROPICAL CYCLONE UNNAMED OUTSIDE INSIDE PAR SEVERE SUPER STORM AMENDED AMENDMENT CORRECTED REVISED UPDATED COPY FINAL'.split(
     ' ',
   ),
 );
@@ -30,15 +32,22 @@ export const readNameLine = (
   line: string,
   kind: BulletinKind,
 ): Pick<Bulletin, 'localName' | 'intlName'> & { category: Category | null } => {
-  const printed = line.toUpperCase().replace(/\s*[-‐‑–]\s*/g, '-');
+  const printed = squeeze(line)
+    .toUpperCase()
+    .replace(/ ?[-‐‑–] ?/g, '-');
   const [present, former = ''] = printed.split(/\bFORMER(?:LY)?\b|\bEX-/);
   const category = PRINTED_CATEGORIES.find(([pattern]) => pattern.test(present))?.[1] ?? null;
   const withoutCategory = (text: string): string =>
-    PRINTED_CATEGORIES.reduce((rest, [pattern]) => rest.replace(pattern, ' '), text);
+    PRINTED_CATEGORIES.reduce(
+      (rest, [pattern]) => rest.replace(new RegExp(pattern, 'g'), ' '),
+      text,
+    );
 
   const names = [former, present].flatMap((part) => namesIn(withoutCategory(part)));
   const [first = null, second = null] = new Set(names);
-  return second === null && kind === 'advisory'
+  // A cyclone that has left the PAR is "formerly" its local name; a low may be either.
+  const isLocal = kind === 'bulletin' || (former !== '' && category !== 'LPA');
+  return second === null && !isLocal
     ? { category, localName: null, intlName: first }
     : { category, localName: first, intlName: second };
 };

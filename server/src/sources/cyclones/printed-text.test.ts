@@ -19,6 +19,11 @@ it.each([
   ['Tropical Storm ONE (Formerly ISA)', 'TS', 'ISA', 'ONE'],
   ['Post-Tropical Cyclone ISA', 'XT', 'ISA', null],
   ['Tropical Depression', 'TD', null, null],
+  ['Low Pressure Area (Remnant of ISA)', 'LPA', 'ISA', null],
+  ['Low (formerly ISA)', 'LPA', 'ISA', null],
+  ['Tropical Depresion ISA', 'TD', 'ISA', null],
+  ['Severe Tropcial Strom ISA (ONE)', 'STS', 'ISA', 'ONE'],
+  ['Super-Typhoon ISA (AMENDED)', 'STY', 'ISA', null],
 ])('reads the name line %s', (line, category, localName, intlName) => {
   expect(readNameLine(line, 'bulletin')).toEqual({ category, localName, intlName });
 });
@@ -28,6 +33,21 @@ it("takes an advisory's lone name as the international one", () => {
     localName: null,
     intlName: 'ONE',
   });
+});
+
+it("takes a cyclone's former name as the local one, also in an advisory", () => {
+  expect(readNameLine('Tropical Depression (formerly ISA)', 'advisory')).toMatchObject({
+    localName: 'ISA',
+    intlName: null,
+  });
+});
+
+it('reads a strength whose units are left out', () => {
+  expect(
+    readStrength(
+      'Maximum winds of 55 near the center, gustiness of up to 70, and central pressure of 1,002',
+    ),
+  ).toMatchObject({ maxWindKph: 55, gustKph: 70, pressureHpa: 1002 });
 });
 
 it('reads every form of number', () => {
@@ -43,6 +63,9 @@ it.each([
   '(12.5, 131.0)',
   '(12,5oN, 131,0oE)',
   '(12. 5°N, 131°)',
+  '(12.5•N, 131.0•E)',
+  '(12.5°n. 131.0°e)',
+  '(12.5 °N and 131.0 °E)',
 ])('reads the coordinates in %s', (text) => {
   expect(readCoordinates(text)).toEqual({ lat: 12.5, lon: 131 });
 });
@@ -70,6 +93,7 @@ describe('times', () => {
   it('reads either order of date, and noon and midnight', () => {
     expect(readDateTimeMs('Issued at 12:00 NN, 5 Sept. 2026')).toBe(ph('09-05T12:00'));
     expect(readDateTimeMs('Sep 05, 2026 12:00 a.m.')).toBe(ph('09-05T00:00'));
+    expect(readDateTimeMs('5:00 AM, 5th September , 2026')).toBe(ph('09-05T05:00'));
     expect(readDateTimeMs('5:00 AM, 31 September 2026')).toBeNull();
   });
 

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, parsePhTime, phDayStartMs } from '@tfm/core/time';
 
 const CLOCK = /(\d{1,2})(?:\s*[:.;]\s*(\d{2}))?\s*([AP]\.?\s?M|NN|NOON|MN|MIDNIGHT)(?![a-z])/i;
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
-const DAY_FIRST = new RegExp(`(\\d{1,2})\\s*${MONTH},?\\s*(\\d{4})`, 'i');
-const MONTH_FIRST = new RegExp(`${MONTH}\\s*(\\d{1,2}),?\\s+(\\d{4})`, 'i');
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,8}\\.?';
+const DAY_FIRST = new RegExp(`(\\d{1,2})(?:st|nd|rd|th)?[\\s,-]*${MONTH}[\\s,-]*(\\d{4})`, 'i');
+const MONTH_FIRST = new RegExp(`${MONTH}\\s*(\\d{1,2})[\\s,]+(\\d{4})`, 'i');
 
 /** The first clock time in a text, counted from midnight. */
 export const readClockMs = (text: string): number | null => {

@@ -12,7 +12,7 @@ import {
   readMovement,
   readStrength,
 } from './facts';
-import { datedRows } from './forecast-table';
+import { datedRows, MAX_ROWS } from './forecast-table';
 import { readNameLine, readNumber } from './name-line';
 import { centreTimeBefore, LEAD_START_MS, nextIssueAfter, readDateTimeMs } from './printed-times';
 
@@ -58,15 +58,19 @@ const readAreas = ($: CheerioAPI, cell: Nodes): WindSignal['areas'] => {
 /** The signal's number is only in a class name. The notes under it can be out of date. */
 const readSignals = ($: CheerioAPI, panel: Nodes): WindSignal[] | null => {
   const signals: WindSignal[] = [];
+  let areaRows = 0;
   for (const row of panel.find('tr').toArray()) {
     const cells = $(row).children();
     const marks = `${cells.filter('th').attr('class')} ${cells.filter('th').find('img').attr('src')}`;
     const level = Number(/(?:signalno|tcws)([1-5])/.exec(marks)?.[1]);
     if (level) signals.push({ level, areas: [] });
     else if (/^Affected Areas/i.test(textOf(cells.first()))) {
+      areaRows += 1;
       signals.at(-1)?.areas.push(...readAreas($, cells.eq(1)));
     }
   }
+  // Part of the table would pass for the whole, perhaps without its highest signal.
+  if (areaRows !== signals.length) return null;
   if (signals.length === 0)
     return /No Tropical Cyclone Wind Signal/i.test(textOf(panel)) ? [] : null;
   const named = signals.filter(({ areas }) => areas.length > 0);
@@ -78,7 +82,7 @@ const readForecast = (
   printedMs: number,
   lines: string[],
 ): Pick<Bulletin, 'issuedMs' | 'forecast'> => {
-  const printed = lines.flatMap((line) => {
+  const printed = lines.slice(0, MAX_ROWS).flatMap((line) => {
     const [when, ...place] = line.split(/\s\p{Pd}\s/u);
     const timeMs = readDateTimeMs(when);
     return timeMs === null ? [] : { timeMs, location: place.join(' - ') };
@@ -164,7 +168,11 @@ export const readBulletinPage = (bytes: Uint8Array): PageStorm[] => {
 
   const panes = product.find('[id^="tcwb-"]').toArray();
   const tabs = product.find('a[href^="#tcwb-"]');
-  if (panes.length === 0 && /No Active Tropical Cyclone within/i.test(textOf(product))) return [];
+  if (
+    panes.length + tabs.length === 0 &&
+    /No Active Tropical Cyclone within/i.test(textOf(product))
+  )
+    return [];
   if (panes.length === 0) {
     throw new Error('the bulletin page neither shows a storm nor says that there is none');
   }

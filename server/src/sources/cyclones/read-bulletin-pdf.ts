@@ -13,7 +13,7 @@ import { centreTimeBefore, nextIssueAfter, readDateTimeMs, trueIssueMs } from '.
 import { readSignalTable } from './signal-table';
 
 const TITLE = /^(?:TROPICAL\s*CYCLONE|SEVERE\s*WEATHER)\s*(BULLETIN|ADVISORY)\s*(?:N[OR]?|#|\d)/i;
-const ISSUED = /^Issued\s*(at|on|:)/i;
+const ISSUED = /^Issued\s*(at|on|:|\d)/i;
 const VALIDITY = /^\(?Valid\s*(for|until)/i;
 const FOOTER = /^Prepared\s*by/i;
 const PAGE_NUMBER = /^Page\s*\d+\s*of\s*\d+$/i;
@@ -25,8 +25,9 @@ const HEADER_LINES = 8;
 const HEADINGS = {
   centre: /^(?:Location|LOCATION)\s*(?:(?:of|OF)\s*\w|\(|:)/,
   strength: /^(Intensity|Strength)\s*:?$|^Extent\s*of\s*Tropical/i,
-  movement: /^(Present\s*)?Movement\s*:?$/i,
-  forecast: /^TRACK\s*AND\s*INTENSITY\s*FORECAST|^\d+\W*Hour\s*Forecast/,
+  movement: /^(Present\s*)?Movement\s*:?$|^Present\s*Movement\b/i,
+  forecast:
+    /^TRACK\s*AND\s*INTENSITY\s*FORECAST|^Track\s*and\s*Intensity\s*Forecast$|^\d+\W*[Hh]our\s*Forecast/,
   signals: /^(TROPICAL\s*CYCLONE\s*)?WIND\s*SIGNALS?\b[^a-z]*$|^TCWS\s*No.*Luzon/,
   prose: /^[^a-z]*(HAZARDS?|OUTLOOK)\b[^a-z]*$|^Considering\s*th|^The\s*next\s*tropical/,
 };
@@ -109,8 +110,10 @@ const readHeader = (
 };
 
 const CENTRE_OF = /\bcent(?:er|re) of (?:the eye of )?(.{3,60}?) was\b/i;
+/** Its heading, and the next fact where that has no line for a heading. */
+const AROUND_MOVEMENT = /^(?:Present\s*)?Movement\s*:?|\b(?:Intensity|Strength|Extent)\b.*/gi;
 const SAYS_FINAL =
-  /\bthis\s+(?:is|will be|serves as)\s+the\s+(?:final|last|only)\s+(?:tropical\s+cyclone\s+)?(?:bulletin|advisory)/i;
+  /\bthis\s+(?:is|(?:will|shall) be|serves as)\s+the\s+(?:first\s+and\s+)?(?:final|last|only)\s+(?:tropical\s+cyclone\s+|(?:severe\s+)?weather\s+)?(?:bulletin|advisory|TC[AB]\b)/i;
 const SAYS_NEXT = /\bnext\s+(?:tropical\s+cyclone\s+)?(?:bulletin|advisory)\b.{0,50}/i;
 
 /** Reads a tropical cyclone bulletin or advisory, in the layouts used since 2022. */
@@ -125,7 +128,9 @@ export const readBulletinPdf = ({ runs, createdMs }: PdfText): Bulletin => {
   const issuedMs = trueIssueMs(printedMs, rows, createdMs);
   const centreText = joinLines(sections.centre);
   const position = readCoordinates(centreText);
-  const strength = readStrength(joinLines([...sections.centre, ...sections.strength]));
+  const strength = readStrength(
+    joinLines([...sections.centre, ...sections.strength, ...sections.movement]),
+  );
   const { category, ...names } = readNameLine(
     nameLine || CENTRE_OF.exec(centreText)?.[1] || '',
     kind,
@@ -155,7 +160,7 @@ export const readBulletinPdf = ({ runs, createdMs }: PdfText): Bulletin => {
     ...strength,
     headline: joinLines(sections.headline) || null,
     location: readLocation(centreText),
-    movement: readMovement(joinLines(sections.movement.slice(1, 3))),
+    movement: readMovement(joinLines(sections.movement.slice(0, 3)).replace(AROUND_MOVEMENT, '')),
     forecast: datedRows(issuedMs, rows),
     // Signals are raised by bulletins only.
     signals: kind === 'advisory' ? [] : readSignalTable(sections.signals, pageMargin),

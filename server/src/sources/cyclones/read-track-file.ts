@@ -5,10 +5,11 @@ import { parse } from 'csv-parse/sync';
 import type { TrackedStorm } from './bulletin';
 import { plausible } from './facts';
 
-const NAME_LINE = /^([\p{L}\d -]*)\{([^{}]*)\}$/u;
+const NAME_LINE = /^([^{}]*)\{([^{}]*)\}?$/;
 const TIME_FORMATS = ['YYYY-MM-DD HH:mm', 'YYYY-MM-DD H:mm', 'YYYY-MM-DD HH:mm:ss'];
 
-const nameOf = (text: string): string | null => text.trim().toUpperCase() || null;
+const nameOf = (text: string): string | null =>
+  text.replace(/["“”]/g, '').trim().toUpperCase() || null;
 
 /** `cyclone.dat`: a line `LOCAL{INTERNATIONAL}`, then a row a fix. A row with a radius is a forecast. */
 export const readTrackFile = (bytes: Uint8Array): TrackedStorm[] => {
@@ -21,19 +22,23 @@ export const readTrackFile = (bytes: Uint8Array): TrackedStorm[] => {
     record_delimiter: ['\r\n', '\n'],
   });
   const storms: TrackedStorm[] = [];
+  let open: TrackedStorm | null = null;
   for (const [first, date, clock, lat, lon, radiusKm] of rows) {
     const names = NAME_LINE.exec(first);
     if (names) {
       const [localName, intlName] = names.slice(1).map(nameOf);
-      storms.push({ localName, intlName, past: [], forecast: [] });
+      open = { localName, intlName, past: [], forecast: [] };
+      storms.push(open);
       continue;
     }
+    // Rows under a damaged name line are not the previous storm's.
+    if (first === 'EOF') open = null;
     const timeMs = parsePhTime(`${date} ${clock}`, TIME_FORMATS);
     const position = lat && radiusKm ? plausible({ lat: Number(lat), lon: Number(lon) }) : null;
     // `EOF`, and any row that is damaged: one bad fix should not cost the rest.
     if (timeMs === null || !position) continue;
     const fix = { ...position, timeMs, category: isCategory(first) ? first : null };
-    storms.at(-1)?.[Number(radiusKm) === 0 ? 'past' : 'forecast'].push(fix);
+    open?.[Number(radiusKm) === 0 ? 'past' : 'forecast'].push(fix);
   }
   const tracked = storms.filter(({ past }) => past.length > 0);
   if (tracked.length === 0) throw new Error('not a cyclone track file: it holds no named track');

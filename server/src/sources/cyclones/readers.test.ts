@@ -70,10 +70,79 @@ describe('the bulletin page', () => {
     expect(read(page.replaceAll('signalno', 'level'))[0].bulletin.signals).toBeNull();
   });
 
+  it.each([
+    ['number', 'signalno4', 'level4'],
+    ['areas', 'Affected Areas', 'Places'],
+  ])('does not give the lower signals alone when the highest has lost its %s', (_, from, to) => {
+    expect(read(page.replace(from, to))[0].bulletin.signals).toBeNull();
+  });
+
   it("mends an issue that kept the day before's date", () => {
     const slipped = page.replace('am, 15 November', 'am, 14 November');
     expect(read(slipped)[0].bulletin.issuedMs).toBe(newest.issuedMs);
   });
+});
+
+describe('the bulletin PDF', () => {
+  const readWith = async (...changes: [string | RegExp, string][]) => {
+    const { runs, createdMs } = await extractPdfText(await writePdf(newest));
+    const changed = runs.map((run) => ({
+      ...run,
+      text: changes.reduce((text, [from, to]) => text.replace(from, to), run.text),
+    }));
+    return readBulletinPdf({ runs: changed, createdMs });
+  };
+
+  it.each<[string, ...[string | RegExp, string][]]>([
+    ['"Issued" without "at"', ['Issued at', 'Issued']],
+    ['signals numbered in words', [/^([1-5])$/, 'Signal No. $1']],
+    [
+      'a table headed in lower case',
+      [/^TRACK.*FORECAST$/, 'Track and Intensity Forecast'],
+      ['-Hour', '-hour'],
+    ],
+    [
+      'the movement beside its heading',
+      [newest.movement, ''],
+      ['Present Movement', `Present Movement: ${newest.movement}`],
+    ],
+  ])('reads the same with %s', async (_, ...changes) => {
+    expect(await readWith(...changes)).toEqual(await readWith());
+  });
+
+  it.each<[string, ...[string | RegExp, string][]]>([
+    ['the highest has no number', [/^4$/, '?']],
+    ['the columns are renamed and a cell says "None"', [/^Mindanao$/, 'South'], [/^-$/, 'None']],
+  ])('gives unknown signals when %s', async (_, ...changes) => {
+    expect((await readWith(...changes)).signals).toBeNull();
+  });
+
+  it('is final by its closing words, where its number has no F', async () => {
+    const closing = await readWith([
+      /^The next tropical.*/,
+      'This shall be the last weather bulletin.',
+    ]);
+    expect(closing).toMatchObject({ final: true, nextIssueMs: null });
+  });
+});
+
+it("gives no storm the next one's fixes when a name line is odd or damaged", () => {
+  const row = (lat: number) => `TD,2026-09-05,08:00,${lat},130,0\n`;
+  const file = `ISA{}\n${row(10)}"DALAWA" {TWO\n${row(15)}EOF\nTATLO\n${row(20)}`;
+  expect(
+    readTrackFile(Buffer.from(file)).map(({ localName, past }) => [
+      localName,
+      past.map(({ lat }) => lat),
+    ]),
+  ).toEqual([
+    ['ISA', [10]],
+    ['DALAWA', [15]],
+  ]);
+});
+
+it('does not take a listing with unreadable times for an empty one', () => {
+  const listing = advisoryListing(bulletins).replaceAll('-Nov-', '-11-');
+  expect(() => readAdvisoryListing(Buffer.from(listing))).toThrow(/none with a time/);
 });
 
 it('reads storms from the track file with or without EOF between, in Philippine time', () => {

@@ -6,7 +6,9 @@ import { isBlankArea } from './facts';
 const ISLAND_GROUPS = ['Luzon', 'Visayas', 'Mindanao'];
 const HEADER_ROW = /^.{0,20}Luzon\s*Visayas\s*Mindanao$/i;
 const FOOTNOTE = /^(Warning lead|Range of wind|Potential impact)/i;
-const NO_SIGNAL = /\bno\b.{0,40}\bsignals?\b|\b(lifted|none)\b/i;
+const NO_SIGNAL = /\bno\s(?!\d).{0,40}\b(signals?|TCWS)\b|\b(lifted|none)\b/i;
+/** What is left of a table that could not be made out. A cell or a note in it can say "none". */
+const TABLE_REMAINS = /Wind\s*threat|Potential\s*impact|winds\s*prevailing/i;
 /** In points. */
 const CELL_PADDING = 5.4;
 const USUAL_LABEL_WIDTH = 64;
@@ -67,7 +69,7 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
     if (!edges) continue;
     const [labelsEnd] = edges;
     const label = linesOf(line.runs.filter((run) => middleOf(run) < labelsEnd))[0]?.text ?? '';
-    const level = Number(/^(?:#|No\.?)?\s*([1-5])$/.exec(label)?.[1]);
+    const level = Number(/^(?:TCWS|Signal)?\s*(?:#|No\.?)?\s*([1-5])$/i.exec(label)?.[1]);
     if (level) {
       // A row that runs over a page repeats its number.
       if (levels.at(-1)?.level !== level) levels.push({ level, cells: [[], [], [], []] });
@@ -75,6 +77,8 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
       reached = { page: line.page, column: 0 };
     }
     const runs = line.runs.filter((run) => middleOf(run) >= labelsEnd);
+    // The highest signal comes first, so the rest must not be given without it.
+    if (levels.length === 0 && runs.some(({ text }) => !isBlankArea(text))) break;
     if (FOOTNOTE.test(linesOf(runs)[0]?.text ?? '')) inAreas = false;
     if (!inAreas) continue;
     for (const run of runs) {
@@ -86,7 +90,9 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
     }
   }
 
+  if (levels.some(({ cells }) => cells.flat().length === 0)) return null;
   const signals = levels.map(toSignal).filter(({ areas }) => areas.length > 0);
   if (signals.length > 0) return signals;
-  return levels.length === 0 && NO_SIGNAL.test(joinLines(lines)) ? [] : null;
+  const text = joinLines(lines);
+  return levels.length === 0 && NO_SIGNAL.test(text) && !TABLE_REMAINS.test(text) ? [] : null;
 };

@@ -26,7 +26,7 @@ interface Block {
 
 const TITLE = /^WEATHER\s*ADVISORY\s*(N[OR]|#|\d)/i;
 const SUBJECT = /^For\s*:\s*/i;
-const ISSUED = /^Issued\s*at/i;
+const ISSUED = /^Issued\s*(at|on|:|\d)/i;
 const FOOTER = /^Prepared\s*by/i;
 const TABLE_CORNER = /^Forecast\s*Rainfall$/i;
 const RAIN_CLASS = /^[^.]{0,40}\d\s*mm\)?$/;

@@ -19,7 +19,7 @@ export const readAdvisoryListing = (bytes: Uint8Array): ListedFile[] => {
   if (!/^\s*Index of .*weather_advisory/i.test($('title').text())) {
     throw new Error('not the listing of weather advisories');
   }
-  return $('pre a')
+  const files = $('pre a')
     .toArray()
     .flatMap((link) => {
       const name = link.attribs.href ?? '';
@@ -33,4 +33,8 @@ export const readAdvisoryListing = (bytes: Uint8Array): ListedFile[] => {
         : [];
     })
     .sort((a, b) => b.listedMs - a.listedMs);
+  if (files.length === 0 && $('a[href*="advisory" i][href$=".pdf" i]').length > 0) {
+    throw new Error('the listing has advisories, but none with a time that can be read');
+  }
+  return files;
 };
