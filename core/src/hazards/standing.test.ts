@@ -97,3 +97,10 @@ test('the badge takes the worst of warnings and wind signals, and is blank only 
   expect(worst([], [], false, [VISAYAS])).toEqual({ kind: 'unknown' });
   expect(worst([], [{ ...storm(), insidePar: false }])).toBeNull();
 });
+
+test("a warned name that fits no province leaves its office's towns unknown, not clear", () => {
+  const sourceId = 'rainfall-warnings-visprsd';
+  const standing = { inForce: [{ ...unplaced, province: null, sourceId }], unknownSources: [] };
+  expect(standingIn(standing, { id: 'a', province: 'Cebu' }).unknownSources).toEqual([sourceId]);
+  expect(standingIn(standing, { id: 'b', province: 'Albay' }).unknownSources).toEqual([]);
+});

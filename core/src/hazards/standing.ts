@@ -1,6 +1,6 @@
 import type { City } from '../schemas/cities';
 import type { HazardArea, HazardLevel } from '../schemas/hazards';
-import { HAZARD_SOURCE_IDS, sourcesCovering } from './sources';
+import { FLOOD_ADVISORIES, HAZARD_SOURCE_IDS, sourcesCovering } from './sources';
 
 export const LEVEL_RANK: Record<HazardLevel, number> = { low: 1, moderate: 2, high: 3 };
 
@@ -32,6 +32,10 @@ export const standingAt = (copy: HeldCopy, nowMs: number): HazardStanding => {
 export const covers = (area: HazardArea, city: Pick<City, 'id' | 'province'>): boolean =>
   area.scope === 'province' ? area.province === city.province : area.townId === city.id;
 
+/** A rainfall warning's name that fits no province could mean any town of its office. */
+const isAdrift = ({ scope, province, sourceId }: HazardArea): boolean =>
+  scope === 'unplaced' && province === null && sourceId !== FLOOD_ADVISORIES;
+
 /** One town's part. It keeps unplaced names in the town's province, since one may mean the town. */
 export const standingIn = (
   { inForce, unknownSources }: HazardStanding,
@@ -40,7 +44,10 @@ export const standingIn = (
   inForce: inForce.filter(
     (area) => covers(area, city) || (area.scope === 'unplaced' && area.province === city.province),
   ),
-  unknownSources: sourcesCovering(city.province).filter((id) => unknownSources.includes(id)),
+  unknownSources: sourcesCovering(city.province).filter(
+    (id) =>
+      unknownSources.includes(id) || inForce.some((area) => area.sourceId === id && isAdrift(area)),
+  ),
 });
 
 export const worstLevel = (areas: readonly HazardArea[]): HazardLevel | null =>

@@ -61,6 +61,23 @@ export const locateAdvised = (name: string, code = ''): Located[] => {
   return [town ? atTown(town) : unplaced(name)];
 };
 
+const MOST_WORDS_UNPARTED = 12;
+
+/** The names in a list typed without its commas; empty unless every word is part of a known one. */
+const namesRunTogether = (text: string, isKnown: (name: string) => boolean): string[] => {
+  const words = text.split(' ');
+  if (words.length > MOST_WORDS_UNPARTED) return [];
+  const names: string[] = [];
+  for (let start = 0; start < words.length;) {
+    let end = words.length;
+    while (end > start && !isKnown(words.slice(start, end).join(' '))) end -= 1;
+    if (end === start) return [];
+    names.push(words.slice(start, end).join(' '));
+    start = end;
+  }
+  return names;
+};
+
 /** Town names repeat across provinces, so each is matched within the one that it is listed under. */
 export const locateWarned = ({ name, towns }: NamedPlace, office: Office): Located[] => {
   const provinces = saysCity(name) ? [] : provincesNamed(name);
@@ -68,13 +85,28 @@ export const locateWarned = ({ name, towns }: NamedPlace, office: Office): Locat
     // What a city has in brackets are its districts.
     const town = soleTown(name, office);
     if (town) return [atTown(town)];
+    const several = namesRunTogether(
+      name,
+      (part) =>
+        !saysCity(part) && provincesNamed(part).some((one) => officeOf(one.name) === office),
+    );
+    if (several.length > 1) {
+      return several.flatMap((part, index) =>
+        locateWarned({ name: part, towns: index === several.length - 1 ? towns : [] }, office),
+      );
+    }
     return towns.length > 0 ? towns.map((part) => unplaced(`${part} (${name})`)) : [unplaced(name)];
   }
   if (towns.length === 0) return provinces.map(overProvince);
-  return towns.map((townName) => {
-    const town =
-      provinces.flatMap((province) => province.townsNamed(townName))[0] ??
-      (saysCity(townName) ? soleTown(townName, office) : undefined);
-    return town ? atTown(town) : unplaced(townName, provinces[0].name);
+
+  const within = (townName: string): Town | undefined =>
+    provinces.flatMap((province) => province.townsNamed(townName))[0];
+  return towns.flatMap((townName) => {
+    const town = within(townName) ?? (saysCity(townName) ? soleTown(townName, office) : undefined);
+    if (town) return atTown(town);
+    const several = namesRunTogether(townName, (part) => !!within(part));
+    return several.length > 0
+      ? several.flatMap((part) => within(part) ?? []).map(atTown)
+      : unplaced(townName, provinces[0].name);
   });
 };

@@ -21,6 +21,11 @@ it('reads each day once, across the new year', () => {
   ]);
 });
 
+it('reads dates and chances however they are spaced and cased', () => {
+  const typed = PAGE.replaceAll(/December (\d+),/g, 'DECEMBER $1').replaceAll('rain: ', 'rain :');
+  expect(read(typed)).toEqual(read(PAGE));
+});
+
 it('tells a blank figure from zero', () => {
   const firstDay = (chance: string, low: string) =>
     read(

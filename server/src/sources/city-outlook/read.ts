@@ -1,8 +1,8 @@
 import type { CityOutlook } from '@tfm/core/schemas/forecast';
 import { squeeze } from '@tfm/core/text';
 import { parsePhTime, phDate, toIso } from '@tfm/core/time';
-import { load } from 'cheerio/slim';
 
+import { loadMarkup } from '../markup';
 import { readIssueTime } from '../synopsis/issue-time';
 
 /** The page names its places and gives no positions. */
@@ -16,7 +16,8 @@ const numberIn = (text: string, pattern: RegExp, most: number): number | null =>
 const temperatureIn = (text: string): number | null => numberIn(text, /^(\d+(?:\.\d+)?)\D*$/, 50);
 
 const dateIn = (heading: string): string => {
-  const [, month, day, year] = /([A-Z][a-z]+) (\d{1,2}), ?(\d{4})/.exec(squeeze(heading)) ?? [];
+  const [, month, day, year] =
+    /\b([a-z]{3,9})\.? ?(\d{1,2})[, ]+(\d{4})/i.exec(squeeze(heading)) ?? [];
   const dayMs = parsePhTime(`${month} ${Number(day)} ${year}`, ['MMMM D YYYY', 'MMM D YYYY']);
   if (dayMs === null) throw new Error(`"${squeeze(heading)}" on the outlook page is not a date`);
   return phDate(dayMs);
@@ -25,7 +26,7 @@ const dateIn = (heading: string): string => {
 /** PAGASA's outlook for selected cities. Each day is there twice, and only the desktop row is read. */
 export const readCityOutlook = (bytes: Uint8Array): ListedOutlook[] => {
   const page = Buffer.from(bytes).toString();
-  const $ = load(page);
+  const $ = loadMarkup(page);
   const panels = $('#outlook-phil-cities > .panel').toArray();
   if (panels.length === 0) throw new Error("not PAGASA's outlook for selected cities");
   if (!/<\/body>/i.test(page)) throw new Error('the outlook page is cut off');
@@ -37,7 +38,7 @@ export const readCityOutlook = (bytes: Uint8Array): ListedOutlook[] => {
       .toArray()
       .map((heading) => dateIn($(heading).text()));
     const cells = $('tr.desktop-view-tr td', panel).toArray();
-    if (!name || cells.length !== dates.length) {
+    if (!name || dates.length === 0 || cells.length !== dates.length) {
       throw new Error(
         `the outlook for "${name}" has ${cells.length} days under ${dates.length} dates`,
       );
@@ -47,7 +48,7 @@ export const readCityOutlook = (bytes: Uint8Array): ListedOutlook[] => {
       wording: squeeze($('img', cell).attr('title') ?? ''),
       minTempC: temperatureIn($('.min', cell).text()),
       maxTempC: temperatureIn($('.max', cell).text()),
-      chancePct: numberIn($(cell).text(), /chance of rain: ?(\d+(?:\.\d+)?) ?%/i, 100),
+      chancePct: numberIn($(cell).text(), /chance of rain ?:? ?(\d+(?:\.\d+)?) ?%/i, 100),
     }));
     return { name, issuedAt, days };
   });

@@ -79,6 +79,17 @@ test('a cut document is refused, since its last provinces would go missing', () 
   );
 });
 
+test('an advisory filed in a new place is not skipped', () => {
+  const index = capIndex([capDocument(ADVISORY)], ADVISORY.sentMs).replaceAll('/gfa/', '/flood/');
+  expect(() => readAdvisoryIndex(Buffer.from(index))).toThrow('no link that is understood');
+});
+
+test('a document that would take too long is refused', () => {
+  const provinces = Array.from({ length: 500 }, () => ADVISORY.provinces[0]);
+  expect(() => areasIn(xmlOf({ provinces }))).toThrow('too many areas');
+  expect(() => areasIn('<a>'.repeat(300_000))).toThrow('too many tags');
+});
+
 test('damaged documents are read or refused', async () => {
   await expectSurvivesMutations(Buffer.from(xmlOf({ replaces: 'b' })), (bytes) =>
     areasIn(bytes.toString()),

@@ -1,7 +1,8 @@
 import type { HazardLevel } from '@tfm/core/schemas/hazards';
 import { isoTime } from '@tfm/core/schemas/common';
 import { squeeze } from '@tfm/core/text';
-import { load } from 'cheerio/slim';
+
+import { loadMarkup } from '../markup';
 
 export interface IndexEntry {
   id: string;
@@ -37,6 +38,9 @@ const LEVELS = new Map<string, HazardLevel>([
   ['Extreme', 'high'],
 ]);
 
+/** An advisory is for one region, and the country has 82 provinces. */
+const MAX_AREAS = 400;
+
 const timeOf = (text: string, what: string): number => {
   if (!isoTime.safeParse(text).success) throw new Error(`${what} is missing or is not a time`);
   return Date.parse(text);
@@ -45,13 +49,17 @@ const timeOf = (text: string, what: string): number => {
 /** The Atom index, with only its flood advisories. */
 export const readAdvisoryIndex = (bytes: Buffer): { updatedMs: number; entries: IndexEntry[] } => {
   const xml = bytes.toString();
-  const $ = load(xml, { xml: true });
+  const $ = loadMarkup(xml, { xml: true });
   if (!/<\/feed>\s*$/.test(xml)) throw new Error('not a whole Atom feed');
   const entries = $('feed > entry')
     .toArray()
     .flatMap((entry): IndexEntry[] => {
       const text = (name: string): string => squeeze($(entry).children(name).text());
       const link = $(entry).children('link[href*="/output/gfa/"]').attr('href');
+      // Skipping an advisory that is filed in some new way would read as none in force.
+      if (!link && /\bGFA\b|flood advisory/i.test(text('title'))) {
+        throw new Error('the index lists a flood advisory with no link that is understood');
+      }
       if (!link) return [];
       return [
         {
@@ -79,7 +87,7 @@ const ringsOf = (polygon: string): Ring[] => {
 /** One General Flood Advisory, in CAP 1.2. */
 export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
   const xml = bytes.toString();
-  const $ = load(xml, { xml: true });
+  const $ = loadMarkup(xml, { xml: true });
   const head = (name: string): string => squeeze($(`alert > ${name}`).text());
   const info = $('alert > info').first();
   const field = (name: string): string => squeeze(info.children(name).text());
@@ -110,6 +118,8 @@ export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
   const namesInText = [...field('description').matchAll(/\+ ?\*\*([^*]{1,80})\*\*/g)].map(
     ([, name]) => name.trim(),
   );
+  if (areas.length + namesInText.length > MAX_AREAS)
+    throw new Error('the advisory names too many areas');
   if (level && areas.length + namesInText.length === 0)
     throw new Error('the advisory names no area');
 

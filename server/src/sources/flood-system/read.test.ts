@@ -76,3 +76,8 @@ it('survives damaged replies', async () => {
   await expectSurvivesMutations(bytesOf([PLACE, PLACE]), readRainList);
   await expectSurvivesMutations(bytesOf([RAIN_ROW, RAIN_ROW]), readRainHistory);
 });
+
+it('refuses a list so long that asking for each gauge would flood the agency', () => {
+  expect(() => readStreamList(bytesOf(Array(301).fill(ROW)))).toThrow('it has 301 rows');
+  expect(() => readRainList(bytesOf(Array(301).fill(PLACE)))).toThrow('it has 301 rows');
+});

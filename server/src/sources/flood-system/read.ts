@@ -51,10 +51,19 @@ const gaugeOf = (row: JsonRow): ListedGauge | null => {
   return { code, name: squeeze(textOf(row.obsnm)) || code, position: positionOf(row) };
 };
 
+/** There are about 30 of each kind, and each one listed costs a request. */
+const MAX_GAUGES = 300;
+
+const listedRows = (bytes: Uint8Array, what: string): JsonRow[] => {
+  const rows = jsonRows(bytes, what);
+  if (rows.length > MAX_GAUGES) throw new Error(`this is not ${what}: it has ${rows.length} rows`);
+  return rows;
+};
+
 /** `GET /water/main_list.do` */
 export const readStreamList = (bytes: Uint8Array): ListedStreamGauge[] => {
   const what = 'a list of stream gauges';
-  const gauges = jsonRows(bytes, what).flatMap((row) => {
+  const gauges = listedRows(bytes, what).flatMap((row) => {
     const [gauge, stampMs] = [gaugeOf(row), stampOf(row)];
     if (!gauge || stampMs === null || !('wl' in row)) return [];
     const levels = Object.entries(MINUTES_AGO).flatMap(([key, minutes]) =>
@@ -69,7 +78,9 @@ export const readStreamList = (bytes: Uint8Array): ListedStreamGauge[] => {
 /** `GET /rainfall/map_list.do` */
 export const readRainList = (bytes: Uint8Array): ListedGauge[] => {
   const what = 'a list of rain gauges';
-  const gauges = jsonRows(bytes, what).flatMap((row) => ('wl' in row ? [] : (gaugeOf(row) ?? [])));
+  const gauges = listedRows(bytes, what).flatMap((row) =>
+    'wl' in row ? [] : (gaugeOf(row) ?? []),
+  );
   if (gauges.length === 0) throw new Error(`this is not ${what}: no row describes one`);
   return gauges;
 };

@@ -6,9 +6,11 @@ export interface NamedPlace {
   towns: string[];
 }
 
+const LONGEST_NAME = 200;
+
 /** Undoes hashtag spelling: `CityOfAlaminos`, `EnriqueB.Magalona`. */
 const spaced = (name: string): string =>
-  squeeze(name.replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 '))
+  squeeze(name.slice(0, LONGEST_NAME).replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 '))
     .replace(/^(the )?((rest|portions?|parts?|whole|entire)\b( of\b)?)/i, '')
     .replace(/^[.: ]+|[.: ]+$/g, '');
 

@@ -1,8 +1,9 @@
 import type { HazardLevel } from '@tfm/core/schemas/hazards';
 import { squeeze } from '@tfm/core/text';
-import { DAY_MS, HOUR_MS, parsePhTime, phDate } from '@tfm/core/time';
-import { load } from 'cheerio/slim';
+import { HOUR_MS } from '@tfm/core/time';
 
+import { nextIssueAfter, readDateTimeMs } from '../cyclones/printed-times';
+import { loadMarkup } from '../markup';
 import { type NamedPlace, readPlaceList } from './places';
 
 export interface RainfallWarning {
@@ -19,62 +20,72 @@ const USUAL_LIFE_MS = 3 * HOUR_MS;
 const LONGEST_LIFE_MS = 9 * HOUR_MS;
 /** In characters. Naming every town in the country takes about 20,000. */
 const LONGEST_SECTION = 50_000;
+/** Each name is looked up among 1,642 towns. */
+const MAX_PLACES = 300;
+const MAX_TOWNS = 2000;
 
-const TITLE = /Heavy Rainfall Warning ?(?:No|Number|#)[.: ]*(\d+)(.*)/i;
-const LEVEL_HEADING = /\b(red|orange|yellow)(?: rainfall| warning| level)+ ?[:\-–]/gi;
-const HAZARD_LINE = /Associated Hazards?\b[:\s]*(.*)/i;
+const TITLE = /Heavy Rainfall Warning ?(?:No|Nr|Number|#)[.: ]*(\d+)(.*)/i;
+const LEVEL_WORDS = '(?: ?(?:rainfall|warning|level|alert)s?){1,3}';
+const WITH_COLON = `(?:${LEVEL_WORDS} ?[:;\\-–—]| ?:)`;
+/** Only at the start of a line, and not where the words go on as a sentence. */
+const WITHOUT_COLON = `(?<=\\n[a-z]{3,6})${LEVEL_WORDS}\\b(?! (?:warning|level|is|are|was|has|in|over|for)s?\\b)`;
+const LEVEL_HEADING = new RegExp(`\\b(red|orange|yellow)(?:${WITH_COLON}|${WITHOUT_COLON})`, 'gi');
+const HAZARD_HEADING = /Associated ?Hazards?\b/i;
 const NOT_A_WARNING =
   /\bno Heavy Rainfall Warning|(Rainfall|Thunderstorm) (Advisory|Watch|Information)/i;
-const CLOCK = String.raw`(\d{1,2}):(\d\d) ?([AP]M|NN|MN|noon|midnight)`;
 
-const clockText = ([, hour, minute, half]: string[]): string =>
-  `${Number(hour)}:${minute} ${/^[pn]/i.test(half) ? 'PM' : 'AM'}`;
+/** What comes before the weather system and the time of issue. */
+const headOf = (message: string): string => message.split(/Weather System|Issued/i, 1)[0];
 
 const issueTimeOf = (message: string): number => {
-  const line = /Issued (?:at|on)\b(.*)/i.exec(message)?.[1].replace(/[.,]/g, '') ?? '';
-  const clock = new RegExp(CLOCK, 'i').exec(line);
-  const date = /(?<!:)\b(\d{1,2} [a-z]+|[a-z]+ \d{1,2}) \d{4}/i.exec(line)?.[0].replace(/\b0/, '');
-  const formats = ['D MMMM', 'D MMM', 'MMMM D', 'MMM D'].map((day) => `h:mm A ${day} YYYY`);
-  const issuedMs = clock && parsePhTime(`${clockText(clock)} ${date}`, formats);
-  if (!issuedMs) throw new Error('a heavy rainfall warning has no readable issue time');
+  const issuedMs = readDateTimeMs(/\bIssued\b(.{0,60})/is.exec(message)?.[1] ?? '');
+  if (issuedMs === null) throw new Error('a heavy rainfall warning has no readable issue time');
   return issuedMs;
 };
 
-/** The next time that the clock shows the promised hour, so a wrong "Today" does no harm. */
 const promisedTimeOf = (message: string, issuedMs: number): number => {
-  const clock = new RegExp(`\\bnext (?:warning|issu|update).{0,40}?\\b${CLOCK}`, 'i').exec(message);
-  const sameDayMs =
-    clock && parsePhTime(`${phDate(issuedMs)} ${clockText(clock)}`, ['YYYY-MM-DD h:mm A']);
-  const waitMs = sameDayMs ? (sameDayMs - issuedMs + DAY_MS) % DAY_MS : 0;
-  return issuedMs + (waitMs > 0 && waitMs <= LONGEST_LIFE_MS ? waitMs : USUAL_LIFE_MS);
+  const promise = /\bnext (?:warning|issu|update).{0,50}/i.exec(message)?.[0] ?? '';
+  const nextMs = nextIssueAfter(issuedMs, promise) ?? Infinity;
+  return nextMs - issuedMs <= LONGEST_LIFE_MS ? nextMs : issuedMs + USUAL_LIFE_MS;
 };
 
 const levelsOf = (message: string): RainfallWarning['levels'] => {
-  const [, ...parts] = message.split(LEVEL_HEADING);
+  const [head, ...parts] = message.split(LEVEL_HEADING);
+  // Each level has one hazard line, so a spare one shows a level that would go missing.
+  const unread = new Error('a heavy rainfall warning has a level that cannot be read');
+  if (HAZARD_HEADING.test(head)) throw unread;
   const levels: RainfallWarning['levels'] = [];
   for (let i = 0; i < parts.length; i += 2) {
+    const [before, hazard, spare] = parts[i + 1].trim().split(HAZARD_HEADING);
+    if (spare !== undefined) throw unread;
     // Places in the paragraphs that follow have rain, but no warning.
-    const [list] = parts[i + 1].trim().split(/Associated Hazard|\n\n|\bMeanwhile\b/i);
+    const [list] = before.split(hazard === undefined ? /\n\n|\bMeanwhile\b/i : /\bMeanwhile\b/i);
     if (/^(none|n\/a)\W*$/i.test(list)) continue;
     const places = readPlaceList(list);
     if (places.length === 0) throw new Error(`a ${parts[i].toLowerCase()} warning names no place`);
+    const [sentence] = (hazard ?? '').replace(/^[:\s]+/, '').split(/\.\n|\n\n|\bMeanwhile\b/i);
     levels.push({
       level: LEVELS[parts[i].toLowerCase()],
-      namesLandslides: /land ?slide/i.test(HAZARD_LINE.exec(parts[i + 1])?.[1] ?? ''),
+      namesLandslides: /land[ -]?slide/i.test(sentence),
       places,
     });
+  }
+  const places = levels.flatMap((level) => level.places);
+  if (places.length > MAX_PLACES || places.flatMap(({ towns }) => towns).length > MAX_TOWNS) {
+    throw new Error('a heavy rainfall warning names too many places');
   }
   return levels;
 };
 
 const readWarning = (message: string): RainfallWarning & { isRevision: boolean } => {
-  const [, number, suffix = ''] = TITLE.exec(message) ?? [];
-  const isFinal = /final/i.test(suffix);
+  const head = headOf(message);
+  const [, number, suffix = ''] = TITLE.exec(head) ?? [];
+  const isFinal = /final/i.test(head);
+  const issuedMs = issueTimeOf(message);
   const levels = isFinal ? [] : levelsOf(message);
   if (!isFinal && levels.length === 0 && !/\ball\b.{0,80}\bterminated/i.test(message)) {
     throw new Error('a heavy rainfall warning has no red, orange or yellow level');
   }
-  const issuedMs = issueTimeOf(message);
   return {
     number: number ? Number(number) : null,
     issuedMs,
@@ -85,7 +96,7 @@ const readWarning = (message: string): RainfallWarning & { isRevision: boolean }
 };
 
 const messagesOn = (page: string): string[] => {
-  const $ = load(page.replace(/\s+/g, ' '));
+  const $ = loadMarkup(page.replace(/\s+/g, ' '));
   const section = $('#rainfalls');
   if (section.length === 0) throw new Error('the page has no #rainfalls section');
   if (section.text().length > LONGEST_SECTION)
@@ -102,7 +113,7 @@ const messagesOn = (page: string): string[] => {
 export const readWarningsPage = (bytes: Buffer): RainfallWarning | null => {
   const messages = messagesOn(bytes.toString());
   const isWarning = (message: string): boolean =>
-    /^\W*Heavy Rainfall Warning/i.test(message) || message.search(LEVEL_HEADING) >= 0;
+    /^\W*(final\W*)?Heavy Rainfall Warning/i.test(message) || message.search(LEVEL_HEADING) >= 0;
   const [newest] = messages
     .filter(isWarning)
     .map(readWarning)
@@ -116,6 +127,13 @@ export const readWarningsPage = (bytes: Buffer): RainfallWarning | null => {
     const { isRevision, ...warning } = newest;
     return warning;
   }
-  if (messages.some((message) => NOT_A_WARNING.test(message))) return null;
+  // An advisory does not speak for a message beside it that is not understood.
+  const rest = messages.filter((message) => !NOT_A_WARNING.test(message));
+  if (
+    rest.length < messages.length &&
+    !rest.some((message) => /warning|hazard|issued/i.test(message))
+  ) {
+    return null;
+  }
   throw new Error('the page has no warning, and does not say that there is none');
 };

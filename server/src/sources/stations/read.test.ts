@@ -61,3 +61,10 @@ it('refuses another page, and a table whose times it cannot read', () => {
 });
 
 it('survives a damaged page', () => expectSurvivesMutations(page(ROW), readStationTable));
+
+it('refuses a table with far more rows than there are stations', () => {
+  const long = page(ROW)
+    .toString()
+    .replace(/<\/table>$/, '<tr><td>1'.repeat(2000));
+  expect(() => readStationTable(Buffer.from(long))).toThrow('has 2001 rows');
+});

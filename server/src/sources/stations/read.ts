@@ -20,6 +20,8 @@ export interface StationRow {
 
 const REQUIRED_COLUMNS = ['site id', 'site name', 'last updated'];
 const TIME_FORMATS = ['MMMM D, YYYY, h:mm a', 'MMMM DD, YYYY, hh:mm a'];
+/** There are about 120, and each name is looked up among all the towns. */
+const MAX_ROWS = 2000;
 const WIND_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const rowOf = (cell: (column: string) => string): StationRow => {
@@ -52,6 +54,7 @@ export const readStationTable = (bytes: Uint8Array): StationRow[] => {
       .map((row) => [...$(row).children('th, td')].map((cell) => squeeze($(cell).text())));
     const columns = headings.map((heading) => heading.toLowerCase());
     if (!REQUIRED_COLUMNS.every((column) => columns.includes(column))) continue;
+    if (lines.length > MAX_ROWS) throw new Error(`the station table has ${lines.length} rows`);
     const rows = lines
       .filter((cells) => cells.length === columns.length)
       .map((cells) => rowOf((column) => cells[columns.indexOf(column)] ?? ''))

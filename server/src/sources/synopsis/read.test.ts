@@ -35,6 +35,7 @@ it('gives text, not markup', () => {
 it.each([
   ['Issued at: 4:00\u00a0AM,\n 09 January 2026', '2026-01-09T04:00'],
   ['ISSUED AT: 04:00 p.m. today, 9 JANUARY 2026', '2026-01-09T16:00'],
+  ['Issued at 12:00 NN, February 1, 2026', '2026-02-01T12:00'],
   ['Issued at: 12:30PM 1 Feb 2026', '2026-02-01T12:30'],
 ])('reads %j', (text, time) => expect(readIssueTime(text)).toBe(Date.parse(`${time}+08:00`)));
 

@@ -1,14 +1,14 @@
 import type { Synopsis } from '@tfm/core/schemas/forecast';
 import { squeeze } from '@tfm/core/text';
 import { toIso } from '@tfm/core/time';
-import { load } from 'cheerio/slim';
 
+import { loadMarkup } from '../markup';
 import { readIssueTime } from './issue-time';
 
 /** PAGASA's daily forecast. A cyclone block comes and goes, so parts are found by their headings. */
 export const readSynopsis = (bytes: Uint8Array): Synopsis => {
   const page = Buffer.from(bytes).toString();
-  const $ = load(page);
+  const $ = loadMarkup(page);
   $('script, style').remove();
   $('br, p, li').before(' ');
 
