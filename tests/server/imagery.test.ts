@@ -101,14 +101,20 @@ describe('a first start during a typhoon', () => {
 
     const [{ id, typhoonId }] = await closeUpsOf(stack);
     expect(typhoonId).toBe((await stack.json('/typhoons'))[0].id);
-    await vi.waitFor(async () => expect(await timesOf(stack, id)).toEqual(await timesOf(stack)), {
-      timeout: 60_000,
-      interval: 250,
-    });
+    const frames = await vi.waitFor(
+      async () => {
+        expect(await timesOf(stack, id)).toEqual(await timesOf(stack));
+        const cut = await framesOf(stack, id);
+        // Cuts made before the bulletin's PDF was read are made again.
+        for (const at of [1, 2])
+          expect(cut[at].bounds.west - cut[0].bounds.west).toBeGreaterThan(-0.2);
+        expect(cut[2].bounds.west).toBeLessThan(cut[0].bounds.west);
+        return cut;
+      },
+      { timeout: 60_000, interval: 250 },
+    );
     expect(downloadsOf(stack)).toHaveLength(downloads);
 
-    const frames = await framesOf(stack, id);
-    expect(frames[2].bounds.west).toBeLessThan(frames[0].bounds.west);
     for (const frame of frames) {
       const { north, south, east, west } = frame.bounds;
       const centre = trueCentreAt(Date.parse(frame.time));

@@ -1,3 +1,4 @@
+import type { Bounds } from '@tfm/core/geo/position';
 import { closeUpLayerId } from '@tfm/core/layers';
 import pLimit from 'p-limit';
 
@@ -10,6 +11,12 @@ import { DETAIL_PRODUCT } from './store';
 
 const LOOK_EVERY_MS = 3000;
 
+/** A first bulletin's page places a storm only roughly, and its PDF or a later one corrects that. */
+const RECUT_BEYOND_DEG = 0.2;
+
+const isNear = (held: Bounds, wanted: Bounds): boolean =>
+  Math.hypot(held.north - wanted.north, held.west - wanted.west) <= RECUT_BEYOND_DEG;
+
 type Storm = ReturnType<StormFinder['activeStorms']>[number];
 
 /**
@@ -19,7 +26,7 @@ type Storm = ReturnType<StormFinder['activeStorms']>[number];
 export interface CloseUps {
   /** The active storms that have a close-up, or are about to. */
   storms(): Storm[];
-  /** Cuts those that are missing, newest first. */
+  /** Cuts those that are missing or off centre, newest first. */
   catchUp(): Promise<void>;
   /** Catches up by itself from now on: storms are learnt of between satellite polls. */
   start(): void;
@@ -37,9 +44,11 @@ export const createCloseUps = (
   const missingAt = (storms: Storm[], timeMs: number): { product: string; cutout: Cutout }[] =>
     storms.flatMap((storm) => {
       const product = closeUpLayerId(storm.id);
-      if (frames.list(product).some((frame) => frame.timeMs === timeMs)) return [];
       const centre = storm.centreAt(timeMs);
-      return centre && isInRange(centre) ? { product, cutout: closeUpAround(centre) } : [];
+      if (!centre || !isInRange(centre)) return [];
+      const cutout = closeUpAround(centre);
+      const held = frames.list(product).find((frame) => frame.timeMs === timeMs);
+      return held && isNear(held.bounds, cutout.bounds) ? [] : { product, cutout };
     });
 
   const cutSlot = async (storms: Storm[], { timeMs, name }: StoredFrame): Promise<void> => {
