@@ -2,7 +2,7 @@ import sourcesAndFrames from './001-sources-and-frames';
 import modelRuns from './002-model-runs';
 import cyclones from './003-cyclones';
 import sensors from './004-sensors';
-import devices from './006-devices';
+import devices from './005-devices';
 
 /** In order. A released migration is never edited: add another. */
 export const MIGRATIONS: readonly string[] = [
