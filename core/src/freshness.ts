@@ -16,8 +16,8 @@ export const OVERDUE_AFTER_MS = {
   synopsis: 15 * HOUR_MS,
 } as const;
 
-/** Phones' clocks drift; only data further ahead than this has an unknown age. */
-const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+/** Clocks drift, so only data further ahead than this counts as coming from the future. */
+export const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
 export interface Dating {
   fetchedAtMs: number;

@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 /** The built executable. */
-export const CLI = resolve('dist/cli.mjs');
+const CLI = resolve('dist/cli.mjs');
 
 type Env = Record<string, string>;
 

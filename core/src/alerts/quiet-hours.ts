@@ -4,9 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../time';
 export type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
 
 /** Equal or half-set times mean that there are none. */
-export const hasQuietHours = (
-  hours: QuietHours,
-): hours is { quietStart: string; quietEnd: string } =>
+const hasQuietHours = (hours: QuietHours): hours is { quietStart: string; quietEnd: string } =>
   hours.quietStart !== null && hours.quietEnd !== null && hours.quietStart !== hours.quietEnd;
 
 const minuteOfDay = (clockTime: string): number =>

@@ -19,7 +19,7 @@ export const distanceKm = (from: Position, to: Position): number => getDistance(
 /** Degrees clockwise from north. */
 export const bearingDeg = (from: Position, to: Position): number => getGreatCircleBearing(from, to);
 
-export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export const compassPoint = (degrees: number): CompassPoint =>

@@ -8,7 +8,7 @@ import { FeedError } from './feed-error';
 const USER_AGENT = `${manifest.name}/${manifest.version}`;
 const DEFAULT_MAX_BYTES = 4 * 2 ** 20;
 const MAX_REDIRECTS = 3;
-export const DEFAULT_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface FeedRequest {
   url: string;

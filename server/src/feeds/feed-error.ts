@@ -7,3 +7,6 @@ export class FeedError extends Error {
     super(message);
   }
 }
+
+export const asksToWait = (error: unknown): boolean =>
+  error instanceof FeedError && (error.details.status === 429 || !!error.details.retryAfterMs);

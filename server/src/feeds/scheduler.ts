@@ -15,7 +15,7 @@ const FIRST_RETRY_MS = MINUTE_MS;
 const LONGEST_BACK_OFF_MS = 20 * MINUTE_MS;
 const LONGEST_RETRY_AFTER_MS = 6 * HOUR_MS;
 
-export const backOffMs = (failures: number, retryAfterMs = 0): number =>
+const backOffMs = (failures: number, retryAfterMs = 0): number =>
   Math.max(
     Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_BACK_OFF_MS),
     Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS),

@@ -1,16 +1,13 @@
 import pLimit from 'p-limit';
 
 import { causeOf } from '../cause';
-import { FeedError } from '../feeds/feed-error';
+import { asksToWait } from '../feeds/feed-error';
 
 export interface Round {
   /** The first failure, if no gauge was read at all. */
   failure?: unknown;
   problem?: string;
 }
-
-const asksToWait = (error: unknown): boolean =>
-  error instanceof FeedError && (error.details.status === 429 || !!error.details.retryAfterMs);
 
 /** Reads gauges a few at a time. One that fails costs only itself, unless the agency says to wait. */
 export const readEachGauge = async <Gauge extends { name: string }>(

@@ -1,3 +1,4 @@
+import { SLOT_MS } from '@tfm/core/forecast/timeline';
 import { deserialize, serialize } from 'node:v8';
 
 import {
@@ -5,7 +6,6 @@ import {
   type ModelRun,
   type ModelSlot,
   type RunId,
-  SLOT_MS,
 } from '../products/forecast/model-run';
 import type { Database } from './database';
 

@@ -1,3 +1,4 @@
+import { CLOCK_SLACK_MS } from '@tfm/core/freshness';
 import type { Position } from '@tfm/core/geo/position';
 import { MAX_READING_HOURS, type Thresholds } from '@tfm/core/schemas/sensors';
 import {
@@ -8,14 +9,13 @@ import {
   type SensorSourceId,
   type SensorType,
 } from '@tfm/core/sensors/kinds';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { DAY_MS, HOUR_MS } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
 import type { Database } from './database';
 
 const KEEP_READINGS_MS = MAX_READING_HOURS * HOUR_MS;
 const KEEP_UNLISTED_MS = 30 * DAY_MS;
-const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
 /** A sensor as its feed describes it. */
 export interface SensorFacts {

@@ -1,9 +1,9 @@
 import type { EnsembleRain } from '@tfm/core/forecast/ensemble';
+import { SLOT_MS } from '@tfm/core/forecast/timeline';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import { HOUR_MS } from '@tfm/core/time';
 
-export const SLOT_HOURS = 3;
-export const SLOT_MS = SLOT_HOURS * HOUR_MS;
+export const SLOT_HOURS = SLOT_MS / HOUR_MS;
 /** NOAA's totals and averages restart every six hours, so two slots are taken in together. */
 export const BLOCK_HOURS = 6;
 /** Far enough for forty slots from any moment before the run is overdue. */

@@ -1,8 +1,7 @@
+import { outlookDaysAhead } from '@tfm/core/forecast/timeline';
 import type { CityOutlook, Synopsis } from '@tfm/core/schemas/forecast';
-import { DAY_MS, HOUR_MS, phDate } from '@tfm/core/time';
+import { DAY_MS } from '@tfm/core/time';
 
-/** PAGASA's outlook day runs from 8 AM to the next 8 AM. */
-const DAY_STARTS_MS = 8 * HOUR_MS;
 const SYNOPSIS_SHOWN_FOR_MS = 2 * DAY_MS;
 
 export interface CoveringOutlook {
@@ -13,8 +12,7 @@ export interface CoveringOutlook {
 
 /** An outlook without its days that are over; null when all are. */
 export const comingOutlook = (outlook: CityOutlook, nowMs: number): CityOutlook | null => {
-  const today = phDate(nowMs - DAY_STARTS_MS);
-  const days = outlook.days.filter(({ date }) => date >= today);
+  const days = outlookDaysAhead(outlook, nowMs);
   return days.length > 0 ? { ...outlook, days } : null;
 };
 

@@ -1,3 +1,4 @@
+import { SLOT_MS } from '@tfm/core/forecast/timeline';
 import type { SlotFigures } from '@tfm/core/forecast/days';
 import { chanceOfAnyPct, type Votes } from '@tfm/core/forecast/ensemble';
 import { heatIndexC } from '@tfm/core/forecast/heat-index';
@@ -6,7 +7,7 @@ import { floorTo, HOUR_MS, toIso } from '@tfm/core/time';
 import { roundTo } from '@tfm/core/units';
 import { LRUCache } from 'lru-cache';
 
-import { type AirField, type ModelRun, SLOT_HOURS, SLOT_MS } from './model-run';
+import { type AirField, type ModelRun, SLOT_HOURS } from './model-run';
 
 const SLOTS_SERVED = 40;
 

@@ -1,9 +1,10 @@
+import { SLOT_MS } from '@tfm/core/forecast/timeline';
 import { chancePctOf, FEWEST_MEMBERS } from '@tfm/core/forecast/chance';
 import { countMembers } from '@tfm/core/forecast/ensemble';
 import { DAY_MS } from '@tfm/core/time';
 
 import { MODEL_POINTS } from '../forecast/model-grid';
-import { type ModelRun, type ModelSlot, SLOT_MS } from '../forecast/model-run';
+import { type ModelRun, type ModelSlot } from '../forecast/model-run';
 import type { ModelLayerId } from './definitions';
 
 /** A town shows 65% as 70%, so on the map too the band of 70 starts there. */

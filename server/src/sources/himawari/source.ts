@@ -3,7 +3,7 @@ import { HOUR_MS } from '@tfm/core/time';
 
 import { causeOf } from '../../cause';
 import type { FeedClient } from '../../feeds/client';
-import { FeedError } from '../../feeds/feed-error';
+import { asksToWait } from '../../feeds/feed-error';
 import { SATELLITE_KEPT_MS, satelliteStore } from '../../products/satellite/store';
 import type { Services } from '../../services';
 import type { PollResult, Source } from '../source';
@@ -35,9 +35,6 @@ const download = async (
   segment,
   bytes: await feed.get(segmentRequest(satellite, slotMs, segment)),
 });
-
-const asksToWait = (error: unknown): boolean =>
-  error instanceof FeedError && error.details.retryAfterMs !== undefined;
 
 export const himawariSource = (services: Services, onSlots: () => Promise<void>): Source => {
   const { clock, workers } = services;

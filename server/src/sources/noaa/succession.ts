@@ -34,7 +34,7 @@ export const isWhole = (runs: ModelRuns, run: RunId, nowMs: number): boolean =>
   unsoundHours(runs.blocksOf(run), run.runMs, nowMs).length === 0;
 
 /** A run from the future is one that was stored while the clock was wrong. */
-export const isOfUse = (run: ModelRun | null, nowMs: number): run is ModelRun =>
+const isOfUse = (run: ModelRun | null, nowMs: number): run is ModelRun =>
   run !== null && run.reachMs > nowMs && run.runMs <= nowMs && nowMs - run.runMs < USEFUL_FOR_MS;
 
 /** Whether a run could be served once enough of it has come. The run time never goes back. */

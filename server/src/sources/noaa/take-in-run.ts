@@ -1,5 +1,5 @@
 import { causeOf } from '../../cause';
-import { FeedError } from '../../feeds/feed-error';
+import { asksToWait } from '../../feeds/feed-error';
 import { isSameRun, type RunId } from '../../products/forecast/model-run';
 import type { Services } from '../../services';
 import type { ModelRuns } from '../../store/model-runs';
@@ -23,9 +23,6 @@ export interface Offer extends RunId {
   /** How often each block has come incomplete, by its hour. */
   tries: Map<number, number>;
 }
-
-const asksToWait = (error: unknown): boolean =>
-  error instanceof FeedError && error.details.retryAfterMs !== undefined;
 
 /**
  * Fetches what the store lacks of a run, nearest steps first, and serves it as soon as it may.

@@ -1,4 +1,4 @@
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { CLOCK_SLACK_MS, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 
 import { causeOf } from '../../cause';
@@ -13,8 +13,6 @@ const MAX_INDEX_BYTES = 200_000;
 /** The index lists about six mosaics; a longer loop is built up from those. */
 const MAX_PER_POLL = 8;
 const KEPT_MS = DAY_MS;
-/** A mosaic dated further ahead is misdated, and would head the loop until its time came. */
-const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
 export const radarSource = ({ frames, workers, clock, db }: Services): Source => {
   const heldMs = (): number[] => frames.list(RADAR_STATIONS[0].id).map(({ timeMs }) => timeMs);
