@@ -112,6 +112,7 @@ describe('the bulletin PDF', () => {
 
   it.each<[string, ...[string | RegExp, string][]]>([
     ['the highest has no number', [/^4$/, '?']],
+    ['a lower one has no number', [/^2$/, '?']],
     ['the columns are renamed and a cell says "None"', [/^Mindanao$/, 'South'], [/^-$/, 'None']],
   ])('gives unknown signals when %s', async (_, ...changes) => {
     expect((await readWith(...changes)).signals).toBeNull();

@@ -90,7 +90,9 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
     }
   }
 
-  if (levels.some(({ cells }) => cells.flat().length === 0)) return null;
+  // Each level ends in one note on impacts, so a spare note shows a level that was missed.
+  const notes = lines.filter(({ text }) => /Potential impact/i.test(text)).length;
+  if (notes > levels.length || levels.some(({ cells }) => cells.flat().length === 0)) return null;
   const signals = levels.map(toSignal).filter(({ areas }) => areas.length > 0);
   if (signals.length > 0) return signals;
   const text = joinLines(lines);
