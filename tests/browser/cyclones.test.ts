@@ -67,7 +67,7 @@ test.describe('one storm', () => {
         'Signal No. 4',
         /Luzon: .*Catanduanes/,
         /The centre is now about \d+0 km to the east\./,
-        /Closest: about [1-3]0 km, around Mon [2-4] PM\./,
+        /Closest: about [1-3]0 km, around Mon\s[2-4]\sPM\./,
         'It is forecast to come no closer.',
         /reach far from the centre/,
       ]) {
@@ -107,7 +107,7 @@ test.describe('one storm', () => {
     await expect(button(page, /centre at/)).toHaveCount(0);
     const before = await viewOf(page);
 
-    await button(page, 'Typhoon Halimbawa is inside the PAR · Signal No. 4').click();
+    await button(page, 'Typhoon Halimbawa is inside the PAR · Up to Signal No. 4').click();
     await expect(button(page, /centre at 2:/)).toBeVisible();
     await expect(text(page, /Cloud.top/i)).toBeVisible();
     await expect
@@ -153,11 +153,37 @@ test.describe('one storm', () => {
 
   test("a town's forecast carries the storm's approach", async ({ page }) => {
     await page.goto(`${held.site.url}/app/forecast?lat=15.76&lon=121.56`);
-    const line = button(page, /Typhoon Halimbawa.*Closest: about [1-3]0 km.*far from the centre/);
+    const line = button(
+      page,
+      /Typhoon Halimbawa.*Up to Signal No. 4.*Closest: about [1-3]0 km.*far from the centre/,
+    );
     await line.scrollIntoViewIfNeeded();
     await screenshot(page, 'storm-approach');
     await line.click();
     await expect(text(page, 'Position history')).toBeVisible();
+  });
+
+  test('the storm stays on a town’s screen when its forecast fails', async ({ page }) => {
+    await page.route('**/forecast?*', (route) =>
+      route.request().isNavigationRequest() ? route.continue() : route.fulfill({ status: 503 }),
+    );
+    await page.goto(`${held.site.url}/app/forecast?lat=15.76&lon=121.56`);
+    await expect(text(page, 'Forecast unavailable')).toBeVisible();
+    await expect(button(page, /Typhoon Halimbawa.*Closest/)).toBeVisible();
+    await expect(text(page, 'Some warnings for Baler could not be checked.')).toBeVisible();
+    await screenshot(page, 'storm-no-forecast');
+  });
+
+  test('a saved place leaves the map usable at 200% text on a small phone', async ({ page }) => {
+    await seedSettings(page, { language: 'fil' });
+    await seedRecord(page, 'places', PLACES);
+    await enlargeText(page, 2);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto(`${held.site.url}/app/map`, { waitUntil: 'networkidle' });
+    await expect(button(page, /Nasa loob ng PAR/)).toBeVisible();
+    await expect(button(page, 'Mga layer')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('legend')).toBeInViewport({ ratio: 1 });
+    await screenshot(page, 'storm-small-map');
   });
 
   test('nothing overflows at 200% text in Filipino, 320 wide', async ({ page }) => {
@@ -178,11 +204,14 @@ test.describe('one storm', () => {
 
   test('a bulletin past its promised successor turns stale by itself', async ({ page }) => {
     await page.clock.install();
+    await seedRecord(page, 'places', PLACES);
     await page.goto(`${held.site.url}/app/map/typhoon`);
     await expect(text(page, 'Bulletin No. 9')).toBeVisible();
     await expect(screen(page).getByText(/Stale: this bulletin/)).toHaveCount(0);
     await page.clock.fastForward(4 * HOUR_MS);
     await expect(text(page, /Stale: this bulletin was issued 7 h ago/)).toBeVisible();
+    await expect(text(page, /By the last forecast, the centre would now be/)).toBeVisible();
+    await expect(text(page, /come no closer, but it may have turned since/)).toBeVisible();
     await screenshot(page, 'storm-stale');
   });
 });
@@ -203,7 +232,7 @@ test.describe('two storms', () => {
       await screenshot(page, `storm-two-${theme}`);
       await expectAccessible(page);
       await screen(page).getByRole('radio', { name: 'Halimbawa' }).click();
-      await expect(text(page, 'Up to Signal 4')).toBeVisible();
+      await expect(text(page, 'Up to Signal No. 4')).toBeVisible();
     });
   }
 });

@@ -56,6 +56,18 @@ test('a first visit goes from a search to when and how hard it will rain', async
   await expect(page.getByRole('heading', { name: 'Virac' })).toBeVisible();
 });
 
+test('the browser’s back button takes an open sheet away with its screen', async ({ page }) => {
+  await open(page, towns.Marikina);
+  await expect(dayRows(page)).toHaveCount(5);
+  await page.goto(`${site.url}/app/map`);
+  await page.getByRole('tab', { name: 'Forecast' }).click();
+  await dayRows(page).nth(1).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(/app\/map/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('hours and days read as sentences, with the server’s figures', async ({ page }) => {
   const { slots }: Forecast = await site.json(pathOf(towns.Marikina));
   await open(page, towns.Marikina);
@@ -242,7 +254,7 @@ for (const theme of ['light', 'dark'] as const) {
     await seedSettings(page, { theme });
     await open(page, towns.Virac);
     await expect(dayRows(page).first()).toHaveAccessibleName(
-      / to (heavy|intense|torrential) total/,
+      /Total: \w+ to (heavy|intense|torrential)/,
     );
     await screenshot(page, `forecast-stormy-${theme}`);
     await expectAccessible(page);

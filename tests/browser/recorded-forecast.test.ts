@@ -14,7 +14,7 @@ test('the real GFS run shows 0.9 mm from 11 PM to 2 AM, with a dash for its chan
     await expect(slot).toHaveText(/–0\.9 mm$/);
     await expect(slot).toHaveAccessibleName(/chance of rain not known, rain 0\.9 mm\.$/);
     await expect(screen(page)).toContainText('Model guidance from NOAA GFS');
-    await expect(screen(page)).toContainText('No chance of rain is given');
+    await expect(screen(page)).toContainText('The chance of rain is not known');
     await expect(screen(page)).not.toContainText(/\b0%|no rain expected/i);
     await screenshot(page, 'forecast-gfs');
   } finally {

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
+import { DAY_MS } from '@tfm/core/time';
 import sharp from 'sharp';
 
 import { expect, screen, screenshot, seedRecord, startSite, test } from '../support/browser';
@@ -36,9 +37,17 @@ const tapShare = (page: Page) =>
 
 const VIEWS = {
   map: { path: () => 'map', ready: /min ago/, says: /Halimbawa[^]*JMA/ },
-  forecast: { path: () => 'forecast', ready: /\d mm/, says: /Marikina[^]*NOAA/ },
+  forecast: {
+    path: () => 'forecast',
+    ready: /\d mm/,
+    says: /Marikina[^]*As seen on Sun 15 Nov[^]*NOAA/,
+  },
   typhoon: { path: () => 'map/typhoon', ready: /km\/h/, says: /Halimbawa[^]*PAGASA/ },
-  hazards: { path: () => 'hazards', ready: /Flood/i, says: /PAGASA/ },
+  hazards: {
+    path: () => 'hazards',
+    ready: /Halimbawa[^]*Flood/i,
+    says: /Halimbawa · Bulletin No. 9[^]*PAGASA/,
+  },
   sensor: {
     path: async () =>
       `map/sensor/${(await site.json('/sensors')).find(({ status }) => status === 'alarm').id}`,
@@ -68,6 +77,23 @@ for (const [name, { path, ready, says }] of Object.entries(VIEWS)) {
     if (process.env.SCREENSHOTS)
       writeFileSync(`${process.env.SCREENSHOTS}/shared-${name}.png`, picture);
     await screenshot(page, `share-sheet-${name}`);
+  });
+}
+
+for (const name of ['map', 'forecast', 'typhoon']) {
+  test(`a share of a stale ${name} view says that it is stale`, async ({ page }) => {
+    const { path, ready } = VIEWS[name];
+    const shares = await watchShares(page);
+    await page.clock.install();
+    await seedRecord(page, 'places', [savedCity()]);
+    await page.goto(`${site.url}/app/${path()}`);
+    await expect(screen(page)).toContainText(ready);
+    await page.context().setOffline(true);
+    await page.clock.fastForward(DAY_MS);
+    await expect(screen(page)).toContainText('Stale');
+    await tapShare(page);
+    await page.getByRole('button', { name: 'Share as text' }).click({ timeout: 60_000 });
+    await expect.poll(() => shares.at(-1)?.text).toContain('Stale: this was already out of date');
   });
 }
 

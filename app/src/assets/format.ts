@@ -9,6 +9,9 @@ import { useSetting } from '@/store/settings';
 
 export const DASH = '–';
 
+/** Keeps a figure and its unit on one line. */
+export const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
+
 type Units = Pick<Settings, 'temperatureUnit' | 'windUnit' | 'rainUnit'>;
 type Measure = number | null | undefined;
 

@@ -16,6 +16,7 @@ import type { MapViewport } from '@/components/map/shapes';
 import { useFocus } from '@/components/map/use-focus';
 import { useMapContent } from '@/components/map/use-map-content';
 import { ShareButton } from '@/components/share/ShareButton';
+import type { MapSnapshot } from '@/components/share/subject';
 import { StormStrip } from '@/components/typhoon/StormStrip';
 import { device } from '@/platform/device';
 import { MapSurface } from '@/platform/MapSurface';
@@ -40,6 +41,12 @@ export const MapScreen = (): ReactElement => {
   const { frames, shown } = player;
   const { focus, showAll } = useFocus(def, frames.resting, viewport);
   const hasPlayer = def?.animated === true && (shown !== null || !frames.unavailable);
+
+  const snapshot = async (): Promise<MapSnapshot> => {
+    const uri = (await map.current?.snapshot()) ?? null;
+    // A cramped map's legend has no words, and whoever gets the picture has no info button.
+    return { uri, legend: shown && (uri || cramped) ? def : undefined };
+  };
 
   return (
     <Page dating={dating}>
@@ -78,12 +85,7 @@ export const MapScreen = (): ReactElement => {
 
         <View style={styles.controls}>
           <MapButtons onZoom={(levels) => map.current?.zoomBy(levels)} onShowAll={showAll}>
-            <ShareButton
-              subject={subject}
-              view={pictured}
-              snapshot={async () => map.current?.snapshot() ?? null}
-              look="floating"
-            />
+            <ShareButton subject={subject} view={pictured} snapshot={snapshot} look="floating" />
             <MapInfo def={def} shapes={shapes} credit={subject.credit} />
           </MapButtons>
           {hasPlayer && (

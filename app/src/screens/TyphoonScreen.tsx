@@ -9,6 +9,7 @@ import { LoadingRows } from '@/components/common/LoadingRows';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
 import { Strip } from '@/components/common/Strip';
+import type { CloseUpHandle } from '@/components/map/StormCloseUp';
 import { ShareButton } from '@/components/share/ShareButton';
 import { AboutCyclones } from '@/components/typhoon/AboutCyclones';
 import { NoStorm } from '@/components/typhoon/NoStorm';
@@ -19,13 +20,12 @@ import { useStormWords } from '@/components/typhoon/use-storm-words';
 import { useStorms } from '@/components/typhoon/use-storms';
 import type { ScreenProps } from '@/navigators/routes';
 import { refreshShown } from '@/network/query-client';
-import type { MapHandle } from '@/platform/MapSurface.types';
 
 export const TyphoonScreen = ({ route, navigation }: ScreenProps<'Typhoon'>): ReactElement => {
   const { t } = useTranslation(['typhoon', 'common']);
   const words = useStormWords();
   const pictured = useRef<View>(null);
-  const closeUpMap = useRef<MapHandle>(null);
+  const closeUpMap = useRef<CloseUpHandle>(null);
   const known = useStorms();
   const { state, storms } = known;
   const askedId = route.params?.id;
@@ -44,7 +44,7 @@ export const TyphoonScreen = ({ route, navigation }: ScreenProps<'Typhoon'>): Re
             <ShareButton
               subject={subject}
               view={pictured}
-              snapshot={async () => closeUpMap.current?.snapshot() ?? null}
+              snapshot={async () => closeUpMap.current?.snapshot()}
             />
           )}
         </>

@@ -4,7 +4,7 @@ export const alerts = wording(
   {
     title: 'Rain alerts',
     switchFor: 'Rain alerts for {{name}}',
-    whenCity: 'At a {{pct}}% chance within 6 hours',
+    whenCity: 'When the chance reaches {{pct}}% within 6 hours',
     whenStation: 'For rain at this spot, not for the station’s readings',
     cannotShow: 'On, but notifications are not allowed',
     threshold: 'Alert me when the chance of rain reaches',
@@ -14,7 +14,7 @@ export const alerts = wording(
     choosePlaces: 'Choose them in Saved Places',
     quiet: {
       title: 'Quiet hours',
-      detail: 'No alerts, by this device’s clock',
+      detail: 'No alerts in these hours, by this device’s clock',
       from: 'Quiet from',
       until: 'Quiet until',
       unreadable: 'Type a time such as 10:00 PM or 22:00.',

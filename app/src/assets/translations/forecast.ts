@@ -31,9 +31,9 @@ export const forecast = wording(
       unknown: 'Weather not known',
     },
     dayRain: {
-      'moderate-to-heavy': 'Moderate to heavy total',
-      'heavy-to-intense': 'Heavy to intense total',
-      'intense-to-torrential': 'Intense to torrential total',
+      'moderate-to-heavy': 'Total: moderate to heavy',
+      'heavy-to-intense': 'Total: heavy to intense',
+      'intense-to-torrential': 'Total: intense to torrential',
     },
     heat: {
       caution: 'Caution',
@@ -75,7 +75,8 @@ export const forecast = wording(
       dryThenUnknown: 'Little or no rain until {{until}}. After that it is not known.',
       unknown: 'It is not known whether it will rain.',
       runOut: 'This forecast has run out, so the rain is not known.',
-      measured: 'It is raining at {{station}}.',
+      measured: 'It is raining nearby.',
+      already: 'It is already raining nearby.',
     },
     now: {
       station: 'Measured at {{station}} (PAGASA, {{km}}\u00A0km), {{time}}',
@@ -120,8 +121,9 @@ export const forecast = wording(
       peak: '{{figure}}: highest {{value}}, {{time}}.',
       noPeak: '{{figure}}: not known.',
     },
+    seenAt: 'As seen on {{time}}:',
     guidance: 'Model guidance from NOAA {{model}}, not an official forecast.',
-    noChance: 'No chance of rain is given, because too few model members are in.',
+    noChance: 'The chance of rain is not known, because too few of the model’s runs are in.',
     official: {
       title: 'PAGASA outlook',
       city: 'Official outlook for {{name}}',
@@ -234,12 +236,13 @@ export const forecast = wording(
       about: '{{spell}}, mga {{amount}}.',
       orMore: '{{spell}}, {{amount}} o higit pa.',
       plain: '{{spell}}.',
-      dry: 'Walang inaasahang ulan sa susunod na 24 oras.',
-      trace: 'Halos walang inaasahang ulan sa susunod na 24 oras.',
+      dry: 'Walang inaasahang ulan sa susunod na 24 na oras.',
+      trace: 'Halos walang inaasahang ulan sa susunod na 24 na oras.',
       dryThenUnknown: 'Halos walang ulan hanggang {{until}}. Hindi alam pagkatapos nito.',
       unknown: 'Hindi alam kung uulan.',
       runOut: 'Lipas na ang tayang ito, kaya hindi alam kung uulan.',
-      measured: 'Umuulan sa {{station}}.',
+      measured: 'Umuulan sa malapit.',
+      already: 'Umuulan na sa malapit.',
     },
     now: {
       station: 'Sukat sa {{station}} (PAGASA, {{km}}\u00A0km), {{time}}',
@@ -286,6 +289,7 @@ export const forecast = wording(
       peak: '{{figure}}: pinakamataas ang {{value}}, {{time}}.',
       noPeak: '{{figure}}: hindi alam.',
     },
+    seenAt: 'Ayon sa app noong {{time}}:',
     guidance: 'Gabay mula sa modelong NOAA {{model}}, hindi opisyal na taya.',
     noChance: 'Hindi makuwenta ang tsansa ng ulan dahil kulang ang takbo ng modelo.',
     official: {

@@ -83,7 +83,7 @@ export const hazards = wording(
     none: 'Walang umiiral na babala sa baha o pagguho ng lupa',
     noneDetail: 'Walang nakalabas na abiso sa baha o babala sa malakas na ulan ang PAGASA.',
     unavailable: 'Hindi makuha ang mga lugar na nanganganib',
-    layerUnavailable: 'Hindi available ang layer: mga lugar na nanganganib',
+    layerUnavailable: 'Hindi makuha ang layer: mga lugar na nanganganib',
     unknown: {
       all: 'Hindi alam ang mga kasalukuyang babala. Maaaring may hindi naipapakita.',
       some: 'Hindi alam sa ngayon: {{sources}}. Maaaring may mga babalang hindi naipapakita.',

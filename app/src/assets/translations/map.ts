@@ -9,7 +9,7 @@ export const map = wording(
     unavailable: 'Layer unavailable',
     loadingPicture: 'Loading picture',
     savedPlace: 'Saved place: {{name}}',
-    runAge: 'run {{age}}',
+    runAge: 'made {{age}}',
     validAt: 'Forecast for {{time}}',
     doppler: 'Doppler {{station}}',
     basis: { model: 'Model guidance', estimate: 'Rough estimate' },
@@ -122,6 +122,7 @@ export const map = wording(
     closeUp: {
       title: 'Storm close-up',
       of: 'Storm close-up: {{storm}}',
+      taken: 'Satellite picture of {{time}}',
       none: 'No satellite close-up of this storm',
       why: 'It is outside the area that our pictures cover, or its first one has not arrived yet.',
       unavailable: 'The satellite close-up is unavailable',
@@ -144,7 +145,7 @@ export const map = wording(
     zoomIn: 'Ilapit',
     zoomOut: 'Ilayo',
     showAll: 'Ipakita ang buong PAR',
-    unavailable: 'Hindi magamit ang layer',
+    unavailable: 'Hindi makuha ang layer',
     loadingPicture: 'Kinukuha ang larawan',
     savedPlace: 'Naka-save na lugar: {{name}}',
     runAge: 'kinalkula, {{age}}',
@@ -157,7 +158,7 @@ export const map = wording(
       doppler: 'Doppler',
       sensors: 'Mga sensor',
       outlook: 'Inaasahang panahon',
-      hazards: 'Mga lugar na may panganib',
+      hazards: 'Mga lugar na nanganganib',
     },
     layer: {
       par: 'Hangganan ng PAR',
@@ -175,8 +176,8 @@ export const map = wording(
       'chance-of-rain': 'Tsansa ng ulan',
       'rain-forecast': 'Taya ng ulan, susunod na 24 na oras',
       'weather-stations': 'Mga istasyon ng panahon',
-      'stream-gauges': 'Mga sukatan ng ilog',
-      'rain-gauges': 'Mga sukatan ng ulan',
+      'stream-gauges': 'Mga panukat ng ilog',
+      'rain-gauges': 'Mga panukat ng ulan',
       'tide-levels': 'Taas ng dagat',
       'weather-outlook': 'Panahon sa mga lungsod',
       'cyclone-update': 'Ulat sa bagyo',
@@ -195,9 +196,9 @@ export const map = wording(
           'Hinango sa pambansang radar mosaic ng PAGASA, kaya kita rin ang sagap ng ibang istasyon. Ang blangkong lugar ay maaaring walang ulan, o maaaring patay o nahaharangan ng bundok ang radar. Mula mahina hanggang malakas ang mga kulay, at walang katumbas na bilang.',
       },
       gauges: {
-        title: 'Ulan, {{unit}}. Ang blangko ay maaaring walang sukatan.',
+        title: 'Ulan, {{unit}}. Ang blangko ay maaaring walang panukat.',
         meaning:
-          'Ulan na nasukat ng mga sukatan at tinantiya sa pagitan nila. Blangko ang malayo sa alinmang sukatan, at hindi ibig sabihin nito na hindi umulan doon.',
+          'Ulan na nasukat ng mga panukat at tinantiya sa pagitan nila. Blangko ang malayo sa alinmang panukat, at hindi ibig sabihin nito na hindi umulan doon.',
       },
       'rain-rate': {
         title: 'Lakas ng ulan mula sa satellite, {{unit}}',
@@ -237,7 +238,7 @@ export const map = wording(
     picker: {
       title: 'Mga layer',
       opacity: 'Tingkad',
-      onePicture: 'Isang larawan lang ang maipapakita. Pindutin ulit para alisin.',
+      onePicture: 'Isang larawan lang ang maipapakita. I-tap ulit para alisin.',
       mosaic: 'Hinango sa pambansang mosaic ng PAGASA.',
       unavailable: 'Hindi makuha ang listahan ng mga layer',
     },
@@ -262,6 +263,7 @@ export const map = wording(
     closeUp: {
       title: 'Malapitang kuha ng bagyo',
       of: 'Malapitang kuha: {{storm}}',
+      taken: 'Kuha ng satellite noong {{time}}',
       none: 'Walang malapitang kuha ng satellite sa bagyong ito',
       why: 'Nasa labas ito ng sakop ng aming mga larawan, o wala pa ang unang kuha nito.',
       unavailable: 'Hindi makuha ang malapitang kuha ng satellite',

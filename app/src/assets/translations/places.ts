@@ -76,7 +76,7 @@ export const places = wording(
     saved: {
       empty: 'Wala pang naka-save na lugar',
       emptyDetail:
-        'I-tap ang bituin sa isang lugar o istasyon para maitabi ito rito at maabisuhan ka sa ulan.',
+        'I-tap ang bituin sa isang lugar o istasyon para maitabi ito rito at makatanggap ng alerto sa ulan.',
       toForecast: 'Pumunta sa taya ng panahon',
       add: 'Magdagdag ng lugar',
       edit: 'Ayusin',

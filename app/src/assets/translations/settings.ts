@@ -20,7 +20,7 @@ export const settings = wording(
       cacheMaxMb: 'Cache size limit',
     },
     theme: { light: 'Light', dark: 'Dark' },
-    language: { device: "Device's", en: 'English', fil: 'Filipino' },
+    language: { device: 'As on device', en: 'English', fil: 'Filipino' },
     baseMap: { road: 'Road', satellite: 'Satellite' },
     minutes: '{{amount}} min',
     megabytes: '{{amount}} MB',
@@ -66,7 +66,7 @@ export const settings = wording(
       look: 'Anyo',
       units: 'Mga yunit',
       loop: 'Animasyon',
-      alerts: 'Mga abiso sa ulan',
+      alerts: 'Mga alerto sa ulan',
       data: 'Datos at imbakan',
     },
     name: {
@@ -101,16 +101,16 @@ export const settings = wording(
       licences: 'Mga lisensiya',
       privacy: 'Privacy',
       privacyText:
-        'Walang account at walang pagsubaybay. Nira-round off nang mga 1 km ang lokasyon mo bago ito lumabas sa device. Nananatili rito ang mga naka-save na lugar, maliban sa posisyon at pangalan ng mga may abiso sa ulan kapag ang server ang nagpapadala ng abiso.',
+        'Walang account at walang pagsubaybay. Nira-round off nang mga 1 km ang lokasyon mo bago ito lumabas sa device. Nananatili rito ang mga naka-save na lugar, maliban sa posisyon at pangalan ng mga may alerto sa ulan kapag ang server ang nagpapadala ng alerto.',
       translation: 'Hindi pa nasusuri ng katutubong tagapagsalita ang tekstong Filipino.',
     },
     source: {
       pagasa:
-        'Mga bulletin ng bagyo, babala, abiso sa baha (CC BY 4.0), taya ng panahon, radar, weather station at gauge, na ang ilan ay sa MMDA.',
+        'Mga bulletin ng bagyo, babala, abiso sa baha (CC BY 4.0), taya ng panahon, radar, istasyon ng panahon at panukat, na ang ilan ay sa MMDA.',
       noaa: 'Mga model run ng GEFS at GFS na pinroseso namin. Gabay ng modelo ang mga ito, hindi taya ng PAGASA. Hindi ineendorso ng NOAA ang app na ito.',
       jma: 'Infrared na datos ng Himawari, ipinamamahagi ng NOAA at pinroseso namin.',
       namria:
-        'Mga tide gauge, sa pamamagitan ng IOC Sea Level Station Monitoring Facility. Hindi para sa komersiyal na gamit.',
+        'Mga panukat ng taas ng dagat, sa pamamagitan ng IOC Sea Level Station Monitoring Facility. Hindi para sa komersiyal na gamit.',
       psa: 'Mga pangalan at code ng mga lungsod at bayan (PSGC).',
     },
     licence: {

@@ -1,5 +1,13 @@
+import { NavigationContext } from '@react-navigation/native';
 import CloseIcon from 'lucide-static/icons/x.svg';
-import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
@@ -26,6 +34,9 @@ export const Sheet = ({ title, share = 0.7, onClose, children }: Props): ReactEl
   const { bottom } = useSafeAreaInsets();
   const sheet = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   useEffect(() => sheet.current?.open(), []);
+  // A browser's back button changes the screen underneath, and would leave the sheet over the next.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <RawBottomSheet

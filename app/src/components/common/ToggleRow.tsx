@@ -1,11 +1,8 @@
-import RadioOffIcon from 'lucide-static/icons/circle.svg';
-import RadioOnIcon from 'lucide-static/icons/circle-dot.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/assets/theme';
 
-import { Glyph } from './Glyph';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface Props extends ListRowProps {
@@ -29,6 +26,15 @@ const Track = ({ on }: { on: boolean }): ReactElement => {
   );
 };
 
+const Radio = ({ on }: { on: boolean }): ReactElement => {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.ring, { borderColor: on ? colors.accent : colors.unknown }]}>
+      {on && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+    </View>
+  );
+};
+
 /** A switch or radio button whose whole row is the control. */
 export const ToggleRow = ({ role = 'switch', on, onChange, ...row }: Props): ReactElement => (
   <ListRow
@@ -36,18 +42,14 @@ export const ToggleRow = ({ role = 'switch', on, onChange, ...row }: Props): Rea
     role={role}
     aria-checked={on}
     onPress={() => onChange(!on)}
-    trailing={
-      role === 'switch' ? (
-        <Track on={on} />
-      ) : (
-        <Glyph icon={on ? RadioOnIcon : RadioOffIcon} color={on ? 'accent' : 'unknown'} />
-      )
-    }
+    trailing={role === 'switch' ? <Track on={on} /> : <Radio on={on} />}
   />
 );
 
 const styles = StyleSheet.create({
   track: { width: 44, height: 26, borderRadius: 13, padding: 3 },
   on: { alignItems: 'flex-end' },
+  ring: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, padding: 3 },
+  dot: { flex: 1, borderRadius: 6 },
   thumb: { width: 20, height: 20, borderRadius: 10 },
 });

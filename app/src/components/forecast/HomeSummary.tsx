@@ -1,17 +1,22 @@
 import { placeLabel, type SavedPlace } from '@tfm/core/places/saved-place';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { showForecast } from '@/navigators/navigation';
+import { device } from '@/platform/device';
 import { useSavedPlaces } from '@/store/places';
 
 import { SkySymbol } from './SkySymbol';
 import { useNextRain } from './use-next-rain';
+
+const LARGEST_TEXT = 1.3;
+/** In a window shorter than this, in the user's size of text, the line would crowd out the map. */
+const NEEDS_HEIGHT = 500;
 
 const PlaceLine = ({ place }: { place: SavedPlace }): ReactElement => {
   const { colors } = useTheme();
@@ -22,8 +27,8 @@ const PlaceLine = ({ place }: { place: SavedPlace }): ReactElement => {
       style={[styles.strip, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
     >
       {sky && <SkySymbol {...sky} size={32} />}
-      <ThemedText variant="caption" color="text" maxScale={1.3} style={styles.text}>
-        <ThemedText variant="caption" color="ink" bold maxScale={1.3}>
+      <ThemedText variant="caption" color="text" maxScale={LARGEST_TEXT} style={styles.text}>
+        <ThemedText variant="caption" color="ink" bold maxScale={LARGEST_TEXT}>
           {placeLabel(place)}:
         </ThemedText>{' '}
         {text}
@@ -36,7 +41,8 @@ const PlaceLine = ({ place }: { place: SavedPlace }): ReactElement => {
 /** The first saved place's next rain, so that the home screen answers the question too. */
 export const HomeSummary = (): ReactElement | null => {
   const [first] = useSavedPlaces();
-  return first ? <PlaceLine place={first} /> : null;
+  const height = useWindowDimensions().height / Math.min(device.useTextScale(), LARGEST_TEXT);
+  return first && height >= NEEDS_HEIGHT ? <PlaceLine place={first} /> : null;
 };
 
 const styles = StyleSheet.create({

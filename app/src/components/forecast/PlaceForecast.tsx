@@ -21,6 +21,7 @@ import { BareHeader } from './BareHeader';
 import { DaysPanel } from './DaysPanel';
 import { OfficialOutlook } from './OfficialOutlook';
 import { SkyHeader } from './SkyHeader';
+import { useNearestTown } from './use-nearest-town';
 import { usePlaceTitle } from './use-place-title';
 
 interface Props {
@@ -31,8 +32,10 @@ interface Props {
 export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
   const { t } = useTranslation('forecast');
   const format = useFormat();
-  const { data, dating, loading } = resource;
-  const title = usePlaceTitle(position, resource);
+  const { data, dating, loading, failure } = resource;
+  const unavailable = !data && failure !== null;
+  const nearest = useNearestTown(position, unavailable);
+  const title = usePlaceTitle(position, data?.place ?? nearest);
   const freshness = useFreshness(dating);
   // The header is drawn first, on its own: on a slow phone it is the part that is waited for.
   const headerDrawn = useDeferredValue(data !== undefined, false);
@@ -65,6 +68,8 @@ export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
           </>
         )}
       </Loaded>
+      {unavailable && <StormApproach place={position} />}
+      {unavailable && nearest && <PlaceWarnings city={nearest} />}
     </PageScroll>
   );
 };

@@ -30,7 +30,7 @@ interface Props {
 /** The whole answer in one glance, on a backdrop that follows the weather and the sun. */
 export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactElement => {
   const speaker = useSpeaker();
-  const { t, format } = speaker;
+  const { t, format, nowMs } = speaker;
   const cramped = useIsCramped();
   const view = useRef<View>(null);
   const { conditions, sky, sentence } = glanceAt(forecast, speaker);
@@ -38,8 +38,14 @@ export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactEl
   const backdrop = backdropOf(sky);
   const subject = {
     title: `${name}, ${province}`,
-    lines: [inOneLine(sentence), t('guidance', { model: forecast.model.name })],
+    // The sentence says "today", and the model's run may be yesterday's.
+    lines: [
+      t('seenAt', { time: format.full(nowMs) }),
+      inOneLine(sentence),
+      t('guidance', { model: forecast.model.name }),
+    ],
     dataTimeMs: dating?.dataTimeMs ?? Date.parse(forecast.issuedAt),
+    dating,
     credit: forecast.credits.join(' · '),
   };
 

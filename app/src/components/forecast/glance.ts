@@ -16,11 +16,11 @@ export interface Glance {
 export const glanceAt = (forecast: Forecast, speaker: Speaker): Glance => {
   const { nowMs } = speaker;
   const conditions = conditionsAt(forecast, nowMs);
-  const rainingAt = conditions?.rainMeasured ? (conditions.station?.name ?? null) : null;
+  const rainMeasured = conditions?.rainMeasured ?? false;
   return {
     conditions,
     sky: conditions?.sky ?? { kind: 'unknown', night: isNight(forecast.place, nowMs) },
-    sentence: rainSentence(summariseRain(forecast.slots, nowMs), rainingAt, speaker),
+    sentence: rainSentence(summariseRain(forecast.slots, nowMs), rainMeasured, speaker),
   };
 };
 

@@ -15,10 +15,7 @@ import { inOneLine } from './glance';
 import { rainSentence } from './rain-sentence';
 
 /** What is said at 12:10 on a Sunday of slots that start at 11 AM. */
-const said = (
-  rains: RainAndChance[],
-  { language = 'en', rainingAt = null as string | null } = {},
-) => {
+const said = (rains: RainAndChance[], { language = 'en', rainMeasured = false } = {}) => {
   const nowMs = nov(15, '12:10');
   const speaker = {
     t: i18next.getFixedT(language, 'forecast'),
@@ -26,7 +23,7 @@ const said = (
     nowMs,
   };
   const summary = summariseRain(slotsFrom(nov(15, '11:00'), rains), nowMs);
-  return inOneLine(rainSentence(summary, rainingAt, speaker)).replace(/\u00A0/g, ' ');
+  return inOneLine(rainSentence(summary, rainMeasured, speaker)).replace(/\u00A0/g, ' ');
 };
 
 const AFTERNOON: RainAndChance[] = [DRY, [25, 90], [20, 80], DRY];
@@ -64,8 +61,8 @@ it('speaks Filipino', () => {
 });
 
 it('never says "no rain" while a station nearby measures some', () => {
-  expect(said(dryFor(40), { rainingAt: 'Garden' })).toBe('It is raining at Garden.');
-  expect(said(AFTERNOON, { rainingAt: 'Garden' })).toBe(
-    'It is raining at Garden. Heavy rain likely from 2 PM to 8 PM, about 45 mm.',
+  expect(said(dryFor(40), { rainMeasured: true })).toBe('It is raining nearby.');
+  expect(said(AFTERNOON, { rainMeasured: true })).toBe(
+    'Heavy rain likely from 2 PM to 8 PM, about 45 mm. It is already raining nearby.',
   );
 });

@@ -2,7 +2,7 @@ import type { Rain, RainSpell, RainSummary } from '@tfm/core/forecast/rain-summa
 import { DAY_MS, phDate } from '@tfm/core/time';
 import type { TFunction } from 'i18next';
 
-import type { Format } from '@/assets/format';
+import { type Format, unbroken } from '@/assets/format';
 
 export interface Speaker {
   t: TFunction<'forecast'>;
@@ -15,9 +15,6 @@ export interface RainSentence {
   /** The spell's peak, or worse rain further on. It goes wherever `main` goes. */
   later: string | null;
 }
-
-/** Keeps a figure and its unit on one line. */
-const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
 
 /** `2 PM today`, `2 AM tomorrow`, `8 AM on Thursday` */
 export const hourAndDay = (ms: number, { t, format, nowMs }: Speaker): string => {
@@ -96,18 +93,17 @@ const mainSentence = (summary: RainSummary, speaker: Speaker): string => {
   }
 };
 
-/** `rainingAt` names a station that measures rain now, which outranks a model that has none. */
+/** Rain that a station measures now outranks a model that has none. */
 export const rainSentence = (
   summary: RainSummary,
-  rainingAt: string | null,
+  rainMeasured: boolean,
   speaker: Speaker,
 ): RainSentence => {
+  const { t } = speaker;
   const main = mainSentence(summary, speaker);
   const later = laterSentence(summary, speaker);
-  if (rainingAt === null || (summary.kind === 'rain' && summary.underWay)) return { main, later };
-  const stillTrue = summary.kind === 'rain' ? [main, later] : [later];
-  return {
-    main: speaker.t('summary.measured', { station: rainingAt }),
-    later: stillTrue.filter(Boolean).join(' ') || null,
-  };
+  if (!rainMeasured) return { main, later };
+  if (summary.kind !== 'rain') return { main: t('summary.measured'), later };
+  if (summary.underWay) return { main, later };
+  return { main, later: [later, t('summary.already')].filter(Boolean).join(' ') };
 };

@@ -1,12 +1,8 @@
 import type { Position } from '@tfm/core/geo/position';
 import { isSamePosition } from '@tfm/core/places/chosen-position';
-import { nearestOf } from '@tfm/core/places/nearest';
-import type { Forecast } from '@tfm/core/schemas/forecast';
-import { useMemo } from 'react';
+import type { City } from '@tfm/core/schemas/cities';
 import { useTranslation } from 'react-i18next';
 
-import { citiesEndpoint } from '@/network/cities';
-import { type Resource, useResource } from '@/network/resource';
 import { useSavedPlaces } from '@/store/places';
 import { useRecentSearches } from '@/store/recent-searches';
 
@@ -16,20 +12,12 @@ export interface PlaceTitle {
 }
 
 /** Names a position at once from what the device knows, and by its nearest town when it is told. */
-export const usePlaceTitle = (
-  position: Position,
-  { data, failure }: Resource<Forecast>,
-): PlaceTitle | null => {
+export const usePlaceTitle = (position: Position, nearest: City | undefined): PlaceTitle | null => {
   const { t } = useTranslation('places');
-  const { lat, lon } = position;
   const isHere = (place: Position): boolean => isSamePosition(place, position);
   const saved = useSavedPlaces().find((place) => place.kind === 'city' && isHere(place));
   const searched = useRecentSearches().find(isHere);
-  const known = saved ?? searched ?? data?.place;
-  const towns = useResource(!known && failure ? citiesEndpoint : null).data;
-  const nearest = useMemo(() => towns && nearestOf(towns, { lat, lon }), [towns, lat, lon]);
-
-  const town = known ?? nearest;
+  const town = saved ?? searched ?? nearest;
   if (!town) return null;
   return saved?.customLabel
     ? {

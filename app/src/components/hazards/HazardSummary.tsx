@@ -39,10 +39,10 @@ export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
           <ThemedText variant="caption">{HAZARD_CREDIT}</ThemedText>
         </ExplainButton>
       </SectionBand>
+      {unknown && <Strip tone="notice" icon={UnknownIcon} text={unknown} />}
       <Loaded resource={resource} unavailable={t('unavailable')}>
         {() => (
           <>
-            {unknown && <Strip tone="notice" icon={UnknownIcon} text={unknown} />}
             <View style={styles.notes}>
               <View style={styles.dated}>
                 <AgeLabel dating={resource.dating} />

@@ -69,6 +69,14 @@ test('a place is drawn once for the layers that are on, and the worst on top', a
   expect(landslides.markers.map(({ label }) => label)).toEqual(['Oton. High risk of landslides.']);
 });
 
+test('a dot is never milder than the warning for its whole province', async () => {
+  const outline = { type: 'Polygon', coordinates: [RING] };
+  const province = { ...area('Iloilo', 'flood', 'high', outline), scope: 'province' };
+  const data = [province, area('Sara', 'flood', 'low', POINT)];
+  const { markers, areas } = await shapesWith(true, false, { data });
+  expect(markers).toMatchObject([{ label: 'Sara. High risk of floods.', color: areas[0].color }]);
+});
+
 test('a failure or an unread region is said, and the saved copy stays drawn', async () => {
   const failed = await shapesWith(true, false, { failure: 'unavailable' });
   expect([failed.problems, failed.markers.length]).toEqual([

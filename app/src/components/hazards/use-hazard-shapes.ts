@@ -34,10 +34,17 @@ export const useHazardShapes = (): MapShapes => {
     );
     const areas: MapArea[] = [];
     const markers: MapMarker[] = [];
+    const groups = groupHazards(shown);
     // The worst is drawn last, on top. Size and shade tell the level as well as colour does.
-    for (const group of groupHazards(shown).reverse()) {
+    for (const group of [...groups].reverse()) {
       const color = colors[LEVEL_COLORS[group.level].fill];
       const rank = LEVEL_RANK[group.level];
+      // A yellow dot in a province under a red warning would read as the lesser danger.
+      const worst =
+        groups.find(
+          ({ scope, province, level }) =>
+            scope === 'province' && province === group.province && LEVEL_RANK[level] > rank,
+        ) ?? group;
       for (const { id, name, scope, geometry } of group.places) {
         outlinesOf(geometry).forEach((points, index) =>
           areas.push({ id: `${id}-${index}`, color, points, fillOpacity: 0.15 + 0.08 * rank }),
@@ -47,12 +54,12 @@ export const useHazardShapes = (): MapShapes => {
         const place = scope === 'province' ? t('allOf', { province: name }) : name;
         markers.push({
           id,
-          color,
+          color: colors[LEVEL_COLORS[worst.level].fill],
           ...point,
           form: 'dot',
           text: place,
-          size: (scope === 'province' ? 16 : 8) + 3 * rank,
-          label: `${place}. ${words.risk(group)}.`,
+          size: (scope === 'province' ? 16 : 8) + 3 * LEVEL_RANK[worst.level],
+          label: `${place}. ${words.risk(worst)}.`,
         });
       }
     }

@@ -2,14 +2,16 @@ import { closeUpLayerId } from '@tfm/core/layers';
 import { NO_PADDING } from '@tfm/core/map/camera';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import NoPictureIcon from 'lucide-static/icons/satellite.svg';
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/assets/format';
 import { useMapColors } from '@/assets/map-theme';
 import { MARGIN, RADIUS, useTheme } from '@/assets/theme';
 import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
+import type { MapSnapshot } from '@/components/share/subject';
 import { useLayerDefs } from '@/network/layers';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
@@ -26,11 +28,15 @@ import { usePlayer } from './use-player';
 
 const WIDEST = 480;
 
+export interface CloseUpHandle {
+  snapshot(): Promise<MapSnapshot>;
+}
+
 interface Props {
   typhoonId: string;
   /** The storm's track, and its marker at the time of the picture on screen. */
   shapesAt(frameTimeMs: number | null): MapShapes;
-  map: Ref<MapHandle>;
+  handle: Ref<CloseUpHandle>;
 }
 
 /** At this scale the cyclone symbol would hide the eye, which is what the picture is for. */
@@ -40,7 +46,7 @@ const offTheEye = (marker: MapMarker): MapMarker =>
 const CloseUpLoop = ({
   def,
   shapesAt,
-  map,
+  handle,
 }: { def: LayerDef } & Omit<Props, 'typhoonId'>): ReactElement => {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
@@ -52,6 +58,17 @@ const CloseUpLoop = ({
     usePlaceShapes(),
     shapesAt(shown?.timeMs ?? null),
   ]);
+
+  const format = useFormat();
+  const map = useRef<MapHandle>(null);
+  useImperativeHandle(handle, () => ({
+    snapshot: async () => {
+      const uri = (await map.current?.snapshot()) ?? null;
+      return uri && shown
+        ? { uri, legend: def, label: t('closeUp.taken', { time: format.full(shown.timeMs) }) }
+        : { uri };
+    },
+  }));
 
   // Each frame is centred on the storm, so the map follows the frames and the storm stays put.
   const latest = (shown ?? wanted)?.bounds;

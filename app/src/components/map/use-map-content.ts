@@ -65,10 +65,12 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
       lines: [
         drawn && basisLabel(t, def),
         drawn && def.basis === 'model' && t('validAt', { time: format.full(shown.timeMs) }),
+        name && player.frames.unavailable && `${t('unavailable')}: ${name}`,
         ...shapes.captions,
         ...shapes.problems,
       ].flatMap((line) => line || []),
       dataTimeMs: dating && dataTimeOf(dating),
+      dating: player.dating ?? dating,
       credit: [...new Set([...(drawn ? [def.credit] : []), ...shapes.credits])].join('; '),
     },
   };

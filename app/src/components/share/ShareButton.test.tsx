@@ -14,6 +14,10 @@ const subject = {
   dataTimeMs: Date.parse('2026-11-15T06:10Z'),
   credit: 'JMA',
 };
+const legend = {
+  ...{ id: 'satellite-opaque', unit: '°C', credit: 'JMA' },
+  legendStops: [-80, -40, 0].map((value) => ({ value, color: '#FFFFFF' })),
+};
 const TEXT = [
   'Infrared',
   'Typhoon Halimbawa, bulletin 8',
@@ -41,17 +45,21 @@ beforeEach(() => {
   Image.getSize = (_uri, measured) => measured(360, 640);
 });
 
-test("the map's own snapshot goes into a dated card, and that card is shared", async () => {
+test("the map's own snapshot goes into a dated card with its legend, and that card is shared", async () => {
   const small = await thumbnail({ type: 'gaussian', mean: 128, sigma: 30 });
   captureRef.mockImplementation(async (_view, { result }) =>
     result === 'base64' ? small : '/tmp/card.png',
   );
-  await share({ snapshot: async () => 'file:///tmp/map.png' });
+  await share({
+    snapshot: async () => ({ uri: 'file:///tmp/map.png', legend, label: 'Picture of 2 PM' }),
+  });
   await pictureLoads();
   expect(screen.getByLabelText('The picture to share').props.source.uri).toBe(
     'file:///tmp/map.png',
   );
   expect(screen.getByText('Data as of Sun 15 Nov 2026, 2:10 PM PHT')).toBeTruthy();
+  expect(screen.getByText('Cloud-top temperature, °C (not rain)')).toBeTruthy();
+  expect(screen.getByText('Picture of 2 PM')).toBeTruthy();
   await waitFor(() =>
     expect(Share.open).toHaveBeenCalledWith(
       expect.objectContaining({ url: 'file:///tmp/card.png', message: TEXT }),

@@ -10,15 +10,15 @@ import { sharing } from '@/platform/share';
 import { reportShare } from './report-share';
 import type { ViewPicture } from './ShareCard';
 import { ShareSheet } from './ShareSheet';
-import type { ShareSubject } from './subject';
+import type { MapSnapshot, ShareSubject } from './subject';
 import { type Caption, captionText, useCaption } from './use-caption';
 
 interface Props {
   subject: ShareSubject;
   /** The view to picture; give it `collapsable={false}` and a background. With none, text is shared. */
   view?: RefObject<View | null>;
-  /** For a map that cannot be captured with its view: a picture's URI, or null where it can. */
-  snapshot?(): Promise<string | null>;
+  /** For a view with a map in it. */
+  snapshot?(): Promise<MapSnapshot | undefined>;
   look?: ComponentProps<typeof GlyphButton>['look'];
 }
 
@@ -26,10 +26,15 @@ const pictureOf = async (
   view: View | null,
   snapshot: Props['snapshot'],
 ): Promise<ViewPicture | null> => {
-  const uri = (await snapshot?.()) ?? (view && (await capture.picture(view)));
+  const map = await snapshot?.();
+  const uri = map?.uri ?? (view && (await capture.picture(view)));
   if (!uri) return null;
   return new Promise((resolve, reject) =>
-    Image.getSize(uri, (width, height) => resolve({ uri, aspectRatio: width / height }), reject),
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ ...map, uri, aspectRatio: width / height }),
+      reject,
+    ),
   );
 };
 

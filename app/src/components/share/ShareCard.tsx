@@ -4,11 +4,13 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
+import { Legend } from '@/components/map/Legend';
 import { capture } from '@/platform/capture';
 
+import type { MapSnapshot } from './subject';
 import type { Caption } from './use-caption';
 
-export interface ViewPicture {
+export interface ViewPicture extends MapSnapshot {
   uri: string;
   aspectRatio: number;
 }
@@ -57,6 +59,12 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
           style={{ aspectRatio: picture.aspectRatio }}
         />
       </View>
+      {picture.label && (
+        <ThemedText variant="caption" color="text" maxScale={1} style={styles.label}>
+          {picture.label}
+        </ThemedText>
+      )}
+      {picture.legend && <Legend def={picture.legend} />}
       <View style={[styles.caption, { backgroundColor: colors.tint }]}>
         <ThemedText bold color="ink" maxScale={1}>
           {caption.heading}
@@ -79,5 +87,6 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
 
 const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 480, alignSelf: 'center', borderWidth: 1 },
+  label: { paddingHorizontal: 8, paddingTop: 4 },
   caption: { gap: 2, padding: 10 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
+import { useFreshness } from '@/components/common/AgeLabel';
 import { useIsDemo } from '@/store/clock';
 
 import type { ShareSubject } from './subject';
@@ -12,12 +13,13 @@ export interface Caption {
   smallPrint: string[];
 }
 
-export const useCaption = ({ title, lines, dataTimeMs, credit }: ShareSubject): Caption => {
+export const useCaption = ({ title, lines, dataTimeMs, dating, credit }: ShareSubject): Caption => {
   const { t } = useTranslation(['share', 'common']);
   const format = useFormat();
+  const stale = useFreshness(dating ?? null)?.state === 'stale';
   return {
     heading: useIsDemo() ? `${t('common:demo')} · ${title}` : title,
-    lines,
+    lines: stale ? [t('stale'), ...lines] : lines,
     time: dataTimeMs === null ? t('noDataTime') : t('dataTime', { time: format.full(dataTimeMs) }),
     smallPrint: [...(credit ? [t('credit', { credit })] : []), t('unofficial')],
   };

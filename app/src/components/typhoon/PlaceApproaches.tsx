@@ -14,18 +14,20 @@ import { useSavedPlaces } from '@/store/places';
 
 import { Remark, Row } from './Rows';
 import { useStormWords } from './use-storm-words';
+import { useStorms } from './use-storms';
 
 /** For each saved place: where the centre is from it, and how close it comes. */
 export const PlaceApproaches = ({ storm }: { storm: Typhoon }): ReactElement => {
   const { t } = useTranslation('typhoon');
   const words = useStormWords();
   const nowMs = useNowMs();
+  const stale = useStorms().isStale(storm);
   const places = useSavedPlaces();
   return (
     <>
       <SectionBand title={t('places.title')} />
       {places.map((place) => {
-        const { now, closest } = words.approach(storm, place, nowMs);
+        const { now, closest } = words.approach(storm, place, nowMs, stale);
         return (
           <Row key={place.id}>
             <ThemedText bold color="ink">

@@ -14,7 +14,7 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { useStack } from '@/navigators/navigation';
 import { useNowMs } from '@/store/clock';
 
-import { CategoryBadge } from './Badges';
+import { CategoryBadge, Tag } from './Badges';
 import { useStormWords } from './use-storm-words';
 import { useStorms } from './use-storms';
 
@@ -34,7 +34,8 @@ export const StormApproach = ({ place }: { place: Position }): ReactElement | nu
   return (
     <CardGrid>
       {storms.map((storm) => {
-        const { now, closest } = words.approach(storm, place, nowMs);
+        const { now, closest } = words.approach(storm, place, nowMs, isStale(storm));
+        const signals = words.signals(storm);
         return (
           <Tappable key={storm.id} onPress={() => stack.navigate('Typhoon', { id: storm.id })}>
             <Card>
@@ -45,6 +46,7 @@ export const StormApproach = ({ place }: { place: Position }): ReactElement | nu
                 </ThemedText>
                 <Glyph icon={ChevronIcon} size={20} />
               </View>
+              {signals && <Tag urgent text={t('places.checkSignal', { signals })} />}
               <ThemedText>
                 {now} <ThemedText bold>{closest}</ThemedText>
               </ThemedText>

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
-import { StormCloseUp } from '@/components/map/StormCloseUp';
-import type { MapHandle } from '@/platform/MapSurface.types';
+import { type CloseUpHandle, StormCloseUp } from '@/components/map/StormCloseUp';
 
 import { BulletinCard } from './BulletinCard';
 import { PlaceApproaches } from './PlaceApproaches';
@@ -23,7 +22,7 @@ interface Props {
   dating: Dating | null;
   /** Given the part that a shared picture shows. */
   pictured: RefObject<View | null>;
-  closeUpMap: RefObject<MapHandle | null>;
+  closeUpMap: RefObject<CloseUpHandle | null>;
 }
 
 export const StormDetail = ({ storm, dating, pictured, closeUpMap }: Props): ReactElement => {
@@ -36,7 +35,7 @@ export const StormDetail = ({ storm, dating, pictured, closeUpMap }: Props): Rea
         <View style={styles.heading}>
           <StormHeading storm={storm} withWind />
         </View>
-        <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} map={closeUpMap} />
+        <StormCloseUp typhoonId={storm.id} shapesAt={shapesAt} handle={closeUpMap} />
         <StormFigures storm={storm} />
       </View>
       <BulletinCard storm={storm} dating={dating} />

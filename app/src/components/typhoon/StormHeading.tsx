@@ -1,7 +1,5 @@
-import { highestSignal } from '@tfm/core/cyclones/state';
 import type { Typhoon } from '@tfm/core/schemas/typhoons';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/assets/format';
@@ -20,10 +18,9 @@ export const StormHeading = ({
   trailing?: ReactNode;
   withWind?: boolean;
 }): ReactElement => {
-  const { t } = useTranslation('typhoon');
   const format = useFormat();
   const words = useStormWords();
-  const level = highestSignal(storm);
+  const signals = words.signals(storm);
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
@@ -41,7 +38,7 @@ export const StormHeading = ({
       <View style={styles.tags}>
         {withWind && storm.maxWindKph !== null && <Tag text={format.wind(storm.maxWindKph)} />}
         <Tag text={words.side(storm)} urgent={storm.insidePar} />
-        {level > 0 && <Tag text={t(level > 1 ? 'upToSignal' : 'signal', { level })} urgent />}
+        {signals && <Tag text={signals} urgent />}
       </View>
     </View>
   );

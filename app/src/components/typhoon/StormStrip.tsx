@@ -1,4 +1,4 @@
-import { highestSignal, isThreat } from '@tfm/core/cyclones/state';
+import { isThreat } from '@tfm/core/cyclones/state';
 import type { Typhoon } from '@tfm/core/schemas/typhoons';
 import UnknownIcon from 'lucide-static/icons/circle-help.svg';
 import type { ReactElement } from 'react';
@@ -40,13 +40,12 @@ export const StormStrip = (): ReactElement | null => {
   const named = threats.length > 0 ? threats : storms;
   const nameOne = (storm: Typhoon): string =>
     t(storm.insidePar ? 'strip.inside' : 'strip.outside', { storm: words.title(storm) });
-  const level = Math.max(...named.map(highestSignal));
   const stale = named.find(isStale);
   const parts = [
     named.length === 1
       ? nameOne(named[0])
       : t('strip.several', { amount: named.length, names: named.map(words.title).join(', ') }),
-    level > 0 && t('signal', { level }),
+    words.signals(...named),
     stale && t('strip.asOf', { time: format.when(Date.parse(stale.issuedAt), nowMs) }),
   ];
   return (

@@ -4,6 +4,7 @@ import { render, renderHook, screen } from '@testing-library/react-native';
 import { CATEGORY_COLORS } from '@tfm/core/cyclones/category';
 
 import { StormFigures } from './StormFigures';
+import { StormHeading } from './StormHeading';
 import { ForecastRows } from './TrackRows';
 import { useStormShapes } from './use-storm-shapes';
 import { WindSignals } from './WindSignals';
@@ -52,6 +53,7 @@ test('the marker moves with the frame, and is dated where the track does not rea
 test('what the bulletin does not give is never shown as zero or as none', () => {
   render(
     <>
+      <StormHeading storm={storm} />
       <StormFigures storm={storm} />
       <WindSignals storm={storm} />
       <ForecastRows storm={storm} />
@@ -59,6 +61,7 @@ test('what the bulletin does not give is never shown as zero or as none', () => 
   );
   expect(screen.getByLabelText('Sustained wind: not known')).toBeTruthy();
   expect(screen.getByText(/wind signals could not be read/)).toBeTruthy();
+  expect(screen.getByText('Wind signals not known')).toBeTruthy();
   expect(screen.getByText('+72 h')).toBeTruthy();
   expect(screen.getAllByText('Not issued')).toHaveLength(2);
 });

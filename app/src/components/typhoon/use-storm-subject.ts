@@ -1,4 +1,4 @@
-import { CYCLONE_CREDIT, highestSignal } from '@tfm/core/cyclones/state';
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import { closeUpLayerId } from '@tfm/core/layers';
 import type { Typhoon } from '@tfm/core/schemas/typhoons';
 import { useTranslation } from 'react-i18next';
@@ -20,19 +20,16 @@ export const useStormSubject = (storms: Storms, storm?: Typhoon): ShareSubject =
       title: t(none ? 'none' : 'unknown'),
       lines: none && storms.advisoriesUnread ? [t('advisoriesUnread')] : [],
       dataTimeMs: none ? (storms.datingOf()?.dataTimeMs ?? null) : null,
+      dating: none ? storms.datingOf() : null,
       credit: CYCLONE_CREDIT,
     };
   }
-  const level = highestSignal(storm);
   const picture = layers?.find(({ id }) => id === closeUpLayerId(storm.id));
   return {
     title: `${words.title(storm)}, ${words.issue(storm)}`,
-    lines: [
-      words.winds(storm),
-      storm.location,
-      level > 0 && t(level > 1 ? 'upToSignal' : 'signal', { level }),
-    ].flatMap((line) => line || []),
+    lines: [words.winds(storm), storm.location, words.signals(storm)].flatMap((line) => line || []),
     dataTimeMs: Date.parse(storm.issuedAt),
+    dating: storms.datingOf(storm),
     credit: [CYCLONE_CREDIT, picture?.credit].filter(Boolean).join('; '),
   };
 };

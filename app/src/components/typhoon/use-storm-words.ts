@@ -1,13 +1,14 @@
 import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { properName, stormName } from '@tfm/core/cyclones/names';
+import { highestSignal } from '@tfm/core/cyclones/state';
 import { compassPoint, type Position } from '@tfm/core/geo/position';
 import type { Typhoon } from '@tfm/core/schemas/typhoons';
 import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/assets/format';
+import { unbroken, useFormat } from '@/assets/format';
 
 export interface StormWords {
   /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
@@ -22,12 +23,19 @@ export interface StormWords {
   side(storm: Typhoon): string;
   /** `Winds 175 km/h, gusts 215 km/h`; null where none is given. */
   winds(storm: Typhoon): string | null;
+  /** `Up to Signal No. 4`, for the worst of the storms; null only where none is known to be raised. */
+  signals(...storms: Typhoon[]): string | null;
   /** `Mon 2 AM` */
   dayHour(ms: number): string;
   /** `13.8°N 126.0°E` */
   coordinates(position: Position): string;
-  /** Where the centre is from a place, and how close it comes. */
-  approach(storm: Typhoon, place: Position, nowMs: number): { now: string; closest: string | null };
+  /** Where the centre is from a place, and how close it comes. A stale track reassures nobody. */
+  approach(
+    storm: Typhoon,
+    place: Position,
+    nowMs: number,
+    stale: boolean,
+  ): { now: string; closest: string | null };
 }
 
 export const useStormWords = (): StormWords => {
@@ -52,8 +60,13 @@ export const useStormWords = (): StormWords => {
               wind: format.wind(maxWindKph),
               gusts: format.wind(gustKph),
             }),
+      signals: (...storms) => {
+        const level = Math.max(0, ...storms.map(highestSignal));
+        if (level > 0) return t(level > 1 ? 'upToSignal' : 'signal', { level });
+        return storms.some(({ signals }) => signals === null) ? t('signalsUnknown') : null;
+      },
       coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
-      approach: ({ track }, place, nowMs) => {
+      approach: ({ track }, place, nowMs, stale) => {
         const approach = approachTo(track, place, nowMs);
         if (!approach) return { now: t('places.unplaced'), closest: null };
         const { asOfMs, closest } = approach;
@@ -64,15 +77,15 @@ export const useStormWords = (): StormWords => {
         return {
           now:
             asOfMs === null
-              ? t('places.now', where)
+              ? t(stale ? 'places.nowStale' : 'places.now', where)
               : t('places.then', { ...where, time: format.when(asOfMs, nowMs) }),
           closest:
             'timeMs' in closest
               ? t(`places.${closest.kind}`, {
                   km: shownDistanceKm(closest.distanceKm),
-                  time: dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS)),
+                  time: unbroken(dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS))),
                 })
-              : t(`places.${closest.kind}`),
+              : t(`places.${stale && closest.kind === 'moving-away' ? 'awayStale' : closest.kind}`),
         };
       },
     };
