@@ -110,6 +110,8 @@ test('a warning outlives a failing page, is unknown when it lapses, and ends wit
   heal();
   stack.skip(2 * HOUR_MS + 36 * MINUTE_MS);
   expect(await listed()).toMatchObject({ names: [], unread: VISAYAS });
+  stack.skip(5 * HOUR_MS);
+  expect(await listed()).toMatchObject({ names: [], unread: VISAYAS });
   stack.standIn.play(saying({ visayas: redWarning('#Bohol', -155, '2 FINAL') }));
   expect(await listed()).toMatchObject({ names: [], unread: null });
 });

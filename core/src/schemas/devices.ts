@@ -7,9 +7,9 @@ import { isoTime, latitude, longitude } from './common';
 const token = z
   .string()
   .trim()
-  .toLowerCase()
-  .regex(/^[\da-f]{32,400}$/, 'must be 32 to 400 hexadecimal digits')
-  .describe("The push token that Apple gave the phone. It is the record's only key, and a secret");
+  // It goes into the path of a request to the gateway.
+  .regex(/^[\w:-]{1,400}$/, 'must be 1 to 400 letters, digits, "_", ":" or "-"')
+  .describe("The phone's push token. It is the record's only key, and a secret");
 
 const clockTime = z.string().regex(CLOCK_TIME_PATTERN, 'must be HH:MM').nullable().default(null);
 

@@ -2,6 +2,7 @@ import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { FLOOD_ADVISORIES, HAZARD_SOURCE_IDS, type Office } from '@tfm/core/hazards/sources';
 import { LEVEL_RANK } from '@tfm/core/hazards/standing';
 import type { HazardArea } from '@tfm/core/schemas/hazards';
+import { DAY_MS } from '@tfm/core/time';
 
 import { neverRead } from '../../http/problems';
 import type { Product } from '../../http/product-route';
@@ -45,8 +46,10 @@ export const createHazardList = (
     if (advised?.hasGap) unread.add(FLOOD_ADVISORIES);
     const inForce = areas.filter(({ validTo, sourceId }) => {
       const lapsedMs = nowMs - Date.parse(validTo);
-      // A warning that runs out with no final is usually about to be renewed.
-      if (lapsedMs >= 0 && lapsedMs < OVERDUE_AFTER_MS.bulletin) unread.add(sourceId);
+      // One that runs out with no final is usually about to be renewed. A rainfall warning is held
+      // only while its page still shows it, and may have been typed with yesterday's date.
+      const doubtMs = sourceId === FLOOD_ADVISORIES ? OVERDUE_AFTER_MS.bulletin : DAY_MS;
+      if (lapsedMs >= 0 && lapsedMs < doubtMs) unread.add(sourceId);
       return lapsedMs < 0;
     });
 

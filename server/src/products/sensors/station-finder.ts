@@ -44,7 +44,7 @@ export const createStationFinder = (
       time: toIso(timeMs),
       station: { id, name, distanceKm: roundTo(km, 1), approximate },
       tempC,
-      heatIndexC: humidityPct === null ? null : heatIndexC(tempC, humidityPct),
+      heatIndexC: humidityPct === null ? null : Math.round(heatIndexC(tempC, humidityPct)),
       humidityPct,
       windKph,
       windFromDeg,
