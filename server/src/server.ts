@@ -10,7 +10,7 @@ import { type Clock, createClock } from './clock';
 import { createScheduler, type Scheduler } from './feeds/scheduler';
 import { createHttpApp } from './http/app';
 import { createServices, type Services } from './services';
-import { SettingError, type Settings } from './settings';
+import { isDemo, SettingError, type Settings } from './settings';
 import { type Database, openDatabase } from './store/database';
 
 export interface ServerOptions {
@@ -31,10 +31,13 @@ export interface Server {
   close(): Promise<void>;
 }
 
-const openStore = (dataDir: string): Database => {
+/** Demo data has a file of its own, so that a later live run cannot serve it. */
+const openStore = (settings: Settings): Database => {
   try {
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return openDatabase(join(dataDir, 'monitor.sqlite'));
+    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    return openDatabase(
+      join(settings.DATA_DIR, isDemo(settings) ? 'demo.sqlite' : 'monitor.sqlite'),
+    );
   } catch (error) {
     throw new SettingError('DATA_DIR', causeOf(error));
   }
@@ -46,7 +49,7 @@ export const openServer = async (
   options: ServerOptions = {},
 ): Promise<Server> => {
   const clock = options.clock ?? createClock(settings.CLOCK_START);
-  const services = createServices(settings, openStore(settings.DATA_DIR), clock, options.log);
+  const services = createServices(settings, openStore(settings), clock, options.log);
   const areas = createAreas(services);
   const sources = areas
     .flatMap((area) => area.sources)

@@ -59,6 +59,10 @@ test('with no feed reachable it serves the app, logs no position, and stops clea
   expect(await server.stop()).toBe(0);
   expect(server.output()).toContain('"route":"/forecast"');
   expect(server.output()).not.toContain('14.6543');
+  // With FEED_MIRROR set, nothing is stored where a live run would find it.
+  expect(readdirSync(join(dir, 'data')).filter((file) => !file.startsWith('demo.sqlite'))).toEqual(
+    [],
+  );
 });
 
 test('demo serves a forecast, marked as demo data, and leaves DATA_DIR alone', async () => {

@@ -86,7 +86,7 @@ describe('once the sources are read', () => {
     ['/layers/satellite-opaque/frames?limit=2.5', 400, 'limit'],
     ['/layers/nothing/frames', 404, 'id'],
     ["/sensors/x';DROP TABLE frames;--/readings", 404, 'id'],
-    ['/frames/..%2Fmonitor.sqlite', 404, 'name'],
+    ['/frames/..%2Fdemo.sqlite', 404, 'name'],
     ['/frames/%zz', 400, undefined],
     ['/nothing', 404, undefined],
   ])('%s is %i, naming %s', async (path, status, field) => {

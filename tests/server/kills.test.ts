@@ -94,7 +94,7 @@ test(
     );
     expect(await server.stop()).toBe(0);
     expect(
-      new Sqlite(join(DATA_DIR, 'monitor.sqlite')).pragma('integrity_check', { simple: true }),
+      new Sqlite(join(DATA_DIR, 'demo.sqlite')).pragma('integrity_check', { simple: true }),
     ).toBe('ok');
   },
 );

@@ -65,6 +65,7 @@ export const createScheduler = (
     const before = sourceRecords.get(id);
     try {
       const { dataTimeMs, problem, againInMs } = await entry.source.poll(entry.feed, signal);
+      signal.throwIfAborted();
       const nowMs = clock.nowMs();
       if (dataTimeMs !== null && !mayReplace(before.dataTimeMs, dataTimeMs, nowMs)) {
         throw new Error(`the feed went back to older data, of ${toIso(dataTimeMs)}`);
