@@ -61,6 +61,9 @@ for (const theme of ['light', 'dark'] as const) {
       .poll(async () => [await shows(13.58, 124.23), await shows(14.6, 121)])
       .toEqual([true, false]);
     await screenshot(page, `hazards-map-${theme}`);
+
+    await page.goBack();
+    await expect(row).toBeVisible();
   });
 }
 

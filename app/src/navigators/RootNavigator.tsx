@@ -27,6 +27,7 @@ export const RootNavigator = (): ReactElement => {
       onReady={onNavigationReady}
     >
       <Tabs.Navigator
+        backBehavior="fullHistory"
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >

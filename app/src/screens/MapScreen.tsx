@@ -49,7 +49,7 @@ export const MapScreen = (): ReactElement => {
   };
 
   return (
-    <Page dating={dating}>
+    <Page fullWidth dating={dating}>
       <StormStrip />
       <HomeSummary />
       <View

@@ -26,6 +26,8 @@ interface Props {
   actions?: ReactNode;
   /** Of the screen's main data, for the offline strip. */
   dating?: Dating | null;
+  /** Fills a wide window, where other screens keep to a column that can be read. */
+  fullWidth?: boolean;
   children?: ReactNode;
 }
 
@@ -60,7 +62,7 @@ const OfflineStrip = ({ dating }: Props): ReactElement => {
 };
 
 /** Every screen's frame: safe area, title bar, and the demo and offline strips. */
-export const Page = ({ title, actions, dating, children }: Props): ReactElement => {
+export const Page = ({ title, actions, dating, fullWidth, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
@@ -78,13 +80,16 @@ export const Page = ({ title, actions, dating, children }: Props): ReactElement 
       {title !== undefined && <TitleBar title={title} actions={actions} />}
       {demo && <Strip tone="notice" icon={DemoIcon} text={t('demo')} />}
       {offline && <OfflineStrip dating={dating} />}
-      <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
+      <View style={[styles.fill, { backgroundColor: colors.page }]}>
+        <View style={[styles.fill, !fullWidth && styles.column]}>{children}</View>
+      </View>
     </KeyboardAvoidingView>
   );
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  column: { width: '100%', maxWidth: 840, alignSelf: 'center' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
