@@ -1,9 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
+import { isMainThread } from 'node:worker_threads';
 
 const COLLECT_EVERY_BYTES = 16 * 2 ** 20;
 
-let collect: (() => void) | undefined;
+let collect: ((options?: { type: 'minor' }) => void) | undefined;
 let spentBytes = 0;
 
 /**
@@ -17,5 +18,7 @@ export const noteSpentBytes = (bytes: number): void => {
   spentBytes = 0;
   setFlagsFromString('--expose-gc');
   collect ??= runInNewContext('gc') as () => void;
-  collect();
+  // A full collection would hold up requests for tens of milliseconds.
+  if (isMainThread) collect({ type: 'minor' });
+  else collect();
 };
