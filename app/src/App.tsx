@@ -10,6 +10,7 @@ import { useTheme } from '@/assets/theme';
 import { useRainAlerts } from '@/components/alerts/use-rain-alerts';
 import { SnackHost } from '@/components/common/Snack';
 import { RootNavigator } from '@/navigators/RootNavigator';
+import { loadFirstForecasts } from '@/network/forecast';
 import { queryClient } from '@/network/query-client';
 import { useRefreshSchedule } from '@/network/use-refresh-schedule';
 import { useStormPrefetch } from '@/network/use-storm-prefetch';
@@ -32,7 +33,9 @@ const Running = (): ReactElement => {
 export const App = (): ReactElement => {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
-    void loadRecords().then(() => setLoaded(true));
+    void loadRecords()
+      .then(loadFirstForecasts)
+      .then(() => setLoaded(true));
   }, []);
 
   return (

@@ -3,6 +3,7 @@ import { isSamePosition } from '@tfm/core/places/chosen-position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 
 import { keepCopy, loadCopy } from '@/store/copies';
+import { lastPlaceRecord } from '@/store/last-place';
 import { onPlaceAdded, placesRecord, useSavedPlaces } from '@/store/places';
 
 import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
@@ -29,3 +30,9 @@ onPlaceAdded(async (place) => {
   if (held) await keepCopy(endpoint.path, held, true);
   else await fetchCopy(endpoint);
 });
+
+/** Reads the forecasts that a launch shows first, so that it draws no skeleton before them. */
+export const loadFirstForecasts = async (): Promise<void> => {
+  const places = [lastPlaceRecord.get(), placesRecord.get().at(0)];
+  await Promise.all(places.map((place) => place && loadCopy(forecastEndpoint(place).path)));
+};

@@ -3,7 +3,7 @@ import { isPosition } from '@tfm/core/places/chosen-position';
 
 import { defineRecord } from './record';
 
-const lastPlaceRecord = defineRecord<Position | null>({
+export const lastPlaceRecord = defineRecord<Position | null>({
   name: 'last-place',
   initial: null,
   quiet: true,
