@@ -26,7 +26,7 @@ export interface PageStorm {
   archive: { number: string; url: string }[];
 }
 
-const MAX_STORMS = 8;
+const MAX_STORMS = 12;
 
 const textOf = (nodes: Nodes): string => squeeze(nodes.text());
 const textsOf = ($: CheerioAPI, nodes: Nodes): string[] =>
@@ -176,7 +176,8 @@ export const readBulletinPage = (bytes: Uint8Array): PageStorm[] => {
   if (panes.length === 0) {
     throw new Error('the bulletin page neither shows a storm nor says that there is none');
   }
-  if (panes.length !== tabs.length || panes.length > MAX_STORMS) {
+  if (panes.length > MAX_STORMS) throw new Error(`the bulletin page has over ${MAX_STORMS} storms`);
+  if (panes.length !== tabs.length) {
     throw new Error(`the bulletin page names ${tabs.length} storms but describes ${panes.length}`);
   }
   return panes.map((pane) =>
