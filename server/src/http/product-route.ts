@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
+import type { OutgoingHttpHeaders } from 'node:http';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { HEADER } from '@tfm/core/headers';
 import { problemSchema } from '@tfm/core/schemas/common';
 import { toIso } from '@tfm/core/time';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 
@@ -32,7 +33,7 @@ interface ProductRoute<Query, Params, Body> {
    * Changes whenever the reply may have; until then `load` is not called again. Without it, a reply
    * is kept until anything is stored or the second ends.
    */
-  version?(input: { query: Query; params: Params }): string;
+  version?(): string;
   load(input: { query: Query; params: Params }): Product<Body>;
 }
 
@@ -50,8 +51,7 @@ interface Prepared {
   version: string;
   etag: string;
   bytes: Buffer;
-  /** Those that a 304 carries too. */
-  headers: Record<string, string>;
+  headers: { 200: OutgoingHttpHeaders; 304: OutgoingHttpHeaders };
 }
 
 declare module 'fastify' {
@@ -62,7 +62,8 @@ declare module 'fastify' {
   }
 }
 
-const encodingFor = (accepted = ''): Encoding => {
+const encodingOf = ({ headers }: FastifyRequest): Encoding => {
+  const accepted = headers['accept-encoding'] ?? '';
   if (/\bbr\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted)) return 'br';
   return /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(accepted) ? 'gzip' : 'identity';
 };
@@ -83,53 +84,76 @@ export const keepPreparedReplies = (app: FastifyInstance, { db, clock }: Service
 const prepare = (
   { body, dataTimeMs, staleAfterMs, unreadSources }: Product<unknown>,
   encoding: Encoding,
-  maxAgeS: number,
+  common: OutgoingHttpHeaders,
   earlier?: Prepared,
 ): Omit<Prepared, 'version'> => {
   const json = Buffer.from(JSON.stringify(body));
   const etag = `"${hash('sha1', json, 'base64url').slice(0, 16)}"`;
-  const headers: Record<string, string> = {
-    etag: `W/${etag}`,
-    'cache-control': `public, max-age=${maxAgeS}`,
-    vary: 'accept-encoding',
-  };
-  if (dataTimeMs !== null) headers[HEADER.dataTime] = toIso(dataTimeMs);
-  if (staleAfterMs !== null) headers[HEADER.staleAfter] = toIso(staleAfterMs);
-  if (unreadSources?.length) headers[HEADER.unreadSources] = unreadSources.join(',');
   // Copied, since zlib returns a view that would pin its whole work buffer in the cache.
   const bytes = earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](json));
-  return { etag, bytes, headers };
+  const dating: OutgoingHttpHeaders = { ...common, etag: `W/${etag}`, vary: 'accept-encoding' };
+  if (dataTimeMs !== null) dating[HEADER.dataTime] = toIso(dataTimeMs);
+  if (staleAfterMs !== null) dating[HEADER.staleAfter] = toIso(staleAfterMs);
+  if (unreadSources?.length) dating[HEADER.unreadSources] = unreadSources.join(',');
+  const whole = {
+    ...dating,
+    ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+    'content-type': 'application/json; charset=utf-8',
+    'content-length': bytes.length,
+  };
+  return { etag, bytes, headers: { 200: whole, 304: dating } };
 };
+
+/** Straight to Node's response, since nothing is left for Fastify to do. */
+const send = (
+  request: FastifyRequest,
+  reply: FastifyReply,
+  { etag, bytes, headers }: Prepared,
+): void => {
+  const { raw } = reply.hijack();
+  if (request.headers['if-none-match']?.includes(etag)) raw.writeHead(304, headers[304]).end();
+  else raw.writeHead(200, headers[200]).end(bytes);
+};
+
+const keyOf = (request: FastifyRequest): string => encodingOf(request) + request.url;
 
 /** Serves a stored product with validation, ETag, compression, cache and dating headers. */
 export const productRoute = <Query, Params, Body>(
   app: FastifyInstance,
   route: ProductRoute<Query, Params, Body>,
 ): void => {
-  const { url, summary, query, params, response, maxAgeS = 60 } = route;
-  const schema = {
-    summary,
-    ...(query && { querystring: query }),
-    ...(params && { params }),
-    response: { 200: response, default: problemSchema },
-  };
-  app.get(url, { schema }, (request, reply) => {
-    const input = { query: request.query as Query, params: request.params as Params };
-    const encoding = encodingFor(request.headers['accept-encoding']);
-    const key = encoding + request.url;
-    const version = route.version?.(input) ?? app.storeVersion();
-    let prepared = app.preparedReplies.get(key);
-    if (prepared?.version !== version) {
-      prepared = { version, ...prepare(route.load(input), encoding, maxAgeS, prepared) };
-      app.preparedReplies.set(key, prepared);
-    }
-
-    reply.headers(prepared.headers);
-    if (request.headers['if-none-match']?.includes(prepared.etag)) {
-      reply.code(304).send();
-      return;
-    }
-    if (encoding !== 'identity') reply.header('content-encoding', encoding);
-    reply.header('content-type', 'application/json; charset=utf-8').send(prepared.bytes);
+  const { url, summary, query, params, response, maxAgeS = 60, version = app.storeVersion } = route;
+  const replies = app.preparedReplies;
+  app.route({
+    method: 'GET',
+    url,
+    schema: {
+      summary,
+      ...(query && { querystring: query }),
+      ...(params && { params }),
+      response: { 200: response, default: problemSchema },
+    },
+    // An address that has a reply has already passed validation.
+    onRequest: (request, reply, done) => {
+      const prepared = replies.get(keyOf(request));
+      if (prepared?.version === version()) send(request, reply, prepared);
+      else done();
+    },
+    handler: (request, reply) => {
+      const key = keyOf(request);
+      const product = route.load({
+        query: request.query as Query,
+        params: request.params as Params,
+      });
+      const common = reply
+        .header('cache-control', `public, max-age=${maxAgeS}`)
+        .getHeaders() as OutgoingHttpHeaders;
+      const prepared = {
+        version: version(),
+        ...prepare(product, encodingOf(request), common, replies.get(key)),
+      };
+      replies.set(key, prepared);
+      send(request, reply, prepared);
+    },
   });
 };

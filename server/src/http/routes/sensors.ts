@@ -59,8 +59,8 @@ export const sensorRoutes = (
     query: sensorsQuerySchema,
     response: z.array(sensorSchema),
     // A status lapses with time, so a list is good for a minute at most.
-    version: ({ query: { type } }) =>
-      [store.version(), floorTo(clock.nowMs(), MINUTE_MS), health.unread(sourcesOf(type))].join(),
+    version: () =>
+      [store.version(), floorTo(clock.nowMs(), MINUTE_MS), health.unread(sourcesOf())].join(),
     load: ({ query: { type } }) => {
       const sensors = catalogue.list(type);
       if (sensors.length === 0 && !wasRead(type)) throw neverRead('The list of sensors');
