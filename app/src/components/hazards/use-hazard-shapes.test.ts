@@ -10,13 +10,14 @@ import { useHazardShapes } from './use-hazard-shapes';
 
 jest.mock('@/network/hazards');
 
+const NOW = Date.now();
 const area = (name, hazard, level, geometry) => ({
   id: `${name}-${hazard}`,
   name,
   hazard,
   level,
-  validFrom: new Date().toISOString(),
-  validTo: new Date(Date.now() + 3_600_000).toISOString(),
+  validFrom: new Date(NOW).toISOString(),
+  validTo: new Date(NOW + 3_600_000).toISOString(),
   geometry,
   scope: geometry ? 'town' : 'unplaced',
   province: 'Iloilo',
@@ -38,7 +39,7 @@ const HELD = {
     area('Isles', 'flood', 'low', { type: 'MultiPolygon', coordinates: [[RING], [RING]] }),
     area('Atlantis', 'flood', 'low', null),
   ],
-  dating: { fetchedAtMs: Date.now(), dataTimeMs: Date.now(), staleAfterMs: null },
+  dating: { fetchedAtMs: NOW, dataTimeMs: NOW, staleAfterMs: null },
   unreadSources: [],
   loading: false,
   failure: null,
