@@ -128,6 +128,18 @@ test.describe('with no service worker in between', () => {
     await expect(screen(page)).toContainText(/\d mm/);
   });
 
+  test('waking after the refresh interval asks again, and nothing new is a 304', async ({
+    page,
+  }) => {
+    await page.clock.install();
+    await page.goto(site.url);
+    await expect(chip(page)).toContainText('min ago');
+    await holds(page, /^typhoons/);
+    const asked = page.waitForResponse(/\/typhoons$/);
+    await page.clock.fastForward(11 * MINUTE_MS);
+    expect((await asked).status()).toBe(304);
+  });
+
   test('with every feed failing, each screen says what is unavailable', async ({ page }) => {
     const down = await startSite({ scenario: outage });
     await down.pollAll();

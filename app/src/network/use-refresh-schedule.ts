@@ -1,3 +1,4 @@
+import type { Query } from '@tanstack/react-query';
 import { MINUTE_MS } from '@tfm/core/time';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -12,8 +13,12 @@ import { useIsOffline } from './request';
 
 const TICK_MS = 20_000;
 
+// By the clock: react-query's own `stale` filter waits on timers, which stop while a phone sleeps.
+const isDue = (query: Query): boolean =>
+  query.observers.some(({ options }) => query.isStaleByTime(Number(options.staleTime)));
+
 const refreshDue = (): void =>
-  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  void queryClient.refetchQueries({ type: 'active', predicate: isDue }, { cancelRefetch: false });
 
 /** Refreshes what is on screen every `refreshMin`, on return to the app and on reconnecting. */
 export const useRefreshSchedule = (): void => {
