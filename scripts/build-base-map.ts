@@ -3,7 +3,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { LAND_AREA, packRing } from '@tfm/core/map/land';
+import { LAND_BOUNDS, packRing } from '@tfm/core/map/land';
 import { merge } from 'topojson-client';
 
 type Point = number[];
@@ -32,7 +32,7 @@ const cut = (ring: Point[], axis: 0 | 1, limit: number, sign: 1 | -1): Point[] =
   });
 
 const clip = (ring: Point[]): Point[] => {
-  const { north, south, east, west } = LAND_AREA;
+  const { north, south, east, west } = LAND_BOUNDS;
   return cut(cut(cut(cut(ring, 1, north, -1), 1, south, 1), 0, west, 1), 0, east, -1);
 };
 

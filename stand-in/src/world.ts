@@ -1,43 +1,43 @@
 import { KM_PER_DEGREE, type Position } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-export interface StormState extends Position {
+export interface CycloneState extends Position {
   windKph: number;
 }
 
-export interface Storm {
+export interface Cyclone {
   localName: string | null;
   intlName: string | null;
   /** In order; `hour` counts from the scenario's start. */
-  path: (StormState & { hour: number })[];
+  path: (CycloneState & { hour: number })[];
 }
 
 /** The made-up weather that every agency of a scenario reports, so that their feeds agree. */
 export interface World {
   startMs: number;
-  storms: Storm[];
+  cyclones: Cyclone[];
 }
 
 /** Where a storm is at a time; null before its path begins and after it ends. */
-export const stormAt = (world: World, { path }: Storm, timeMs: number): StormState | null => {
+export const cycloneAt = (world: World, { path }: Cyclone, timeMs: number): CycloneState | null => {
   const hour = (timeMs - world.startMs) / HOUR_MS;
   const next = path.findIndex((point) => point.hour > hour);
   if (next < 1) return null;
   const [from, to] = [path[next - 1], path[next]];
   const share = (hour - from.hour) / (to.hour - from.hour);
-  const between = (key: keyof StormState): number => from[key] + share * (to[key] - from[key]);
+  const between = (key: keyof CycloneState): number => from[key] + share * (to[key] - from[key]);
   return { lat: between('lat'), lon: between('lon'), windKph: between('windKph') };
 };
 
-export const stormsAt = (world: World, timeMs: number): StormState[] =>
-  world.storms.flatMap((storm) => stormAt(world, storm, timeMs) ?? []);
+export const cyclonesAt = (world: World, timeMs: number): CycloneState[] =>
+  world.cyclones.flatMap((cyclone) => cycloneAt(world, cyclone, timeMs) ?? []);
 
 /** The rain rate in mm/h at a time, as a function of place: storms' bands, and afternoon showers. */
 export const rainFieldAt = (
   world: World,
   timeMs: number,
 ): ((lat: number, lon: number) => number) => {
-  const storms = stormsAt(world, timeMs);
+  const cyclones = cyclonesAt(world, timeMs);
   const hours = timeMs / HOUR_MS;
   const afternoon = Math.max(0, Math.cos(((hours - 8) * Math.PI) / 12)) ** 3;
   return (lat, lon) => {
@@ -45,15 +45,15 @@ export const rainFieldAt = (
       Math.sin(lat * 0.9 + 1.4 * Math.sin(lon * 0.53) + hours / 9) *
       Math.sin(lon * 0.7 + 1.6 * Math.sin(lat * 0.41) - hours / 13);
     let rate = 4 * afternoon * Math.max(0, patch - 0.3);
-    for (const storm of storms) {
-      const [north, east] = [lat - storm.lat, lon - storm.lon];
+    for (const cyclone of cyclones) {
+      const [north, east] = [lat - cyclone.lat, lon - cyclone.lon];
       const km = Math.hypot(north, east) * KM_PER_DEGREE;
       if (km > 900) continue;
       const band = 0.65 + 0.35 * Math.sin(2 * Math.atan2(north, east) + km / 45 - hours / 2);
       const eye = Math.min(1, (km / 35) ** 2);
       rate +=
         eye *
-        (storm.windKph / 7) *
+        (cyclone.windKph / 7) *
         (Math.exp(-km / 90) + 0.6 * band * Math.exp(-((km / 300) ** 2)));
     }
     return rate;
@@ -61,7 +61,7 @@ export const rainFieldAt = (
 };
 
 /** The storms' names are on no agency's list, so that demo data cannot pass for a real warning. */
-export const LUZON_TYPHOON: Storm = {
+export const LUZON_TYPHOON: Cyclone = {
   localName: 'Halimbawa',
   intlName: 'Sample',
   path: [
@@ -77,7 +77,7 @@ export const LUZON_TYPHOON: Storm = {
   ],
 };
 
-export const PACIFIC_STORM: Storm = {
+export const PACIFIC_STORM: Cyclone = {
   localName: 'Pagsubok',
   intlName: null,
   path: [

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pixelAt } from '@tfm/core/geo/mercator';
 import type { Frame, LayerDef } from '@tfm/core/schemas/layers';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS } from '@tfm/core/time';
 
 import { expect, screenshot, seedRecord, startSite, test } from '../support/browser';
@@ -95,11 +95,11 @@ for (const [group, title] of Object.entries(GROUPS)) {
 }
 
 test('a tap on the track opens the storm', async ({ page }) => {
-  const [storm]: Typhoon[] = await site.json('/typhoons');
+  const [cyclone]: Cyclone[] = await site.json('/typhoons');
   await openMap(page, site.url);
-  await expect(mapOn(page).getByRole('button', { name: storm.localName! }).first()).toBeVisible();
+  await expect(mapOn(page).getByRole('button', { name: cyclone.localName! }).first()).toBeVisible();
   // On the past track, well clear of the storm's own marker.
-  const point = storm.track.findLast(({ lon, forecast }) => !forecast && lon > 128.5)!;
+  const point = cyclone.track.findLast(({ lon, forecast }) => !forecast && lon > 128.5)!;
   const { bounds } = await drawnMap(page);
   const box = (await mapOn(page).boundingBox())!;
   const { x, y } = pixelAt({ bounds, ...box }, point);

@@ -42,7 +42,7 @@ const VIEWS = {
     ready: /\d mm/,
     says: /Marikina[^]*As seen on Sun 15 Nov[^]*NOAA/,
   },
-  typhoon: { path: () => 'map/typhoon', ready: /km\/h/, says: /Halimbawa[^]*PAGASA/ },
+  cyclone: { path: () => 'map/typhoon', ready: /km\/h/, says: /Halimbawa[^]*PAGASA/ },
   hazards: {
     path: () => 'hazards',
     ready: /Halimbawa[^]*Flood/i,

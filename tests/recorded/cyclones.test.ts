@@ -1,6 +1,6 @@
-import { type Typhoon, typhoonSchema } from '@tfm/core/schemas/typhoons';
+import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { cycloneReaders } from '@tfm/server/areas/cyclones';
-import { toTyphoon } from '@tfm/server/products/cyclones/typhoon';
+import { toCyclone } from '@tfm/server/products/cyclones/typhoon';
 import { readBulletinPage } from '@tfm/server/sources/cyclones/read-bulletin-page';
 import { readTrackFile } from '@tfm/server/sources/cyclones/read-track-file';
 import { readAdvisoryListing } from '@tfm/server/sources/weather-advisories/read-listing';
@@ -14,22 +14,22 @@ import { startStack } from '../support/stack';
 const file = (path: string) => recordedFile(`cyclones/${path}`);
 const readPdf = async (name: string) => {
   const pdf = await bulletinPdf(file(`bulletin-pdf/${name}.pdf`));
-  return typhoonSchema.parse(toTyphoon({ id: name, issues: [{ pdf }], delistedMs: {} }));
+  return cycloneSchema.parse(toCyclone({ id: name, issues: [{ pdf }], delistedMs: {} }));
 };
 
 /** Number, category, names, issue, centre, side of the PAR, wind/gust, pressure, rows, signals. */
-const summaryOf = (storm: Typhoon) =>
+const summaryOf = (cyclone: Cyclone) =>
   [
-    storm.bulletinNumber,
-    storm.category,
-    `${storm.localName ?? '-'}/${storm.intlName ?? '-'}`,
-    storm.issuedAt.slice(0, 16),
-    `${storm.track[0].lat},${storm.track[0].lon}`,
-    storm.insidePar ? 'in' : 'out',
-    `${storm.maxWindKph ?? '-'}/${storm.gustKph ?? '-'}`,
-    storm.pressureHpa,
-    storm.forecast.length,
-    `[${storm.signals?.map(({ level }) => level).join('')}]`,
+    cyclone.bulletinNumber,
+    cyclone.category,
+    `${cyclone.localName ?? '-'}/${cyclone.intlName ?? '-'}`,
+    cyclone.issuedAt.slice(0, 16),
+    `${cyclone.track[0].lat},${cyclone.track[0].lon}`,
+    cyclone.insidePar ? 'in' : 'out',
+    `${cyclone.maxWindKph ?? '-'}/${cyclone.gustKph ?? '-'}`,
+    cyclone.pressureHpa,
+    cyclone.forecast.length,
+    `[${cyclone.signals?.map(({ level }) => level).join('')}]`,
   ].join(' ');
 
 describe('bulletin PDFs', { timeout: 60_000 }, () => {
@@ -57,12 +57,12 @@ describe('bulletin PDFs', { timeout: 60_000 }, () => {
       '2022-inday-tcb22f': '22F TY INDAY/MUIFA 2022-09-13T05:00 23.9,124.2 in 140/170 965 3 []',
     }),
   )('%s', async (name, summary) => {
-    const storm = await readPdf(name);
-    expect(summaryOf(storm)).toBe(summary);
-    expect(storm.final).toBe(name.endsWith('f'));
-    expect(storm.nextIssueAt === null).toBe(storm.final);
-    expect(storm.track).toHaveLength(1 + storm.forecast.length);
-    expect(storm.forecast.filter(({ category, location }) => !category || !location)).toEqual([]);
+    const cyclone = await readPdf(name);
+    expect(summaryOf(cyclone)).toBe(summary);
+    expect(cyclone.final).toBe(name.endsWith('f'));
+    expect(cyclone.nextIssueAt === null).toBe(cyclone.final);
+    expect(cyclone.track).toHaveLength(1 + cyclone.forecast.length);
+    expect(cyclone.forecast.filter(({ category, location }) => !category || !location)).toEqual([]);
   });
 
   it.each([
@@ -145,8 +145,8 @@ describe('the bulletin page', { timeout: 60_000 }, () => {
 });
 
 it('reads the track file in Philippine time', () => {
-  const [{ past, ...storm }] = readTrackFile(file('track/2026-basyang-cyclone.dat'));
-  expect(storm).toEqual({ localName: 'BASYANG', intlName: 'PENHA', forecast: [] });
+  const [{ past, ...cyclone }] = readTrackFile(file('track/2026-basyang-cyclone.dat'));
+  expect(cyclone).toEqual({ localName: 'BASYANG', intlName: 'PENHA', forecast: [] });
   expect([past.length, past[0], past[23]]).toEqual([
     24,
     { timeMs: Date.parse('2026-02-03T06:00Z'), lat: 10, lon: 135.3, category: 'TD' },

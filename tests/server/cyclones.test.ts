@@ -1,7 +1,7 @@
 import { newsItemSchema } from '@tfm/core/schemas/news';
-import { type Typhoon, typhoonSchema } from '@tfm/core/schemas/typhoons';
+import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS } from '@tfm/core/time';
-import type { StormFinder } from '@tfm/server/areas/area';
+import type { CycloneFinder } from '@tfm/server/areas/area';
 import { agenciesFor } from '@tfm/stand-in/agencies/index';
 import { BULLETIN_PAGE_URL } from '@tfm/stand-in/agencies/cyclones/index';
 import type { FeedRequest, Scenario } from '@tfm/stand-in/agency';
@@ -9,35 +9,35 @@ import calm from '@tfm/stand-in/scenarios/calm';
 import cycloneUnknown from '@tfm/stand-in/scenarios/cyclone-unknown';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
-import { LUZON_TYPHOON, stormAt } from '@tfm/stand-in/world';
+import { LUZON_TYPHOON, cycloneAt } from '@tfm/stand-in/world';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
 
-const STORM_SOURCES = ['cyclone-bulletins', 'cyclone-advisories', 'cyclone-track'];
+const CYCLONE_SOURCES = ['cyclone-bulletins', 'cyclone-advisories', 'cyclone-track'];
 
 const isPdf = ({ url }: FeedRequest) => url.pathname.endsWith('.pdf');
-const stormsOf = (stack: Stack): Promise<Typhoon[]> => stack.json('/typhoons');
+const cyclonesOf = (stack: Stack): Promise<Cyclone[]> => stack.json('/typhoons');
 const headerOf = async (stack: Stack, name: string, path = '/typhoons') =>
   (await stack.get(path)).headers.get(name);
 
 /** The typhoon scenario, some hours further on (or back) than its usual start. */
-const typhoonAt = (hours: number): Scenario => ({
+const cycloneAt = (hours: number): Scenario => ({
   about: 'The typhoon at another stage',
   agencies: (startMs) =>
-    agenciesFor({ startMs: startMs - hours * HOUR_MS, storms: [LUZON_TYPHOON] }),
+    agenciesFor({ startMs: startMs - hours * HOUR_MS, cyclones: [LUZON_TYPHOON] }),
 });
 
 describe('with two storms', () => {
   let stack: Stack;
   beforeAll(async () => {
     stack = await startStack({ scenario: twoStorms });
-    await stack.poll(...STORM_SOURCES, 'weather-advisories');
+    await stack.poll(...CYCLONE_SOURCES, 'weather-advisories');
   }, 120_000);
   afterAll(() => stack.close());
 
   it('serves both, the greater threat first, with what only the PDF gives', async () => {
-    const [first, second] = typhoonSchema.array().parse(await stormsOf(stack));
+    const [first, second] = cycloneSchema.array().parse(await cyclonesOf(stack));
     expect(first).toMatchObject({
       id: '2026-halimbawa',
       localName: 'HALIMBAWA',
@@ -54,13 +54,13 @@ describe('with two storms', () => {
     expect(first.forecast.map(({ leadH }) => leadH)).toEqual([12, 24, 36, 48, 60, 72, 96, 120]);
     expect(first.signals?.map(({ level }) => level)).toEqual([4, 3, 2, 1]);
     expect(second).toMatchObject({ localName: 'PAGSUBOK', intlName: null, signals: [] });
-    expect([...STORM_SOURCES, 'weather-advisories'].map((id) => stack.status(id))).toMatchObject(
+    expect([...CYCLONE_SOURCES, 'weather-advisories'].map((id) => stack.status(id))).toMatchObject(
       Array(4).fill({ state: 'ok', lastError: null }),
     );
   });
 
   it('has a track that runs forward in time, from before the first bulletin', async () => {
-    const [{ track }] = await stormsOf(stack);
+    const [{ track }] = await cyclonesOf(stack);
     const times = track.map(({ time }) => time);
     expect(times).toEqual([...new Set(times)].sort());
     expect(track[0].lon).toBeGreaterThan(135);
@@ -69,23 +69,23 @@ describe('with two storms', () => {
 
   it('tells imagery where the centre was, from a day back to the present', () => {
     const finder = stack.server.areas.find((area) => 'activeStorms' in area) as unknown;
-    const [storm] = (finder as StormFinder).activeStorms();
+    const [cyclone] = (finder as CycloneFinder).activeCyclones();
     const startMs = Date.parse(DEFAULT_START);
     for (const timeMs of [startMs - 24 * HOUR_MS, startMs]) {
-      const truth = stormAt({ startMs, storms: [] }, LUZON_TYPHOON, timeMs)!;
-      expect(storm.centreAt(timeMs)).toEqual({
+      const truth = cycloneAt({ startMs, cyclones: [] }, LUZON_TYPHOON, timeMs)!;
+      expect(cyclone.centreAt(timeMs)).toEqual({
         lat: expect.closeTo(truth.lat, 0.7),
         lon: expect.closeTo(truth.lon, 0.7),
       });
     }
-    expect(storm.centreAt(startMs - 200 * HOUR_MS)).toBeNull();
+    expect(cyclone.centreAt(startMs - 200 * HOUR_MS)).toBeNull();
   });
 
   it("lists news newest first, with each storm's text and the rainfall table", async () => {
     const news = newsItemSchema.array().parse(await stack.json('/news'));
     const times = news.map(({ publishedAt }) => publishedAt);
     expect(times).toEqual(times.toSorted().reverse());
-    for (const { newsId, headline } of await stormsOf(stack)) {
+    for (const { newsId, headline } of await cyclonesOf(stack)) {
       expect(news.find(({ id }) => id === newsId)?.body).toContain(headline);
     }
     expect(news[0].title).toBe('Typhoon HALIMBAWA (SAMPLE): Bulletin No. 9');
@@ -96,7 +96,7 @@ describe('with two storms', () => {
 
   it('fills in earlier bulletins, keeps news bounded, and then answers 304', async () => {
     await stack.poll('cyclone-bulletins', 'cyclone-bulletins', 'cyclone-bulletins');
-    const [{ track }] = await stormsOf(stack);
+    const [{ track }] = await cyclonesOf(stack);
     expect(track.filter((point) => !point.forecast && point.windKph)).toHaveLength(9);
     expect(await stack.json('/news')).toHaveLength(15);
 
@@ -104,7 +104,7 @@ describe('with two storms', () => {
     const etags = await Promise.all(paths.map((path) => headerOf(stack, 'etag', path)));
     const asked = stack.standIn.requests.length;
     stack.skip(HOUR_MS / 6);
-    await stack.poll(...STORM_SOURCES, 'weather-advisories');
+    await stack.poll(...CYCLONE_SOURCES, 'weather-advisories');
     for (const [index, path] of paths.entries()) {
       const reply = await stack.get(path, { headers: { 'if-none-match': etags[index]! } });
       expect(reply.status).toBe(304);
@@ -114,9 +114,9 @@ describe('with two storms', () => {
   }, 60_000);
 
   it('keeps all of it across a restart', async () => {
-    const before = [await stormsOf(stack), await stack.json('/news')];
+    const before = [await cyclonesOf(stack), await stack.json('/news')];
     await stack.restart();
-    expect([await stormsOf(stack), await stack.json('/news')]).toEqual(before);
+    expect([await cyclonesOf(stack), await stack.json('/news')]).toEqual(before);
   });
 });
 
@@ -128,12 +128,12 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   it('tells unknown from none, and dates none by the last reading', async () => {
     await start({ scenario: cycloneUnknown });
     expect((await stack.get('/news')).status).toBe(503);
-    await stack.poll(...STORM_SOURCES);
+    await stack.poll(...CYCLONE_SOURCES);
     expect((await stack.get('/typhoons')).status).toBe(503);
     expect(stack.status('cyclone-bulletins').lastError?.cause).toMatch(/neither shows a storm/);
 
     stack.standIn.play(calm);
-    await stack.poll(...STORM_SOURCES);
+    await stack.poll(...CYCLONE_SOURCES);
     const none = await stack.get('/typhoons');
     expect(await none.json()).toEqual([]);
     expect(none.headers.get('x-unread-sources')).toBeNull();
@@ -142,14 +142,14 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
 
     stack.standIn.play(cycloneUnknown);
     stack.skip(HOUR_MS / 6);
-    await stack.poll(...STORM_SOURCES);
+    await stack.poll(...CYCLONE_SOURCES);
     expect(await headerOf(stack, 'x-unread-sources')).toBe('cyclone-bulletins');
     expect(Date.parse((await headerOf(stack, 'x-data-time'))!)).toBe(confirmedMs);
 
     // The bulletin is older than the last "none", yet the reply's date must not go back.
     stack.standIn.play(typhoon);
     await stack.poll('cyclone-bulletins');
-    expect(await stormsOf(stack)).toHaveLength(1);
+    expect(await cyclonesOf(stack)).toHaveLength(1);
     expect(Date.parse((await headerOf(stack, 'x-data-time'))!)).toBe(confirmedMs);
   });
 
@@ -157,7 +157,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
     await start({ scenario: typhoon });
     const heal = stack.standIn.fail('wrong-page', isPdf);
     await stack.poll('cyclone-bulletins');
-    const [fromPage] = await stormsOf(stack);
+    const [fromPage] = await cyclonesOf(stack);
     expect(fromPage).toMatchObject({ maxWindKph: 170, intlName: null, pressureHpa: null });
     expect(fromPage.forecast[1]).toMatchObject({
       leadH: 24,
@@ -172,11 +172,11 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
     expect((await stack.json('/news'))[0].body).toContain('Wind Signal No. 4');
 
     await stack.poll('cyclone-track');
-    const [withTrack] = await stormsOf(stack);
+    const [withTrack] = await cyclonesOf(stack);
 
     heal();
     await stack.poll('cyclone-bulletins');
-    const [whole] = await stormsOf(stack);
+    const [whole] = await cyclonesOf(stack);
     expect(whole).toMatchObject({ id: fromPage.id, pressureHpa: 945, signals: fromPage.signals });
     expect(withTrack.forecast).toEqual(whole.forecast.map((row) => ({ ...row, windKph: null })));
   });
@@ -184,7 +184,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   it('keeps a storm through silence, marks it overdue, and refuses an older page', async () => {
     await start({ scenario: typhoon });
     await stack.poll('cyclone-bulletins');
-    const before = await stormsOf(stack);
+    const before = await cyclonesOf(stack);
 
     stack.standIn.play({
       about: 'A cache from 12 hours ago',
@@ -201,14 +201,14 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
     stack.standIn.fail('server-error', ({ url }) => url.href === BULLETIN_PAGE_URL);
     stack.skip(72 * HOUR_MS);
     await stack.poll('cyclone-bulletins');
-    expect(await stormsOf(stack)).toEqual(before);
+    expect(await cyclonesOf(stack)).toEqual(before);
     expect(Date.parse((await headerOf(stack, 'x-stale-after'))!)).toBeLessThan(stack.nowMs());
   });
 
   it('follows one storm from advisory to named bulletin, with no gap between', async () => {
-    await start({ scenario: typhoonAt(-58) });
-    await stack.poll(...STORM_SOURCES);
-    const [outside] = await stormsOf(stack);
+    await start({ scenario: cycloneAt(-58) });
+    await stack.poll(...CYCLONE_SOURCES);
+    const [outside] = await cyclonesOf(stack);
     expect(outside).toMatchObject({
       localName: null,
       intlName: 'SAMPLE',
@@ -218,12 +218,12 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
 
     stack.skip(9 * HOUR_MS);
     await stack.poll('cyclone-advisories');
-    expect(await stormsOf(stack)).toMatchObject([{ id: outside.id }]);
+    expect(await cyclonesOf(stack)).toMatchObject([{ id: outside.id }]);
 
     // The page alone has no name in common with the advisory.
     stack.standIn.fail('server-error', isPdf);
     await stack.poll('cyclone-bulletins');
-    const named = await stormsOf(stack);
+    const named = await cyclonesOf(stack);
     expect(named).toMatchObject([
       { id: outside.id, localName: 'HALIMBAWA', intlName: 'SAMPLE', insidePar: true },
     ]);
@@ -231,13 +231,13 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   });
 
   it('ends a storm with its final bulletin, which stays in the news', async () => {
-    await start({ scenario: typhoonAt(54) });
+    await start({ scenario: cycloneAt(54) });
     await stack.poll('cyclone-bulletins');
-    expect(await stormsOf(stack)).toHaveLength(1);
+    expect(await cyclonesOf(stack)).toHaveLength(1);
 
     stack.skip(9 * HOUR_MS);
-    await stack.poll(...STORM_SOURCES);
+    await stack.poll(...CYCLONE_SOURCES);
     expect((await stack.json('/news'))[0].title).toMatch(/HALIMBAWA.*No\. \d+F$/);
-    expect(await stormsOf(stack)).toEqual([]);
+    expect(await cyclonesOf(stack)).toEqual([]);
   });
 });

@@ -15,7 +15,7 @@ const only = (isThere: (file: ModelFile) => boolean): Scenario => ({
   about: 'Some of the model files',
   agencies: (startMs) =>
     modelAgencies(
-      weatherOf({ startMs, storms: [] }),
+      weatherOf({ startMs, cyclones: [] }),
       (file, nowMs) => isThere(file) && isPublished(file, nowMs),
     ),
 });

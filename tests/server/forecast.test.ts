@@ -22,7 +22,7 @@ const MARIKINA = { lat: 14.65, lon: 121.11 };
 const scenario: Scenario = {
   about: 'The typhoon, with rain that can be worked out by hand',
   agencies: (startMs) => {
-    const world = { startMs, storms: [LUZON_TYPHOON] };
+    const world = { startMs, cyclones: [LUZON_TYPHOON] };
     const [dry, damp, wet] = [0, 0.5, 9].map((mm) => gridOf((lat) => (lat > 12 ? mm : 0)));
     const rainMm = (slotMs: number, member: number) =>
       slotMs !== Date.parse(WET_SLOT) ? dry : member < 22 ? wet : damp;

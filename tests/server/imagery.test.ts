@@ -9,7 +9,7 @@ import type { Scenario } from '@tfm/stand-in/agency';
 import oneFrame from '@tfm/stand-in/scenarios/one-frame';
 import satelliteGap from '@tfm/stand-in/scenarios/satellite-gap';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
-import { LUZON_TYPHOON, stormAt } from '@tfm/stand-in/world';
+import { LUZON_TYPHOON, cycloneAt } from '@tfm/stand-in/world';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { fetchPicture, newestPicture } from '../support/pictures';
@@ -34,7 +34,7 @@ const downloadsOf = ({ standIn }: Stack) =>
 
 const slotAt = (time: string) => Date.parse(`2026-11-15T${time}:00+08:00`);
 const trueCentreAt = (timeMs: number) =>
-  stormAt({ startMs: Date.parse(DEFAULT_START), storms: [] }, LUZON_TYPHOON, timeMs)!;
+  cycloneAt({ startMs: Date.parse(DEFAULT_START), cyclones: [] }, LUZON_TYPHOON, timeMs)!;
 
 const clearSky: Holdings['file'] = (id) => madeUpSegment(id, () => 295);
 /** Buckets that hold only the given slots. */

@@ -24,7 +24,7 @@ const linkAt = (minutes: number) => {
 };
 const listing = (...links: ReturnType<typeof linkAt>[]): Scenario => ({
   about: 'A fixed radar index',
-  agencies: (startMs) => [radarIndex(() => links), ...radarAgencies({ startMs, storms: [] })],
+  agencies: (startMs) => [radarIndex(() => links), ...radarAgencies({ startMs, cyclones: [] })],
 });
 
 describe('during a typhoon', () => {

@@ -1,8 +1,8 @@
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 
 import { type Endpoint, type Resource, useResource } from './resource';
 
-export const typhoonsEndpoint: Endpoint<Typhoon[]> = { path: '/typhoons', essential: true };
+export const typhoonsEndpoint: Endpoint<Cyclone[]> = { path: '/typhoons', essential: true };
 
-export const useTyphoons = (wanted = true): Resource<Typhoon[]> =>
+export const useTyphoons = (wanted = true): Resource<Cyclone[]> =>
   useResource(wanted ? typhoonsEndpoint : null);

@@ -1,5 +1,5 @@
 import { bearingDeg, distanceKm, type Position } from '../geo/position';
-import type { TrackPoint } from '../schemas/typhoons';
+import type { TrackPoint } from '../schemas/cyclones';
 import { between, centreAt, latestFix, timeOf } from './track';
 
 export interface Approach {

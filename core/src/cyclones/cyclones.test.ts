@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { distanceKm } from '../geo/position';
-import type { TrackPoint, Typhoon } from '../schemas/typhoons';
+import type { TrackPoint, Cyclone } from '../schemas/cyclones';
 import { HOUR_MS, toIso } from '../time';
 import { approachTo, shownDistanceKm } from './approach';
 import { type Category, categoryOfWind } from './category';
-import { agencyTitle, stormName } from './names';
-import { cycloneState, isThreat, overdueAtMs, stormDating } from './state';
+import { agencyTitle, cycloneName } from './names';
+import { cycloneState, isThreat, overdueAtMs, cycloneDating } from './state';
 import { centreAt, forecastLeads, stretchesOf } from './track';
 
 const FIX_MS = Date.parse('2026-11-15T10:00:00+08:00');
@@ -46,7 +46,7 @@ describe('the track', () => {
   });
 
   it('shows a missing +72 h point as not issued, never extrapolated', () => {
-    const forecast = [12, 24, 48, 60].map((leadH) => ({ leadH })) as Typhoon['forecast'];
+    const forecast = [12, 24, 48, 60].map((leadH) => ({ leadH })) as Cyclone['forecast'];
     expect(forecastLeads({ forecast }).slice(-2)).toEqual([
       { leadH: 60, row: forecast[3] },
       { leadH: 72, row: null },
@@ -105,35 +105,35 @@ describe('the approach to a place', () => {
 });
 
 describe('the state', () => {
-  const storm = {
+  const cyclone = {
     bulletinKind: 'bulletin',
     issuedAt: toIso(at(1)),
     nextIssueAt: toIso(at(4)),
     insidePar: false,
     signals: [],
-  } as unknown as Typhoon;
+  } as unknown as Cyclone;
 
   it('is none only while the bulletin page is being read', () => {
     expect(cycloneState([], [])).toBe('none');
     expect(cycloneState([], ['cyclone-advisories'])).toBe('none');
     expect(cycloneState([], ['cyclone-bulletins'])).toBe('unknown');
     expect(cycloneState(undefined, [])).toBe('unknown');
-    expect(cycloneState([storm], ['cyclone-bulletins'])).toBe('active');
+    expect(cycloneState([cyclone], ['cyclone-bulletins'])).toBe('active');
   });
 
   it('makes a bulletin overdue an hour past its promised successor', () => {
-    expect(overdueAtMs(storm)).toBe(at(5));
-    expect(overdueAtMs({ ...storm, nextIssueAt: null })).toBe(at(8));
+    expect(overdueAtMs(cyclone)).toBe(at(5));
+    expect(overdueAtMs({ ...cyclone, nextIssueAt: null })).toBe(at(8));
   });
 
   it('does not take a bulletin posted before its hour for one from the future', () => {
     const list = { fetchedAtMs: at(0.6), dataTimeMs: at(0.6), staleAfterMs: at(2) };
-    expect(stormDating(storm, list)).toEqual(list);
+    expect(cycloneDating(cyclone, list)).toEqual(list);
   });
 
   it('counts a storm outside the PAR as a threat once it has raised a signal', () => {
-    expect(isThreat(storm)).toBe(false);
-    expect(isThreat({ ...storm, signals: [{ level: 1, areas: [] }] })).toBe(true);
+    expect(isThreat(cyclone)).toBe(false);
+    expect(isThreat({ ...cyclone, signals: [{ level: 1, areas: [] }] })).toBe(true);
   });
 });
 
@@ -145,7 +145,15 @@ it('classes winds at the limits of the scale', () => {
 
 it('names a storm with two names, one or none', () => {
   const both = { category: 'TY', localName: 'ISA', intlName: 'ONE-TWO' } as const;
-  const storms = [both, { ...both, localName: null }, { ...both, localName: null, intlName: null }];
-  expect(storms.map(stormName)).toEqual(['Isa', 'One-two', null]);
-  expect(storms.map(agencyTitle)).toEqual(['Typhoon ISA (ONE-TWO)', 'Typhoon ONE-TWO', 'Typhoon']);
+  const cyclones = [
+    both,
+    { ...both, localName: null },
+    { ...both, localName: null, intlName: null },
+  ];
+  expect(cyclones.map(cycloneName)).toEqual(['Isa', 'One-two', null]);
+  expect(cyclones.map(agencyTitle)).toEqual([
+    'Typhoon ISA (ONE-TWO)',
+    'Typhoon ONE-TWO',
+    'Typhoon',
+  ]);
 });

@@ -1,19 +1,21 @@
-import type { Typhoon } from '../schemas/typhoons';
+import type { Cyclone } from '../schemas/cyclones';
 import { CATEGORY_NAMES } from './category';
 
-type Named = Pick<Typhoon, 'localName' | 'intlName'>;
+type Named = Pick<Cyclone, 'localName' | 'intlName'>;
 
 /** Bulletins print names in capitals: `FUNG-WONG` is written `Fung-wong` in running text. */
 export const properName = (name: string): string => name.charAt(0) + name.slice(1).toLowerCase();
 
 /** The name that people in the country use, or null for a storm that has none yet. */
-export const stormName = ({ localName, intlName }: Named): string | null => {
+export const cycloneName = ({ localName, intlName }: Named): string | null => {
   const name = localName ?? intlName;
   return name === null ? null : properName(name);
 };
 
 /** `Typhoon UWAN (FUNG-WONG)`, as the agency heads a bulletin. */
-export const agencyTitle = (storm: Named & Pick<Typhoon, 'category'>): string => {
-  const [first, second] = [storm.localName, storm.intlName].filter((name) => name !== null);
-  return [CATEGORY_NAMES[storm.category], first, second && `(${second})`].filter(Boolean).join(' ');
+export const agencyTitle = (cyclone: Named & Pick<Cyclone, 'category'>): string => {
+  const [first, second] = [cyclone.localName, cyclone.intlName].filter((name) => name !== null);
+  return [CATEGORY_NAMES[cyclone.category], first, second && `(${second})`]
+    .filter(Boolean)
+    .join(' ');
 };

@@ -1,5 +1,5 @@
 import { type Dating, OVERDUE_AFTER_MS } from '../freshness';
-import type { Typhoon } from '../schemas/typhoons';
+import type { Cyclone } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
 
 export const CYCLONE_SOURCE = {
@@ -15,46 +15,47 @@ export type CycloneState = 'active' | 'none' | 'unknown';
 
 /** An empty list is "none" only while the page that would list a storm is being read. */
 export const cycloneState = (
-  storms: readonly Typhoon[] | undefined,
+  cyclones: readonly Cyclone[] | undefined,
   unreadSources: readonly string[],
 ): CycloneState => {
-  if (storms && storms.length > 0) return 'active';
-  return storms && !unreadSources.includes(CYCLONE_SOURCE.bulletins) ? 'none' : 'unknown';
+  if (cyclones && cyclones.length > 0) return 'active';
+  return cyclones && !unreadSources.includes(CYCLONE_SOURCE.bulletins) ? 'none' : 'unknown';
 };
 
 const USUAL_GAP_MS = { bulletin: 6 * HOUR_MS, advisory: 12 * HOUR_MS };
 
 /** A bulletin is overdue an hour after the time that it promised for its successor. */
 export const overdueAtMs = (
-  storm: Pick<Typhoon, 'bulletinKind' | 'issuedAt' | 'nextIssueAt'>,
+  cyclone: Pick<Cyclone, 'bulletinKind' | 'issuedAt' | 'nextIssueAt'>,
 ): number =>
   OVERDUE_AFTER_MS.bulletin +
-  (storm.nextIssueAt === null
-    ? Date.parse(storm.issuedAt) + USUAL_GAP_MS[storm.bulletinKind]
-    : Date.parse(storm.nextIssueAt));
+  (cyclone.nextIssueAt === null
+    ? Date.parse(cyclone.issuedAt) + USUAL_GAP_MS[cyclone.bulletinKind]
+    : Date.parse(cyclone.nextIssueAt));
 
 /** PAGASA often posts a bulletin a little before the hour that it prints. */
 const POSTED_EARLY_MS = HOUR_MS;
 
 /** The list's dating, narrowed to one storm's own bulletin. */
-export const stormDating = (storm: Typhoon, list: Dating): Dating => {
-  const issuedMs = Date.parse(storm.issuedAt);
+export const cycloneDating = (cyclone: Cyclone, list: Dating): Dating => {
+  const issuedMs = Date.parse(cyclone.issuedAt);
   const early = issuedMs > list.fetchedAtMs && issuedMs - list.fetchedAtMs <= POSTED_EARLY_MS;
   return {
     fetchedAtMs: list.fetchedAtMs,
     dataTimeMs: early ? list.fetchedAtMs : issuedMs,
-    staleAfterMs: Math.min(overdueAtMs(storm), list.staleAfterMs ?? Infinity),
+    staleAfterMs: Math.min(overdueAtMs(cyclone), list.staleAfterMs ?? Infinity),
   };
 };
 
 /** 0 where no signal is known to be in force. */
-export const highestSignal = ({ signals }: Pick<Typhoon, 'signals'>): number =>
+export const highestSignal = ({ signals }: Pick<Cyclone, 'signals'>): number =>
   Math.max(0, ...(signals ?? []).map(({ level }) => level));
 
 /** Storms inside the PAR, and those outside that have raised a signal. */
-export const isThreat = (storm: Typhoon): boolean => storm.insidePar || highestSignal(storm) > 0;
+export const isThreat = (cyclone: Cyclone): boolean =>
+  cyclone.insidePar || highestSignal(cyclone) > 0;
 
-export const byThreat = (a: Typhoon, b: Typhoon): number =>
+export const byThreat = (a: Cyclone, b: Cyclone): number =>
   highestSignal(b) - highestSignal(a) ||
   Number(b.insidePar) - Number(a.insidePar) ||
   (b.maxWindKph ?? 0) - (a.maxWindKph ?? 0) ||

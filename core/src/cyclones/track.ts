@@ -1,5 +1,5 @@
 import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
-import type { ForecastRow, TrackPoint, Typhoon } from '../schemas/typhoons';
+import type { ForecastRow, TrackPoint, Cyclone } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
 import type { Category } from './category';
 
@@ -59,7 +59,7 @@ export const KEY_LEADS_H = [24, 48, 72] as const;
 /** Every issued row, and a null for each key lead that was not issued. None is extrapolated. */
 export const forecastLeads = ({
   forecast,
-}: Pick<Typhoon, 'forecast'>): { leadH: number; row: ForecastRow | null }[] =>
+}: Pick<Cyclone, 'forecast'>): { leadH: number; row: ForecastRow | null }[] =>
   [
     ...forecast.map((row) => ({ leadH: row.leadH, row })),
     ...KEY_LEADS_H.filter((leadH) => !forecast.some((row) => row.leadH === leadH)).map((leadH) => ({
@@ -72,8 +72,8 @@ const CLOUD_RADIUS_KM = 450;
 const FRAMED_LEAD_MS = 48 * HOUR_MS;
 
 /** A view of the storms' cloud and of where they go in the next two days. */
-export const stormBounds = (storms: readonly Typhoon[], nowMs: number): Bounds | null => {
-  const corners = storms.flatMap(({ track }): Position[] => {
+export const cycloneBounds = (cyclones: readonly Cyclone[], nowMs: number): Bounds | null => {
+  const corners = cyclones.flatMap(({ track }): Position[] => {
     const centre = centreAt(track, nowMs) ?? latestFix(track);
     if (!centre) return [];
     const { north, south, east, west } = boundsAround(centre, CLOUD_RADIUS_KM);

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { shownChancePct } from './chance';
-import { chanceOfAnyPct, rainBetweenMm, summariseRain } from './ensemble';
+import { chanceOfAnyPct, rainBetweenMm, reduceMembers } from './ensemble';
 
 const atOnePoint = (amounts: (number | null)[]) => {
-  const rain = summariseRain(
+  const rain = reduceMembers(
     amounts.map((mm) => (mm === null ? null : Float32Array.of(mm))),
     1,
   );

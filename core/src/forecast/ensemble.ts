@@ -44,7 +44,7 @@ export const rainBetweenMm = (earlierMm: number, laterMm: number): number =>
     : NaN;
 
 /** `members` holds at most 32 grids, in member order, with null for a member that was lost. */
-export const summariseRain = (
+export const reduceMembers = (
   members: readonly (Float32Array | null)[],
   points: number,
 ): EnsembleRain => {

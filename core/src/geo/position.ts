@@ -47,4 +47,4 @@ export const boundsAround = ({ lat, lon }: Position, radiusKm: number): Bounds =
 };
 
 /** The area for which forecasts are served. */
-export const FORECAST_AREA: Bounds = { north: 22, south: 4, east: 128, west: 114 };
+export const FORECAST_BOUNDS: Bounds = { north: 22, south: 4, east: 128, west: 114 };

@@ -1,6 +1,6 @@
 import { highestSignal, isThreat } from '../cyclones/state';
 import type { HazardLevel } from '../schemas/hazards';
-import type { Typhoon } from '../schemas/typhoons';
+import type { Cyclone } from '../schemas/cyclones';
 import { type HazardStanding, LEVEL_RANK, worstLevel } from './standing';
 
 export type WorstInForce =
@@ -15,7 +15,7 @@ const levelOfSignal = (signal: number): HazardLevel =>
 /** The one thing that the Hazards tab's badge says; null if all is known to be clear. */
 export const worstInForce = (
   areas: HazardStanding,
-  cyclones: { storms: readonly Typhoon[]; isUnknown: boolean },
+  cyclones: { storms: readonly Cyclone[]; isUnknown: boolean },
 ): WorstInForce | null => {
   const level = worstLevel(areas.inForce);
   const signal = Math.max(0, ...cyclones.storms.map(highestSignal));

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import type { HazardArea } from '../schemas/hazards';
-import type { Typhoon } from '../schemas/typhoons';
+import type { Cyclone } from '../schemas/cyclones';
 import { worstInForce } from './badge';
 import { boundsOfAreas } from './geometry';
 import { groupHazards } from './groups';
@@ -79,10 +79,10 @@ test('a point is given room on the map, and an unplaced name has none', () => {
 
 test('the badge takes the worst of warnings and wind signals, and is blank only when all is known', () => {
   const storm = (...levels: number[]) =>
-    ({ insidePar: true, signals: levels.map((level) => ({ level })) }) as Typhoon;
+    ({ insidePar: true, signals: levels.map((level) => ({ level })) }) as Cyclone;
   const worst = (
     inForce: HazardArea[],
-    storms: Typhoon[],
+    storms: Cyclone[],
     isUnknown = false,
     unknownSources: string[] = [],
   ) => worstInForce({ inForce, unknownSources }, { storms, isUnknown });

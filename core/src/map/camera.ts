@@ -65,7 +65,7 @@ export const viewportOf = (camera: Camera, size: Size): { bounds: Bounds; zoom: 
 });
 
 /** Where a position is drawn, from the map's top left corner. */
-export const pointOf = (
+export const pixelOf = (
   camera: Camera,
   size: Size,
   { lat, lon }: Position,

@@ -1,7 +1,7 @@
 import { type Bounds, isWithin, type Position } from '../geo/position';
 
 /** What the bundled land outlines cover. They are cut square at its edges. */
-export const LAND_AREA: Bounds = { north: 48, south: -20, east: 165, west: 88 };
+export const LAND_BOUNDS: Bounds = { north: 48, south: -20, east: 165, west: 88 };
 
 const UNITS_PER_DEGREE = 500;
 
@@ -23,10 +23,10 @@ export const unpackRing = (steps: readonly number[]): Position[] => {
 };
 
 /** The stretches of a line that lie inside an area. */
-export const stretchesWithin = (area: Bounds, line: readonly Position[]): Position[][] => {
+export const stretchesWithin = (bounds: Bounds, line: readonly Position[]): Position[][] => {
   const stretches: Position[][] = [[]];
   for (const point of line) {
-    if (isWithin(area, point)) stretches[stretches.length - 1].push(point);
+    if (isWithin(bounds, point)) stretches[stretches.length - 1].push(point);
     else stretches.push([]);
   }
   return stretches.filter(({ length }) => length > 1);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FORECAST_AREA } from '../geo/position';
+import { FORECAST_BOUNDS } from '../geo/position';
 import { citySchema } from './cities';
 import { isoTime, latitude, longitude, measure, queryNumber } from './common';
 
@@ -10,8 +10,8 @@ const covered = (min: number, max: number, axis: string): z.ZodType<number> => {
 };
 
 export const forecastQuerySchema = z.object({
-  lat: covered(FORECAST_AREA.south, FORECAST_AREA.north, 'N'),
-  lon: covered(FORECAST_AREA.west, FORECAST_AREA.east, 'E'),
+  lat: covered(FORECAST_BOUNDS.south, FORECAST_BOUNDS.north, 'N'),
+  lon: covered(FORECAST_BOUNDS.west, FORECAST_BOUNDS.east, 'E'),
 });
 
 export const slotSchema = z.object({

@@ -20,9 +20,9 @@ export interface Area {
 export type FileReader = (bytes: Buffer, options: { at?: Position }) => unknown;
 
 /** What imagery needs from cyclones. */
-export interface StormFinder {
+export interface CycloneFinder {
   /** Each active storm, with its centre at a time; null where its track does not reach. */
-  activeStorms(): { id: string; name: string; centreAt(timeMs: number): Position | null }[];
+  activeCyclones(): { id: string; name: string; centreAt(timeMs: number): Position | null }[];
 }
 
 /** What forecasts need from sensors. */

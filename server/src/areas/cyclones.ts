@@ -4,18 +4,18 @@ import {
   CATEGORY_NAMES,
   TROPICAL_CATEGORIES,
 } from '@tfm/core/cyclones/category';
-import { stormName } from '@tfm/core/cyclones/names';
+import { cycloneName } from '@tfm/core/cyclones/names';
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import { centreAt } from '@tfm/core/cyclones/track';
 import { VECTOR_LAYER } from '@tfm/core/layers';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { toIso } from '@tfm/core/time';
 
 import { cycloneRoutes } from '../http/routes/cyclones';
-import { openStormLedger } from '../products/cyclones/ledger';
+import { openCycloneLedger } from '../products/cyclones/ledger';
 import { weatherAdvisoryNews } from '../products/cyclones/news';
-import { newStormId, type Origin } from '../products/cyclones/storm';
-import { toTyphoon } from '../products/cyclones/typhoon';
+import { newCycloneId, type Origin } from '../products/cyclones/storm';
+import { toCyclone } from '../products/cyclones/typhoon';
 import { vectorLayer } from '../products/layers/layer';
 import type { Services } from '../services';
 import { advisorySource } from '../sources/cyclones/advisory-source';
@@ -27,7 +27,7 @@ import { trackSource } from '../sources/cyclones/track-source';
 import { weatherAdvisorySource } from '../sources/weather-advisories/source';
 import { openNewsStore } from '../store/news';
 import { createWorkers, type Workers } from '../workers/pool';
-import type { Area, FileReader, StormFinder } from './area';
+import type { Area, FileReader, CycloneFinder } from './area';
 
 const CYCLONE_LAYER = vectorLayer({
   id: VECTOR_LAYER.cycloneUpdate,
@@ -41,9 +41,9 @@ const CYCLONE_LAYER = vectorLayer({
   })),
 });
 
-export const cyclonesArea = (services: Services): Area & StormFinder => {
+export const cyclonesArea = (services: Services): Area & CycloneFinder => {
   const news = openNewsStore(services.db);
-  const ledger = openStormLedger(services, news);
+  const ledger = openCycloneLedger(services, news);
   return {
     sources: [
       bulletinSource(services, ledger),
@@ -53,20 +53,20 @@ export const cyclonesArea = (services: Services): Area & StormFinder => {
     ],
     routes: (app) => cycloneRoutes(app, services, ledger, news),
     layers: () => [CYCLONE_LAYER],
-    activeStorms: () =>
-      ledger.active().map((storm) => ({
-        id: storm.id,
-        name: stormName(storm) ?? CATEGORY_NAMES[storm.category],
+    activeCyclones: () =>
+      ledger.active().map((cyclone) => ({
+        id: cyclone.id,
+        name: cycloneName(cyclone) ?? CATEGORY_NAMES[cyclone.category],
         centreAt: (timeMs) => {
-          const centre = centreAt(storm.track, timeMs);
+          const centre = centreAt(cyclone.track, timeMs);
           return centre && { lat: centre.lat, lon: centre.lon };
         },
       })),
   };
 };
 
-const asTyphoon = (origin: Origin, bulletin: Bulletin): Typhoon =>
-  toTyphoon({ id: newStormId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} });
+const asCyclone = (origin: Origin, bulletin: Bulletin): Cyclone =>
+  toCyclone({ id: newCycloneId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} });
 
 /** A saved PDF is read within the same limits of time and memory as a fetched one. */
 const inWorker = async <Result>(run: (workers: Workers) => Promise<Result>): Promise<Result> => {
@@ -82,9 +82,9 @@ const dated = ({ timeMs, ...fix }: TrackFix): object => ({ time: toIso(timeMs), 
 
 export const cycloneReaders: Record<string, FileReader> = {
   bulletin: async (bytes) =>
-    asTyphoon('pdf', await inWorker((workers) => workers.run('cyclones', 'bulletinPdf', bytes))),
+    asCyclone('pdf', await inWorker((workers) => workers.run('cyclones', 'bulletinPdf', bytes))),
   'bulletin-page': (bytes) =>
-    readBulletinPage(bytes).map(({ bulletin }) => asTyphoon('page', bulletin)),
+    readBulletinPage(bytes).map(({ bulletin }) => asCyclone('page', bulletin)),
   'cyclone-track': (bytes) =>
     readTrackFile(bytes).map(({ past, forecast, ...names }) => ({
       ...names,

@@ -1,4 +1,4 @@
-import { FORECAST_AREA, isWithin } from '@tfm/core/geo/position';
+import { FORECAST_BOUNDS, isWithin } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Synopsis } from '@tfm/core/schemas/forecast';
 
@@ -50,7 +50,7 @@ export const forecastArea = (services: Services, stations: StationFinder): Area 
       return (
         run && {
           issuedAtMs: run.runMs,
-          cellOf: (position) => (isWithin(FORECAST_AREA, position) ? cellAt(position) : null),
+          cellOf: (position) => (isWithin(FORECAST_BOUNDS, position) ? cellAt(position) : null),
           slotsOf: (cell) =>
             slotStarts(run, clock.nowMs()).map((startMs) => rainAt(run, cell, startMs)),
         }

@@ -8,13 +8,13 @@ import { himawariSource } from '../sources/himawari/source';
 import { describeMosaic } from '../sources/radar/describe';
 import { readMosaic } from '../sources/radar/mosaic';
 import { radarSource } from '../sources/radar/source';
-import type { Area, FileReader, StormFinder } from './area';
+import type { Area, FileReader, CycloneFinder } from './area';
 
-export const imageryArea = (services: Services, storms: StormFinder): Area => {
-  const closeUps = createCloseUps(services, storms);
+export const imageryArea = (services: Services, cyclones: CycloneFinder): Area => {
+  const closeUps = createCloseUps(services, cyclones);
   return {
     sources: [himawariSource(services, closeUps.catchUp), radarSource(services)],
-    layers: () => [...SATELLITE_LAYERS, ...closeUps.storms().map(closeUpLayer), ...RADAR_LAYERS],
+    layers: () => [...SATELLITE_LAYERS, ...closeUps.cyclones().map(closeUpLayer), ...RADAR_LAYERS],
     start: closeUps.start,
     stop: closeUps.stop,
   };

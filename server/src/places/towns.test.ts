@@ -1,4 +1,4 @@
-import { distanceKm, FORECAST_AREA, isWithin } from '@tfm/core/geo/position';
+import { distanceKm, FORECAST_BOUNDS, isWithin } from '@tfm/core/geo/position';
 import { officeOf } from '@tfm/core/hazards/sources';
 import { nearestOf } from '@tfm/core/places/nearest';
 import { createPlaceSearch } from '@tfm/core/places/search';
@@ -26,7 +26,7 @@ describe('the list', () => {
     expect(new Set(TOWNS.map(({ province }) => province)).size).toBe(83);
     expect(TOWNS.findLastIndex(({ isCity }) => isCity)).toBe(148);
     expect(TOWNS.filter(({ id }) => !/^\d{10}$/.test(id))).toEqual([]);
-    expect(TOWNS.filter((town) => !isWithin(FORECAST_AREA, town))).toEqual([]);
+    expect(TOWNS.filter((town) => !isWithin(FORECAST_BOUNDS, town))).toEqual([]);
   });
 
   test.each([

@@ -3,5 +3,5 @@ import type { Scenario } from '../agency';
 
 export default {
   about: 'No storm, and a few afternoon showers',
-  agencies: (startMs) => agenciesFor({ startMs, storms: [] }),
+  agencies: (startMs) => agenciesFor({ startMs, cyclones: [] }),
 } satisfies Scenario;

@@ -9,6 +9,6 @@ export default {
   agencies: (startMs) => [
     ({ url }) =>
       url.href === BULLETIN_PAGE_URL ? html(pageAround('<h3>Under maintenance</h3>')) : undefined,
-    ...agenciesFor({ startMs, storms: [LUZON_TYPHOON] }),
+    ...agenciesFor({ startMs, cyclones: [LUZON_TYPHOON] }),
   ],
 } satisfies Scenario;

@@ -11,7 +11,7 @@ const WET_MEMBERS = 22;
 export default {
   about: 'A 70% chance of rain everywhere in three hours, and dry before and after',
   agencies: (startMs) => {
-    const world = { startMs, storms: [] };
+    const world = { startMs, cyclones: [] };
     const wetSlotMs = floorTo(startMs + 3 * HOUR_MS, SLOT_MS);
     const [wet, dry] = [gridOf(() => 12), gridOf(() => 0)];
     return [

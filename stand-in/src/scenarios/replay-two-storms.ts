@@ -19,6 +19,6 @@ export default {
       [`${FILES}/bulletin_emong.pdf`]: emong,
       [`${FILES}/bulletin/TCB%232_emong.pdf`]: emong,
     };
-    return [({ url }) => replies[url.href], ...agenciesFor({ startMs, storms: [] })];
+    return [({ url }) => replies[url.href], ...agenciesFor({ startMs, cyclones: [] })];
   },
 } satisfies Scenario;

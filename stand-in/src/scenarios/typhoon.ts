@@ -4,5 +4,5 @@ import { LUZON_TYPHOON } from '../world';
 
 export default {
   about: 'A typhoon nears Luzon',
-  agencies: (startMs) => agenciesFor({ startMs, storms: [LUZON_TYPHOON] }),
+  agencies: (startMs) => agenciesFor({ startMs, cyclones: [LUZON_TYPHOON] }),
 } satisfies Scenario;

@@ -1,4 +1,4 @@
-import { FORECAST_AREA, isWithin, type Position } from '@tfm/core/geo/position';
+import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
 import { isPosition } from '@tfm/core/places/chosen-position';
 import { useEffect } from 'react';
 
@@ -18,7 +18,7 @@ export const useChosenPlace = (params: Partial<Position> | undefined): ChosenPla
   const last = useLastPlace();
   const firstCity = useSavedPlaces().find(({ kind }) => kind === 'city');
   const named = isPosition(params) ? params : null;
-  const outside = named !== null && !isWithin(FORECAST_AREA, named);
+  const outside = named !== null && !isWithin(FORECAST_BOUNDS, named);
 
   const { lat, lon } = (!outside && named) || {};
   useEffect(() => {

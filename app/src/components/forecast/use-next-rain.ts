@@ -1,5 +1,5 @@
 import type { Sky } from '@tfm/core/forecast/sky';
-import { FORECAST_AREA, isWithin, type Position } from '@tfm/core/geo/position';
+import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
 
 import { useFreshness } from '@/components/common/AgeLabel';
 import { useForecast } from '@/network/forecast';
@@ -19,7 +19,7 @@ export interface NextRain {
 export const useNextRain = (place: Position): NextRain => {
   const speaker = useSpeaker();
   const { t, format } = speaker;
-  const covered = isWithin(FORECAST_AREA, place);
+  const covered = isWithin(FORECAST_BOUNDS, place);
   const { data, dating, loading } = useForecast(covered ? place : null);
   const freshness = useFreshness(dating);
   if (!data) {

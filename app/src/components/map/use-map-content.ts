@@ -1,5 +1,5 @@
 import type { Dating } from '@tfm/core/freshness';
-import { LAND_AREA } from '@tfm/core/map/land';
+import { LAND_BOUNDS } from '@tfm/core/map/land';
 import { ZOOM_LIMITS } from '@tfm/core/map/camera';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import type { MapViewport } from './shapes';
 import { useParShapes, usePlaceShapes, useReachShapes } from './use-guide-shapes';
 import { type Player, usePlayer } from './use-player';
 
-const BEFORE_LAYOUT: MapViewport = { bounds: LAND_AREA, zoom: ZOOM_LIMITS.min };
+const BEFORE_LAYOUT: MapViewport = { bounds: LAND_BOUNDS, zoom: ZOOM_LIMITS.min };
 
 export interface MapContent {
   /** Of the raster that is on, if any. */

@@ -1,4 +1,4 @@
-import { boundsAround, boundsOf, FORECAST_AREA, KM_PER_DEGREE } from '@tfm/core/geo/position';
+import { boundsAround, boundsOf, FORECAST_BOUNDS, KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import { SENSOR_SOURCES, type SensorType } from '@tfm/core/sensors/kinds';
@@ -18,7 +18,7 @@ import { useMeasures } from './appearance';
 import { clusterSensors } from './clusters';
 import { markerOf } from './markers';
 
-const WHOLE_COUNTRY: MapViewport = { bounds: FORECAST_AREA, zoom: 5 };
+const WHOLE_COUNTRY: MapViewport = { bounds: FORECAST_BOUNDS, zoom: 5 };
 /** Framing this much round each sensor ends close enough for any that share a spot to be spread. */
 const LEAST_ROOM_KM = 1;
 /** Of a cluster's size, to keep its outer sensors clear of the map's buttons. */

@@ -1,6 +1,6 @@
 import { latestFix, timeOf } from '@tfm/core/cyclones/track';
 import type { Dating } from '@tfm/core/freshness';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import MapIcon from 'lucide-static/icons/map.svg';
 import TextIcon from 'lucide-static/icons/newspaper.svg';
 import type { ReactElement } from 'react';
@@ -32,7 +32,7 @@ export const BulletinCard = ({
   storm,
   dating,
 }: {
-  storm: Typhoon;
+  storm: Cyclone;
   dating: Dating | null;
 }): ReactElement => {
   const { t } = useTranslation('typhoon');

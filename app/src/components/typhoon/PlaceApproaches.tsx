@@ -1,5 +1,5 @@
 import { placeLabel } from '@tfm/core/places/saved-place';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ import { useStormWords } from './use-storm-words';
 import { useStorms } from './use-storms';
 
 /** For each saved place: where the centre is from it, and how close it comes. */
-export const PlaceApproaches = ({ storm }: { storm: Typhoon }): ReactElement => {
+export const PlaceApproaches = ({ storm }: { storm: Cyclone }): ReactElement => {
   const { t } = useTranslation('typhoon');
   const words = useStormWords();
   const nowMs = useNowMs();

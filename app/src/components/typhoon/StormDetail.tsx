@@ -1,6 +1,6 @@
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import type { Dating } from '@tfm/core/freshness';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { type ReactElement, type RefObject, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ import { useStormShapes } from './use-storm-shapes';
 import { WindSignals } from './WindSignals';
 
 interface Props {
-  storm: Typhoon;
+  storm: Cyclone;
   dating: Dating | null;
   /** Given the part that a shared picture shows. */
   pictured: RefObject<View | null>;

@@ -1,4 +1,4 @@
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import DoubtIcon from 'lucide-static/icons/circle-alert.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ export const StormDoubts = ({
   storm,
 }: {
   storms: Storms;
-  storm?: Typhoon;
+  storm?: Cyclone;
 }): ReactElement | null => {
   const { t } = useTranslation(['typhoon', 'common']);
   const format = useFormat();

@@ -1,4 +1,4 @@
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ const Figure = ({ label, text }: { label: string; text: string }): ReactElement 
   );
 };
 
-export const StormFigures = ({ storm }: { storm: Typhoon }): ReactElement => {
+export const StormFigures = ({ storm }: { storm: Cyclone }): ReactElement => {
   const { t } = useTranslation('typhoon');
   const format = useFormat();
   const { maxWindKph, gustKph, pressureHpa } = storm;

@@ -1,4 +1,4 @@
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ export const StormHeading = ({
   trailing,
   withWind,
 }: {
-  storm: Typhoon;
+  storm: Cyclone;
   trailing?: ReactNode;
   withWind?: boolean;
 }): ReactElement => {

@@ -1,5 +1,5 @@
 import { isThreat } from '@tfm/core/cyclones/state';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import UnknownIcon from 'lucide-static/icons/circle-help.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export const StormStrip = (): ReactElement | null => {
   }
 
   const named = threats.length > 0 ? threats : storms;
-  const nameOne = (storm: Typhoon): string =>
+  const nameOne = (storm: Cyclone): string =>
     t(storm.insidePar ? 'strip.inside' : 'strip.outside', { storm: words.title(storm) });
   const stale = named.find(isStale);
   const parts = [

@@ -1,6 +1,6 @@
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { forecastLeads, pastPoints, timeOf } from '@tfm/core/cyclones/track';
-import type { TrackPoint, Typhoon } from '@tfm/core/schemas/typhoons';
+import type { TrackPoint, Cyclone } from '@tfm/core/schemas/cyclones';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ const PointRow = ({ when, whenText, where, point }: PointProps): ReactElement =>
   );
 };
 
-export const ForecastRows = ({ storm }: { storm: Typhoon }): ReactElement => {
+export const ForecastRows = ({ storm }: { storm: Cyclone }): ReactElement => {
   const { t } = useTranslation('typhoon');
   const words = useStormWords();
   return (
@@ -90,7 +90,7 @@ export const ForecastRows = ({ storm }: { storm: Typhoon }): ReactElement => {
 };
 
 /** Newest first. */
-export const HistoryRows = ({ storm }: { storm: Typhoon }): ReactElement => {
+export const HistoryRows = ({ storm }: { storm: Cyclone }): ReactElement => {
   const { t } = useTranslation('typhoon');
   const format = useFormat();
   const words = useStormWords();

@@ -1,5 +1,5 @@
 import { SIGNAL_WINDS_KPH } from '@tfm/core/cyclones/category';
-import type { Typhoon, WindSignal } from '@tfm/core/schemas/typhoons';
+import type { Cyclone, WindSignal } from '@tfm/core/schemas/cyclones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -61,7 +61,7 @@ const SignalRow = ({ signal: { level, areas } }: { signal: WindSignal }): ReactE
 };
 
 /** The official signals, with their areas as issued. */
-export const WindSignals = ({ storm: { signals } }: { storm: Typhoon }): ReactElement => {
+export const WindSignals = ({ storm: { signals } }: { storm: Cyclone }): ReactElement => {
   const { t } = useTranslation('typhoon');
   return (
     <>

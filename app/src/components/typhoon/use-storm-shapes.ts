@@ -1,6 +1,6 @@
 import { type Category, CATEGORY_COLORS, CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { centreAt, latestFix, stretchesOf, timeOf } from '@tfm/core/cyclones/track';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +20,8 @@ type ShapesAt = (frameTimeMs: number | null) => Pick<MapShapes, 'lines' | 'marke
  * Without `onPress` it is for a close-up, where the storm needs no name beside it.
  */
 export const useStormShapes = (
-  storms: readonly Typhoon[],
-  onPress?: (storm: Typhoon) => void,
+  storms: readonly Cyclone[],
+  onPress?: (storm: Cyclone) => void,
 ): ShapesAt => {
   const { t } = useTranslation('typhoon');
   const format = useFormat();
@@ -82,7 +82,7 @@ export const useStormShapes = (
     return { lines, dots };
   }, [storms, onPress, forecastColor, words, t]);
 
-  const centreMarker = (storm: Typhoon, timeMs: number): MapMarker[] => {
+  const centreMarker = (storm: Cyclone, timeMs: number): MapMarker[] => {
     const tracked = centreAt(storm.track, timeMs);
     const fix = latestFix(storm.track);
     const centre = tracked ?? fix;

@@ -1,6 +1,6 @@
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import { closeUpLayerId } from '@tfm/core/layers';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { useTranslation } from 'react-i18next';
 
 import type { ShareSubject } from '@/components/share/subject';
@@ -10,7 +10,7 @@ import { useStormWords } from './use-storm-words';
 import type { Storms } from './use-storms';
 
 /** What a share of Typhoon Detail says about itself. */
-export const useStormSubject = (storms: Storms, storm?: Typhoon): ShareSubject => {
+export const useStormSubject = (storms: Storms, storm?: Cyclone): ShareSubject => {
   const { t } = useTranslation('typhoon');
   const words = useStormWords();
   const layers = useLayerDefs().data;

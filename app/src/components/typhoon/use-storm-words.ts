@@ -1,9 +1,9 @@
 import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { properName, stormName } from '@tfm/core/cyclones/names';
+import { properName, cycloneName } from '@tfm/core/cyclones/names';
 import { highestSignal } from '@tfm/core/cyclones/state';
 import { compassPoint, type Position } from '@tfm/core/geo/position';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,26 +12,26 @@ import { unbroken, useFormat } from '@/assets/format';
 
 export interface StormWords {
   /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
-  title(storm: Typhoon): string;
+  title(storm: Cyclone): string;
   /** `Uwan`, or the category of a storm with no name. */
-  name(storm: Typhoon): string;
+  name(storm: Cyclone): string;
   /** The name that the title leaves out, or why there is none. */
-  otherName(storm: Typhoon): string;
+  otherName(storm: Cyclone): string;
   /** `Bulletin No. 8` */
-  issue(storm: Typhoon): string;
+  issue(storm: Cyclone): string;
   /** `Inside the PAR` */
-  side(storm: Typhoon): string;
+  side(storm: Cyclone): string;
   /** `Winds 175 km/h, gusts 215 km/h`; null where none is given. */
-  winds(storm: Typhoon): string | null;
+  winds(storm: Cyclone): string | null;
   /** `Up to Signal No. 4`, for the worst of the storms; null only where none is known to be raised. */
-  signals(...storms: Typhoon[]): string | null;
+  signals(...storms: Cyclone[]): string | null;
   /** `Mon 2 AM` */
   dayHour(ms: number): string;
   /** `13.8°N 126.0°E` */
   coordinates(position: Position): string;
   /** Where the centre is from a place, and how close it comes. A stale track reassures nobody. */
   approach(
-    storm: Typhoon,
+    storm: Cyclone,
     place: Position,
     nowMs: number,
     stale: boolean,
@@ -45,8 +45,8 @@ export const useStormWords = (): StormWords => {
     const dayHour = (ms: number): string => `${format.shortWeekday(ms)} ${format.hour(ms)}`;
     return {
       dayHour,
-      title: (storm) => [CATEGORY_NAMES[storm.category], stormName(storm)].join(' ').trim(),
-      name: (storm) => stormName(storm) ?? CATEGORY_NAMES[storm.category],
+      title: (storm) => [CATEGORY_NAMES[storm.category], cycloneName(storm)].join(' ').trim(),
+      name: (storm) => cycloneName(storm) ?? CATEGORY_NAMES[storm.category],
       otherName: ({ localName, intlName }) => {
         if (localName === null) return t('noLocalName');
         return intlName === null ? t('noIntlName') : t('intlName', { name: properName(intlName) });

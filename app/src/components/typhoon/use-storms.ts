@@ -2,28 +2,28 @@ import {
   CYCLONE_SOURCE,
   type CycloneState,
   cycloneState,
-  stormDating,
+  cycloneDating,
 } from '@tfm/core/cyclones/state';
 import { type Dating, judgeFreshness } from '@tfm/core/freshness';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 
 import type { Resource } from '@/network/resource';
 import { useTyphoons } from '@/network/typhoons';
 import { useNowMs } from '@/store/clock';
 import { useSetting } from '@/store/settings';
 
-const NO_STORMS: Typhoon[] = [];
+const NO_STORMS: Cyclone[] = [];
 
 export interface Storms {
-  resource: Resource<Typhoon[]>;
+  resource: Resource<Cyclone[]>;
   state: CycloneState | 'loading';
-  storms: Typhoon[];
+  storms: Cyclone[];
   /** The page that lists storms inside the PAR is not being read. */
   bulletinsUnread: boolean;
   advisoriesUnread: boolean;
   /** A storm is dated by its own bulletin; with none given, the list's dating. */
-  datingOf(storm?: Typhoon): Dating | null;
-  isStale(storm?: Typhoon): boolean;
+  datingOf(storm?: Cyclone): Dating | null;
+  isStale(storm?: Cyclone): boolean;
 }
 
 /** The active storms, and how far they can be trusted. */
@@ -32,8 +32,8 @@ export const useStorms = (): Storms => {
   const nowMs = useNowMs();
   const refreshMin = useSetting('refreshMin');
   const { data, dating, unreadSources, loading, failure } = resource;
-  const datingOf = (storm?: Typhoon): Dating | null =>
-    dating && storm ? stormDating(storm, dating) : dating;
+  const datingOf = (storm?: Cyclone): Dating | null =>
+    dating && storm ? cycloneDating(storm, dating) : dating;
   return {
     resource,
     state: loading ? 'loading' : cycloneState(data, unreadSources),

@@ -1,6 +1,6 @@
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import { VECTOR_LAYER } from '@tfm/core/layers';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { useStormShapes } from './use-storm-shapes';
 import { useStormWords } from './use-storm-words';
 
 const OFF: MapShapes = {};
-const NO_STORMS: Typhoon[] = [];
+const NO_STORMS: Cyclone[] = [];
 
 /** The cyclone update layer. */
 export const useTyphoonShapes = (frameTimeMs: number | null): MapShapes => {
@@ -22,7 +22,7 @@ export const useTyphoonShapes = (frameTimeMs: number | null): MapShapes => {
   const stack = useStack();
   const on = useLayerOn(VECTOR_LAYER.cycloneUpdate);
   const { data: storms = NO_STORMS, dating, failure } = useTyphoons(on);
-  const open = useCallback(({ id }: Typhoon) => stack.navigate('Typhoon', { id }), [stack]);
+  const open = useCallback(({ id }: Cyclone) => stack.navigate('Typhoon', { id }), [stack]);
   const shapesAt = useStormShapes(storms, open);
   if (!on) return OFF;
   return {

@@ -1,7 +1,7 @@
 import './browser-map.css';
 
 import { cameraFor, ZOOM_LIMITS } from '@tfm/core/map/camera';
-import { LAND_AREA } from '@tfm/core/map/land';
+import { LAND_BOUNDS } from '@tfm/core/map/land';
 import { type GeoJSONSource, type ImageSource, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
@@ -47,7 +47,7 @@ const openMap = (
   { focus, padding, fixed }: Props,
   colors: MapColors,
 ): MapLibreMap => {
-  const { north, south, east, west } = LAND_AREA;
+  const { north, south, east, west } = LAND_BOUNDS;
   const size = { width: container.clientWidth || 1, height: container.clientHeight || 1 };
   const map = new MapLibreMap({
     container,

@@ -3,7 +3,7 @@ import {
   type Camera,
   cameraFor,
   limitZoom,
-  pointOf,
+  pixelOf,
   type Size,
   viewportOf,
 } from '@tfm/core/map/camera';
@@ -23,7 +23,7 @@ type DrawingProps = MapSurfaceProps & { camera: Camera; size: Size };
 
 const pathOf = (camera: Camera, size: Size, points: Position[]): string =>
   `M${points
-    .map((position) => pointOf(camera, size, position))
+    .map((position) => pixelOf(camera, size, position))
     .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
     .join('L')}`;
 
@@ -41,8 +41,8 @@ const Pictures = ({
   return [...new Set([shown, picture])].flatMap((each) => {
     if (!each) return [];
     const { north, south, east, west } = each.bounds;
-    const from = pointOf(camera, size, { lat: north, lon: west });
-    const to = pointOf(camera, size, { lat: south, lon: east });
+    const from = pixelOf(camera, size, { lat: north, lon: west });
+    const to = pixelOf(camera, size, { lat: south, lon: east });
     const place = { left: from.x, top: from.y, width: to.x - from.x, height: to.y - from.y };
     return (
       <Image
@@ -109,7 +109,7 @@ const Drawing = (props: DrawingProps): ReactElement => {
         </Svg>
       </View>
       {placed.map((marker) => {
-        const { x, y } = pointOf(camera, size, marker);
+        const { x, y } = pixelOf(camera, size, marker);
         return (
           <View key={marker.id} style={[styles.placed, { left: x, top: y }]}>
             <MarkerButton marker={marker} />

@@ -1,5 +1,5 @@
 import type { Position } from '@tfm/core/geo/position';
-import { LAND_AREA, unpackRing } from '@tfm/core/map/land';
+import { LAND_BOUNDS, unpackRing } from '@tfm/core/map/land';
 import type { Bounds } from '@tfm/core/geo/position';
 import type { Feature, FeatureCollection } from 'geojson';
 import type {
@@ -137,7 +137,7 @@ export const styleIn = (colors: MapColors): StyleSpecification => ({
         coordinates: packedLand.map((ring) => [pairs(unpackRing(ring))]),
       },
     },
-    picture: { type: 'image', coordinates: cornersOf(LAND_AREA) },
+    picture: { type: 'image', coordinates: cornersOf(LAND_BOUNDS) },
     areas: { type: 'geojson', data: featuresOf([]) },
     lines: { type: 'geojson', data: featuresOf([]) },
   },

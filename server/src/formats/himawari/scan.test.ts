@@ -13,13 +13,13 @@ import { readSegment } from '../../sources/himawari/segments';
 import { describeScan } from './describe';
 import { readScan, readUnpackedScan } from './scan';
 
-const SLOT_MS = Date.parse('2026-11-15T23:50:00Z');
+const SCAN_SLOT_MS = Date.parse('2026-11-15T23:50:00Z');
 
 /** Four by two pixels, the first of which looks straight down at 0°N 140.7°E. */
 const tiny = (changes: Partial<Segment> = {}): Buffer =>
   writeSegment({
     satellite: 9,
-    slotMs: SLOT_MS,
+    slotMs: SCAN_SLOT_MS,
     segment: 3,
     instrument: {
       view: { ...FULL_DISK.view, nadirColumn: 1, nadirLine: 5 },
@@ -52,7 +52,7 @@ test('a joined file gives its header, temperatures and places', async () => {
 
 test('a scan that starts after midnight keeps the slot of the day before', () => {
   const late = changed((file) => file.writeDoubleLE(file.readDoubleLE(46) + 9 / 1440, 46));
-  expect(readUnpackedScan(late).slotMs).toBe(SLOT_MS);
+  expect(readUnpackedScan(late).slotMs).toBe(SCAN_SLOT_MS);
 });
 
 test('header blocks are found by their lengths', () => {
@@ -87,10 +87,10 @@ test.each([
 test.each([
   [{ band: 14 }, 'asked for band 13, but the file holds 14'],
   [{ segment: 4 }, 'asked for segment 3/10, but the file holds 4/10'],
-  [{ slotMs: SLOT_MS - 86_400_000 }, 'but the file holds 2026-11-15T07:50:00+08:00'],
+  [{ slotMs: SCAN_SLOT_MS - 86_400_000 }, 'but the file holds 2026-11-15T07:50:00+08:00'],
 ])('a file other than the one asked for is refused: %o', async (changes, cause) => {
   const bytes = await packJoined(tiny(changes));
-  await expect(readSegment({ slotMs: SLOT_MS, segment: 3, bytes })).rejects.toThrow(cause);
+  await expect(readSegment({ slotMs: SCAN_SLOT_MS, segment: 3, bytes })).rejects.toThrow(cause);
 });
 
 test('damage inside the packing is read or refused', () =>

@@ -1,17 +1,17 @@
 import { CYCLONE_SOURCE, overdueAtMs } from '@tfm/core/cyclones/state';
 import { newsItemSchema } from '@tfm/core/schemas/news';
-import { typhoonSchema } from '@tfm/core/schemas/typhoons';
+import { cycloneSchema } from '@tfm/core/schemas/cyclones';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { StormLedger } from '../../products/cyclones/ledger';
+import type { CycloneLedger } from '../../products/cyclones/ledger';
 import type { Services } from '../../services';
 import type { NewsStore } from '../../store/news';
 import { neverRead } from '../problems';
 import { productRoute } from '../product-route';
 
 const { bulletins, advisories, weatherAdvisories } = CYCLONE_SOURCE;
-const STORM_SOURCES = [bulletins, advisories];
+const CYCLONE_SOURCES = [bulletins, advisories];
 const NEWS_SOURCES = [bulletins, advisories, weatherAdvisories];
 
 /** Each bulletin is several pages, and the list is fetched over prepaid data. */
@@ -25,7 +25,7 @@ const earliest = (timesMs: (number | null)[]): number | null => {
 export const cycloneRoutes = (
   app: FastifyInstance,
   { health }: Services,
-  ledger: StormLedger,
+  ledger: CycloneLedger,
   news: NewsStore,
 ): void => {
   const healthOf = (ids: string[]): string =>
@@ -35,17 +35,17 @@ export const cycloneRoutes = (
     url: '/typhoons',
     summary:
       'Active tropical cyclones, greatest threat first. An empty list means "none" unless X-Unread-Sources names cyclone-bulletins',
-    response: z.array(typhoonSchema),
-    version: () => `${ledger.version()} ${healthOf(STORM_SOURCES)}`,
+    response: z.array(cycloneSchema),
+    version: () => `${ledger.version()} ${healthOf(CYCLONE_SOURCES)}`,
     load: () => {
-      const storms = ledger.active();
+      const cyclones = ledger.active();
       const pageOverdueMs = health.overdueAtMs(bulletins);
-      if (storms.length === 0 && pageOverdueMs === null) throw neverRead('The cyclone bulletin');
+      if (cyclones.length === 0 && pageOverdueMs === null) throw neverRead('The cyclone bulletin');
       return {
-        body: storms,
+        body: cyclones,
         dataTimeMs: ledger.dataTimeMs(),
-        staleAfterMs: earliest([pageOverdueMs, ...storms.map(overdueAtMs)]),
-        unreadSources: health.unread(STORM_SOURCES),
+        staleAfterMs: earliest([pageOverdueMs, ...cyclones.map(overdueAtMs)]),
+        unreadSources: health.unread(CYCLONE_SOURCES),
       };
     },
   });

@@ -5,18 +5,18 @@ import type { Services } from '../../services';
 import type { Bulletin } from '../../sources/cyclones/bulletin';
 import { openDatabase } from '../../store/database';
 import { type NewsStore, openNewsStore } from '../../store/news';
-import { openStormLedger, type StormLedger } from './ledger';
+import { openCycloneLedger, type CycloneLedger } from './ledger';
 
 const START_MS = Date.parse('2026-09-04T23:00:00+08:00');
 let nowMs: number;
 let news: NewsStore;
-let ledger: StormLedger;
+let ledger: CycloneLedger;
 
 beforeEach(() => {
   nowMs = START_MS + 12 * HOUR_MS;
   const db = openDatabase(':memory:');
   news = openNewsStore(db);
-  ledger = openStormLedger({ db, clock: { nowMs: () => nowMs } } as Services, news);
+  ledger = openCycloneLedger({ db, clock: { nowMs: () => nowMs } } as Services, news);
 });
 
 const issue = (

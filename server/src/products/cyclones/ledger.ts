@@ -1,9 +1,9 @@
 import { byThreat } from '@tfm/core/cyclones/state';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { DAY_MS, toIso } from '@tfm/core/time';
 
 import type { Services } from '../../services';
-import type { Bulletin, BulletinKind, TrackedStorm } from '../../sources/cyclones/bulletin';
+import type { Bulletin, BulletinKind, TrackedCyclone } from '../../sources/cyclones/bulletin';
 import { openDocument } from '../../store/documents';
 import type { NewsStore } from '../../store/news';
 import { bulletinNews, newsIdOf } from './news';
@@ -13,22 +13,22 @@ import {
   inSequence,
   isActive,
   isSameIssue,
-  isSameStorm,
+  isSameCyclone,
   latestOf,
-  newStormId,
+  newCycloneId,
   type Origin,
-  type Storm,
+  type CycloneRecord,
   withBulletin,
 } from './storm';
 import { mergeTracks } from './track-history';
-import { toTyphoon } from './typhoon';
+import { toCyclone } from './typhoon';
 
 const KEPT_FOR_MS = 30 * DAY_MS;
 /** Longer than an issue is ever posted early, and shorter than a misprinted date. */
 const FUTURE_SLACK_MS = DAY_MS / 2;
 
 /** What is known of each recent storm, whichever feed it came from. */
-export interface StormLedger {
+export interface CycloneLedger {
   /** Files one issue under its storm. Throws if it is dated in the future. */
   record(origin: Origin, bulletin: Bulletin): void;
   /**
@@ -36,13 +36,13 @@ export interface StormLedger {
    * Throws, and changes nothing, if the page has gone back to an earlier issue.
    */
   recordListing(kind: BulletinKind, origin: Origin, bulletins: Bulletin[]): void;
-  recordTracks(tracks: TrackedStorm[]): void;
+  recordTracks(tracks: TrackedCyclone[]): void;
   /** The numbers of the issues that have been read as PDFs, for the storm of this bulletin. */
   numbersRead(bulletin: Bulletin): string[];
   newestIssueMs(kind: BulletinKind): number | null;
   newestFixMs(): number | null;
   /** The greatest threat first. */
-  active(): Typhoon[];
+  active(): Cyclone[];
   /** The newest issue, or when "none" was last confirmed. Null until there is either. */
   dataTimeMs(): number | null;
   /** Changes whenever `active` or `dataTimeMs` may have. */
@@ -52,38 +52,40 @@ export interface StormLedger {
 const newest = (timesMs: number[]): number | null =>
   timesMs.length > 0 ? Math.max(...timesMs) : null;
 
-export const openStormLedger = (services: Services, news: NewsStore): StormLedger => {
+export const openCycloneLedger = (services: Services, news: NewsStore): CycloneLedger => {
   const { db, clock } = services;
-  const tracks = openDocument<TrackedStorm[]>(services, 'cyclone-tracks');
+  const tracks = openDocument<TrackedCyclone[]>(services, 'cyclone-tracks');
   const dating = openDocument<{ pageReadMs: number }>(services, 'cyclone-dating');
   const upsert = db.prepare('REPLACE INTO storms VALUES (?, ?)');
   const remove = db.prepare('DELETE FROM storms WHERE id = ?');
   const rows = db.prepare<[], string>('SELECT json FROM storms ORDER BY id').pluck().all();
-  const storms = new Map(rows.map((json): Storm => JSON.parse(json)).map((one) => [one.id, one]));
+  const cyclones = new Map(
+    rows.map((json): CycloneRecord => JSON.parse(json)).map((one) => [one.id, one]),
+  );
   let version = 0;
-  let built: Typhoon[] | null = null;
+  let built: Cyclone[] | null = null;
 
   const pageReadMs = (): number => dating.get()?.value.pageReadMs ?? 0;
-  const active = (): Typhoon[] =>
-    (built ??= [...storms.values()]
-      .filter((storm) => isActive(storm, pageReadMs()))
-      .map((storm) => toTyphoon(storm, tracks.get()?.value))
+  const active = (): Cyclone[] =>
+    (built ??= [...cyclones.values()]
+      .filter((cyclone) => isActive(cyclone, pageReadMs()))
+      .map((cyclone) => toCyclone(cyclone, tracks.get()?.value))
       .sort(byThreat));
   const changed = (): void => {
     built = null;
     version += 1;
   };
 
-  const save = (storm: Storm): void => {
-    const json = JSON.stringify(storm);
-    if (json === JSON.stringify(storms.get(storm.id))) return;
-    upsert.run(storm.id, json);
-    storms.set(storm.id, storm);
+  const save = (cyclone: CycloneRecord): void => {
+    const json = JSON.stringify(cyclone);
+    if (json === JSON.stringify(cyclones.get(cyclone.id))) return;
+    upsert.run(cyclone.id, json);
+    cyclones.set(cyclone.id, cyclone);
     changed();
   };
-  const forget = ({ id }: Storm): void => {
+  const forget = ({ id }: CycloneRecord): void => {
     remove.run(id);
-    storms.delete(id);
+    cyclones.delete(id);
     changed();
   };
 
@@ -97,24 +99,24 @@ export const openStormLedger = (services: Services, news: NewsStore): StormLedge
     if (dataTimeMs > (held ?? 0)) dating.put({ pageReadMs: readMs }, dataTimeMs);
   };
 
-  const stormsOf = (bulletin: Bulletin): Storm[] =>
-    [...storms.values()]
-      .filter((storm) => isSameStorm(storm, bulletin, bulletin.issuedMs, bulletin.centre))
+  const cyclonesOf = (bulletin: Bulletin): CycloneRecord[] =>
+    [...cyclones.values()]
+      .filter((cyclone) => isSameCyclone(cyclone, bulletin, bulletin.issuedMs, bulletin.centre))
       .sort((a, b) => bulletinsOf(a)[0].issuedMs - bulletinsOf(b)[0].issuedMs);
 
   /** A bulletin that gives both names shows that two storms, each known by one, are the same. */
-  const unite = ([first, ...others]: Storm[]): Storm =>
-    others.reduce((storm, other) => {
+  const unite = ([first, ...others]: CycloneRecord[]): CycloneRecord =>
+    others.reduce((cyclone, other) => {
       forget(other);
       const joined = other.issues
         .flatMap((issue) => Object.entries(issue) as [Origin, Bulletin][])
-        .reduce((sum, [origin, bulletin]) => withBulletin(sum, origin, bulletin), storm);
+        .reduce((sum, [origin, bulletin]) => withBulletin(sum, origin, bulletin), cyclone);
       for (const bulletin of bulletinsOf(other)) {
         const item = news.get(newsIdOf(other.id, bulletin));
         if (item) news.remove(item.id);
-        if (item) news.put({ ...item, id: newsIdOf(storm.id, bulletin) });
+        if (item) news.put({ ...item, id: newsIdOf(cyclone.id, bulletin) });
       }
-      return { ...joined, delistedMs: { ...storm.delistedMs, ...other.delistedMs } };
+      return { ...joined, delistedMs: { ...cyclone.delistedMs, ...other.delistedMs } };
     }, first);
 
   const checkDate = ({ number, issuedMs }: Bulletin): void => {
@@ -124,11 +126,13 @@ export const openStormLedger = (services: Services, news: NewsStore): StormLedge
   };
 
   const file = (origin: Origin, printed: Bulletin): string => {
-    const matches = stormsOf(printed);
-    const before: Storm =
-      matches.length > 0 ? unite(matches) : { id: newStormId(printed), issues: [], delistedMs: {} };
+    const matches = cyclonesOf(printed);
+    const before: CycloneRecord =
+      matches.length > 0
+        ? unite(matches)
+        : { id: newCycloneId(printed), issues: [], delistedMs: {} };
     const bulletin = inSequence(before, printed);
-    const issueIn = ({ issues }: Storm): Storm['issues'][number] | undefined =>
+    const issueIn = ({ issues }: CycloneRecord): CycloneRecord['issues'][number] | undefined =>
       issues.find((issue) => isSameIssue(bulletinOf(issue), bulletin));
 
     // The text is kept once, as news. The page's does not replace the PDF's, which is fuller.
@@ -143,9 +147,11 @@ export const openStormLedger = (services: Services, news: NewsStore): StormLedge
   };
 
   const checkNotOlder = (origin: Origin, printed: Bulletin): void => {
-    const [storm] = stormsOf(printed);
-    const held = storm?.issues.findLast((issue) => issue[origin]?.kind === printed.kind)?.[origin];
-    const bulletin = storm && inSequence(storm, printed);
+    const [cyclone] = cyclonesOf(printed);
+    const held = cyclone?.issues.findLast((issue) => issue[origin]?.kind === printed.kind)?.[
+      origin
+    ];
+    const bulletin = cyclone && inSequence(cyclone, printed);
     if (held && bulletin.issuedMs < held.issuedMs && !isSameIssue(held, bulletin)) {
       throw new Error(`the feed went back to older data, of ${toIso(bulletin.issuedMs)}`);
     }
@@ -164,12 +170,12 @@ export const openStormLedger = (services: Services, news: NewsStore): StormLedge
       });
       const nowMs = clock.nowMs();
       const listed = bulletins.map((bulletin) => file(origin, bulletin));
-      for (const storm of [...storms.values()]) {
-        const { [kind]: sinceMs = nowMs, ...others } = storm.delistedMs;
-        if (listed.includes(storm.id)) save({ ...storm, delistedMs: others });
-        else if (latestOf(storm).issuedMs < nowMs - KEPT_FOR_MS) forget(storm);
-        else if (bulletinsOf(storm).some((bulletin) => bulletin.kind === kind)) {
-          save({ ...storm, delistedMs: { ...storm.delistedMs, [kind]: sinceMs } });
+      for (const cyclone of [...cyclones.values()]) {
+        const { [kind]: sinceMs = nowMs, ...others } = cyclone.delistedMs;
+        if (listed.includes(cyclone.id)) save({ ...cyclone, delistedMs: others });
+        else if (latestOf(cyclone).issuedMs < nowMs - KEPT_FOR_MS) forget(cyclone);
+        else if (bulletinsOf(cyclone).some((bulletin) => bulletin.kind === kind)) {
+          save({ ...cyclone, delistedMs: { ...cyclone.delistedMs, [kind]: sinceMs } });
         }
       }
       redate(kind === 'bulletin' ? nowMs : undefined);
@@ -179,12 +185,12 @@ export const openStormLedger = (services: Services, news: NewsStore): StormLedge
       changed();
     },
     numbersRead: (bulletin) =>
-      stormsOf(bulletin).flatMap(({ issues }) =>
+      cyclonesOf(bulletin).flatMap(({ issues }) =>
         issues.flatMap(({ pdf }) => (pdf?.kind === bulletin.kind ? pdf.number : [])),
       ),
     newestIssueMs: (kind) =>
       newest(
-        [...storms.values()]
+        [...cyclones.values()]
           .flatMap(bulletinsOf)
           .flatMap((bulletin) => (bulletin.kind === kind ? bulletin.issuedMs : [])),
       ),

@@ -1,7 +1,7 @@
 import { agencyTitle } from '@tfm/core/cyclones/names';
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import type { NewsItem } from '@tfm/core/schemas/news';
-import type { ForecastRow, WindSignal } from '@tfm/core/schemas/typhoons';
+import type { ForecastRow, WindSignal } from '@tfm/core/schemas/cyclones';
 import { phTime, toIso } from '@tfm/core/time';
 
 import type { Bulletin } from '../../sources/cyclones/bulletin';
@@ -9,8 +9,8 @@ import type { WeatherAdvisory } from '../../sources/weather-advisories/read-advi
 
 const stampOf = (ms: number): string => phTime(ms).format('YYYYMMDD-HHmm');
 
-export const newsIdOf = (stormId: string, { kind, issuedMs }: Bulletin): string =>
-  `${stormId}-${kind}-${stampOf(issuedMs)}`;
+export const newsIdOf = (cycloneId: string, { kind, issuedMs }: Bulletin): string =>
+  `${cycloneId}-${kind}-${stampOf(issuedMs)}`;
 
 const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 
@@ -47,7 +47,7 @@ const signalLines = ({ level, areas }: WindSignal): string =>
   );
 
 /** The agency's words, with its two tables written out as lines. */
-export const bulletinNews = (stormId: string, bulletin: Bulletin): NewsItem => {
+export const bulletinNews = (cycloneId: string, bulletin: Bulletin): NewsItem => {
   const { kind, number, headline, signals, forecast, prose } = bulletin;
   const paragraphs = [
     headline,
@@ -57,7 +57,7 @@ export const bulletinNews = (stormId: string, bulletin: Bulletin): NewsItem => {
     ...prose,
   ];
   return {
-    id: newsIdOf(stormId, bulletin),
+    id: newsIdOf(cycloneId, bulletin),
     title: `${agencyTitle(bulletin)}: ${kind === 'bulletin' ? 'Bulletin' : 'Advisory'} No. ${number}`,
     body: paragraphs.filter(Boolean).join('\n\n'),
     publishedAt: toIso(bulletin.issuedMs),

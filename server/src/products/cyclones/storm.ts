@@ -12,7 +12,7 @@ export interface Issue {
 export type Origin = keyof Issue;
 
 /** All that has been read about one storm. */
-export interface Storm {
+export interface CycloneRecord {
   id: string;
   /** Oldest first. */
   issues: Issue[];
@@ -38,14 +38,14 @@ export const bulletinOf = ({ page, pdf }: Issue): Bulletin => {
   };
 };
 
-export const bulletinsOf = (storm: Storm): Bulletin[] => storm.issues.map(bulletinOf);
-export const latestOf = (storm: Storm): Bulletin => bulletinOf(storm.issues.at(-1)!);
+export const bulletinsOf = (cyclone: CycloneRecord): Bulletin[] => cyclone.issues.map(bulletinOf);
+export const latestOf = (cyclone: CycloneRecord): Bulletin => bulletinOf(cyclone.issues.at(-1)!);
 
 export type Names = Pick<Bulletin, 'localName' | 'intlName'>;
 
 /** A name stays once it is given, though the page and a last bulletin may leave it out. */
-export const namesOf = (storm: Storm): Names => {
-  const bulletins = bulletinsOf(storm);
+export const namesOf = (cyclone: CycloneRecord): Names => {
+  const bulletins = bulletinsOf(cyclone);
   return {
     localName: bulletins.findLast(({ localName }) => localName)?.localName ?? null,
     intlName: bulletins.findLast(({ intlName }) => intlName)?.intlName ?? null,
@@ -53,7 +53,7 @@ export const namesOf = (storm: Storm): Names => {
 };
 
 /** Local names come round every four years, so the id has the year. */
-export const newStormId = ({ localName, intlName, issuedMs, centre }: Bulletin): string => {
+export const newCycloneId = ({ localName, intlName, issuedMs, centre }: Bulletin): string => {
   const unnamed = `unnamed-${phTime(issuedMs).format('MMDD')}-${Math.round(centre?.lon ?? 0)}e`;
   const name = localName ?? intlName ?? unnamed;
   const slug = name
@@ -76,15 +76,15 @@ type Fix = Position & { timeMs: number };
  * Whether something reported is this storm. A shared name decides; so do different names. Otherwise
  * it goes by position, as when an advisory's FUNG-WONG becomes the page's UWAN.
  */
-export const isSameStorm = (
-  storm: Storm,
+export const isSameCyclone = (
+  cyclone: CycloneRecord,
   names: Names,
   timeMs: number,
   position: Position | null,
 ): boolean => {
-  const bulletins = bulletinsOf(storm);
+  const bulletins = bulletinsOf(cyclone);
   if (bulletins.every(({ issuedMs }) => Math.abs(issuedMs - timeMs) > NAME_HOLDS_MS)) return false;
-  const known = namesOf(storm);
+  const known = namesOf(cyclone);
   const given = [names.localName, names.intlName];
   if ([known.localName, known.intlName].some((name) => name && given.includes(name))) return true;
   if ((known.localName && names.localName) || (known.intlName && names.intlName)) return false;
@@ -108,8 +108,8 @@ const shifted = (bulletin: Bulletin, byMs: number): Bulletin => ({
 });
 
 /** Numbers order a storm's issues: one dated just before its predecessor kept the day before's date. */
-export const inSequence = (storm: Storm, bulletin: Bulletin): Bulletin => {
-  const slipped = bulletinsOf(storm).some(
+export const inSequence = (cyclone: CycloneRecord, bulletin: Bulletin): Bulletin => {
+  const slipped = bulletinsOf(cyclone).some(
     (earlier) =>
       earlier.kind === bulletin.kind &&
       serialOf(earlier) === serialOf(bulletin) - 1 &&
@@ -129,10 +129,14 @@ const byTime = (a: Issue, b: Issue): number =>
   bulletinOf(a).issuedMs - bulletinOf(b).issuedMs ||
   bulletinOf(a).kind.localeCompare(bulletinOf(b).kind);
 
-export const withBulletin = (storm: Storm, origin: Origin, bulletin: Bulletin): Storm => {
-  const same = storm.issues.find((issue) => isSameIssue(bulletinOf(issue), bulletin));
-  const others = storm.issues.filter((issue) => issue !== same);
-  return { ...storm, issues: [...others, { ...same, [origin]: bulletin }].sort(byTime) };
+export const withBulletin = (
+  cyclone: CycloneRecord,
+  origin: Origin,
+  bulletin: Bulletin,
+): CycloneRecord => {
+  const same = cyclone.issues.find((issue) => isSameIssue(bulletinOf(issue), bulletin));
+  const others = cyclone.issues.filter((issue) => issue !== same);
+  return { ...cyclone, issues: [...others, { ...same, [origin]: bulletin }].sort(byTime) };
 };
 
 const isEnteringPar = ({ category, centre, forecast }: Bulletin): boolean =>
@@ -146,9 +150,9 @@ const isEnteringPar = ({ category, centre, forecast }: Bulletin): boolean =>
  * shows it. Silence ends nothing. One that is entering the PAR is not dropped between its last
  * advisory and the next reading of the bulletin page.
  */
-export const isActive = (storm: Storm, bulletinPageReadMs: number): boolean => {
-  const latest = latestOf(storm);
-  const delistedMs = storm.delistedMs[latest.kind];
+export const isActive = (cyclone: CycloneRecord, bulletinPageReadMs: number): boolean => {
+  const latest = latestOf(cyclone);
+  const delistedMs = cyclone.delistedMs[latest.kind];
   if (latest.kind === 'advisory' && isEnteringPar(latest)) {
     return delistedMs === undefined || delistedMs > bulletinPageReadMs;
   }

@@ -1,8 +1,8 @@
-import type { TrackedStorm, TrackFix } from '../../sources/cyclones/bulletin';
+import type { TrackedCyclone, TrackFix } from '../../sources/cyclones/bulletin';
 
 const MAX_FIXES = 400;
 
-const lastMs = ({ past }: TrackedStorm): number => past[past.length - 1].timeMs;
+const lastMs = ({ past }: TrackedCyclone): number => past[past.length - 1].timeMs;
 
 const inOrder = (fixes: TrackFix[]): TrackFix[] =>
   [...new Map(fixes.map((fix) => [fix.timeMs, fix])).values()]
@@ -10,7 +10,7 @@ const inOrder = (fixes: TrackFix[]): TrackFix[] =>
     .slice(-MAX_FIXES);
 
 /** A storm is renamed in the file as it gains names, but its earlier fixes stay. */
-const isSameTrack = (a: TrackedStorm, b: TrackedStorm): boolean =>
+const isSameTrack = (a: TrackedCyclone, b: TrackedCyclone): boolean =>
   a.past.some((one) =>
     b.past.some(
       ({ timeMs, lat, lon }) => timeMs === one.timeMs && lat === one.lat && lon === one.lon,
@@ -22,10 +22,10 @@ const isSameTrack = (a: TrackedStorm, b: TrackedStorm): boolean =>
  * when the next one forms, and an older copy of it must not shorten a track.
  */
 export const mergeTracks = (
-  held: readonly TrackedStorm[],
-  read: readonly TrackedStorm[],
+  held: readonly TrackedCyclone[],
+  read: readonly TrackedCyclone[],
   keptSinceMs: number,
-): TrackedStorm[] => {
+): TrackedCyclone[] => {
   const merged = read.map((unsorted) => {
     const track = { ...unsorted, past: inOrder(unsorted.past) };
     const earlier = held.find((other) => isSameTrack(other, track));

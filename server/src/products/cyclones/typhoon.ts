@@ -1,11 +1,11 @@
 import { latestFix } from '@tfm/core/cyclones/track';
 import { isInsidePar } from '@tfm/core/geo/par';
-import type { ForecastRow, TrackPoint, Typhoon } from '@tfm/core/schemas/typhoons';
+import type { ForecastRow, TrackPoint, Cyclone } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
-import type { Bulletin, TrackedStorm, TrackFix } from '../../sources/cyclones/bulletin';
+import type { Bulletin, TrackedCyclone, TrackFix } from '../../sources/cyclones/bulletin';
 import { newsIdOf } from './news';
-import { bulletinsOf, isSameStorm, latestOf, namesOf, type Storm } from './storm';
+import { bulletinsOf, isSameCyclone, latestOf, namesOf, type CycloneRecord } from './storm';
 
 /** The file's fixes differ a little from the bulletins' centres, so mixing them would zigzag. */
 const FILLS_GAPS_OVER_MS = 3 * HOUR_MS;
@@ -33,7 +33,10 @@ const pastTrack = (bulletins: Bulletin[], filed: TrackFix[]): TrackPoint[] => {
 };
 
 /** Where only the page was read, the track file supplies coordinates, if it is of the same issue. */
-const placedForecast = ({ forecast, issuedMs }: Bulletin, filed?: TrackedStorm): ForecastRow[] => {
+const placedForecast = (
+  { forecast, issuedMs }: Bulletin,
+  filed?: TrackedCyclone,
+): ForecastRow[] => {
   const current = filed?.past.some(({ timeMs }) => Math.abs(issuedMs - timeMs) <= 3 * HOUR_MS);
   return forecast.map((row) => {
     const fix = filed?.forecast.find(({ timeMs }) => timeMs === Date.parse(row.time));
@@ -44,14 +47,17 @@ const placedForecast = ({ forecast, issuedMs }: Bulletin, filed?: TrackedStorm):
 };
 
 /** A storm as its newest bulletin has it, with the history of all the earlier ones. */
-export const toTyphoon = (storm: Storm, trackFile: readonly TrackedStorm[] = []): Typhoon => {
-  const latest = latestOf(storm);
+export const toCyclone = (
+  cyclone: CycloneRecord,
+  trackFile: readonly TrackedCyclone[] = [],
+): Cyclone => {
+  const latest = latestOf(cyclone);
   const filed = trackFile.filter((tracked) => {
     const last = tracked.past[tracked.past.length - 1];
-    return isSameStorm(storm, tracked, last.timeMs, last);
+    return isSameCyclone(cyclone, tracked, last.timeMs, last);
   });
   const past = pastTrack(
-    bulletinsOf(storm),
+    bulletinsOf(cyclone),
     filed.flatMap((tracked) => tracked.past),
   );
   const forecast = placedForecast(latest, filed.at(-1));
@@ -59,10 +65,10 @@ export const toTyphoon = (storm: Storm, trackFile: readonly TrackedStorm[] = [])
     lat === null || lon === null ? [] : { time, lat, lon, forecast: true, category, windKph },
   );
   const centre = latest.centre ?? latestFix(past);
-  const names = namesOf(storm);
+  const names = namesOf(cyclone);
 
   return {
-    id: storm.id,
+    id: cyclone.id,
     localName: names.localName,
     intlName: names.intlName ?? filed.at(-1)?.intlName ?? null,
     category: latest.category,
@@ -84,6 +90,6 @@ export const toTyphoon = (storm: Storm, trackFile: readonly TrackedStorm[] = [])
     windRadiusKm: latest.windRadiusKm,
     forecast,
     signals: latest.signals,
-    newsId: newsIdOf(storm.id, latest),
+    newsId: newsIdOf(cyclone.id, latest),
   };
 };

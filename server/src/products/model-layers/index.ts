@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import type { Services } from '../../services';
 import type { ModelRuns } from '../../store/model-runs';
-import { MODEL_AREA } from '../forecast/model-grid';
+import { MODEL_BOUNDS } from '../forecast/model-grid';
 import { MODEL_CREDIT } from '../forecast/model-run';
 import { type Layer, rasterLayer } from '../layers/layer';
 import { MODEL_LAYER_IDS, MODEL_LAYERS } from './definitions';
@@ -48,7 +48,7 @@ export const modelLayers = ({ frames, workers }: Services, runs: ModelRuns): Mod
         shown.map(({ timeMs }, nth) => ({
           timeMs,
           dataTimeMs: run.runMs,
-          bounds: MODEL_AREA,
+          bounds: MODEL_BOUNDS,
           png: pngs[nth],
         })),
       );

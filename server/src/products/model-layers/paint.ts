@@ -1,11 +1,11 @@
 import { mercatorGrid } from '@tfm/core/geo/mercator';
 
-import { MODEL_AREA, MODEL_LATS, MODEL_LONS, MODEL_STEP_DEG } from '../forecast/model-grid';
+import { MODEL_BOUNDS, MODEL_LATS, MODEL_LONS, MODEL_STEP_DEG } from '../forecast/model-grid';
 import { paintRaster } from '../raster/paint';
 import { MODEL_LAYERS, type ModelLayerId } from './definitions';
 
 /** Five pixels to a grid step: enough for smooth bands, and a few kB a frame. */
-const PICTURE = mercatorGrid(MODEL_AREA, 5 * (MODEL_LONS.length - 1));
+const PICTURE = mercatorGrid(MODEL_BOUNDS, 5 * (MODEL_LONS.length - 1));
 
 /** Reads a kept grid between its points, which turns cells into contour bands. */
 const between = (values: Float32Array): ((lat: number, lon: number) => number) => {

@@ -2,7 +2,7 @@ import type { Bounds } from '@tfm/core/geo/position';
 import { closeUpLayerId } from '@tfm/core/layers';
 import pLimit from 'p-limit';
 
-import type { StormFinder } from '../../areas/area';
+import type { CycloneFinder } from '../../areas/area';
 import { causeOf } from '../../cause';
 import type { Services } from '../../services';
 import type { StoredFrame } from '../../store/frames';
@@ -17,7 +17,7 @@ const RECUT_BEYOND_DEG = 0.2;
 const isNear = (held: Bounds, wanted: Bounds): boolean =>
   Math.hypot(held.north - wanted.north, held.west - wanted.west) <= RECUT_BEYOND_DEG;
 
-type Storm = ReturnType<StormFinder['activeStorms']>[number];
+type Cyclone = ReturnType<CycloneFinder['activeCyclones']>[number];
 
 /**
  * Close-ups are cut from the stored detail pictures, so a storm that becomes known late still gets
@@ -25,7 +25,7 @@ type Storm = ReturnType<StormFinder['activeStorms']>[number];
  */
 export interface CloseUps {
   /** The active storms that have a close-up, or are about to. */
-  storms(): Storm[];
+  cyclones(): Cyclone[];
   /** Cuts those that are missing or off centre, newest first. */
   catchUp(): Promise<void>;
   /** Catches up by itself from now on: storms are learnt of between satellite polls. */
@@ -35,24 +35,24 @@ export interface CloseUps {
 
 export const createCloseUps = (
   { frames, workers, clock, log }: Services,
-  finder: StormFinder,
+  finder: CycloneFinder,
 ): CloseUps => {
   const inTurn = pLimit(1);
   let timer: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  const missingAt = (storms: Storm[], timeMs: number): { product: string; cutout: Cutout }[] =>
-    storms.flatMap((storm) => {
-      const product = closeUpLayerId(storm.id);
-      const centre = storm.centreAt(timeMs);
+  const missingAt = (cyclones: Cyclone[], timeMs: number): { product: string; cutout: Cutout }[] =>
+    cyclones.flatMap((cyclone) => {
+      const product = closeUpLayerId(cyclone.id);
+      const centre = cyclone.centreAt(timeMs);
       if (!centre || !isInRange(centre)) return [];
       const cutout = closeUpAround(centre);
       const held = frames.list(product).find((frame) => frame.timeMs === timeMs);
       return held && isNear(held.bounds, cutout.bounds) ? [] : { product, cutout };
     });
 
-  const cutSlot = async (storms: Storm[], { timeMs, name }: StoredFrame): Promise<void> => {
-    const missing = missingAt(storms, timeMs);
+  const cutSlot = async (cyclones: Cyclone[], { timeMs, name }: StoredFrame): Promise<void> => {
+    const missing = missingAt(cyclones, timeMs);
     const detail = missing.length > 0 && frames.png(name);
     if (!detail) return;
     const cutouts = missing.map(({ cutout }) => cutout);
@@ -64,19 +64,19 @@ export const createCloseUps = (
 
   const catchUp = (): Promise<void> =>
     inTurn(async () => {
-      const storms = finder.activeStorms();
+      const cyclones = finder.activeCyclones();
       for (const slot of frames.list(DETAIL_PRODUCT).toReversed()) {
-        if (!stopped) await cutSlot(storms, slot);
+        if (!stopped) await cutSlot(cyclones, slot);
       }
     }).catch((error: unknown) => {
       if (!stopped) log.warn({ cause: causeOf(error) }, 'could not cut a close-up');
     });
 
   return {
-    storms: () =>
-      finder.activeStorms().filter((storm) => {
-        const centre = storm.centreAt(clock.nowMs());
-        return centre ? isInRange(centre) : frames.list(closeUpLayerId(storm.id)).length > 0;
+    cyclones: () =>
+      finder.activeCyclones().filter((cyclone) => {
+        const centre = cyclone.centreAt(clock.nowMs());
+        return centre ? isInRange(centre) : frames.list(closeUpLayerId(cyclone.id)).length > 0;
       }),
     catchUp,
     start: () => {

@@ -6,7 +6,7 @@ import { townsCoveredBy } from './coverage';
 import { readCityOutlook } from './read';
 
 const nowMs = Date.parse('2026-12-30T09:00+08:00');
-const PAGE = cityOutlookPage({ startMs: nowMs, storms: [] }, nowMs);
+const PAGE = cityOutlookPage({ startMs: nowMs, cyclones: [] }, nowMs);
 const read = (page: string) => readCityOutlook(Buffer.from(page));
 
 it('reads each day once, across the new year', () => {

@@ -2,7 +2,7 @@ import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { DAY_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 
-import type { StormLedger } from '../../products/cyclones/ledger';
+import type { CycloneLedger } from '../../products/cyclones/ledger';
 import type { Services } from '../../services';
 import type { Source } from '../source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from './bulletin';
@@ -13,7 +13,7 @@ const PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
 const OLDEST_ADVISORY_MS = 2 * DAY_MS;
 
 /** Storms that are still outside the PAR. */
-export const advisorySource = ({ workers, clock }: Services, ledger: StormLedger): Source => {
+export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedger): Source => {
   const readPdf = createPdfReader(workers);
   return {
     id: CYCLONE_SOURCE.advisories,

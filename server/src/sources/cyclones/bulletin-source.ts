@@ -5,13 +5,13 @@ import { LRUCache } from 'lru-cache';
 
 import { causeOf } from '../../cause';
 import type { FeedClient } from '../../feeds/client';
-import type { StormLedger } from '../../products/cyclones/ledger';
+import type { CycloneLedger } from '../../products/cyclones/ledger';
 import { isSameIssue, NAME_HOLDS_MS } from '../../products/cyclones/storm';
 import type { Services } from '../../services';
 import type { Source } from '../source';
 import { type Bulletin, FILE_HOSTS, SITE, SITE_HOSTS } from './bulletin';
 import { createPdfReader } from './pdf-reader';
-import type { PageStorm } from './read-bulletin-page';
+import type { PageCyclone } from './read-bulletin-page';
 
 const PAGE_URL = `${SITE}/tropical-cyclone/severe-weather-bulletin`;
 const EARLIER_ISSUES_A_POLL = 3;
@@ -20,17 +20,17 @@ const RETRY_EARLIER_AFTER_MS = 6 * HOUR_MS;
 
 const fileNameOf = (url: string): string => url.slice(url.lastIndexOf('/') + 1);
 
-export const bulletinSource = ({ workers, clock }: Services, ledger: StormLedger): Source => {
+export const bulletinSource = ({ workers, clock }: Services, ledger: CycloneLedger): Source => {
   const readPdf = createPdfReader(workers);
   /** When each earlier issue was last asked for. Some are misfiled, and will never be read. */
   const askedMs = new LRUCache<string, number>({ max: 500 });
 
-  const readPage = async (feed: FeedClient): Promise<PageStorm[]> =>
+  const readPage = async (feed: FeedClient): Promise<PageCyclone[]> =>
     workers.run('cyclones', 'bulletinPage', await feed.get({ url: PAGE_URL }));
 
   const takePdf = async (
     feed: FeedClient,
-    { bulletin: shown }: PageStorm,
+    { bulletin: shown }: PageCyclone,
     url: string,
     once: boolean,
   ): Promise<Bulletin> => {
@@ -49,12 +49,15 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: StormLedger
   };
 
   /** The page links the newest issue twice, and either file can lag behind it. */
-  const takeNewest = async (feed: FeedClient, storm: PageStorm): Promise<string | undefined> => {
-    const { bulletin: shown, pdfUrl, archive } = storm;
+  const takeNewest = async (
+    feed: FeedClient,
+    cyclone: PageCyclone,
+  ): Promise<string | undefined> => {
+    const { bulletin: shown, pdfUrl, archive } = cyclone;
     let problem = `${shown.localName} has no PDF of bulletin ${shown.number} yet`;
     for (const url of new Set([pdfUrl ?? [], archive.at(-1)?.url ?? []].flat())) {
       try {
-        const bulletin = await takePdf(feed, storm, url, false);
+        const bulletin = await takePdf(feed, cyclone, url, false);
         if (bulletin.issuedMs >= shown.issuedMs || isSameIssue(bulletin, shown)) return undefined;
       } catch (error) {
         problem = causeOf(error);
@@ -63,14 +66,14 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: StormLedger
     return problem;
   };
 
-  const earlierIssues = (storms: PageStorm[]): { storm: PageStorm; url: string }[] =>
-    storms.flatMap((storm) => {
-      const read = ledger.numbersRead(storm.bulletin);
-      return storm.archive
+  const earlierIssues = (cyclones: PageCyclone[]): { cyclone: PageCyclone; url: string }[] =>
+    cyclones.flatMap((cyclone) => {
+      const read = ledger.numbersRead(cyclone.bulletin);
+      return cyclone.archive
         .slice(0, -1)
         .filter(({ number }) => !read.includes(number))
         .filter(({ url }) => (askedMs.get(url) ?? 0) < clock.nowMs() - RETRY_EARLIER_AFTER_MS)
-        .map(({ url }) => ({ storm, url }))
+        .map(({ url }) => ({ cyclone, url }))
         .reverse();
     });
 
@@ -81,27 +84,27 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: StormLedger
     everyMs: 10 * MINUTE_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
     poll: async (feed) => {
-      const storms = await readPage(feed);
-      const shown = storms.map(({ bulletin }) => bulletin);
+      const cyclones = await readPage(feed);
+      const shown = cyclones.map(({ bulletin }) => bulletin);
       ledger.recordListing('bulletin', 'page', shown);
 
-      const problems = await Promise.all(storms.map((storm) => takeNewest(feed, storm)));
+      const problems = await Promise.all(cyclones.map((cyclone) => takeNewest(feed, cyclone)));
       // While the file server is failing, history waits.
-      const wanted = problems.some(Boolean) ? [] : earlierIssues(storms);
-      for (const { storm, url } of wanted.slice(0, EARLIER_ISSUES_A_POLL)) {
+      const wanted = problems.some(Boolean) ? [] : earlierIssues(cyclones);
+      for (const { cyclone, url } of wanted.slice(0, EARLIER_ISSUES_A_POLL)) {
         askedMs.set(url, clock.nowMs());
-        await takePdf(feed, storm, url, true).catch((error) => problems.push(causeOf(error)));
+        await takePdf(feed, cyclone, url, true).catch((error) => problems.push(causeOf(error)));
       }
       return {
-        dataTimeMs: storms.length > 0 ? ledger.newestIssueMs('bulletin') : null,
+        dataTimeMs: cyclones.length > 0 ? ledger.newestIssueMs('bulletin') : null,
         problem: problems.find(Boolean),
         againInMs: wanted.length > EARLIER_ISSUES_A_POLL ? BACKFILL_GAP_MS : undefined,
       };
     },
     probe: async (feed) => {
-      const [storm] = await readPage(feed);
-      if (!storm) return { dataTimeMs: null };
-      return { dataTimeMs: storm.bulletin.issuedMs, problem: await takeNewest(feed, storm) };
+      const [cyclone] = await readPage(feed);
+      if (!cyclone) return { dataTimeMs: null };
+      return { dataTimeMs: cyclone.bulletin.issuedMs, problem: await takeNewest(feed, cyclone) };
     },
   };
 };

@@ -1,12 +1,12 @@
 import type { Category } from '@tfm/core/cyclones/category';
 import type { Position } from '@tfm/core/geo/position';
-import type { Typhoon } from '@tfm/core/schemas/typhoons';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 
-export type BulletinKind = Typhoon['bulletinKind'];
+export type BulletinKind = Cyclone['bulletinKind'];
 
 /** One issue of a bulletin or an advisory, as one document gives it. */
 export interface Bulletin extends Pick<
-  Typhoon,
+  Cyclone,
   | 'localName'
   | 'intlName'
   | 'category'
@@ -37,7 +37,7 @@ export interface TrackFix extends Position {
   category: Category | null;
 }
 
-export interface TrackedStorm extends Pick<Bulletin, 'localName' | 'intlName'> {
+export interface TrackedCyclone extends Pick<Bulletin, 'localName' | 'intlName'> {
   past: TrackFix[];
   forecast: TrackFix[];
 }

@@ -1,5 +1,5 @@
 import { CATEGORIES, isCategory } from '@tfm/core/cyclones/category';
-import type { ForecastRow } from '@tfm/core/schemas/typhoons';
+import type { ForecastRow } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
 import { degreesOf, plausible } from './facts';

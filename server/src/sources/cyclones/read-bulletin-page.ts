@@ -1,4 +1,4 @@
-import type { WindSignal } from '@tfm/core/schemas/typhoons';
+import type { WindSignal } from '@tfm/core/schemas/cyclones';
 import { squeeze } from '@tfm/core/text';
 import { DAY_MS, HOUR_MS } from '@tfm/core/time';
 import { type Cheerio, type CheerioAPI, loadBuffer } from 'cheerio';
@@ -18,7 +18,7 @@ import { centreTimeBefore, LEAD_START_MS, nextIssueAfter, readDateTimeMs } from 
 
 type Nodes = ReturnType<Cheerio<never>['children']>;
 
-export interface PageStorm {
+export interface PageCyclone {
   bulletin: Bulletin;
   /** The newest issue as a PDF. */
   pdfUrl: string | null;
@@ -26,7 +26,7 @@ export interface PageStorm {
   archive: { number: string; url: string }[];
 }
 
-const MAX_STORMS = 12;
+const MAX_CYCLONES = 12;
 
 const textOf = (nodes: Nodes): string => squeeze(nodes.text());
 const textsOf = ($: CheerioAPI, nodes: Nodes): string[] =>
@@ -101,7 +101,7 @@ const readForecast = (
   return { issuedMs, forecast: datedRows(issuedMs, rows) };
 };
 
-const readPane = ($: CheerioAPI, pane: Nodes, tab: Nodes): PageStorm => {
+const readPane = ($: CheerioAPI, pane: Nodes, tab: Nodes): PageCyclone => {
   const panel = (heading: RegExp): Nodes =>
     pane
       .find('.panel-heading')
@@ -161,7 +161,7 @@ const readPane = ($: CheerioAPI, pane: Nodes, tab: Nodes): PageStorm => {
 };
 
 /** The storms on the page. It is empty only where the page says, in words, that there is none. */
-export const readBulletinPage = (bytes: Uint8Array): PageStorm[] => {
+export const readBulletinPage = (bytes: Uint8Array): PageCyclone[] => {
   const $ = loadPage(bytes);
   const product = $('.tropical-cyclone-weather-bulletin-page');
   if (product.length === 0) throw new Error('not the tropical cyclone bulletin page');
@@ -176,7 +176,8 @@ export const readBulletinPage = (bytes: Uint8Array): PageStorm[] => {
   if (panes.length === 0) {
     throw new Error('the bulletin page neither shows a storm nor says that there is none');
   }
-  if (panes.length > MAX_STORMS) throw new Error(`the bulletin page has over ${MAX_STORMS} storms`);
+  if (panes.length > MAX_CYCLONES)
+    throw new Error(`the bulletin page has over ${MAX_CYCLONES} storms`);
   if (panes.length !== tabs.length) {
     throw new Error(`the bulletin page names ${tabs.length} storms but describes ${panes.length}`);
   }

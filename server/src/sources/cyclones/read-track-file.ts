@@ -2,7 +2,7 @@ import { isCategory } from '@tfm/core/cyclones/category';
 import { parsePhTime } from '@tfm/core/time';
 import { parse } from 'csv-parse/sync';
 
-import type { TrackedStorm } from './bulletin';
+import type { TrackedCyclone } from './bulletin';
 import { plausible } from './facts';
 
 const NAME_LINE = /^([^{}]*)\{([^{}]*)\}?$/;
@@ -12,7 +12,7 @@ const nameOf = (text: string): string | null =>
   text.replace(/["“”]/g, '').trim().toUpperCase() || null;
 
 /** `cyclone.dat`: a line `LOCAL{INTERNATIONAL}`, then a row a fix. A row with a radius is a forecast. */
-export const readTrackFile = (bytes: Uint8Array): TrackedStorm[] => {
+export const readTrackFile = (bytes: Uint8Array): TrackedCyclone[] => {
   const rows: string[][] = parse(Buffer.from(bytes), {
     bom: true,
     trim: true,
@@ -21,14 +21,14 @@ export const readTrackFile = (bytes: Uint8Array): TrackedStorm[] => {
     relax_column_count: true,
     record_delimiter: ['\r\n', '\n'],
   });
-  const storms: TrackedStorm[] = [];
-  let open: TrackedStorm | null = null;
+  const cyclones: TrackedCyclone[] = [];
+  let open: TrackedCyclone | null = null;
   for (const [first, date, clock, lat, lon, radiusKm] of rows) {
     const names = NAME_LINE.exec(first);
     if (names) {
       const [localName, intlName] = names.slice(1).map(nameOf);
       open = { localName, intlName, past: [], forecast: [] };
-      storms.push(open);
+      cyclones.push(open);
       continue;
     }
     // Rows under a damaged name line are not the previous storm's.
@@ -40,7 +40,7 @@ export const readTrackFile = (bytes: Uint8Array): TrackedStorm[] => {
     const fix = { ...position, timeMs, category: isCategory(first) ? first : null };
     open?.[Number(radiusKm) === 0 ? 'past' : 'forecast'].push(fix);
   }
-  const tracked = storms.filter(({ past }) => past.length > 0);
+  const tracked = cyclones.filter(({ past }) => past.length > 0);
   if (tracked.length === 0) throw new Error('not a cyclone track file: it holds no named track');
   return tracked;
 };

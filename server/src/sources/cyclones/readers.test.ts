@@ -1,4 +1,4 @@
-import { typhoonSchema } from '@tfm/core/schemas/typhoons';
+import { cycloneSchema } from '@tfm/core/schemas/cyclones';
 import {
   advisoryPage,
   bulletinPage,
@@ -17,7 +17,7 @@ import { describe, expect, it } from 'vitest';
 
 import { expectSurvivesMutations } from '../../../../tests/support/mutations';
 import { extractPdfText } from '../../formats/pdf/extract';
-import { toTyphoon } from '../../products/cyclones/typhoon';
+import { toCyclone } from '../../products/cyclones/typhoon';
 import { bulletinPdf, weatherAdvisoryPdf } from '../../workers/tasks/cyclones';
 import { readAdvisoryListing } from '../weather-advisories/read-listing';
 import type { Bulletin } from './bulletin';
@@ -26,16 +26,16 @@ import { readBulletinPage } from './read-bulletin-page';
 import { readBulletinPdf } from './read-bulletin-pdf';
 import { readTrackFile } from './read-track-file';
 
-const world = { startMs: Date.parse('2026-11-15T14:25:00+08:00'), storms: [LUZON_TYPHOON] };
+const world = { startMs: Date.parse('2026-11-15T14:25:00+08:00'), cyclones: [LUZON_TYPHOON] };
 const issues = issuesOf(world, LUZON_TYPHOON).filter(({ issuedMs }) => issuedMs < world.startMs);
 const bulletins = issues.filter(({ kind }) => kind === 'bulletin');
 const newest = bulletins.at(-1)!;
 const page = bulletinPage([bulletins]);
-const track = trackFile(world, [{ storm: LUZON_TYPHOON, issues }]);
+const track = trackFile(world, [{ cyclone: LUZON_TYPHOON, issues }]);
 
 const expectServable = (pdf: Bulletin) =>
   expect(
-    typhoonSchema.safeParse(toTyphoon({ id: 'id', issues: [{ pdf }], delistedMs: {} })).error,
+    cycloneSchema.safeParse(toCyclone({ id: 'id', issues: [{ pdf }], delistedMs: {} })).error,
   ).toBeUndefined();
 
 describe('the bulletin page', () => {

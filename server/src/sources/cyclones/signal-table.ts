@@ -1,4 +1,4 @@
-import type { WindSignal } from '@tfm/core/schemas/typhoons';
+import type { WindSignal } from '@tfm/core/schemas/cyclones';
 
 import { joinLines, linesOf, middleOf, type PdfLine, type PdfRun } from '../../formats/pdf/lines';
 import { isBlankArea } from './facts';

@@ -2,7 +2,7 @@ import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { MINUTE_MS } from '@tfm/core/time';
 
-import type { StormLedger } from '../../products/cyclones/ledger';
+import type { CycloneLedger } from '../../products/cyclones/ledger';
 import type { Source } from '../source';
 import { FILE_HOSTS, FILES } from './bulletin';
 import { readTrackFile } from './read-track-file';
@@ -11,7 +11,7 @@ import { readTrackFile } from './read-track-file';
 const MAX_BYTES = 64 * 2 ** 10;
 
 /** It adds to a storm's history, but never makes one active: the last storm stays in it for weeks. */
-export const trackSource = (ledger: StormLedger): Source => ({
+export const trackSource = (ledger: CycloneLedger): Source => ({
   id: CYCLONE_SOURCE.track,
   name: 'PAGASA cyclone track file',
   hosts: FILE_HOSTS,

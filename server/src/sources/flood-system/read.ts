@@ -1,4 +1,4 @@
-import { FORECAST_AREA, isWithin, type Position } from '@tfm/core/geo/position';
+import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
 import type { Thresholds } from '@tfm/core/schemas/sensors';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { squeeze } from '@tfm/core/text';
@@ -34,7 +34,7 @@ const levelOf = (value: unknown): number | null => possibleValue('streamLevelM',
 
 const positionOf = (row: JsonRow): Position | null => {
   const [lat, lon] = [decimalOf(row.lat), decimalOf(row.lon)];
-  return lat !== null && lon !== null && isWithin(FORECAST_AREA, { lat, lon })
+  return lat !== null && lon !== null && isWithin(FORECAST_BOUNDS, { lat, lon })
     ? { lat, lon }
     : null;
 };

@@ -1,6 +1,6 @@
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 
-export const SLOT_MS = 10 * MINUTE_MS;
+export const SCAN_EVERY_MS = 10 * MINUTE_MS;
 /** From the start of a slot until its segments are usually in the bucket. */
 const DELAY_MS = 12.5 * MINUTE_MS;
 /** Until this age a missing slot is probably only late. */
@@ -14,13 +14,18 @@ const isScanned = (slotMs: number): boolean =>
 /** The slots that should be published by now and are no older than `keptMs`, newest first. */
 export const dueSlots = (nowMs: number, keptMs: number): number[] => {
   const slots: number[] = [];
-  for (let ms = floorTo(nowMs - DELAY_MS, SLOT_MS); ms >= nowMs - keptMs; ms -= SLOT_MS) {
+  for (
+    let ms = floorTo(nowMs - DELAY_MS, SCAN_EVERY_MS);
+    ms >= nowMs - keptMs;
+    ms -= SCAN_EVERY_MS
+  ) {
     if (isScanned(ms)) slots.push(ms);
   }
   return slots;
 };
 
-export const untilNextSlotMs = (nowMs: number): number => SLOT_MS - ((nowMs - DELAY_MS) % SLOT_MS);
+export const untilNextSlotMs = (nowMs: number): number =>
+  SCAN_EVERY_MS - ((nowMs - DELAY_MS) % SCAN_EVERY_MS);
 
 /** When to look again for a slot that was not taken, and how often taking it has failed. */
 export interface Retry {

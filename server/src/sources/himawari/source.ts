@@ -10,7 +10,14 @@ import type { PollResult, Source } from '../source';
 import { createSlotFinder } from './buckets';
 import { hostOf, type Satellite, SATELLITES, segmentRequest, SEGMENTS } from './requests';
 import type { SegmentFile } from './segments';
-import { dueSlots, type Retry, retryFailed, retryMissing, SLOT_MS, untilNextSlotMs } from './slots';
+import {
+  dueSlots,
+  type Retry,
+  retryFailed,
+  retryMissing,
+  SCAN_EVERY_MS,
+  untilNextSlotMs,
+} from './slots';
 
 /** A poll ends at whichever comes first, so that a new slot never waits behind old ones. */
 const PER_POLL = { made: 3, failed: 2, asked: 24 };
@@ -139,7 +146,7 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     id: 'himawari',
     name: 'JMA Himawari infrared, through NOAA',
     hosts: SATELLITES.map(hostOf),
-    everyMs: SLOT_MS,
+    everyMs: SCAN_EVERY_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.satellite, since: 'data' },
     poll,
     probe,

@@ -1,4 +1,4 @@
-import { rainBetweenMm, summariseRain } from '@tfm/core/forecast/ensemble';
+import { rainBetweenMm, reduceMembers } from '@tfm/core/forecast/ensemble';
 import { HOUR_MS } from '@tfm/core/time';
 
 import { readGrib } from '../../formats/grib2/read';
@@ -68,7 +68,7 @@ export const reduceBlock = ({ runMs, hour, rainMm, cloudPct, air }: BlockFields)
     return {
       startMs: runMs + (hour + nth * SLOT_HOURS) * HOUR_MS,
       members,
-      rain: members > 0 ? summariseRain(amounts, MODEL_POINTS) : undefined,
+      rain: members > 0 ? reduceMembers(amounts, MODEL_POINTS) : undefined,
       cloudPct: cloud ?? undefined,
       air: air[nth],
     };

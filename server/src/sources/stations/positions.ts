@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { FORECAST_AREA, type Position } from '@tfm/core/geo/position';
+import { FORECAST_BOUNDS, type Position } from '@tfm/core/geo/position';
 import { squeeze } from '@tfm/core/text';
 import { type Info, parse } from 'csv-parse/sync';
 
@@ -18,8 +18,18 @@ const HEADINGS = {
 type Column = keyof typeof HEADINGS;
 
 const AXES = {
-  lat: { min: FORECAST_AREA.south, max: FORECAST_AREA.north, suffix: /\s*°?\s*N?$/i, like: 14.6 },
-  lon: { min: FORECAST_AREA.west, max: FORECAST_AREA.east, suffix: /\s*°?\s*E?$/i, like: 121.1 },
+  lat: {
+    min: FORECAST_BOUNDS.south,
+    max: FORECAST_BOUNDS.north,
+    suffix: /\s*°?\s*N?$/i,
+    like: 14.6,
+  },
+  lon: {
+    min: FORECAST_BOUNDS.west,
+    max: FORECAST_BOUNDS.east,
+    suffix: /\s*°?\s*E?$/i,
+    like: 121.1,
+  },
 };
 
 interface Line {

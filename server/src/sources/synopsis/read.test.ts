@@ -7,7 +7,7 @@ import { readIssueTime } from './issue-time';
 import { readSynopsis } from './read';
 
 const nowMs = Date.parse('2026-11-15T17:00+08:00');
-const PAGE = dailyForecastPage({ startMs: nowMs, storms: [LUZON_TYPHOON] }, nowMs);
+const PAGE = dailyForecastPage({ startMs: nowMs, cyclones: [LUZON_TYPHOON] }, nowMs);
 const read = (page: string) => readSynopsis(Buffer.from(page));
 
 it('finds the synopsis and the conditions by their headings, past a cyclone block', () => {

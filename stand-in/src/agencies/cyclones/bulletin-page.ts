@@ -57,11 +57,11 @@ export const pageAround = (content: string): string =>
   `<!DOCTYPE html><html><body><div class='row tropical-cyclone-weather-bulletin-page'>${content}</div></body></html>`;
 
 /** Each storm is given as its bulletins so far, oldest first. */
-export const bulletinPage = (storms: Issue[][]): string =>
+export const bulletinPage = (cyclones: Issue[][]): string =>
   pageAround(
-    storms.length === 0
+    cyclones.length === 0
       ? '<h3>No Active Tropical Cyclone within the Philippine Area of Responsibility</h3>'
-      : `${list(storms.map(tab))}<div class="tab-content">${storms.map(pane).join('')}</div>`,
+      : `${list(cyclones.map(tab))}<div class="tab-content">${cyclones.map(pane).join('')}</div>`,
   );
 
 /** Made up: there is no capture of this page while an advisory is in force. */

@@ -1,5 +1,5 @@
 import { type Agency, type FeedReply, html } from '../../agency';
-import type { Storm, World } from '../../world';
+import type { Cyclone, World } from '../../world';
 import { advisoryPage, archivedPdfUrl, bulletinPage, FILES, newestPdfUrl } from './bulletin-page';
 import { bulletinPdf } from './bulletin-pdf';
 import { type Issue, ISSUE_GAP_MS, issuesOf } from './issues';
@@ -18,7 +18,7 @@ const isBulletin = ({ kind }: Issue): boolean => kind === 'bulletin';
 const newest = (issues: Issue[]): Issue => issues[issues.length - 1];
 
 export const cycloneAgencies = (world: World): Agency[] => {
-  let timelines: { storm: Storm; issues: Issue[] }[] | undefined;
+  let timelines: { cyclone: Cyclone; issues: Issue[] }[] | undefined;
   const made = new Map<string, Promise<FeedReply>>();
   const makeOnce = (key: string, make: () => Promise<Uint8Array>): Promise<FeedReply> => {
     if (!made.has(key)) made.set(key, make().then(pdf));
@@ -29,9 +29,12 @@ export const cycloneAgencies = (world: World): Agency[] => {
 
   const agency: Agency = ({ url: { href }, nowMs }) => {
     if (!href.startsWith(`${SITE}/tropical-cyclone`) && !href.startsWith(FILES)) return undefined;
-    timelines ??= world.storms.map((storm) => ({ storm, issues: issuesOf(world, storm) }));
+    timelines ??= world.cyclones.map((cyclone) => ({ cyclone, issues: issuesOf(world, cyclone) }));
     const begun = timelines
-      .map(({ storm, issues }) => ({ storm, issues: issues.filter((i) => i.issuedMs <= nowMs) }))
+      .map(({ cyclone, issues }) => ({
+        cyclone,
+        issues: issues.filter((i) => i.issuedMs <= nowMs),
+      }))
       .filter(({ issues }) => issues.length > 0);
     const current = begun
       .map(({ issues }) => issues)

@@ -4,7 +4,7 @@ import { bearingDeg, distanceKm, type Position } from '@tfm/core/geo/position';
 import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { roundTo } from '@tfm/core/units';
 
-import { type Storm, stormAt, type World } from '../../world';
+import { type Cyclone, cycloneAt, type World } from '../../world';
 import { compassWords, describePlace, type Signal, signalsFor } from './places';
 
 export const ISSUE_GAP_MS = 6 * HOUR_MS;
@@ -39,8 +39,8 @@ export interface Issue {
 
 const toFive = (value: number): number => Math.round(value / 5) * 5;
 
-export const fixAt = (world: World, storm: Storm, timeMs: number): Fix | null => {
-  const state = stormAt(world, storm, timeMs);
+export const fixAt = (world: World, cyclone: Cyclone, timeMs: number): Fix | null => {
+  const state = cycloneAt(world, cyclone, timeMs);
   if (!state) return null;
   const position = { lat: roundTo(state.lat, 1), lon: roundTo(state.lon, 1) };
   const windKph = toFive(state.windKph);
@@ -57,33 +57,33 @@ const movementOf = (centre: Fix, later: Fix | undefined): string => {
 };
 
 /** Advisories until the storm enters the PAR, then bulletins until it leaves or dies. */
-export const issuesOf = (world: World, storm: Storm): Issue[] => {
-  const bornMs = world.startMs + storm.path[0].hour * HOUR_MS;
+export const issuesOf = (world: World, cyclone: Cyclone): Issue[] => {
+  const bornMs = world.startMs + cyclone.path[0].hour * HOUR_MS;
   const issues: Issue[] = [];
   const counts = { bulletin: 0, advisory: 0 };
   let issuedMs = floorTo(bornMs - ISSUE_OFFSET_MS + HOUR_MS, ISSUE_GAP_MS) + ISSUE_OFFSET_MS;
   while (!issues.at(-1)?.final) {
     issuedMs += ISSUE_GAP_MS;
-    const centre = fixAt(world, storm, issuedMs - HOUR_MS);
+    const centre = fixAt(world, cyclone, issuedMs - HOUR_MS);
     if (!centre) break;
-    const inside = storm.localName !== null && isInsidePar(centre);
+    const inside = cyclone.localName !== null && isInsidePar(centre);
     const kind = inside || counts.bulletin > 0 ? 'bulletin' : 'advisory';
     const final =
-      (kind === 'bulletin' && !inside) || !stormAt(world, storm, centre.timeMs + ISSUE_GAP_MS);
+      (kind === 'bulletin' && !inside) || !cycloneAt(world, cyclone, centre.timeMs + ISSUE_GAP_MS);
     const forecast = LEADS_H.flatMap((leadH) => {
-      const fix = fixAt(world, storm, issuedMs + (leadH - 3) * HOUR_MS);
+      const fix = fixAt(world, cyclone, issuedMs + (leadH - 3) * HOUR_MS);
       return fix ? [{ ...fix, leadH }] : [];
     });
     const ahead = SIGNAL_HOURS.flatMap(
-      (hour) => stormAt(world, storm, issuedMs + hour * HOUR_MS) ?? [],
+      (hour) => cycloneAt(world, cyclone, issuedMs + hour * HOUR_MS) ?? [],
     );
     counts[kind] += 1;
     issues.push({
       kind,
       number: `${counts[kind]}${final ? 'F' : ''}`,
       final,
-      localName: kind === 'bulletin' ? storm.localName : null,
-      intlName: storm.intlName,
+      localName: kind === 'bulletin' ? cyclone.localName : null,
+      intlName: cyclone.intlName,
       issuedMs,
       centre,
       gustKph: toFive(centre.windKph * 1.23),

@@ -2,7 +2,7 @@ import { distanceKm, type Position } from '@tfm/core/geo/position';
 import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { type Agency, html } from '../../agency';
-import { rainFieldAt, stormAt, type World } from '../../world';
+import { rainFieldAt, cycloneAt, type World } from '../../world';
 
 const PLACES: [name: string, lat: number, lon: number, highC: number][] = [
   ['Bacolod City', 10.67, 122.95, 32],
@@ -72,18 +72,23 @@ export const cityOutlookPage = (world: World, nowMs: number): string => {
 export const dailyForecastPage = (world: World, nowMs: number): string => {
   // 4 AM and 4 PM.
   const issuedMs = floorTo(nowMs - 8 * HOUR_MS, 12 * HOUR_MS) + 8 * HOUR_MS;
-  const storms = world.storms.flatMap((storm) => {
-    const state = stormAt(world, storm, issuedMs);
+  const cyclones = world.cyclones.flatMap((cyclone) => {
+    const state = cycloneAt(world, cyclone, issuedMs);
     const kind = state && state.windKph >= 118 ? 'Typhoon' : 'Tropical Storm';
     return state
-      ? [{ ...state, title: `${kind} ${(storm.localName ?? storm.intlName ?? '').toUpperCase()}` }]
+      ? [
+          {
+            ...state,
+            title: `${kind} ${(cyclone.localName ?? cyclone.intlName ?? '').toUpperCase()}`,
+          },
+        ]
       : [];
   });
-  const sentences = storms.map(
+  const sentences = cyclones.map(
     ({ title, lat, lon, windKph }) =>
       `The center of ${title} was estimated at ${lat.toFixed(1)}°N, ${lon.toFixed(1)}°E, with maximum sustained winds of ${5 * Math.round(windKph / 5)} km/h.`,
   );
-  const near = storms.find((storm) => distanceKm(storm, { lat: 15, lon: 122 }) < 800);
+  const near = cyclones.find((cyclone) => distanceKm(cyclone, { lat: 15, lon: 122 }) < 800);
   const rows = [
     ...(near
       ? [
@@ -110,11 +115,11 @@ export const dailyForecastPage = (world: World, nowMs: number): string => {
   ];
   const row = (cells: string[], tag = 'td'): string =>
     `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join('')}</tr>`;
-  const stormBlock = `<h3>Tropical Cyclone</h3><table>${storms.map(({ title }) => row([title, '-', '-', '-'])).join('')}</table>`;
+  const cycloneBlock = `<h3>Tropical Cyclone</h3><table>${cyclones.map(({ title }) => row([title, '-', '-', '-'])).join('')}</table>`;
   return page(`<div class="issue"><b>Issued at: ${phTime(issuedMs).format('h:mm A, DD MMMM YYYY')}</b></div>
     <div class="panel"><div class="panel-heading">Synopsis</div>
     <div class="panel-body"><p>${[...sentences, 'Easterlies affecting the rest of the country.'].join('</p><p>')}</p></div></div>
-    ${storms.length > 0 ? stormBlock : ''}
+    ${cyclones.length > 0 ? cycloneBlock : ''}
     <h3>Forecast Weather Conditions</h3>
     <table>${row(['Place', 'Weather Condition', 'Caused By', 'Impacts'], 'th')}${rows.map((cells) => row(cells)).join('')}</table>`);
 };

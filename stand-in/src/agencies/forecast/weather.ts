@@ -1,7 +1,7 @@
 import { KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-import { rainFieldAt, stormsAt, type World } from '../../world';
+import { rainFieldAt, cyclonesAt, type World } from '../../world';
 import type { GribGrid } from './grib-writer';
 
 /** NOAA's grids are global. A regional one keeps a whole run to a few seconds. */
@@ -74,7 +74,7 @@ const remembered = <Value>(make: (timeMs: number) => Value): ((timeMs: number) =
 };
 
 const airOf = (world: World, timeMs: number, rainMm: Float32Array): Air => {
-  const storms = stormsAt(world, timeMs);
+  const cyclones = cyclonesAt(world, timeMs);
   const hours = timeMs / HOUR_MS;
   // Warmest at 2 PM Philippine time.
   const sun = Math.cos(((hours - 6) * Math.PI) / 12);
@@ -83,13 +83,17 @@ const airOf = (world: World, timeMs: number, rainMm: Float32Array): Air => {
     let pa = 100_900 + 28 * (lat - 8) + 90 * Math.sin(lon / 4 + hours / 30);
     eastMps[point] = -3 - Math.sin(lat / 3 + hours / 17) - sun * LAND[point];
     northMps[point] = -1.5 + 1.5 * Math.sin(lon / 3 - hours / 23);
-    for (const storm of storms) {
-      const [north, east] = [(lat - storm.lat) * KM_PER_DEGREE, (lon - storm.lon) * KM_PER_DEGREE];
+    for (const cyclone of cyclones) {
+      const [north, east] = [
+        (lat - cyclone.lat) * KM_PER_DEGREE,
+        (lon - cyclone.lon) * KM_PER_DEGREE,
+      ];
       const km = Math.sqrt(north * north + east * east) + 1;
-      const mps = (storm.windKph / 4.6) * Math.min(km / 60, (60 / km) ** 0.6) * Math.exp(-km / 900);
+      const mps =
+        (cyclone.windKph / 4.6) * Math.min(km / 60, (60 / km) ** 0.6) * Math.exp(-km / 900);
       eastMps[point] -= (mps * north) / km;
       northMps[point] += (mps * east) / km;
-      pa -= (storm.windKph ** 2 / 6) * Math.exp(-km / 170);
+      pa -= (cyclone.windKph ** 2 / 6) * Math.exp(-km / 170);
     }
     return pa;
   });

@@ -9,7 +9,7 @@ const DELAY_MS = 12 * MINUTE_MS;
 const HOUSEKEEPING = ['0240', '1440'];
 const ALL_SEGMENTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
-export const SLOT_MS = 10 * MINUTE_MS;
+export const SCAN_EVERY_MS = 10 * MINUTE_MS;
 
 export const isScanned = (slotMs: number): boolean =>
   !HOUSEKEEPING.includes(moment.utc(slotMs).format('HHmm'));

@@ -1,12 +1,12 @@
 import { KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-import { stormsAt, type StormState, type World } from '../../world';
+import { cyclonesAt, type CycloneState, type World } from '../../world';
 import { noiseAt } from './noise';
 
 const SEA_KELVIN = 297;
 const TROPOPAUSE_KELVIN = 190;
-const STORM_REACH_KM = 900;
+const CYCLONE_REACH_KM = 900;
 /** Radians by which a band winds in for each factor of e in distance. */
 const WINDING = 2.1;
 const TURN_PER_HOUR = 0.22;
@@ -27,9 +27,14 @@ const scatteredHeight = (lat: number, lon: number, hours: number): number => {
   return deep + 0.2 * ramp(cells + 0.6 * region, 0, 1.1) * (1 - deep);
 };
 
-const stormHeight = (storm: StormState, eastKm: number, northKm: number, hours: number): number => {
+const cycloneHeight = (
+  cyclone: CycloneState,
+  eastKm: number,
+  northKm: number,
+  hours: number,
+): number => {
   const km = Math.sqrt(eastKm * eastKm + northKm * northKm) + 1;
-  const strength = ramp(storm.windKph, 20, 190);
+  const strength = ramp(cyclone.windKph, 20, 190);
   const size = km / (0.7 + 0.3 * strength);
   const bearing = Math.atan2(northKm, eastKm) - hours * TURN_PER_HOUR;
   const spiral = bearing + WINDING * Math.log(km / 100);
@@ -42,8 +47,8 @@ const stormHeight = (storm: StormState, eastKm: number, northKm: number, hours: 
   const bands = ramp(arms + 0.3 * streaks + 0.17 * cells - size / 1350, -0.2, 0.85) * 0.88;
   const tops = Math.max(core * 0.96, bands) + 0.06 * Math.min(core, bands);
   const textured = tops * (1 + 0.035 * streaks + 0.04 * cells) * (0.84 + 0.12 * strength);
-  const eye = ramp(storm.windKph, 105, 160) * ramp(km, 36, 8);
-  return textured * (1 - 0.9 * eye) * ramp(km, STORM_REACH_KM, 0.7 * STORM_REACH_KM);
+  const eye = ramp(cyclone.windKph, 105, 160) * ramp(km, 36, 8);
+  return textured * (1 - 0.9 * eye) * ramp(km, CYCLONE_REACH_KM, 0.7 * CYCLONE_REACH_KM);
 };
 
 /** Cloud-top temperature in kelvin at a time, as a function of place. */
@@ -52,19 +57,19 @@ export const cloudFieldAt = (
   timeMs: number,
 ): ((lat: number, lon: number) => number) => {
   const hours = (timeMs - world.startMs) / HOUR_MS;
-  const storms = stormsAt(world, timeMs).map((storm) => ({
-    ...storm,
-    kmPerLon: KM_PER_DEGREE * Math.cos((storm.lat * Math.PI) / 180),
+  const cyclones = cyclonesAt(world, timeMs).map((cyclone) => ({
+    ...cyclone,
+    kmPerLon: KM_PER_DEGREE * Math.cos((cyclone.lat * Math.PI) / 180),
   }));
   return (lat, lon) => {
     let height = scatteredHeight(lat, lon, hours);
-    for (const storm of storms) {
-      const eastKm = (lon - storm.lon) * storm.kmPerLon;
-      const northKm = (lat - storm.lat) * KM_PER_DEGREE;
-      const reach = (eastKm * eastKm + northKm * northKm) / STORM_REACH_KM ** 2;
+    for (const cyclone of cyclones) {
+      const eastKm = (lon - cyclone.lon) * cyclone.kmPerLon;
+      const northKm = (lat - cyclone.lat) * KM_PER_DEGREE;
+      const reach = (eastKm * eastKm + northKm * northKm) / CYCLONE_REACH_KM ** 2;
       if (reach > 1) continue;
       // Air sinks round a storm and clears other cloud away.
-      height = Math.max(height * ramp(reach, 0, 1), stormHeight(storm, eastKm, northKm, hours));
+      height = Math.max(height * ramp(reach, 0, 1), cycloneHeight(cyclone, eastKm, northKm, hours));
     }
     return SEA_KELVIN - (SEA_KELVIN - TROPOPAUSE_KELVIN) * height;
   };

@@ -2,7 +2,7 @@ import { KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { type Agency, html } from '../../agency';
-import { stormsAt, type World } from '../../world';
+import { cyclonesAt, type World } from '../../world';
 import { rainMmAt, STEP_MS } from './rain';
 import { STATION_SITES } from './station-sites';
 
@@ -35,25 +35,25 @@ const cellsOf = (world: World, index: number, nowMs: number): string[] => {
   const warmth = Math.cos(((timeMs / HOUR_MS - 6) * Math.PI) / 12);
   const wetness = Math.min(1, rainMm / 3);
 
-  const [storm] = stormsAt(world, timeMs)
+  const [cyclone] = cyclonesAt(world, timeMs)
     .map((each) => ({ ...each, km: Math.hypot(lat - each.lat, lon - each.lon) * KM_PER_DEGREE }))
     .sort((a, b) => a.km - b.km);
-  const stormKph = storm ? storm.windKph * Math.exp(-storm.km / 250) : 0;
+  const cycloneKph = cyclone ? cyclone.windKph * Math.exp(-cyclone.km / 250) : 0;
   // Winds turn anticlockwise round a storm; with none, the northeast monsoon blows.
-  const fromTurns = storm
-    ? Math.atan2(lon - storm.lon, lat - storm.lat) / (2 * Math.PI) + 1.25
+  const fromTurns = cyclone
+    ? Math.atan2(lon - cyclone.lon, lat - cyclone.lat) / (2 * Math.PI) + 1.25
     : 0.125;
 
   const tempC = 27.5 + 3.5 * warmth * (1 - wetness) - 2 * wetness - heightM / 170;
   const humidityPct = 80 - 12 * warmth * (1 - wetness) + 17 * wetness;
-  const pressureHpa = 1010 - heightM / 9 - stormKph / 3;
+  const pressureHpa = 1010 - heightM / 9 - cycloneKph / 3;
   const blind = NO_THERMOMETER.includes(town);
   return [
     String(9001 + index),
     name,
     `${blind ? '--' : Math.round(tempC)} °C`,
     `${blind ? '--' : Math.round(humidityPct)} %`,
-    `${(3.6 * Math.round(1 + stormKph / 3.6)).toFixed(1)} km/hr`,
+    `${(3.6 * Math.round(1 + cycloneKph / 3.6)).toFixed(1)} km/hr`,
     WIND_POINTS[Math.round(fromTurns * 16) % 16],
     `${Math.round(rainMm)} mm/hr`,
     BROKEN_BAROMETER.includes(town) ? '503.2' : pressureHpa.toFixed(1),

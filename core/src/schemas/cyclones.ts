@@ -39,7 +39,7 @@ export const windSignalSchema = z.object({
 });
 export type WindSignal = z.infer<typeof windSignalSchema>;
 
-export const typhoonSchema = z.object({
+export const cycloneSchema = z.object({
   id: z.string().describe('Stays the same when the storm is named'),
   localName: z.string().nullable(),
   intlName: z.string().nullable(),
@@ -67,4 +67,4 @@ export const typhoonSchema = z.object({
     .describe('Highest first. Empty where none is in force, null where they could not be read'),
   newsId: z.string().describe("The bulletin's text in /news"),
 });
-export type Typhoon = z.infer<typeof typhoonSchema>;
+export type Cyclone = z.infer<typeof cycloneSchema>;
