@@ -7,19 +7,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/assets/theme';
-import { useRainAlerts } from '@/components/alerts/use-rain-alerts';
 import { SnackHost } from '@/components/common/Snack';
+import { useRainAlerts } from '@/hooks/alerts/use-rain-alerts';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { loadFirstForecasts } from '@/network/forecast';
 import { queryClient } from '@/network/query-client';
+import { useCyclonePrefetch } from '@/network/use-cyclone-prefetch';
 import { useRefreshSchedule } from '@/network/use-refresh-schedule';
-import { useStormPrefetch } from '@/network/use-storm-prefetch';
 import { loadRecords } from '@/store/record';
 
 const Running = (): ReactElement => {
   const { dark } = useTheme();
   useRefreshSchedule();
-  useStormPrefetch();
+  useCyclonePrefetch();
   useRainAlerts();
   return (
     <>

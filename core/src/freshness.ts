@@ -25,11 +25,15 @@ export interface Dating {
   staleAfterMs: number | null;
 }
 
+/** The time that a copy is shown as of: its data's own, or failing that, its fetch. */
+export const dataTimeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number =>
+  dataTimeMs ?? fetchedAtMs;
+
 export type Freshness =
   { state: 'fresh' | 'stale'; ageMs: number } | { state: 'age-unknown'; ageMs: null };
 
 export const judgeFreshness = (dating: Dating, nowMs: number, refreshMin: number): Freshness => {
-  const dataTimeMs = dating.dataTimeMs ?? dating.fetchedAtMs;
+  const dataTimeMs = dataTimeOf(dating);
   if (Math.max(dataTimeMs, dating.fetchedAtMs) > nowMs + CLOCK_SLACK_MS) {
     return { state: 'age-unknown', ageMs: null };
   }

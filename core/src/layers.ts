@@ -24,7 +24,7 @@ export const VECTOR_LAYER = {
 export const SATELLITE_OPAQUE = 'satellite-opaque';
 export const SATELLITE_TRANSPARENT = 'satellite-transparent';
 
-export const closeUpLayerId = (typhoonId: string): string => `close-up-${typhoonId}`;
+export const closeUpLayerId = (cycloneId: string): string => `close-up-${cycloneId}`;
 
 /** The choices of time between the frames of a loop. */
 export const FRAME_STEPS_MIN = [10, 30, 60] as const;

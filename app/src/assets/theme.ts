@@ -82,5 +82,6 @@ export const useTheme = (): Theme => THEMES[useSetting('theme')];
 export const MARGIN = { page: 16, map: 12 } as const;
 export const RADIUS = { control: 8, card: 10, pill: 20 } as const;
 export const TOUCH_TARGET = 44;
+export const PRESSED_OPACITY = 0.6;
 export const TWO_COLUMNS_ABOVE = 500;
 export const FLOATING_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.25)';

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ScreenBoundary } from '@/components/common/ScreenBoundary';
 import { AboutScreen } from '@/screens/AboutScreen';
+import { CycloneScreen } from '@/screens/CycloneScreen';
 import { ForecastScreen } from '@/screens/ForecastScreen';
 import { HazardsScreen } from '@/screens/HazardsScreen';
 import { MapScreen } from '@/screens/MapScreen';
@@ -15,7 +16,6 @@ import { SavedPlacesScreen } from '@/screens/SavedPlacesScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SensorScreen } from '@/screens/SensorScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
-import { TyphoonScreen } from '@/screens/TyphoonScreen';
 
 import { type ScreenProps, type StackParams, type Tab, TABS } from './routes';
 
@@ -27,7 +27,7 @@ const SCREENS: { [Name in keyof StackParams]: ComponentType<ScreenProps<Name>> }
   Hazards: HazardsScreen,
   Menu: MenuScreen,
   Search: SearchScreen,
-  Typhoon: TyphoonScreen,
+  Cyclone: CycloneScreen,
   Sensor: SensorScreen,
   News: NewsScreen,
   NewsItem: NewsItemScreen,

@@ -4,7 +4,7 @@ import { type TabParams, TABS } from './routes';
 
 const DETAIL_PATHS = {
   Search: 'search',
-  Typhoon: 'typhoon/:id?',
+  Cyclone: 'typhoon/:id?',
   Sensor: 'sensor/:id',
   News: 'news',
   NewsItem: 'news/:id',

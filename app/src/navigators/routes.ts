@@ -10,8 +10,8 @@ export type StackParams = {
   Hazards: undefined;
   Menu: undefined;
   Search: undefined;
-  /** With no id, the first active storm. */
-  Typhoon: { id: string } | undefined;
+  /** With no id, the first active cyclone. */
+  Cyclone: { id: string } | undefined;
   Sensor: { id: string };
   News: undefined;
   NewsItem: { id: string };

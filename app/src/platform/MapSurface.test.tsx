@@ -20,7 +20,7 @@ const BASE = {
   focus: { north: 25, south: 5, east: 135, west: 115 },
   padding: { top: 0, right: 0, bottom: 0, left: 0 },
   picture: picture('first'),
-  areas: [],
+  polygons: [],
   lines: [],
   markers: [],
   onPictureShown: jest.fn(),
@@ -82,7 +82,7 @@ test('shapes keep their colour, dashes and taps', () => {
   show({
     picture: null,
     lines: [{ id: 'l', points: track, color: '#FF0000', width: 3, dashed: true, onPress }],
-    areas: [{ id: 'a', points: track, color: '#00FF00', fillOpacity: 0.4, onPress }],
+    polygons: [{ id: 'a', points: track, color: '#00FF00', fillOpacity: 0.4, onPress }],
     markers: [{ id: 'm', ...track[0], form: 'dot', color: '#FFB700', label: 'Gauge', onPress }],
   });
   const line = screen.getAllByTestId('native-polyline').at(-1).props;

@@ -3,7 +3,7 @@ import type { Padding } from '@tfm/core/map/camera';
 import type { DatedFrame } from '@tfm/core/map/loop';
 import type { Ref } from 'react';
 
-import type { MapArea, MapLine, MapMarker, MapViewport } from '@/components/map/shapes';
+import type { MapPolygon, MapLine, MapMarker, MapViewport } from './map/shapes';
 
 /** A frame and where on the device its file is. */
 export interface MapPicture extends DatedFrame {
@@ -21,7 +21,7 @@ export interface MapSurfaceProps {
   ref?: Ref<MapHandle>;
   /** Names the map for screen readers. */
   label: string;
-  /** The area to frame. A new object is a new request. */
+  /** The bounds to frame. A new object is a new request. */
   focus: Bounds;
   padding: Padding;
   /** It takes no gestures, and jumps to each focus. */
@@ -29,7 +29,7 @@ export interface MapSurfaceProps {
   picture: MapPicture | null;
   /** The first picture is still downloading, and should have the connection to itself. */
   awaitingPicture: boolean;
-  areas: MapArea[];
+  polygons: MapPolygon[];
   lines: MapLine[];
   markers: MapMarker[];
   /** The last picture stays until the next can be drawn. This says which is on screen. */

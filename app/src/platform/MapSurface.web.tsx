@@ -1,10 +1,10 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
-import type { MapMarker } from '@/components/map/shapes';
 import { useIsOffline } from '@/network/request';
 
 import type { BrowserMap } from './map/BrowserMap.web';
 import { FlatMap } from './map/FlatMap';
+import type { MapMarker } from './map/shapes';
 import type { MapSurfaceProps } from './MapSurface.types';
 
 const LONGEST_WAIT_FOR_PICTURE_MS = 10_000;

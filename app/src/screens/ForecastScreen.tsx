@@ -6,7 +6,7 @@ import { Page } from '@/components/common/Page';
 import { Strip } from '@/components/common/Strip';
 import { ChoosePlace } from '@/components/forecast/ChoosePlace';
 import { PlaceForecast } from '@/components/forecast/PlaceForecast';
-import { useChosenPlace } from '@/components/forecast/use-chosen-place';
+import { useChosenPlace } from '@/hooks/forecast/use-chosen-place';
 import type { ScreenProps } from '@/navigators/routes';
 import { useForecast } from '@/network/forecast';
 

@@ -7,15 +7,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
 import { usePullToRefresh } from '@/components/common/PageScroll';
+import { CycloneCards } from '@/components/cyclones/CycloneCards';
 import { HazardRow } from '@/components/hazards/HazardRow';
 import { HazardSummary } from '@/components/hazards/HazardSummary';
-import { useHazardStanding } from '@/components/hazards/use-hazard-standing';
-import { useHazardSubject } from '@/components/hazards/use-hazard-subject';
-import { useHazardWords } from '@/components/hazards/use-hazard-words';
 import { ShareButton } from '@/components/share/ShareButton';
-import { StormCards } from '@/components/typhoon/StormCards';
-import { refreshShown } from '@/network/query-client';
+import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
+import { useHazardSubject } from '@/hooks/hazards/use-hazard-subject';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 import { useHazardAreas } from '@/network/hazards';
+import { refreshShown } from '@/network/query-client';
 
 export const HazardsScreen = (): ReactElement => {
   const { t } = useTranslation(['common', 'hazards']);
@@ -46,7 +46,7 @@ export const HazardsScreen = (): ReactElement => {
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <>
-              <StormCards />
+              <CycloneCards />
               <HazardSummary resource={resource} standing={standing} />
             </>
           }

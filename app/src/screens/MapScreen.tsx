@@ -6,19 +6,19 @@ import { StyleSheet, View } from 'react-native';
 import { useMapColors } from '@/assets/map-theme';
 import { MARGIN } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
+import { CycloneStrip } from '@/components/cyclones/CycloneStrip';
 import { HomeSummary } from '@/components/forecast/HomeSummary';
 import { Floating, MAP_TEXT_SCALE } from '@/components/map/Floating';
 import { MAP_GAP, MapButtons } from '@/components/map/MapButtons';
 import { MapInfo } from '@/components/map/MapInfo';
 import { MapLabels } from '@/components/map/MapLabels';
 import { PlayerBar } from '@/components/map/PlayerBar';
-import type { MapViewport } from '@/components/map/shapes';
-import { useFocus } from '@/components/map/use-focus';
-import { useMapContent } from '@/components/map/use-map-content';
 import { ShareButton } from '@/components/share/ShareButton';
-import type { MapSnapshot } from '@/components/share/subject';
-import { StormStrip } from '@/components/typhoon/StormStrip';
+import { useFocus } from '@/hooks/map/use-focus';
+import { useMapContent } from '@/hooks/map/use-map-content';
+import type { MapSnapshot } from '@/hooks/share/subject';
 import { device } from '@/platform/device';
+import type { MapViewport } from '@/platform/map/shapes';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
@@ -50,7 +50,7 @@ export const MapScreen = (): ReactElement => {
 
   return (
     <Page fullWidth dating={dating}>
-      <StormStrip />
+      <CycloneStrip />
       <HomeSummary />
       <View
         style={styles.fill}
@@ -69,7 +69,7 @@ export const MapScreen = (): ReactElement => {
             padding={cramped ? CRAMPED_PADDING : PADDING}
             picture={player.picture}
             awaitingPicture={player.awaitingPicture}
-            areas={shapes.areas}
+            polygons={shapes.polygons}
             lines={shapes.lines}
             markers={shapes.markers}
             onPictureShown={player.onPictureShown}

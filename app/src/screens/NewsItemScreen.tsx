@@ -18,7 +18,7 @@ export const NewsItemScreen = ({ route, navigation }: ScreenProps<'NewsItem'>): 
   const { id } = route.params;
   const item = data?.find((one) => one.id === id);
 
-  // A storm's newest bulletin can be known before the saved list has it.
+  // A cyclone's newest bulletin can be known before the saved list has it.
   const missing = data !== undefined && !item;
   const [soughtId, setSoughtId] = useState<string | null>(null);
   useEffect(() => {

@@ -13,9 +13,9 @@ import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
+import { TextField } from '@/components/common/TextField';
 import { CityRow, openCity } from '@/components/places/CityRow';
 import { SearchShortcuts } from '@/components/places/SearchShortcuts';
-import { TextField } from '@/components/places/TextField';
 import { useCityMatches } from '@/network/cities';
 
 const LONGEST_QUERY = 80;

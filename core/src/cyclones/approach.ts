@@ -11,7 +11,7 @@ export interface Approach {
   closest:
     | { kind: 'no-forecast' }
     | { kind: 'moving-away' }
-    /** `still-closing`: the forecast ends before the storm has passed. */
+    /** `still-closing`: the forecast ends before the cyclone has passed. */
     | { kind: 'passes' | 'still-closing'; timeMs: number; distanceKm: number };
 }
 
@@ -27,7 +27,7 @@ const nearestShare = (from: Position, to: Position, place: Position): number => 
   return lengthSquared === 0 ? 0 : Math.max(0, Math.min(1, along / lengthSquared));
 };
 
-/** How a storm stands to a place, and how near its centre comes on the forecast track from now. */
+/** How a cyclone stands to a place, and how near its centre comes on the forecast track from now. */
 export const approachTo = (
   track: readonly TrackPoint[],
   place: Position,

@@ -1,4 +1,4 @@
-/** Tropical categories from weakest to strongest, then the lows that a storm ends as. */
+/** Tropical categories from weakest to strongest, then the lows that a cyclone ends as. */
 export const TROPICAL_CATEGORIES = ['TD', 'TS', 'STS', 'TY', 'STY'] as const;
 export const CATEGORIES = [...TROPICAL_CATEGORIES, 'LPA', 'LOW', 'XT'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -49,6 +49,6 @@ export const CATEGORY_COLORS: Record<Category, string> = {
 export const isCategory = (text: string): text is Category =>
   (CATEGORIES as readonly string[]).includes(text);
 
-/** Only for a storm whose category is not printed: a printed one does not always fit the scale. */
+/** Only for a cyclone whose category is not printed: a printed one does not always fit the scale. */
 export const categoryOfWind = (windKph: number): TropicalCategory =>
   TROPICAL_CATEGORIES.reduce((found, next) => (windKph >= CATEGORY_FROM_KPH[next] ? next : found));

@@ -131,7 +131,7 @@ describe('the state', () => {
     expect(cycloneDating(cyclone, list)).toEqual(list);
   });
 
-  it('counts a storm outside the PAR as a threat once it has raised a signal', () => {
+  it('counts a cyclone outside the PAR as a threat once it has raised a signal', () => {
     expect(isThreat(cyclone)).toBe(false);
     expect(isThreat({ ...cyclone, signals: [{ level: 1, areas: [] }] })).toBe(true);
   });
@@ -143,7 +143,7 @@ it('classes winds at the limits of the scale', () => {
   );
 });
 
-it('names a storm with two names, one or none', () => {
+it('names a cyclone with two names, one or none', () => {
   const both = { category: 'TY', localName: 'ISA', intlName: 'ONE-TWO' } as const;
   const cyclones = [
     both,

@@ -6,7 +6,7 @@ type Named = Pick<Cyclone, 'localName' | 'intlName'>;
 /** Bulletins print names in capitals: `FUNG-WONG` is written `Fung-wong` in running text. */
 export const properName = (name: string): string => name.charAt(0) + name.slice(1).toLowerCase();
 
-/** The name that people in the country use, or null for a storm that has none yet. */
+/** The name that people in the country use, or null for a cyclone that has none yet. */
 export const cycloneName = ({ localName, intlName }: Named): string | null => {
   const name = localName ?? intlName;
   return name === null ? null : properName(name);

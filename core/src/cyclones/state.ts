@@ -13,7 +13,7 @@ export const CYCLONE_CREDIT = 'DOST-PAGASA';
 
 export type CycloneState = 'active' | 'none' | 'unknown';
 
-/** An empty list is "none" only while the page that would list a storm is being read. */
+/** An empty list is "none" only while the page that would list a cyclone is being read. */
 export const cycloneState = (
   cyclones: readonly Cyclone[] | undefined,
   unreadSources: readonly string[],
@@ -36,7 +36,7 @@ export const overdueAtMs = (
 /** PAGASA often posts a bulletin a little before the hour that it prints. */
 const POSTED_EARLY_MS = HOUR_MS;
 
-/** The list's dating, narrowed to one storm's own bulletin. */
+/** The list's dating, narrowed to one cyclone's own bulletin. */
 export const cycloneDating = (cyclone: Cyclone, list: Dating): Dating => {
   const issuedMs = Date.parse(cyclone.issuedAt);
   const early = issuedMs > list.fetchedAtMs && issuedMs - list.fetchedAtMs <= POSTED_EARLY_MS;
@@ -51,7 +51,7 @@ export const cycloneDating = (cyclone: Cyclone, list: Dating): Dating => {
 export const highestSignal = ({ signals }: Pick<Cyclone, 'signals'>): number =>
   Math.max(0, ...(signals ?? []).map(({ level }) => level));
 
-/** Storms inside the PAR, and those outside that have raised a signal. */
+/** Cyclones inside the PAR, and those outside that have raised a signal. */
 export const isThreat = (cyclone: Cyclone): boolean =>
   cyclone.insidePar || highestSignal(cyclone) > 0;
 

@@ -3,7 +3,7 @@ import type { ForecastRow, TrackPoint, Cyclone } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
 import type { Category } from './category';
 
-/** A storm stays near its first and last points for a while. Beyond that, nothing is claimed. */
+/** A cyclone stays near its first and last points for a while. Beyond that, nothing is claimed. */
 const HELD_BEFORE_MS = 3 * HOUR_MS;
 const HELD_AFTER_MS = 12 * HOUR_MS;
 
@@ -71,7 +71,7 @@ export const forecastLeads = ({
 const CLOUD_RADIUS_KM = 450;
 const FRAMED_LEAD_MS = 48 * HOUR_MS;
 
-/** A view of the storms' cloud and of where they go in the next two days. */
+/** A view of the cyclones' cloud and of where they go in the next two days. */
 export const cycloneBounds = (cyclones: readonly Cyclone[], nowMs: number): Bounds | null => {
   const corners = cyclones.flatMap(({ track }): Position[] => {
     const centre = centreAt(track, nowMs) ?? latestFix(track);

@@ -46,5 +46,5 @@ export const boundsAround = ({ lat, lon }: Position, radiusKm: number): Bounds =
   return { north: lat + latSpan, south: lat - latSpan, east: lon + lonSpan, west: lon - lonSpan };
 };
 
-/** The area for which forecasts are served. */
+/** The bounds within which forecasts are served. */
 export const FORECAST_BOUNDS: Bounds = { north: 22, south: 4, east: 128, west: 114 };

@@ -15,14 +15,14 @@ const levelOfSignal = (signal: number): HazardLevel =>
 /** The one thing that the Hazards tab's badge says; null if all is known to be clear. */
 export const worstInForce = (
   areas: HazardStanding,
-  cyclones: { storms: readonly Cyclone[]; isUnknown: boolean },
+  cyclones: { cyclones: readonly Cyclone[]; isUnknown: boolean },
 ): WorstInForce | null => {
   const level = worstLevel(areas.inForce);
-  const signal = Math.max(0, ...cyclones.storms.map(highestSignal));
+  const signal = Math.max(0, ...cyclones.cyclones.map(highestSignal));
   if (signal > 0 && (!level || LEVEL_RANK[levelOfSignal(signal)] > LEVEL_RANK[level])) {
     return { kind: 'signal', level: levelOfSignal(signal), signal };
   }
   if (level) return { kind: 'areas', level };
-  if (cyclones.storms.some(isThreat)) return { kind: 'cyclone', level: 'low' };
+  if (cyclones.cyclones.some(isThreat)) return { kind: 'cyclone', level: 'low' };
   return cyclones.isUnknown || areas.unknownSources.length > 0 ? { kind: 'unknown' } : null;
 };

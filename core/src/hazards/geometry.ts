@@ -15,15 +15,15 @@ export const outlinesOf = (geometry: HazardGeometry | null): Position[][] => {
   return polygons.map(([outer]) => outer.map(positionOf));
 };
 
-/** The box that shows these areas; null if none of them could be placed. */
+/** The bounds that show these areas; null if none of them could be placed. */
 export const boundsOfAreas = (areas: readonly HazardArea[]): Bounds | null => {
   const positions = areas.flatMap(({ geometry, scope }): Position[] => {
     const point = pointOf(geometry);
     if (!point) return outlinesOf(geometry).flat();
-    const box = boundsAround(point, scope === 'town' ? REACH_KM.town : REACH_KM.province);
+    const bounds = boundsAround(point, scope === 'town' ? REACH_KM.town : REACH_KM.province);
     return [
-      { lat: box.north, lon: box.east },
-      { lat: box.south, lon: box.west },
+      { lat: bounds.north, lon: bounds.east },
+      { lat: bounds.south, lon: bounds.west },
     ];
   });
   return positions.length > 0 ? boundsOf(positions) : null;

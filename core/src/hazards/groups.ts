@@ -47,3 +47,15 @@ export const groupHazards = (areas: readonly HazardArea[]): HazardGroup[] => {
         compareText(a.id, b.id),
     );
 };
+
+/**
+ * The warning that a group's dots stand for, among groups listed worst first. A yellow dot in a
+ * province under a red warning would read as the lesser danger, so the province's takes its place.
+ */
+export const worstOver = (group: HazardGroup, groups: readonly HazardGroup[]): HazardGroup =>
+  groups.find(
+    ({ scope, province, level }) =>
+      scope === 'province' &&
+      province === group.province &&
+      LEVEL_RANK[level] > LEVEL_RANK[group.level],
+  ) ?? group;

@@ -78,24 +78,24 @@ test('a point is given room on the map, and an unplaced name has none', () => {
 });
 
 test('the badge takes the worst of warnings and wind signals, and is blank only when all is known', () => {
-  const storm = (...levels: number[]) =>
+  const cyclone = (...levels: number[]) =>
     ({ insidePar: true, signals: levels.map((level) => ({ level })) }) as Cyclone;
   const worst = (
     inForce: HazardArea[],
-    storms: Cyclone[],
+    cyclones: Cyclone[],
     isUnknown = false,
     unknownSources: string[] = [],
-  ) => worstInForce({ inForce, unknownSources }, { storms, isUnknown });
-  expect(worst([area('Oton')], [storm(4, 1)])).toEqual({
+  ) => worstInForce({ inForce, unknownSources }, { cyclones, isUnknown });
+  expect(worst([area('Oton')], [cyclone(4, 1)])).toEqual({
     kind: 'signal',
     level: 'high',
     signal: 4,
   });
-  expect(worst([wholeIloilo], [storm(2)], true)).toEqual({ kind: 'areas', level: 'high' });
-  expect(worst([], [storm()])).toEqual({ kind: 'cyclone', level: 'low' });
+  expect(worst([wholeIloilo], [cyclone(2)], true)).toEqual({ kind: 'areas', level: 'high' });
+  expect(worst([], [cyclone()])).toEqual({ kind: 'cyclone', level: 'low' });
   expect(worst([], [], true)).toEqual({ kind: 'unknown' });
   expect(worst([], [], false, [VISAYAS])).toEqual({ kind: 'unknown' });
-  expect(worst([], [{ ...storm(), insidePar: false }])).toBeNull();
+  expect(worst([], [{ ...cyclone(), insidePar: false }])).toBeNull();
 });
 
 test("a warned name that fits no province leaves its office's towns unknown, not clear", () => {

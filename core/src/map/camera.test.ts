@@ -5,7 +5,7 @@ import { boundsSeenBy, cameraFor, NO_PADDING, pixelOf, ZOOM_LIMITS } from './cam
 const PAR = { north: 25, south: 5, east: 135, west: 115 };
 const SIZE = { width: 360, height: 640 };
 
-test('an area is centred in the room that the controls leave', () => {
+test('bounds are centred in the room that the controls leave', () => {
   const camera = cameraFor(PAR, SIZE, { top: 40, right: 50, bottom: 160, left: 10 });
   const from = pixelOf(camera, SIZE, { lat: 25, lon: 115 });
   const to = pixelOf(camera, SIZE, { lat: 5, lon: 135 });

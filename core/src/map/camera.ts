@@ -30,7 +30,7 @@ export const zoomShowing = (degreesAcross: number, width: number): number =>
 export const limitZoom = (zoom: number): number =>
   Math.min(ZOOM_LIMITS.max, Math.max(ZOOM_LIMITS.min, zoom));
 
-/** Frames an area in the part of the map that is not covered, or in half the map if that is more. */
+/** Frames bounds in the part of the map that is not covered, or in half the map if that is more. */
 export const cameraFor = (bounds: Bounds, { width, height }: Size, padding: Padding): Camera => {
   const [top, bottom] = [mercatorY(bounds.north), mercatorY(bounds.south)];
   const freeWidth = Math.max(width / 2, width - padding.left - padding.right);

@@ -10,7 +10,7 @@ test('a ring comes back from packing to within 250 m', () => {
   expect(unpackRing(packRing(ring))).toEqual([{ lat: 14.6, lon: 120.984 }, ring[1]]);
 });
 
-test('a line that leaves an area and returns is two stretches, with no join', () => {
+test('a line that leaves the bounds and returns is two stretches, with no join', () => {
   const line = [1, 2, 20, 3, 4, 20, 5].map((lon) => ({ lat: 1, lon }));
   const stretches = stretchesWithin({ north: 9, south: 0, east: 9, west: 0 }, line);
   expect(stretches.map((stretch) => stretch.map(({ lon }) => lon))).toEqual([

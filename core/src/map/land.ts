@@ -22,7 +22,7 @@ export const unpackRing = (steps: readonly number[]): Position[] => {
   return ring;
 };
 
-/** The stretches of a line that lie inside an area. */
+/** The stretches of a line that lie inside the bounds. */
 export const stretchesWithin = (bounds: Bounds, line: readonly Position[]): Position[][] => {
   const stretches: Position[][] = [[]];
   for (const point of line) {

@@ -7,6 +7,7 @@ import { settingsRecord } from '@/store/settings';
 
 import { alerts } from './alerts';
 import { common } from './common';
+import { cyclones } from './cyclones';
 import { forecast } from './forecast';
 import { hazards } from './hazards';
 import { map } from './map';
@@ -15,7 +16,6 @@ import { places } from './places';
 import { sensors } from './sensors';
 import { settings } from './settings';
 import { share } from './share';
-import { typhoon } from './typhoon';
 
 const AREAS = {
   alerts,
@@ -28,7 +28,7 @@ const AREAS = {
   sensors,
   settings,
   share,
-  typhoon,
+  cyclones,
 };
 
 declare module 'i18next' {

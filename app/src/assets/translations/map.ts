@@ -121,7 +121,7 @@ export const map = wording(
     },
     closeUp: {
       title: 'Storm close-up',
-      of: 'Storm close-up: {{storm}}',
+      of: 'Storm close-up: {{cyclone}}',
       taken: 'Satellite picture of {{time}}',
       none: 'No satellite close-up of this storm',
       why: 'It is outside the area that our pictures cover, or its first one has not arrived yet.',
@@ -262,7 +262,7 @@ export const map = wording(
     },
     closeUp: {
       title: 'Malapitang kuha ng bagyo',
-      of: 'Malapitang kuha: {{storm}}',
+      of: 'Malapitang kuha: {{cyclone}}',
       taken: 'Kuha ng satellite noong {{time}}',
       none: 'Walang malapitang kuha ng satellite sa bagyong ito',
       why: 'Nasa labas ito ng sakop ng aming mga larawan, o wala pa ang unang kuha nito.',

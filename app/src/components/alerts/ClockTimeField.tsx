@@ -3,8 +3,9 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { textStyleOf } from '@/assets/text-styles';
 import { RADIUS, TOUCH_TARGET, useTheme } from '@/assets/theme';
-import { textStyleOf, ThemedText } from '@/components/common/ThemedText';
+import { ThemedText } from '@/components/common/ThemedText';
 
 interface Props {
   label: string;

@@ -1,21 +1,14 @@
-import { type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
+import { dataTimeOf, type Dating } from '@tfm/core/freshness';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
+import { useFreshness } from '@/hooks/common/use-freshness';
 import { useNowMs } from '@/store/clock';
-import { useSetting } from '@/store/settings';
 
 import { ThemedText } from './ThemedText';
-
-/** Null with no data. It turns stale by itself as the clock moves. */
-export const useFreshness = (dating: Dating | null): Freshness | null => {
-  const nowMs = useNowMs();
-  const refreshMin = useSetting('refreshMin');
-  return dating && judgeFreshness(dating, nowMs, refreshMin);
-};
 
 /** The data's time and age, marked when it is stale. */
 export const AgeLabel = ({ dating }: { dating: Dating | null }): ReactElement | null => {
@@ -33,7 +26,7 @@ export const AgeLabel = ({ dating }: { dating: Dating | null }): ReactElement | 
       style={doubtful && [styles.marked, { backgroundColor: colors.noticeFill }]}
     >
       {t(`dated.${freshness.state}`, {
-        time: format.when(dating.dataTimeMs ?? dating.fetchedAtMs, nowMs),
+        time: format.when(dataTimeOf(dating), nowMs),
         age: format.age(freshness.ageMs ?? 0),
       })}
     </ThemedText>

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import type { Dating } from '@tfm/core/freshness';
+import { dataTimeOf, type Dating } from '@tfm/core/freshness';
 import BackIcon from 'lucide-static/icons/arrow-left.svg';
 import DemoIcon from 'lucide-static/icons/flask-conical.svg';
 import OfflineIcon from 'lucide-static/icons/wifi-off.svg';
@@ -56,7 +56,7 @@ const OfflineStrip = ({ dating }: Props): ReactElement => {
   const format = useFormat();
   const nowMs = useNowMs();
   const text = dating
-    ? t('offlineAsOf', { time: format.when(dating.dataTimeMs ?? dating.fetchedAtMs, nowMs) })
+    ? t('offlineAsOf', { time: format.when(dataTimeOf(dating), nowMs) })
     : t('offline');
   return <Strip tone="notice" icon={OfflineIcon} text={text} />;
 };

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { TOUCH_TARGET } from '@/assets/theme';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '@/assets/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -29,6 +29,6 @@ export const Tappable = ({ style, ...props }: TappableProps): ReactElement => (
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.4 },
 });

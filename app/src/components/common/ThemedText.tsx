@@ -1,20 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 
+import { TEXT_VARIANTS, textStyleOf, type TextVariant } from '@/assets/text-styles';
 import { type ColorName, useTheme } from '@/assets/theme';
-import { device } from '@/platform/device';
-
-const VARIANTS = {
-  /** For rulers, legends and chart axes only. */
-  small: { size: 12, line: 16, weight: '400', color: 'secondary' },
-  caption: { size: 14, line: 19, weight: '400', color: 'secondary' },
-  body: { size: 16, line: 22, weight: '400', color: 'text' },
-  title: { size: 18, line: 24, weight: '700', color: 'ink' },
-  figure: { size: 32, line: 38, weight: '300', color: 'ink' },
-  hero: { size: 72, line: 80, weight: '300', color: 'text' },
-} as const;
-
-export type TextVariant = keyof typeof VARIANTS;
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -25,22 +13,10 @@ interface Props extends TextProps {
   maxScale?: number;
 }
 
-/** A variant's face and size, for the few places that cannot use `ThemedText`. */
-export const textStyleOf = (variant: TextVariant, maxScale = 2): TextStyle => {
-  const { size, line, weight } = VARIANTS[variant];
-  const scale = Math.min(device.unappliedTextScale, maxScale);
-  return {
-    fontFamily: device.fontFamily,
-    fontSize: size * scale,
-    lineHeight: line * scale,
-    fontWeight: weight,
-  };
-};
-
 /** All text goes through this. A title is a heading to screen readers. */
 export const ThemedText = ({
   variant = 'body',
-  color = VARIANTS[variant].color,
+  color = TEXT_VARIANTS[variant].color,
   bold,
   center,
   maxScale = 2,

@@ -12,9 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { rainColorOf } from '@/assets/sky-colors';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { SkySymbol } from './SkySymbol';
-import { useSpeaker } from './use-speaker';
 
 const Heading = ({ text }: { text: string }): ReactElement => (
   <ThemedText role="heading" bold color="ink" style={styles.heading}>

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { backdropOf, ON_BACKDROP } from '@/assets/sky-colors';
 import { RADIUS } from '@/assets/theme';
+import type { PlaceTitle } from '@/hooks/forecast/use-place-title';
 import { Gradient } from '@/platform/Gradient';
 import { useNowMs } from '@/store/clock';
 
 import { PlaceBar } from './PlaceBar';
 import { SkySymbol } from './SkySymbol';
-import type { PlaceTitle } from './use-place-title';
 
 interface Props {
   position: Position;

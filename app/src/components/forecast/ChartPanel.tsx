@@ -29,7 +29,7 @@ export const ChartPanel = ({ title, label, ...plot }: Props): ReactElement => {
         {title}
       </ThemedText>
       {known ? (
-        <View style={styles.area}>
+        <View style={styles.plot}>
           {[max, (min + max) / 2, min].map((level, row) => (
             <View key={row} style={[styles.level, { top: (row * PLOT_HEIGHT - TICK_HEIGHT) / 2 }]}>
               <ThemedText variant="small" maxScale={1.2} style={styles.tick}>
@@ -51,7 +51,7 @@ export const ChartPanel = ({ title, label, ...plot }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   panel: { gap: 14, paddingVertical: 10 },
-  area: { height: PLOT_HEIGHT, marginLeft: AXIS_WIDTH },
+  plot: { height: PLOT_HEIGHT, marginLeft: AXIS_WIDTH },
   level: {
     position: 'absolute',
     left: -AXIS_WIDTH,

@@ -9,7 +9,7 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { PageScroll } from '@/components/common/PageScroll';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useLocate } from '@/components/places/use-locate';
+import { useLocate } from '@/hooks/places/use-locate';
 import { useStack } from '@/navigators/navigation';
 import { Gradient } from '@/platform/Gradient';
 

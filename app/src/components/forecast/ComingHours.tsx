@@ -8,11 +8,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ON_BACKDROP } from '@/assets/sky-colors';
 import { RADIUS } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
 import { chanceText, slotSentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
-import { useSpeaker } from './use-speaker';
 
 interface Props {
   forecast: Forecast;

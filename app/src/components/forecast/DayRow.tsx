@@ -9,14 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useIsCramped } from '@/hooks/common/use-is-cramped';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
 import { RainStrip } from './RainStrip';
 import { chanceText, daySentence, shortDayName } from './row-words';
 import { SentenceButton } from './SentenceButton';
 import { SkySymbol } from './SkySymbol';
-import { useIsCramped } from './use-is-cramped';
-import { useSpeaker } from './use-speaker';
 
 const CHEVRON_NEEDS_WIDTH = 350;
 

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/common/GlyphButton';
 import { Sheet } from '@/components/common/Sheet';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { dayName } from './row-words';
 import { SlotRow } from './SlotRow';
-import { useSpeaker } from './use-speaker';
 
 interface Props {
   days: DayAhead[];

@@ -11,11 +11,11 @@ import { ExplainButton } from '@/components/common/ExplainButton';
 import { lazyChart } from '@/components/common/lazy-chart';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { AboutForecast } from './AboutForecast';
 import { DayRow } from './DayRow';
 import { DaySheet } from './DaySheet';
-import { useSpeaker } from './use-speaker';
 
 const VIEWS = ['table', 'chart'] as const;
 type DaysView = (typeof VIEWS)[number];

@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 import { useSetting } from '@/store/settings';
 
 import { chartSeries } from './chart-series';
 import { AXIS_WIDTH, ChartPanel } from './ChartPanel';
 import { daySentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
-import { useSpeaker } from './use-speaker';
 
 const HEADING_HEIGHT = 56;
 /** A stub of a day that is narrower than this has no room for its name. */

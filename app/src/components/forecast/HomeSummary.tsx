@@ -7,12 +7,12 @@ import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useNextRain } from '@/hooks/forecast/use-next-rain';
 import { showForecast } from '@/navigators/navigation';
 import { device } from '@/platform/device';
 import { useSavedPlaces } from '@/store/places';
 
 import { SkySymbol } from './SkySymbol';
-import { useNextRain } from './use-next-rain';
 
 const LARGEST_TEXT = 1.3;
 /** In a window shorter than this, in the user's size of text, the line would crowd out the map. */

@@ -8,10 +8,10 @@ import { MARGIN, useTheme } from '@/assets/theme';
 import { Card, CardGrid } from '@/components/common/Card';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
 import { officialDaySentence, shortDayName } from './row-words';
-import { useSpeaker } from './use-speaker';
 
 interface HeadingProps {
   title: string;

@@ -7,10 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { GlyphButton } from '@/components/common/GlyphButton';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useLocate } from '@/components/places/use-locate';
+import type { PlaceTitle } from '@/hooks/forecast/use-place-title';
+import { useLocate } from '@/hooks/places/use-locate';
 import { useStack } from '@/navigators/navigation';
-
-import type { PlaceTitle } from './use-place-title';
 
 /** The place's name between the two ways to choose another. */
 export const PlaceBar = ({ title }: { title: PlaceTitle | null }): ReactElement => {

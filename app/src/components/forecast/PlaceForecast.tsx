@@ -7,13 +7,15 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { MARGIN } from '@/assets/theme';
-import { useFreshness } from '@/components/common/AgeLabel';
 import { Loaded } from '@/components/common/Loaded';
 import { PageScroll } from '@/components/common/PageScroll';
 import { Strip } from '@/components/common/Strip';
 import { ThemedText } from '@/components/common/ThemedText';
+import { CycloneApproach } from '@/components/cyclones/CycloneApproach';
 import { PlaceWarnings } from '@/components/hazards/PlaceWarnings';
-import { StormApproach } from '@/components/typhoon/StormApproach';
+import { useFreshness } from '@/hooks/common/use-freshness';
+import { useNearestTown } from '@/hooks/forecast/use-nearest-town';
+import { usePlaceTitle } from '@/hooks/forecast/use-place-title';
 import { refreshShown } from '@/network/query-client';
 import type { Resource } from '@/network/resource';
 
@@ -21,8 +23,6 @@ import { BareHeader } from './BareHeader';
 import { DaysPanel } from './DaysPanel';
 import { OfficialOutlook } from './OfficialOutlook';
 import { SkyHeader } from './SkyHeader';
-import { useNearestTown } from './use-nearest-town';
-import { usePlaceTitle } from './use-place-title';
 
 interface Props {
   position: Position;
@@ -56,7 +56,7 @@ export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
             <SkyHeader forecast={forecast} dating={dating} position={position} title={title} />
             {headerDrawn && (
               <>
-                <StormApproach place={position} />
+                <CycloneApproach place={position} />
                 <PlaceWarnings city={forecast.place} />
                 <DaysPanel forecast={forecast} dating={dating} />
                 <OfficialOutlook outlook={forecast.outlook} />
@@ -68,7 +68,7 @@ export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
           </>
         )}
       </Loaded>
-      {unavailable && <StormApproach place={position} />}
+      {unavailable && <CycloneApproach place={position} />}
       {unavailable && nearest && <PlaceWarnings city={nearest} />}
     </PageScroll>
   );

@@ -9,6 +9,9 @@ import { MARGIN } from '@/assets/theme';
 import { SaveButton } from '@/components/common/SaveButton';
 import { ThemedText } from '@/components/common/ThemedText';
 import { ShareButton } from '@/components/share/ShareButton';
+import { useIsCramped } from '@/hooks/common/use-is-cramped';
+import type { PlaceTitle } from '@/hooks/forecast/use-place-title';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 import { Gradient } from '@/platform/Gradient';
 
 import { ComingHours } from './ComingHours';
@@ -16,9 +19,6 @@ import { glanceAt, inOneLine } from './glance';
 import { NowFigures } from './NowFigures';
 import { PlaceBar } from './PlaceBar';
 import { SkySymbol } from './SkySymbol';
-import { useIsCramped } from './use-is-cramped';
-import type { PlaceTitle } from './use-place-title';
-import { useSpeaker } from './use-speaker';
 
 interface Props {
   forecast: Forecast;

@@ -12,12 +12,12 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { type Drawing, Glyph } from '@/components/common/Glyph';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useIsCramped } from '@/hooks/common/use-is-cramped';
+import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
 import { chanceText, wholeSlotSentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
-import { useIsCramped } from './use-is-cramped';
-import { useSpeaker } from './use-speaker';
 
 /** Gusts below this are not worth the room. */
 const NOTABLE_GUST_KPH = 40;

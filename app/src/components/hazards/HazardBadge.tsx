@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LEVEL_COLORS } from '@/assets/level-colors';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useStorms } from '@/components/typhoon/use-storms';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
 import { useHazardAreas } from '@/network/hazards';
-
-import { LEVEL_COLORS } from './level-colors';
-import { useHazardStanding } from './use-hazard-standing';
 
 const UNKNOWN = { fill: 'unknown', ink: 'black' } as const;
 const LOADING = { inForce: [], unknownSources: [] };
@@ -20,9 +19,9 @@ export const HazardBadge = (): ReactElement | null => {
   const { t } = useTranslation('hazards');
   const { colors } = useTheme();
   const standing = useHazardStanding(useHazardAreas());
-  const { storms, state, bulletinsUnread, isStale } = useStorms();
+  const { cyclones, state, bulletinsUnread, isStale } = useCyclones();
   const worst = worstInForce(standing ?? LOADING, {
-    storms,
+    cyclones,
     isUnknown: state === 'unknown' || bulletinsUnread || isStale(),
   });
   if (!worst) return null;

@@ -6,15 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LEVEL_COLORS } from '@/assets/level-colors';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 import { showOnMap } from '@/navigators/navigation';
 import { switchLayer } from '@/store/layers';
-
-import { LEVEL_COLORS } from './level-colors';
-import { useHazardWords } from './use-hazard-words';
 
 const LAYER_OF = { flood: VECTOR_LAYER.floodAreas, landslide: VECTOR_LAYER.landslideAreas };
 

@@ -15,9 +15,8 @@ import { Notice } from '@/components/common/Notice';
 import { SectionBand } from '@/components/common/SectionBand';
 import { Strip } from '@/components/common/Strip';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 import type { Resource } from '@/network/resource';
-
-import { useHazardWords } from './use-hazard-words';
 
 interface Props {
   resource: Resource<HazardArea[]>;

@@ -8,11 +8,11 @@ import { View } from 'react-native';
 
 import { SectionBand } from '@/components/common/SectionBand';
 import { Strip } from '@/components/common/Strip';
+import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 import { useHazardAreas } from '@/network/hazards';
 
 import { HazardRow } from './HazardRow';
-import { useHazardStanding } from './use-hazard-standing';
-import { useHazardWords } from './use-hazard-words';
 
 /** What is in force in one town. It draws nothing only when the town is known to be clear. */
 export const PlaceWarnings = ({ city }: { city: City }): ReactElement | null => {

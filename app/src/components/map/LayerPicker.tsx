@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { Loaded } from '@/components/common/Loaded';
 import { Sheet } from '@/components/common/Sheet';
+import { SliderRow } from '@/components/common/SliderRow';
 import { ThemedText } from '@/components/common/ThemedText';
 import { ToggleRow } from '@/components/common/ToggleRow';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
@@ -17,7 +18,6 @@ import { setLayerOpacity, switchLayer, useActiveRaster, useLayerOn } from '@/sto
 import { useMapFocus } from '@/store/map-focus';
 
 import { basisLabel, layerName } from './layer-words';
-import { SliderRow } from './SliderRow';
 
 const RANGE_MARGIN = 1.1;
 

@@ -2,10 +2,9 @@ import { DEFAULT_SETTINGS, SETTING_CHOICES, SETTING_RANGES } from '@tfm/core/set
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SliderRow } from '@/components/common/SliderRow';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
 import { changeSettings, useSetting } from '@/store/settings';
-
-import { SliderRow } from './SliderRow';
 
 /** The loop's speed, its number of frames and the time between them. */
 export const LoopSettings = (): ReactElement => {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplainButton } from '@/components/common/ExplainButton';
 import { ThemedText } from '@/components/common/ThemedText';
+import type { MergedShapes } from '@/hooks/map/merge-shapes';
 
 import { layerName, scaleOf } from './layer-words';
 import { Legend } from './Legend';
-import type { MergedShapes } from './merge-shapes';
 
 interface Props {
   def: LayerDef | undefined;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MARGIN, TOUCH_TARGET } from '@/assets/theme';
+import type { MapContent } from '@/hooks/map/use-map-content';
 
 import { Floating } from './Floating';
 import { Legend } from './Legend';
 import { MAP_GAP } from './MapButtons';
 import { ProblemChip } from './ProblemChip';
 import { ShapesTimeChip, TimeChip } from './TimeChip';
-import type { MapContent } from './use-map-content';
 
 const WIDEST_LEGEND = 264;
 

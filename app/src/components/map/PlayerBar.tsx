@@ -15,13 +15,13 @@ import { Glyph } from '@/components/common/Glyph';
 import { Sheet } from '@/components/common/Sheet';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import type { Player } from '@/hooks/map/use-player';
 import { BYTES_PER_MB } from '@/store/cache';
 import { useSetting } from '@/store/settings';
 
 import { MAP_TEXT_SCALE } from './Floating';
 import { LoopSettings } from './LoopSettings';
 import { TimeRuler } from './TimeRuler';
-import type { Player } from './use-player';
 
 interface Props {
   player: Player;

@@ -1,4 +1,4 @@
-import { type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
+import { dataTimeOf, type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
-import { useFreshness } from '@/components/common/AgeLabel';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useFreshness } from '@/hooks/common/use-freshness';
+import type { Player } from '@/hooks/map/use-player';
 import { useNowMs } from '@/store/clock';
 import { useSetting } from '@/store/settings';
 
 import { Floating, MAP_TEXT_SCALE } from './Floating';
 import { basisLabel } from './layer-words';
-import { dataTimeOf } from './merge-shapes';
-import type { Player } from './use-player';
 
 const CAPTION = { variant: 'caption', maxScale: MAP_TEXT_SCALE } as const;
 

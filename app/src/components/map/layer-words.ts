@@ -22,7 +22,7 @@ const stationOf = (id: string): string =>
 export const layerName = (t: Translate, id: string, def?: LayerDef): string => {
   if (isKnown(id)) return t(`layer.${id}`);
   if (id.startsWith(DOPPLER)) return t('doppler', { station: stationOf(id) });
-  if (def?.typhoonId) return t('closeUp.of', { storm: def.name.replace(/ close-up$/, '') });
+  if (def?.typhoonId) return t('closeUp.of', { cyclone: def.name.replace(/ close-up$/, '') });
   return def?.name ?? t('closeUp.title');
 };
 

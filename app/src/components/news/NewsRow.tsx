@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '@/assets/format';
 import { Glyph } from '@/components/common/Glyph';
 import { ListRow } from '@/components/common/ListRow';
-import CycloneIcon from '@/components/typhoon/cyclone.svg';
+import CycloneIcon from '@/components/cyclones/cyclone.svg';
 import { useStack } from '@/navigators/navigation';
 import { useNowMs } from '@/store/clock';
 

@@ -9,7 +9,7 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ThemedText } from '@/components/common/ThemedText';
 import { reportShare } from '@/components/share/report-share';
-import { captionText, useCaption } from '@/components/share/use-caption';
+import { captionText, useCaption } from '@/hooks/share/use-caption';
 import { sharing } from '@/platform/share';
 import { useNowMs } from '@/store/clock';
 

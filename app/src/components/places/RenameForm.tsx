@@ -10,9 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
+import { TextField } from '@/components/common/TextField';
 import { changePlace } from '@/store/places';
-
-import { TextField } from './TextField';
 
 interface Props {
   place: SavedPlace;

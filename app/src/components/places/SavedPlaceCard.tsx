@@ -10,8 +10,8 @@ import { Card } from '@/components/common/Card';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { SkySymbol } from '@/components/forecast/SkySymbol';
-import { useIsCramped } from '@/components/forecast/use-is-cramped';
-import { useNextRain } from '@/components/forecast/use-next-rain';
+import { useIsCramped } from '@/hooks/common/use-is-cramped';
+import { useNextRain } from '@/hooks/forecast/use-next-rain';
 import { showForecast, useStack } from '@/navigators/navigation';
 
 import { PlaceActions } from './PlaceActions';

@@ -10,12 +10,12 @@ import { ListRow } from '@/components/common/ListRow';
 import { SectionBand } from '@/components/common/SectionBand';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useLocate } from '@/hooks/places/use-locate';
 import { showForecast } from '@/navigators/navigation';
 import { useSavedPlaces } from '@/store/places';
 import { forgetSearches, useRecentSearches } from '@/store/recent-searches';
 
 import { CityRow } from './CityRow';
-import { useLocate } from './use-locate';
 
 /** The ways to a forecast that need no typing. */
 export const SearchShortcuts = (): ReactElement => {

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { useFormat } from '@/assets/format';
+import { textStyleOf } from '@/assets/text-styles';
 import { useTheme } from '@/assets/theme';
-import { textStyleOf, ThemedText } from '@/components/common/ThemedText';
-
-import { THRESHOLD_LINES } from './appearance';
+import { ThemedText } from '@/components/common/ThemedText';
+import { THRESHOLD_LINES } from '@/hooks/sensors/appearance';
 
 const HEIGHT = 160;
 const AXIS_WIDTH = 44;

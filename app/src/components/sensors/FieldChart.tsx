@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { lazyChart } from '@/components/common/lazy-chart';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useMeasures } from '@/hooks/sensors/appearance';
+import { samplesOf } from '@/hooks/sensors/use-sensor-summary';
 import { useNowMs } from '@/store/clock';
 
-import { useMeasures } from './appearance';
 import { ThresholdKey } from './ThresholdKey';
-import { samplesOf } from './use-sensor-summary';
 
 const DayChart = lazyChart(async () => (await import('./DayChart')).DayChart, 160);
 

@@ -5,8 +5,7 @@ import type { View } from 'react-native';
 
 import { SaveButton } from '@/components/common/SaveButton';
 import { ShareButton } from '@/components/share/ShareButton';
-
-import { useSensorSummary } from './use-sensor-summary';
+import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 
 interface Props {
   sensor: Sensor;

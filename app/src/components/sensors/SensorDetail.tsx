@@ -12,11 +12,11 @@ import { ExplainButton } from '@/components/common/ExplainButton';
 import { Loaded } from '@/components/common/Loaded';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
+import { STATE_COLORS } from '@/hooks/sensors/appearance';
+import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import type { Resource } from '@/network/resource';
 
-import { STATE_COLORS } from './appearance';
 import { FieldChart } from './FieldChart';
-import { useSensorSummary } from './use-sensor-summary';
 
 interface Props {
   sensor: Sensor;

@@ -7,8 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-
-import { THRESHOLD_LINES, useMeasures } from './appearance';
+import { THRESHOLD_LINES, useMeasures } from '@/hooks/sensors/appearance';
 
 /** Names a chart's threshold lines, in the order in which they are drawn. */
 export const ThresholdKey = ({ thresholds }: { thresholds: Thresholds }): ReactElement => {

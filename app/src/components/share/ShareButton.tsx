@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Image, type View } from 'react-native';
 
 import { GlyphButton } from '@/components/common/GlyphButton';
+import type { MapSnapshot, ShareSubject } from '@/hooks/share/subject';
+import { type Caption, captionText, useCaption } from '@/hooks/share/use-caption';
 import { capture } from '@/platform/capture';
 import { sharing } from '@/platform/share';
 
 import { reportShare } from './report-share';
 import type { ViewPicture } from './ShareCard';
 import { ShareSheet } from './ShareSheet';
-import type { MapSnapshot, ShareSubject } from './subject';
-import { type Caption, captionText, useCaption } from './use-caption';
 
 interface Props {
   subject: ShareSubject;

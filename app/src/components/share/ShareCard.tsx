@@ -5,10 +5,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Legend } from '@/components/map/Legend';
+import type { MapSnapshot } from '@/hooks/share/subject';
+import type { Caption } from '@/hooks/share/use-caption';
 import { capture } from '@/platform/capture';
-
-import type { MapSnapshot } from './subject';
-import type { Caption } from './use-caption';
 
 export interface ViewPicture extends MapSnapshot {
   uri: string;

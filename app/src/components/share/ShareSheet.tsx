@@ -7,11 +7,11 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
+import { type Caption, captionText } from '@/hooks/share/use-caption';
 import { sharing } from '@/platform/share';
 
 import { reportShare } from './report-share';
 import { ShareCard, type ViewPicture } from './ShareCard';
-import { type Caption, captionText } from './use-caption';
 
 interface Props {
   /** Null where the view could not be captured. */

@@ -16,13 +16,13 @@ import {
 } from 'react';
 
 import { type MapColors, useMapColors } from '@/assets/map-theme';
-import type { MapArea, MapLine } from '@/components/map/shapes';
 
 import type { MapSurfaceProps } from '../MapSurface.types';
 import { featuresOf, layersIn, SHAPE_LAYERS, styleIn } from './browser-style.web';
 import { BrowserMarker } from './BrowserMarker.web';
 import { landmarksAt } from './landmarks';
 import { usePlacedMarkers } from './marker-layout';
+import type { MapPolygon, MapLine } from './shapes';
 import { cameraOptions, useBrowserCamera, ZOOM_SHIFT } from './use-browser-camera.web';
 import { useBrowserPicture } from './use-browser-picture.web';
 import { useUnchangedShapes } from './use-unchanged-shapes';
@@ -72,7 +72,7 @@ const openMap = (
 const useShapeSource = (
   map: MapLibreMap | null,
   source: string,
-  given: (MapArea | MapLine)[],
+  given: (MapPolygon | MapLine)[],
 ): void => {
   const shapes = useUnchangedShapes(given);
   useEffect(
@@ -86,7 +86,7 @@ export const BrowserMap = (props: Props): ReactElement => {
     ref,
     label,
     picture,
-    areas,
+    polygons,
     lines,
     markers,
     visible,
@@ -118,7 +118,7 @@ export const BrowserMap = (props: Props): ReactElement => {
 
   const { viewport, zoomBy } = useBrowserCamera(map, props);
   const { tried, shown } = useBrowserPicture(map, picture);
-  useShapeSource(map, 'areas', areas);
+  useShapeSource(map, 'polygons', polygons);
   useShapeSource(map, 'lines', lines);
   useImperativeHandle(ref, () => ({ zoomBy, snapshot: async () => null }));
 
@@ -156,9 +156,9 @@ export const BrowserMap = (props: Props): ReactElement => {
           { layers: SHAPE_LAYERS },
         );
         const ids = near.map(({ properties }) => properties.id);
-        [...lines, ...areas].find(({ id, onPress }) => onPress && ids.includes(id))?.onPress?.();
+        [...lines, ...polygons].find(({ id, onPress }) => onPress && ids.includes(id))?.onPress?.();
       }).unsubscribe,
-    [map, lines, areas],
+    [map, lines, polygons],
   );
 
   const zoom = viewport?.zoom ?? 0;

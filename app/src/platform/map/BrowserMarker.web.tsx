@@ -5,7 +5,7 @@ import { createPortal } from 'react-dom';
 import type { PlacedMarker } from './marker-layout';
 import { MarkerButton } from './MarkerButton';
 
-const STACKING = { dot: 1, badge: 2, storm: 3 } as const;
+const STACKING = { dot: 1, badge: 2, cyclone: 3 } as const;
 
 /** Markers are page elements, so that they take focus and are read out. */
 export const BrowserMarker = ({

@@ -12,12 +12,12 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { CASING, useMapColors } from '@/assets/map-theme';
-import type { MapLine } from '@/components/map/shapes';
 
 import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
 import { COARSE_LAND } from './coast';
 import { usePlacedMarkers } from './marker-layout';
 import { MarkerButton } from './MarkerButton';
+import type { MapLine } from './shapes';
 
 type DrawingProps = MapSurfaceProps & { camera: Camera; size: Size };
 
@@ -60,7 +60,7 @@ const Pictures = ({
 };
 
 const Drawing = (props: DrawingProps): ReactElement => {
-  const { camera, size, areas, lines, markers } = props;
+  const { camera, size, polygons, lines, markers } = props;
   const colors = useMapColors();
   const land = useMemo(
     () => COARSE_LAND.map((ring) => pathOf(camera, size, ring)).join(''),
@@ -96,7 +96,7 @@ const Drawing = (props: DrawingProps): ReactElement => {
         <Pictures {...props} />
         <Svg {...size} style={[styles.placed]}>
           {stroke(land, { color: colors.coast, width: 0.7 })}
-          {areas.map(({ id, points, color, fillOpacity }) => (
+          {polygons.map(({ id, points, color, fillOpacity }) => (
             <Path
               key={id}
               d={`${pathOf(camera, size, points)}Z`}

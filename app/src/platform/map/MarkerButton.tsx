@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { TOUCH_TARGET } from '@/assets/theme';
-import { Tappable } from '@/components/common/Tappable';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '@/assets/theme';
 
 import type { PlacedMarker } from './marker-layout';
 import { MarkerFace } from './MarkerFace';
@@ -13,9 +12,14 @@ export const MarkerButton = ({ marker }: { marker: PlacedMarker }): ReactElement
   const face = <MarkerFace marker={marker} />;
   if (onPress) {
     return (
-      <Tappable aria-label={label} onPress={() => onPress()} style={styles.target}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress()}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
         {face}
-      </Tappable>
+      </Pressable>
     );
   }
   return (
@@ -39,5 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  pressed: { opacity: PRESSED_OPACITY },
   inert: { pointerEvents: 'none' },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useMapColors } from '@/assets/map-theme';
+import { textStyleOf } from '@/assets/text-styles';
 import { useTheme } from '@/assets/theme';
-import { ThemedText } from '@/components/common/ThemedText';
 
 import { MARKER_TEXT_SCALE, type PlacedMarker } from './marker-layout';
 
@@ -29,7 +29,7 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
   const edge = isPale(color) ? colors.black : colors.white;
   return (
     <View aria-hidden style={[styles.face, { width: size, height: size }]}>
-      {form === 'storm' ? (
+      {form === 'cyclone' ? (
         <Svg width={size} height={size} viewBox="0 0 36 36">
           <Path
             d={CYCLONE}
@@ -55,24 +55,26 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
         />
       )}
       {form === 'badge' && (
-        <ThemedText
+        <Text
           testID="marker-count"
-          variant="small"
-          bold
-          center
-          maxScale={1}
+          maxFontSizeMultiplier={1}
           numberOfLines={1}
-          style={[styles.count, { color: edge, width: 2 * size }]}
+          style={[
+            textStyleOf('small', 1),
+            styles.bold,
+            styles.count,
+            { color: edge, width: 2 * size },
+          ]}
         >
           {text}
-        </ThemedText>
+        </Text>
       )}
       {caption && (
-        <ThemedText
-          variant="small"
-          bold={form === 'storm'}
-          maxScale={MARKER_TEXT_SCALE}
+        <Text
+          maxFontSizeMultiplier={MARKER_TEXT_SCALE}
           style={[
+            textStyleOf('small', MARKER_TEXT_SCALE),
+            form === 'cyclone' && styles.bold,
             styles.caption,
             {
               // The width is an estimate, so the text has twice that, away from the marker.
@@ -87,7 +89,7 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
           ]}
         >
           {text}
-        </ThemedText>
+        </Text>
       )}
     </View>
   );
@@ -96,7 +98,8 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
 const styles = StyleSheet.create({
   face: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   disc: { width: '100%', height: '100%' },
-  count: { position: 'absolute', maxWidth: 200 },
+  bold: { fontWeight: '700' },
+  count: { position: 'absolute', maxWidth: 200, textAlign: 'center' },
   caption: {
     position: 'absolute',
     paddingHorizontal: 3,

@@ -27,7 +27,7 @@ import { useSetting } from '@/store/settings';
 import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
 import { usePlacedMarkers } from './marker-layout';
 import { PhoneMarker } from './PhoneMarker';
-import { PhoneArea, PhoneCoast, PhoneLine } from './PhoneShapes';
+import { PhonePolygon, PhoneCoast, PhoneLine } from './PhoneShapes';
 
 /** Android decodes every picture that it is handed, however fast they come. */
 const LEAST_MS_PER_PICTURE = 90;
@@ -93,7 +93,7 @@ const SizedMap = (props: SizedProps): ReactElement => {
     focus,
     padding,
     fixed,
-    areas,
+    polygons,
     lines,
     markers,
     onPictureShown,
@@ -166,8 +166,8 @@ const SizedMap = (props: SizedProps): ReactElement => {
         />
       )}
       {picture && <PhoneCoast miterLimit={miterLimit} />}
-      {areas.map((area) => (
-        <PhoneArea key={area.id} area={area} miterLimit={miterLimit} />
+      {polygons.map((polygon) => (
+        <PhonePolygon key={polygon.id} polygon={polygon} miterLimit={miterLimit} />
       ))}
       {lines.map((line) => (
         <PhoneLine key={line.id} line={line} miterLimit={miterLimit} />

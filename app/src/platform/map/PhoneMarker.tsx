@@ -9,7 +9,7 @@ import type { PlacedMarker } from './marker-layout';
 import { MarkerFace } from './MarkerFace';
 
 const CENTRE = { x: 0.5, y: 0.5 };
-const STACKING = { dot: 1, badge: 2, storm: 3 } as const;
+const STACKING = { dot: 1, badge: 2, cyclone: 3 } as const;
 const REDRAW_MS = 500;
 
 export const PhoneMarker = ({ marker }: { marker: PlacedMarker }): ReactElement => {

@@ -4,16 +4,16 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { type LatLng, Polygon, Polyline } from 'react-native-maps';
 
 import { CASING, translucent, useMapColors } from '@/assets/map-theme';
-import type { MapArea, MapLine } from '@/components/map/shapes';
 
 import { COARSE_LAND } from './coast';
+import type { MapPolygon, MapLine } from './shapes';
 
 /** As far as any picture reaches. */
-const COAST_AREA: Bounds = { north: 30, south: 0, east: 147, west: 108 };
+const COAST_BOUNDS: Bounds = { north: 30, south: 0, east: 147, west: 108 };
 const DASHES = [8, 7];
 
 /** On Android, above the picture's 0. */
-const STACKING = { coast: 1, area: 2, casing: 3, line: 4 } as const;
+const STACKING = { coast: 1, polygon: 2, casing: 3, line: 4 } as const;
 
 /**
  * Apple's map stacks overlays in the order in which they last changed, so each new picture covers
@@ -26,7 +26,7 @@ interface Lifted {
 const toLatLngs = (points: Position[]): LatLng[] =>
   points.map(({ lat, lon }) => ({ latitude: lat, longitude: lon }));
 
-const COASTS = COARSE_LAND.flatMap((ring) => stretchesWithin(COAST_AREA, ring)).map(toLatLngs);
+const COASTS = COARSE_LAND.flatMap((ring) => stretchesWithin(COAST_BOUNDS, ring)).map(toLatLngs);
 
 /** A picture hides the base map's own coast. */
 export const PhoneCoast = memo(({ miterLimit }: Lifted): ReactElement[] => {
@@ -44,8 +44,11 @@ export const PhoneCoast = memo(({ miterLimit }: Lifted): ReactElement[] => {
   ));
 });
 
-export const PhoneArea = ({ area, miterLimit }: Lifted & { area: MapArea }): ReactElement => {
-  const { points, color, fillOpacity, onPress } = area;
+export const PhonePolygon = ({
+  polygon,
+  miterLimit,
+}: Lifted & { polygon: MapPolygon }): ReactElement => {
+  const { points, color, fillOpacity, onPress } = polygon;
   return (
     <Polygon
       coordinates={useMemo(() => toLatLngs(points), [points])}
@@ -54,7 +57,7 @@ export const PhoneArea = ({ area, miterLimit }: Lifted & { area: MapArea }): Rea
       fillColor={translucent(color, fillOpacity)}
       lineJoin="round"
       miterLimit={miterLimit}
-      zIndex={STACKING.area}
+      zIndex={STACKING.polygon}
       tappable={Boolean(onPress)}
       onPress={onPress && (() => onPress())}
     />

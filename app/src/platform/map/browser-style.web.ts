@@ -10,12 +10,12 @@ import type {
 } from 'maplibre-gl';
 
 import { CASING, type MapColors } from '@/assets/map-theme';
-import type { MapArea, MapLine } from '@/components/map/shapes';
 
 import packedLand from './land-fine.generated.json';
+import type { MapPolygon, MapLine } from './shapes';
 
 /** The layers in which a tap looks for a shape. */
-export const SHAPE_LAYERS = ['line-casing', 'area'];
+export const SHAPE_LAYERS = ['line-casing', 'polygon'];
 
 const pairs = (points: Position[]): number[][] => points.map(({ lat, lon }) => [lon, lat]);
 
@@ -26,7 +26,7 @@ export const cornersOf = ({ north, south, east, west }: Bounds): Coordinates => 
   [west, south],
 ];
 
-const featureOf = (shape: MapArea | MapLine): Feature => {
+const featureOf = (shape: MapPolygon | MapLine): Feature => {
   const { points, onPress, ...properties } = shape;
   return {
     type: 'Feature',
@@ -38,7 +38,7 @@ const featureOf = (shape: MapArea | MapLine): Feature => {
   };
 };
 
-export const featuresOf = (shapes: (MapArea | MapLine)[]): FeatureCollection => ({
+export const featuresOf = (shapes: (MapPolygon | MapLine)[]): FeatureCollection => ({
   type: 'FeatureCollection',
   features: shapes.map(featureOf),
 });
@@ -89,15 +89,15 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
       paint: { 'line-color': colors.coast, 'line-width': byZoom(0.9, 1.3) },
     },
     {
-      id: 'area',
+      id: 'polygon',
       type: 'fill',
-      source: 'areas',
+      source: 'polygons',
       paint: { 'fill-color': OWN_COLOR, 'fill-opacity': ['get', 'fillOpacity'] },
     },
     {
       ...LINE,
-      id: 'area-edge',
-      source: 'areas',
+      id: 'polygon-edge',
+      source: 'polygons',
       paint: { 'line-color': OWN_COLOR, 'line-width': 1.2 },
     },
     {
@@ -138,7 +138,7 @@ export const styleIn = (colors: MapColors): StyleSpecification => ({
       },
     },
     picture: { type: 'image', coordinates: cornersOf(LAND_BOUNDS) },
-    areas: { type: 'geojson', data: featuresOf([]) },
+    polygons: { type: 'geojson', data: featuresOf([]) },
     lines: { type: 'geojson', data: featuresOf([]) },
   },
   layers: layersIn(colors),

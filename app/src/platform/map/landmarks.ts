@@ -1,4 +1,4 @@
-import type { MapMarker } from '@/components/map/shapes';
+import type { MapMarker } from './shapes';
 
 /** Name, latitude, longitude and the zoom from which it is shown. The first to fit wins. */
 const LANDMARKS: [string, number, number, number][] = [

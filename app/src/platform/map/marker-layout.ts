@@ -1,13 +1,12 @@
 import { type CaptionSide, captionOffset, placeCaptions } from '@tfm/core/map/captions';
 import { useMemo } from 'react';
 
-import type { MapMarker, MapViewport } from '@/components/map/shapes';
-
 import { device } from '../device';
+import type { MapMarker, MapViewport } from './shapes';
 
 export const MARKER_TEXT_SCALE = 1.3;
 
-const SIZES = { dot: 14, badge: 32, storm: 36 } as const;
+const SIZES = { dot: 14, badge: 32, cyclone: 36 } as const;
 const LETTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
 const TEXT_MARGIN = 8;
@@ -21,8 +20,8 @@ export interface PlacedMarker extends MapMarker {
 const NONE: MapMarker[] = [];
 
 /**
- * Lays markers out so that no caption covers another, the storms' first. Each of
- * `optional` is left out unless its caption fits. They come back in drawing order, storms on top.
+ * Lays markers out so that no caption covers another, the cyclones' first. Each of
+ * `optional` is left out unless its caption fits. They come back in drawing order, cyclones on top.
  */
 export const usePlacedMarkers = (
   markers: MapMarker[],
@@ -31,9 +30,9 @@ export const usePlacedMarkers = (
 ): PlacedMarker[] => {
   const scale = Math.min(device.useTextScale(), MARKER_TEXT_SCALE);
   return useMemo(() => {
-    const storms = markers.filter(({ form }) => form === 'storm');
-    const others = markers.filter(({ form }) => form !== 'storm');
-    const wanted = [...storms, ...others, ...optional].map((marker, index) => ({
+    const cyclones = markers.filter(({ form }) => form === 'cyclone');
+    const others = markers.filter(({ form }) => form !== 'cyclone');
+    const wanted = [...cyclones, ...others, ...optional].map((marker, index) => ({
       ...marker,
       optional: index >= markers.length,
       size: marker.size ?? SIZES[marker.form],
@@ -52,6 +51,6 @@ export const usePlacedMarkers = (
       const offset = captionOffset(side, marker.size, caption);
       return [{ ...marker, caption: { side, ...offset, ...caption } }];
     });
-    return [...placed.slice(storms.length), ...placed.slice(0, storms.length)];
+    return [...placed.slice(cyclones.length), ...placed.slice(0, cyclones.length)];
   }, [markers, optional, viewport, scale]);
 };

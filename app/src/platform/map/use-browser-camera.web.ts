@@ -2,9 +2,8 @@ import { type Camera, cameraFor } from '@tfm/core/map/camera';
 import type { MapLibreMap } from 'maplibre-gl';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-import type { MapViewport } from '@/components/map/shapes';
-
 import type { MapSurfaceProps } from '../MapSurface.types';
+import type { MapViewport } from './shapes';
 
 /** maplibre counts zoom in 512-point tiles. */
 export const ZOOM_SHIFT = 1;

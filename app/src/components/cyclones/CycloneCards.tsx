@@ -1,0 +1,76 @@
+import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
+import UnknownIcon from 'lucide-static/icons/circle-help.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AgeLabel } from '@/components/common/AgeLabel';
+import { Card, CardGrid } from '@/components/common/Card';
+import { Glyph } from '@/components/common/Glyph';
+import { Tappable } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import { useStack } from '@/navigators/navigation';
+
+import CycloneIcon from './cyclone.svg';
+import { CycloneHeading } from './CycloneHeading';
+
+/** A card for each active cyclone, or one that says why there is none. All lead to the cyclone screen. */
+export const CycloneCards = (): ReactElement => {
+  const { t } = useTranslation(['cyclones', 'common']);
+  const words = useCycloneWords();
+  const stack = useStack();
+  const { state, cyclones, bulletinsUnread, advisoriesUnread, datingOf } = useCyclones();
+  const chevron = <Glyph icon={ChevronIcon} size={20} />;
+  const noneInsideKnown = bulletinsUnread && !cyclones.some(({ insidePar }) => insidePar);
+  const standing = noneInsideKnown ? 'unknown' : state;
+
+  return (
+    <CardGrid>
+      {cyclones.map((cyclone) => (
+        <Tappable key={cyclone.id} onPress={() => stack.navigate('Cyclone', { id: cyclone.id })}>
+          <Card>
+            <CycloneHeading cyclone={cyclone} trailing={chevron} />
+            <ThemedText>
+              {[words.winds(cyclone), cyclone.location].filter(Boolean).join('\n')}
+            </ThemedText>
+            <View style={styles.dated}>
+              <ThemedText variant="caption">{`${words.issue(cyclone)} ·`}</ThemedText>
+              <AgeLabel dating={datingOf(cyclone)} />
+            </View>
+          </Card>
+        </Tappable>
+      ))}
+      {standing !== 'active' && (
+        <Tappable onPress={() => stack.navigate('Cyclone')}>
+          <Card style={styles.row}>
+            <Glyph icon={standing === 'unknown' ? UnknownIcon : CycloneIcon} size={28} />
+            <View style={styles.text}>
+              <ThemedText bold>
+                {t(standing === 'loading' ? 'common:screen.Cyclone' : standing)}
+              </ThemedText>
+              {standing === 'none' ? (
+                <AgeLabel dating={datingOf()} />
+              ) : (
+                <ThemedText variant="caption">
+                  {t(standing === 'loading' ? 'common:loading' : 'unknownWhy')}
+                </ThemedText>
+              )}
+              {standing === 'none' && advisoriesUnread && (
+                <ThemedText variant="caption">{t('advisoriesUnread')}</ThemedText>
+              )}
+            </View>
+            {chevron}
+          </Card>
+        </Tappable>
+      )}
+    </CardGrid>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 2 },
+  dated: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+});

@@ -1,0 +1,53 @@
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import type { Dating } from '@tfm/core/freshness';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { type ReactElement, type RefObject, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { type CloseUpHandle, CycloneCloseUp } from '@/components/map/CycloneCloseUp';
+import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
+
+import { BulletinCard } from './BulletinCard';
+import { CycloneFigures } from './CycloneFigures';
+import { CycloneHeading } from './CycloneHeading';
+import { PlaceApproaches } from './PlaceApproaches';
+import { Remark } from './Rows';
+import { ForecastRows, HistoryRows } from './TrackRows';
+import { WindSignals } from './WindSignals';
+
+interface Props {
+  cyclone: Cyclone;
+  dating: Dating | null;
+  /** Given the part that a shared picture shows. */
+  pictured: RefObject<View | null>;
+  closeUpMap: RefObject<CloseUpHandle | null>;
+}
+
+export const CycloneDetail = ({ cyclone, dating, pictured, closeUpMap }: Props): ReactElement => {
+  const { t } = useTranslation('cyclones');
+  const { colors } = useTheme();
+  const shapesAt = useCycloneShapes(useMemo(() => [cyclone], [cyclone]));
+  return (
+    <>
+      <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
+        <View style={styles.heading}>
+          <CycloneHeading cyclone={cyclone} withWind />
+        </View>
+        <CycloneCloseUp cycloneId={cyclone.id} shapesAt={shapesAt} handle={closeUpMap} />
+        <CycloneFigures cyclone={cyclone} />
+      </View>
+      <BulletinCard cyclone={cyclone} dating={dating} />
+      <PlaceApproaches cyclone={cyclone} />
+      <WindSignals cyclone={cyclone} />
+      <ForecastRows cyclone={cyclone} />
+      <HistoryRows cyclone={cyclone} />
+      <Remark>{t('source', { credit: CYCLONE_CREDIT })}</Remark>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
+});

@@ -1,0 +1,73 @@
+import { dataTimeOf } from '@tfm/core/freshness';
+import UnknownIcon from 'lucide-static/icons/circle-help.svg';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { MARGIN, useTheme } from '@/assets/theme';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AgeLabel } from '@/components/common/AgeLabel';
+import { Glyph } from '@/components/common/Glyph';
+import { ThemedText } from '@/components/common/ThemedText';
+import type { ActiveCyclones } from '@/hooks/cyclones/use-cyclones';
+import { useStack } from '@/navigators/navigation';
+import { useNowMs } from '@/store/clock';
+
+import CycloneIcon from './cyclone.svg';
+
+interface Props {
+  cyclones: ActiveCyclones;
+  pictured: RefObject<View | null>;
+}
+
+/** Stands in for a cyclone: either none is confirmed as of a time, or it is not known. */
+export const NoCyclone = ({ cyclones, pictured }: Props): ReactElement => {
+  const { t } = useTranslation(['cyclones', 'common']);
+  const { colors } = useTheme();
+  const format = useFormat();
+  const stack = useStack();
+  const nowMs = useNowMs();
+  const { dating, refresh } = cyclones.resource;
+  const none = cyclones.state === 'none' && dating;
+
+  return (
+    <>
+      <View
+        ref={pictured}
+        collapsable={false}
+        style={[styles.notice, { backgroundColor: colors.page }]}
+      >
+        <View style={[styles.disc, { backgroundColor: none ? colors.fill : colors.noticeFill }]}>
+          <Glyph
+            icon={none ? CycloneIcon : UnknownIcon}
+            size={48}
+            color={none ? 'ink' : 'noticeInk'}
+          />
+        </View>
+        <ThemedText variant="title" center>
+          {t(none ? 'none' : 'unknown')}
+        </ThemedText>
+        <ThemedText color="secondary" center>
+          {none ? t('noneAsOf', { time: format.when(dataTimeOf(dating), nowMs) }) : t('unknownWhy')}
+        </ThemedText>
+        {none && cyclones.advisoriesUnread && (
+          <ThemedText color="secondary" center>
+            {t('advisoriesUnread')}
+          </ThemedText>
+        )}
+        <View>{none && cyclones.isStale() && <AgeLabel dating={dating} />}</View>
+      </View>
+      <View style={styles.actions}>
+        {!none && <ActionButton primary label={t('common:tryAgain')} onPress={refresh} />}
+        <ActionButton label={t('readNews')} onPress={() => stack.navigate('News')} />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'center', gap: 8, padding: MARGIN.page, paddingTop: 56 },
+  disc: { padding: 24, marginBottom: 8, borderRadius: 48 },
+  actions: { alignItems: 'center', gap: 8, paddingHorizontal: MARGIN.page },
+});

@@ -1,0 +1,157 @@
+import { closeUpLayerId } from '@tfm/core/layers';
+import { NO_PADDING } from '@tfm/core/map/camera';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import NoPictureIcon from 'lucide-static/icons/satellite.svg';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/assets/format';
+import { useMapColors } from '@/assets/map-theme';
+import { MARGIN, RADIUS, useTheme } from '@/assets/theme';
+import { Loaded } from '@/components/common/Loaded';
+import { Notice } from '@/components/common/Notice';
+import { mergeShapes } from '@/hooks/map/merge-shapes';
+import { useParShapes, usePlaceShapes } from '@/hooks/map/use-guide-shapes';
+import { usePlayer } from '@/hooks/map/use-player';
+import type { MapSnapshot } from '@/hooks/share/subject';
+import { useLayerDefs } from '@/network/layers';
+import type { MapMarker, MapShapes } from '@/platform/map/shapes';
+import { MapSurface } from '@/platform/MapSurface';
+import type { MapHandle } from '@/platform/MapSurface.types';
+
+import { Legend } from './Legend';
+import { MAP_GAP } from './MapButtons';
+import { PlayerBar } from './PlayerBar';
+import { ProblemChip } from './ProblemChip';
+import { TimeChip } from './TimeChip';
+
+const WIDEST = 480;
+
+export interface CloseUpHandle {
+  snapshot(): Promise<MapSnapshot>;
+}
+
+interface Props {
+  cycloneId: string;
+  /** The cyclone's track, and its marker at the time of the picture on screen. */
+  shapesAt(frameTimeMs: number | null): MapShapes;
+  handle: Ref<CloseUpHandle>;
+}
+
+/** At this scale the cyclone symbol would hide the eye, which is what the picture is for. */
+const offTheEye = (marker: MapMarker): MapMarker =>
+  marker.form === 'cyclone' ? { ...marker, form: 'dot', size: 7, text: undefined } : marker;
+
+const CloseUpLoop = ({
+  def,
+  shapesAt,
+  handle,
+}: { def: LayerDef } & Omit<Props, 'cycloneId'>): ReactElement => {
+  const { t } = useTranslation(['map', 'common']);
+  const { colors } = useTheme();
+  const { sea } = useMapColors();
+  const player = usePlayer(def.id, def);
+  const { picture, shown, wanted, frames } = player;
+  const { polygons, lines, markers } = mergeShapes([
+    useParShapes(),
+    usePlaceShapes(),
+    shapesAt(shown?.timeMs ?? null),
+  ]);
+
+  const format = useFormat();
+  const map = useRef<MapHandle>(null);
+  useImperativeHandle(handle, () => ({
+    snapshot: async () => {
+      const uri = (await map.current?.snapshot()) ?? null;
+      return uri && shown
+        ? { uri, legend: def, label: t('closeUp.taken', { time: format.full(shown.timeMs) }) }
+        : { uri };
+    },
+  }));
+
+  // Each frame is centred on the cyclone, so the map follows the frames and the cyclone stays put.
+  const latest = (shown ?? wanted)?.bounds;
+  const [focus, setFocus] = useState(latest);
+  if (latest && latest !== focus) setFocus(latest);
+
+  if (frames.unavailable && !picture && !wanted) {
+    return (
+      <Notice
+        icon={NoPictureIcon}
+        title={t('closeUp.unavailable')}
+        action={{ label: t('common:tryAgain'), onPress: frames.retry }}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={[styles.map, { backgroundColor: sea }]}>
+        {focus && (
+          <MapSurface
+            ref={map}
+            fixed
+            label={t('closeUp.title')}
+            focus={focus}
+            padding={NO_PADDING}
+            picture={picture}
+            awaitingPicture={player.awaitingPicture}
+            polygons={polygons}
+            lines={lines}
+            markers={markers.map(offTheEye)}
+            onPictureShown={player.onPictureShown}
+            onPictureFailed={frames.skip}
+          />
+        )}
+        <View style={styles.chips}>
+          <TimeChip name={t('closeUp.title')} def={def} player={player} />
+          {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
+        </View>
+      </View>
+      <PlayerBar player={player} basis="observed" />
+      <View style={[styles.legend, { borderColor: colors.hairline }]}>
+        <Legend def={def} />
+      </View>
+    </>
+  );
+};
+
+/** One cyclone's 2 km satellite loop on a map of its own, in a card that brings its own margins. */
+export const CycloneCloseUp = ({ cycloneId, ...loop }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const defs = useLayerDefs();
+  const def = defs.data?.find(({ id }) => id === closeUpLayerId(cycloneId));
+  return (
+    <View style={styles.margins}>
+      <View
+        testID="close-up"
+        style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
+      >
+        {def ? (
+          <CloseUpLoop key={def.id} def={def} {...loop} />
+        ) : (
+          <Loaded resource={defs} unavailable={t('closeUp.unavailable')}>
+            {() => (
+              <Notice icon={NoPictureIcon} title={t('closeUp.none')} detail={t('closeUp.why')} />
+            )}
+          </Loaded>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  margins: { alignItems: 'center', paddingHorizontal: MARGIN.page, paddingVertical: MAP_GAP },
+  card: {
+    width: '100%',
+    maxWidth: WIDEST,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  map: { aspectRatio: 1 },
+  chips: { margin: MAP_GAP, gap: MAP_GAP, pointerEvents: 'box-none' },
+  legend: { borderTopWidth: 1 },
+});

@@ -1,0 +1,38 @@
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
+import { useStack } from '@/navigators/navigation';
+import { useCycloneList } from '@/network/cyclones';
+import type { MapShapes } from '@/platform/map/shapes';
+import { useLayerOn } from '@/store/layers';
+
+import { useCycloneShapes } from './use-cyclone-shapes';
+import { useCycloneWords } from './use-cyclone-words';
+
+const OFF: MapShapes = {};
+const NO_CYCLONES: Cyclone[] = [];
+
+/** The cyclone update layer. */
+export const useCycloneLayer = (frameTimeMs: number | null): MapShapes => {
+  const { t } = useTranslation('cyclones');
+  const words = useCycloneWords();
+  const stack = useStack();
+  const on = useLayerOn(VECTOR_LAYER.cycloneUpdate);
+  const { data: cyclones = NO_CYCLONES, dating, failure } = useCycloneList(on);
+  const open = useCallback(({ id }: Cyclone) => stack.navigate('Cyclone', { id }), [stack]);
+  const shapesAt = useCycloneShapes(cyclones, open);
+  if (!on) return OFF;
+  return {
+    ...shapesAt(frameTimeMs),
+    // With no copy to fall back on, the strip over the map says that cyclones are unknown.
+    problems: isLayerUnavailable(failure, true) ? [t('layerUnavailable')] : [],
+    notes: cyclones.length > 0 ? [t('mapNote')] : [],
+    captions: cyclones.map((cyclone) => `${words.title(cyclone)}, ${words.issue(cyclone)}`),
+    credit: CYCLONE_CREDIT,
+    dating,
+  };
+};

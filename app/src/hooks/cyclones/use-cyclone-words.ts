@@ -1,0 +1,93 @@
+import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
+import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
+import { properName, cycloneName } from '@tfm/core/cyclones/names';
+import { highestSignal } from '@tfm/core/cyclones/state';
+import { compassPoint, type Position } from '@tfm/core/geo/position';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { floorTo, HOUR_MS } from '@tfm/core/time';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { unbroken, useFormat } from '@/assets/format';
+
+export interface CycloneWords {
+  /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
+  title(cyclone: Cyclone): string;
+  /** `Uwan`, or the category of a cyclone with no name. */
+  name(cyclone: Cyclone): string;
+  /** The name that the title leaves out, or why there is none. */
+  otherName(cyclone: Cyclone): string;
+  /** `Bulletin No. 8` */
+  issue(cyclone: Cyclone): string;
+  /** `Inside the PAR` */
+  side(cyclone: Cyclone): string;
+  /** `Winds 175 km/h, gusts 215 km/h`; null where none is given. */
+  winds(cyclone: Cyclone): string | null;
+  /** `Up to Signal No. 4`, for the worst of the cyclones; null only where none is known to be raised. */
+  signals(...cyclones: Cyclone[]): string | null;
+  /** `Mon 2 AM` */
+  dayHour(ms: number): string;
+  /** `13.8°N 126.0°E` */
+  coordinates(position: Position): string;
+  /** Where the centre is from a place, and how close it comes. A stale track reassures nobody. */
+  approach(
+    cyclone: Cyclone,
+    place: Position,
+    nowMs: number,
+    stale: boolean,
+  ): { now: string; closest: string | null };
+}
+
+export const useCycloneWords = (): CycloneWords => {
+  const { t } = useTranslation(['cyclones', 'common']);
+  const format = useFormat();
+  return useMemo(() => {
+    const dayHour = (ms: number): string => `${format.shortWeekday(ms)} ${format.hour(ms)}`;
+    return {
+      dayHour,
+      title: (cyclone) => [CATEGORY_NAMES[cyclone.category], cycloneName(cyclone)].join(' ').trim(),
+      name: (cyclone) => cycloneName(cyclone) ?? CATEGORY_NAMES[cyclone.category],
+      otherName: ({ localName, intlName }) => {
+        if (localName === null) return t('noLocalName');
+        return intlName === null ? t('noIntlName') : t('intlName', { name: properName(intlName) });
+      },
+      issue: (cyclone) => t(`issue.${cyclone.bulletinKind}`, { number: cyclone.bulletinNumber }),
+      side: ({ insidePar }) => t(insidePar ? 'inside' : 'outside'),
+      winds: ({ maxWindKph, gustKph }) =>
+        maxWindKph === null
+          ? null
+          : t(gustKph === null ? 'winds' : 'windsAndGusts', {
+              wind: format.wind(maxWindKph),
+              gusts: format.wind(gustKph),
+            }),
+      signals: (...cyclones) => {
+        const level = Math.max(0, ...cyclones.map(highestSignal));
+        if (level > 0) return t(level > 1 ? 'upToSignal' : 'signal', { level });
+        return cyclones.some(({ signals }) => signals === null) ? t('signalsUnknown') : null;
+      },
+      coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
+      approach: ({ track }, place, nowMs, stale) => {
+        const approach = approachTo(track, place, nowMs);
+        if (!approach) return { now: t('places.unplaced'), closest: null };
+        const { asOfMs, closest } = approach;
+        const where = {
+          km: shownDistanceKm(approach.distanceKm),
+          direction: t(`common:compass.${compassPoint(approach.bearingDeg)}`),
+        };
+        return {
+          now:
+            asOfMs === null
+              ? t(stale ? 'places.nowStale' : 'places.now', where)
+              : t('places.then', { ...where, time: format.when(asOfMs, nowMs) }),
+          closest:
+            'timeMs' in closest
+              ? t(`places.${closest.kind}`, {
+                  km: shownDistanceKm(closest.distanceKm),
+                  time: unbroken(dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS))),
+                })
+              : t(`places.${stale && closest.kind === 'moving-away' ? 'awayStale' : closest.kind}`),
+        };
+      },
+    };
+  }, [t, format]);
+};

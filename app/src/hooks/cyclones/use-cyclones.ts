@@ -1,0 +1,50 @@
+import {
+  CYCLONE_SOURCE,
+  type CycloneState,
+  cycloneState,
+  cycloneDating,
+} from '@tfm/core/cyclones/state';
+import { type Dating, judgeFreshness } from '@tfm/core/freshness';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+
+import { useCycloneList } from '@/network/cyclones';
+import type { Resource } from '@/network/resource';
+import { useNowMs } from '@/store/clock';
+import { useSetting } from '@/store/settings';
+
+const NO_CYCLONES: Cyclone[] = [];
+
+export interface ActiveCyclones {
+  resource: Resource<Cyclone[]>;
+  state: CycloneState | 'loading';
+  cyclones: Cyclone[];
+  /** The page that lists cyclones inside the PAR is not being read. */
+  bulletinsUnread: boolean;
+  advisoriesUnread: boolean;
+  /** A cyclone is dated by its own bulletin; with none given, the list's dating. */
+  datingOf(cyclone?: Cyclone): Dating | null;
+  isStale(cyclone?: Cyclone): boolean;
+}
+
+/** The active cyclones, and how far they can be trusted. */
+export const useCyclones = (): ActiveCyclones => {
+  const resource = useCycloneList();
+  const nowMs = useNowMs();
+  const refreshMin = useSetting('refreshMin');
+  const { data, dating, unreadSources, loading, failure } = resource;
+  const datingOf = (cyclone?: Cyclone): Dating | null =>
+    dating && cyclone ? cycloneDating(cyclone, dating) : dating;
+  return {
+    resource,
+    state: loading ? 'loading' : cycloneState(data, unreadSources),
+    cyclones: data ?? NO_CYCLONES,
+    bulletinsUnread:
+      unreadSources.includes(CYCLONE_SOURCE.bulletins) || (!data && failure !== null),
+    advisoriesUnread: unreadSources.includes(CYCLONE_SOURCE.advisories),
+    datingOf,
+    isStale: (cyclone) => {
+      const dated = datingOf(cyclone);
+      return dated !== null && judgeFreshness(dated, nowMs, refreshMin).state === 'stale';
+    },
+  };
+};

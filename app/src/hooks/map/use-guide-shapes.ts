@@ -1,0 +1,58 @@
+import type { Bounds } from '@tfm/core/geo/position';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import { frameAround, PAR_OUTLINE, ringAround } from '@tfm/core/map/outlines';
+import { placeLabel } from '@tfm/core/places/saved-place';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMapColors } from '@/assets/map-theme';
+import { useTheme } from '@/assets/theme';
+import type { MapShapes } from '@/platform/map/shapes';
+import { useLayerOn } from '@/store/layers';
+import { useSavedPlaces } from '@/store/places';
+
+export const useParShapes = (): MapShapes => {
+  const { t } = useTranslation('map');
+  const { boundary: color } = useMapColors();
+  if (!useLayerOn(VECTOR_LAYER.par)) return {};
+  return { lines: [{ id: 'par', points: PAR_OUTLINE, color, width: 1.5 }], notes: [t('info.par')] };
+};
+
+/** Where a raster ends, so that the blank beyond it does not pass for fine weather. */
+export const useReachShapes = (range: LayerDef['range'], bounds: Bounds | undefined): MapShapes => {
+  const { t } = useTranslation('map');
+  const { boundary } = useMapColors();
+  const { unknown } = useTheme().colors;
+  const ring = useMemo(() => range && ringAround(range, range.radiusKm), [range]);
+  if (range && ring) {
+    return {
+      lines: [{ id: 'range', points: ring, color: boundary, width: 1.5, dashed: true }],
+      notes: [t('info.range', { km: range.radiusKm })],
+    };
+  }
+  if (!bounds) return {};
+  return {
+    polygons: [{ id: 'picture-edge', points: frameAround(bounds), color: unknown, fillOpacity: 0 }],
+    notes: [t('info.edge')],
+  };
+};
+
+/** The user's own towns. */
+export const usePlaceShapes = (): MapShapes => {
+  const { t } = useTranslation('map');
+  const { boundary: color } = useMapColors();
+  const towns = useSavedPlaces().filter(({ kind }) => kind === 'city');
+  return {
+    markers: towns.map((town) => ({
+      id: `place-${town.id}`,
+      form: 'dot',
+      size: 10,
+      label: t('savedPlace', { name: placeLabel(town) }),
+      text: placeLabel(town),
+      lat: town.lat,
+      lon: town.lon,
+      color,
+    })),
+  };
+};

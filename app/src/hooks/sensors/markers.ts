@@ -1,0 +1,74 @@
+import type { Sensor } from '@tfm/core/schemas/sensors';
+import { groupState, type SensorState, sensorState } from '@tfm/core/sensors/status';
+import type { TFunction } from 'i18next';
+
+import { DASH } from '@/assets/format';
+import type { Theme } from '@/assets/theme';
+import type { MapMarker } from '@/platform/map/shapes';
+
+import { type Measures, STATE_COLORS } from './appearance';
+import type { SensorGroup } from './clusters';
+
+interface Context {
+  t: TFunction<'sensors'>;
+  colors: Theme['colors'];
+  measures: Measures;
+  nowMs: number;
+}
+
+type Face = Pick<MapMarker, 'form' | 'text' | 'label' | 'size'>;
+
+/** A status is never colour alone: a dot grows with it, and a cluster bears a mark. */
+const DOT_SIZES: Partial<Record<SensorState, number>> = { alert: 18, alarm: 22, critical: 26 };
+const MARKS: Partial<Record<SensorState, string>> = {
+  alert: '!',
+  alarm: '!!',
+  critical: '!!!',
+  silent: '?',
+  unrated: '?',
+};
+
+/** What is written beside a sensor, and what a screen reader says of it. */
+const wordsFor = (sensor: Sensor, { t, measures, nowMs }: Context): [string, string] => {
+  const { latest, type, lastHourMm = null } = sensor;
+  const state = sensorState(sensor, nowMs);
+  if (!latest || state === 'silent') return [t('marker.silent'), t('state.silent')];
+  if (type === 'rain') {
+    const amount = lastHourMm === null ? null : measures.rain.write(lastHourMm);
+    return [amount ?? DASH, amount ? t('marker.lastHour', { amount }) : t('incomplete')];
+  }
+  const value = measures[latest.field].write(latest.value);
+  if (state === 'reporting') return [value, value];
+  return [state === 'unrated' ? value : t(`status.${state}`), `${value}. ${t(`state.${state}`)}`];
+};
+
+const sensorFace = (sensor: Sensor, state: SensorState, context: Context): Face => {
+  const { t } = context;
+  const [text, summary] = wordsFor(sensor, context);
+  const label = t('marker.label', { name: sensor.name, type: t(`type.${sensor.type}`), summary });
+  return { form: 'dot', text, label, size: DOT_SIZES[state] };
+};
+
+const clusterFace = (amount: number, state: SensorState, { t }: Context): Face => {
+  const label =
+    state === 'reporting'
+      ? t('marker.group', { amount })
+      : state === 'silent' || state === 'unrated'
+        ? t('marker.groupUnknown', { amount })
+        : t('marker.groupWorst', { amount, status: t(`status.${state}`) });
+  return { form: 'badge', text: `${amount}${MARKS[state] ?? ''}`, label, size: 34 };
+};
+
+export const markerOf = ({ lat, lon, sensors }: SensorGroup, context: Context): MapMarker => {
+  const state = groupState(sensors, context.nowMs);
+  const [first] = sensors;
+  return {
+    id: `sensors-${first.id}-${sensors.length}`,
+    lat,
+    lon,
+    color: context.colors[STATE_COLORS[state]],
+    ...(sensors.length === 1
+      ? sensorFace(first, state, context)
+      : clusterFace(sensors.length, state, context)),
+  };
+};

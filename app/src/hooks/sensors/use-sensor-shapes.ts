@@ -1,0 +1,106 @@
+import { boundsAround, boundsOf, FORECAST_BOUNDS, KM_PER_DEGREE } from '@tfm/core/geo/position';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Sensor } from '@tfm/core/schemas/sensors';
+import { SENSOR_SOURCES, type SensorType } from '@tfm/core/sensors/kinds';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '@/assets/theme';
+import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
+import { showOnMap, useStack } from '@/navigators/navigation';
+import type { Resource } from '@/network/resource';
+import { useSensors } from '@/network/sensors';
+import type { MapShapes, MapViewport } from '@/platform/map/shapes';
+import { useNowMs } from '@/store/clock';
+import { useLayerOn } from '@/store/layers';
+
+import { useMeasures } from './appearance';
+import { clusterSensors } from './clusters';
+import { markerOf } from './markers';
+
+const WHOLE_COUNTRY: MapViewport = { bounds: FORECAST_BOUNDS, zoom: 5 };
+/** Framing this much round each sensor ends close enough for any that share a spot to be spread. */
+const LEAST_ROOM_KM = 1;
+/** Of a cluster's size, to keep its outer sensors clear of the map's buttons. */
+const ROOM_SHARE = 0.25;
+
+interface SensorLayer extends Resource<Sensor[]> {
+  type: SensorType;
+}
+
+/** Null while the layer is off. */
+const useLayer = (layerId: string, type: SensorType): SensorLayer | null => {
+  const on = useLayerOn(layerId);
+  const resource = useSensors(on ? type : null);
+  return useMemo(() => (on ? { ...resource, type } : null), [on, resource, type]);
+};
+
+const problemsOf = (layer: SensorLayer, t: TFunction<'sensors'>): string[] => {
+  const { type, data, failure, unreadSources } = layer;
+  const failed = isLayerUnavailable(failure, data !== undefined);
+  if (failed || unreadSources.length === SENSOR_SOURCES[type].length) {
+    return [t(`layerUnavailable.${type}`)];
+  }
+  // Only the rain layer has two sources, and so a part that can be unknown.
+  return SENSOR_SOURCES.rain
+    .filter((id) => unreadSources.includes(id))
+    .map((id) => t(`unread.${id}`));
+};
+
+const zoomTo = (sensors: Sensor[]): void => {
+  const bounds = boundsOf(sensors);
+  const acrossKm = Math.max(bounds.north - bounds.south, bounds.east - bounds.west) * KM_PER_DEGREE;
+  const corners = sensors
+    .map((sensor) => boundsAround(sensor, Math.max(LEAST_ROOM_KM, ROOM_SHARE * acrossKm)))
+    .flatMap(({ north, south, east, west }) => [
+      { lat: north, lon: east },
+      { lat: south, lon: west },
+    ]);
+  showOnMap(boundsOf(corners));
+};
+
+/** The four sensor layers, clustered together. Status goes by the app's clock, so a copy ages to grey. */
+export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
+  const { t } = useTranslation('sensors');
+  const { colors } = useTheme();
+  const measures = useMeasures();
+  const nowMs = useNowMs();
+  const stack = useStack();
+  const stream = useLayer(VECTOR_LAYER.streamGauges, 'stream');
+  const rain = useLayer(VECTOR_LAYER.rainGauges, 'rain');
+  const weather = useLayer(VECTOR_LAYER.weatherStations, 'weather');
+  const tide = useLayer(VECTOR_LAYER.tideLevels, 'tide');
+
+  const { layers, sensors, groupsIn } = useMemo(() => {
+    const on = [stream, rain, weather, tide].filter((layer) => layer !== null);
+    const all = on.flatMap(({ data }) => data ?? []);
+    return { layers: on, sensors: all, groupsIn: clusterSensors(all) };
+  }, [stream, rain, weather, tide]);
+  const view = layers.length > 0 ? (viewport ?? WHOLE_COUNTRY) : null;
+
+  return useMemo(() => {
+    if (!view) return {};
+    const [oldest = null] = layers
+      .flatMap(({ dating }) => dating ?? [])
+      .sort((a, b) => (a.dataTimeMs ?? Infinity) - (b.dataTimeMs ?? Infinity));
+    return {
+      markers: groupsIn(view).map((group) => ({
+        ...markerOf(group, { t, colors, measures, nowMs }),
+        onPress: () =>
+          group.sensors.length === 1
+            ? stack.navigate('Sensor', { id: group.sensors[0].id })
+            : zoomTo(group.sensors),
+      })),
+      problems: layers.flatMap((layer) => problemsOf(layer, t)),
+      notes: [
+        ...layers.flatMap(({ type }) =>
+          type === 'stream' ? [t('note.stream'), t('note.marks')] : t(`note.${type}`),
+        ),
+        t('note.grey'),
+      ],
+      credit: [...new Set(sensors.map(({ credit }) => credit))].join('; ') || undefined,
+      dating: oldest,
+    };
+  }, [view, layers, sensors, groupsIn, t, colors, measures, nowMs, stack]);
+};

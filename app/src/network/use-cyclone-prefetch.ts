@@ -1,0 +1,35 @@
+import { closeUpLayerId, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import { useEffect } from 'react';
+
+import { placesRecord } from '@/store/places';
+
+import { citiesEndpoint } from './cities';
+import { cyclonesEndpoint } from './cyclones';
+import { forecastEndpoint } from './forecast';
+import { prefetchNewestFrame } from './frames';
+import { hazardAreasEndpoint } from './hazards';
+import { newsEndpoint } from './news';
+import { fetchCopy, useResource } from './resource';
+
+/** One at a time and most needed first, so that a weak signal is left to the screen in front. */
+const prefetch = async (cycloneIds: string[]): Promise<void> => {
+  await fetchCopy(hazardAreasEndpoint);
+  for (const place of placesRecord.get()) await fetchCopy(forecastEndpoint(place));
+  await prefetchNewestFrame(SATELLITE_TRANSPARENT);
+  await fetchCopy(newsEndpoint);
+  for (const id of cycloneIds) await prefetchNewestFrame(closeUpLayerId(id));
+  await fetchCopy(citiesEndpoint);
+};
+
+/** The screen that the app opened on gets this long to itself. */
+const HEAD_START_MS = 5000;
+
+/** While a cyclone is active, each refresh also fetches what will be wanted once the towers are down. */
+export const useCyclonePrefetch = (): void => {
+  const { data: cyclones, dating, failure } = useResource(cyclonesEndpoint);
+  useEffect(() => {
+    if (!cyclones?.length || failure === 'offline') return undefined;
+    const timer = setTimeout(() => void prefetch(cyclones.map(({ id }) => id)), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [cyclones, dating, failure]);
+};

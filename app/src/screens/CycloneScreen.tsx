@@ -1,0 +1,89 @@
+import EndedIcon from 'lucide-static/icons/info.svg';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN } from '@/assets/theme';
+import { ChoicePills } from '@/components/common/ChoicePills';
+import { LoadingRows } from '@/components/common/LoadingRows';
+import { Page } from '@/components/common/Page';
+import { PageScroll } from '@/components/common/PageScroll';
+import { Strip } from '@/components/common/Strip';
+import { AboutCyclones } from '@/components/cyclones/AboutCyclones';
+import { CycloneDetail } from '@/components/cyclones/CycloneDetail';
+import { CycloneDoubts } from '@/components/cyclones/CycloneDoubts';
+import { NoCyclone } from '@/components/cyclones/NoCyclone';
+import type { CloseUpHandle } from '@/components/map/CycloneCloseUp';
+import { ShareButton } from '@/components/share/ShareButton';
+import { useCycloneSubject } from '@/hooks/cyclones/use-cyclone-subject';
+import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import type { ScreenProps } from '@/navigators/routes';
+import { refreshShown } from '@/network/query-client';
+
+export const CycloneScreen = ({ route, navigation }: ScreenProps<'Cyclone'>): ReactElement => {
+  const { t } = useTranslation(['cyclones', 'common']);
+  const words = useCycloneWords();
+  const pictured = useRef<View>(null);
+  const closeUpMap = useRef<CloseUpHandle>(null);
+  const known = useCyclones();
+  const { state, cyclones } = known;
+  const askedId = route.params?.id;
+  const cyclone = cyclones.find(({ id }) => id === askedId) ?? cyclones.at(0);
+  const subject = useCycloneSubject(known, cyclone);
+  const names = Object.fromEntries(cyclones.map((one) => [one.id, words.name(one)]));
+
+  return (
+    <Page
+      title={t('common:screen.Cyclone')}
+      dating={known.datingOf(cyclone)}
+      actions={
+        <>
+          <AboutCyclones />
+          {state !== 'loading' && (
+            <ShareButton
+              subject={subject}
+              view={pictured}
+              snapshot={async () => closeUpMap.current?.snapshot()}
+            />
+          )}
+        </>
+      }
+    >
+      <PageScroll onRefresh={refreshShown}>
+        <CycloneDoubts cyclones={known} cyclone={cyclone} />
+        {cyclone && askedId && cyclone.id !== askedId && (
+          <Strip tone="notice" icon={EndedIcon} text={t('ended')} />
+        )}
+        {cyclone && cyclones.length > 1 && (
+          <View style={styles.choice}>
+            <ChoicePills
+              label={t('choose')}
+              choices={Object.keys(names)}
+              value={cyclone.id}
+              labelOf={(id) => names[id]}
+              onChange={(id) => navigation.setParams({ id })}
+            />
+          </View>
+        )}
+        {cyclone && (
+          <CycloneDetail
+            key={cyclone.id}
+            cyclone={cyclone}
+            dating={known.datingOf(cyclone)}
+            pictured={pictured}
+            closeUpMap={closeUpMap}
+          />
+        )}
+        {state === 'loading' && <LoadingRows />}
+        {(state === 'none' || state === 'unknown') && (
+          <NoCyclone cyclones={known} pictured={pictured} />
+        )}
+      </PageScroll>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  choice: { paddingHorizontal: MARGIN.page, paddingTop: 8, marginBottom: -4 },
+});
