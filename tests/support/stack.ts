@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -14,6 +14,8 @@ export interface StackOptions extends Omit<ServerOptions, 'clock'> {
   /** The clock's start. It is fixed by default, so that tests do not depend on the hour. */
   at?: string;
   env?: Record<string, string>;
+  /** A SQLite file to start from, in place of an empty store. */
+  database?: Uint8Array;
 }
 
 export const DEFAULT_START = '2026-11-15T14:25:00+08:00';
@@ -23,6 +25,7 @@ export const startStack = async ({
   scenario = typhoon,
   at,
   env,
+  database,
   ...options
 }: StackOptions = {}) => {
   const clock = {
@@ -32,6 +35,7 @@ export const startStack = async ({
   let skippedMs = 0;
   const standIn = await startStandIn(scenario, clock.nowMs);
   const dataDir = await mkdtemp(join(tmpdir(), 'tfm-test-'));
+  if (database) await writeFile(join(dataDir, 'demo.sqlite'), database);
   const open = (port: string, changes: ServerOptions = {}) =>
     openServer(
       readSettings({

@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import { REOPENED_AT, seedReleasedDevice } from '../released/fixtures';
+import { expect, screen, screenshot, startSite, test } from '../support/browser';
+import { expectShown, mapOn } from '../support/map';
+import type { Stack } from '../support/stack';
+
+test.use({ timezoneId: 'Asia/Manila' });
+
+let site: Stack;
+test.beforeAll(async () => {
+  site = await startSite();
+});
+test.afterAll(() => site.close());
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: REOPENED_AT });
+  await seedReleasedDevice(page, site.url);
+  // The app's own files load, as they would from a phone. The API is out of reach.
+  await page.route(
+    ({ pathname }) => !/^\/(app|assets)\//.test(pathname),
+    (route) => (route.request().resourceType() === 'fetch' ? route.abort() : route.continue()),
+  );
+});
+
+test.afterEach(async ({ page }) => {
+  const names = await page.evaluate(() => Object.keys(localStorage));
+  expect(names.filter((name) => name.includes('set-aside'))).toEqual([]);
+});
+
+const open = (page: Page, path: string) => page.goto(`${site.url}/app/${path}`);
+
+const expectTexts = async (page: Page, ...texts: (string | RegExp)[]) => {
+  for (const text of texts) await expect(screen(page)).toContainText(text);
+};
+
+const stored = (page: Page, name: string) =>
+  page.evaluate((key) => JSON.parse(localStorage.getItem(key)!).value, name);
+
+test('saved places keep their labels, order and alert switches', async ({ page }) => {
+  await open(page, 'menu/places');
+  await expectTexts(page, /Virac.*Bahay ni Lola 🏠.*Tulay.*Tindahan ni Niño/s);
+  await screenshot(page, 'released-places');
+  // The last is in Caloocan, and 0.1.0 filed it under San Jose del Monte, so its town may change.
+  expect(await stored(page, 'places')).toMatchObject([
+    { name: 'Virac', customLabel: null, lat: 13.5848, lon: 124.2374, alertsOn: true },
+    { name: 'Marikina', customLabel: 'Bahay ni Lola 🏠', alertsOn: false },
+    { kind: 'station', stationId: 'stream-90000201', customLabel: 'Tulay', alertsOn: false },
+    { customLabel: 'Tindahan ni Niño', lat: 14.78, lon: 121.04, alertsOn: true },
+  ]);
+});
+
+test('settings are as they were chosen', async ({ page }) => {
+  await open(page, 'menu/settings');
+  for (const name of ['Dark', 'English', '40%', 'kt']) {
+    await expect(page.getByRole('radio', { name, exact: true })).toBeChecked();
+  }
+  await expect(page.getByLabel('Quiet from')).toHaveValue('9:30 PM');
+  await expect(page.getByLabel('Quiet until')).toHaveValue('5:00 AM');
+  expect(await stored(page, 'settings')).toMatchObject({
+    refreshMin: 30,
+    animSpeedMs: 200,
+    frameCount: 6,
+    cacheMaxMb: 250,
+  });
+});
+
+test('search has the recent searches, and the list of towns', async ({ page }) => {
+  await open(page, 'forecast/search');
+  await expectTexts(page, /Parañaque.*Virac.*Marikina/s);
+  await screen(page).getByRole('textbox').fill('itbayat');
+  await expectTexts(page, 'Batanes');
+});
+
+test('the last place and a saved one have their forecasts', async ({ page }) => {
+  await open(page, 'forecast');
+  await expectTexts(page, 'Parañaque', 'Offline', '32°', '208 mm', '18 kt');
+  await screenshot(page, 'released-forecast');
+  await open(page, 'forecast?lat=13.5848&lon=124.2374');
+  await expectTexts(page, 'Virac', '27°', '126 mm', '32 kt');
+});
+
+test('the cyclone, the warnings, the news and the gauge show from their copies', async ({
+  page,
+}) => {
+  await open(page, 'map/typhoon');
+  await expectTexts(page, 'Halimbawa', '92 kt', '255 km Northeast of Catarman', 'Signal No. 4');
+  await open(page, 'hazards');
+  await expectTexts(page, 'Catanduanes', /red rainfall warning/i, /flood advisory/i);
+  await screenshot(page, 'released-hazards');
+  await open(page, 'menu/news');
+  await expectTexts(page, 'Bulletin No. 9', 'Weather Advisory No. 7');
+  await open(page, 'map/sensor/stream-90000201');
+  await expectTexts(page, 'Marikina Sample Bridge', '12.50 m', 'Alarm');
+  await expect(page.getByRole('img', { name: /highest 12\.50 m/ })).toBeAttached();
+});
+
+test('the map has its layers, each drawn from its copy', async ({ page }) => {
+  await open(page, 'map');
+  await expect(mapOn(page)).toBeVisible({ timeout: 60_000 });
+  await expectShown(page, { url: '/frames/satellite-20261115T0610Z-8cb7541b90.png' });
+  for (const marker of [/Halimbawa, centre/, /^7 sensors/, /Albay.*flood/i, /^Legazpi.*Stormy/]) {
+    await expect(page.getByLabel(marker).first()).toBeAttached();
+  }
+  await screenshot(page, 'released-map');
+
+  await page.getByRole('button', { name: 'Layers', exact: true }).click();
+  await expect(page.getByRole('slider', { name: 'Opacity' })).toHaveAttribute(
+    'aria-valuetext',
+    '80%',
+  );
+  await expect(page.getByRole('switch', { name: 'PAR boundary' })).not.toBeChecked();
+});
+
+test('a place alerted at 2:25 PM is not alerted to rain again until six hours later', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  const shown: { title: string; atMs: number }[] = [];
+  await page.exposeFunction('noteShown', (notice) => void shown.push(notice));
+  await page.addInitScript(`
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.noteShown({ title, atMs: Date.now() });
+      }
+    }`);
+  const firstRainAlertMs = () =>
+    shown.find(({ title }) => title.includes('chance of rain in Virac'))?.atMs;
+
+  await open(page, 'menu/places');
+  await expectTexts(page, 'Offline', 'Virac');
+  await page.waitForLoadState('networkidle');
+  await page.clock.fastForward('06:00:00');
+  await expect.poll(firstRainAlertMs).toBeGreaterThan(Date.parse('2026-11-15T20:25:00+08:00'));
+});
