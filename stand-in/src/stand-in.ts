@@ -9,7 +9,7 @@ import { type Fault, FAULTS } from './faults';
 
 const KEPT_REQUESTS = 20_000;
 
-export interface StandIn {
+interface StandIn {
   /** The value for `FEED_MIRROR`. */
   url: string;
   /** The latest requests, oldest first. */

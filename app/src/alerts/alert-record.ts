@@ -5,13 +5,13 @@ import { demoOffsetRecord, nowMs } from '@/store/clock';
 import { defineRecord } from '@/store/record';
 
 /** A notification that the system has been asked to show later. */
-export interface ScheduledAlert {
+interface ScheduledAlert {
   id: string;
   key: string;
   atMs: number;
 }
 
-export interface AlertRecord {
+interface AlertRecord {
   lastAlerts: LastAlerts;
   scheduled: ScheduledAlert[];
   /** Since when the server that pushes to this phone has been out of reach. */

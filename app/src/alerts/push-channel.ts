@@ -9,7 +9,7 @@ export interface AlertMessage extends NoticeData {
 }
 
 /** How rain alerts reach this device. */
-export interface PushChannel {
+interface PushChannel {
   /** The token by which a server can push here. Null leaves the device to check for itself. */
   register(): Promise<string | null>;
   /** Hears of each alert that is shown or tapped, whichever side raised it. */

@@ -16,7 +16,7 @@ export const citiesEndpoint: Endpoint<City[]> = {
   freshForMs: DAY_MS,
 };
 
-export interface CityMatches extends Resource<City[]> {
+interface CityMatches extends Resource<City[]> {
   /** Null while `data` still belongs to what was typed before. */
   best: City | null;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 /** What could be kept of a stored value, and whether that is all of it. */
-export interface Salvaged<Value> {
+interface Salvaged<Value> {
   value: Value;
   whole: boolean;
 }
@@ -19,7 +19,7 @@ interface RecordDefinition<Value> {
 }
 
 /** One value on the device, stored apart from all others as `{ version, value }`. */
-export interface StoredRecord<Value> {
+interface StoredRecord<Value> {
   get(): Value;
   use<Part>(select: (value: Value) => Part): Part;
   subscribe(listener: () => void): () => void;

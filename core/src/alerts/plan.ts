@@ -7,11 +7,11 @@ export const PUSH_GRACE_MS = 15 * MINUTE_MS;
 
 const PLAN_STEP_MS = 5 * MINUTE_MS;
 
-export interface PlannedAlert extends RainAlert {
+interface PlannedAlert extends RainAlert {
   atMs: number;
 }
 
-export interface PlanQuestion extends Omit<AlertQuestion, 'utcOffsetMin'> {
+interface PlanQuestion extends Omit<AlertQuestion, 'utcOffsetMin'> {
   utcOffsetMinAt(ms: number): number;
 }
 

@@ -8,7 +8,7 @@ import { isQuiet } from './quiet-hours';
 
 const LOOK_AHEAD_MS = 6 * HOUR_MS;
 
-export type AlertRules = Pick<Settings, 'rainAlertPct' | 'quietStart' | 'quietEnd'>;
+type AlertRules = Pick<Settings, 'rainAlertPct' | 'quietStart' | 'quietEnd'>;
 
 /** What the rule needs of one place's forecast. Slots are in order of time. */
 export interface RainOutlook {

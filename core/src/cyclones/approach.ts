@@ -2,7 +2,7 @@ import { bearingDeg, distanceKm, type Position } from '../geo/position';
 import type { TrackPoint } from '../schemas/cyclones';
 import { between, centreAt, latestFix, timeOf } from './track';
 
-export interface Approach {
+interface Approach {
   /** Where the centre is from the place. */
   distanceKm: number;
   bearingDeg: number;

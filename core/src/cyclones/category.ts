@@ -2,7 +2,7 @@
 export const TROPICAL_CATEGORIES = ['TD', 'TS', 'STS', 'TY', 'STY'] as const;
 export const CATEGORIES = [...TROPICAL_CATEGORIES, 'LPA', 'LOW', 'XT'] as const;
 export type Category = (typeof CATEGORIES)[number];
-export type TropicalCategory = (typeof TROPICAL_CATEGORIES)[number];
+type TropicalCategory = (typeof TROPICAL_CATEGORIES)[number];
 
 export const CATEGORY_NAMES: Record<Category, string> = {
   TD: 'Tropical Depression',

@@ -54,7 +54,7 @@ export const stretchesOf = (
   return stretches;
 };
 
-export const KEY_LEADS_H = [24, 48, 72] as const;
+const KEY_LEADS_H = [24, 48, 72] as const;
 
 /** Every issued row, and a null for each key lead that was not issued. None is extrapolated. */
 export const forecastLeads = ({

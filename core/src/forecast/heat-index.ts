@@ -1,4 +1,4 @@
-export type HeatClass = 'caution' | 'extreme-caution' | 'danger' | 'extreme-danger';
+type HeatClass = 'caution' | 'extreme-caution' | 'danger' | 'extreme-danger';
 
 const HEAT_CLASSES: [fromC: number, name: HeatClass][] = [
   [52, 'extreme-danger'],

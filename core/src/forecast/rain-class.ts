@@ -19,14 +19,14 @@ export const DAY_RAIN_CLASSES = [
   { name: 'heavy-to-intense', fromMm: 100 },
   { name: 'intense-to-torrential', fromMm: 200 },
 ] as const;
-export type DayRainClass = (typeof DAY_RAIN_CLASSES)[number]['name'];
+type DayRainClass = (typeof DAY_RAIN_CLASSES)[number]['name'];
 
 export const LIKELY_FROM_PCT = 60;
 export const POSSIBLE_FROM_PCT = 30;
 /** A mean this large is worth a mention even when few members, or none counted, are behind it. */
 const POSSIBLE_FROM_MM = WET_SLOT_MM / 2;
 
-export type RainProspect = 'likely' | 'possible' | 'dry' | 'unknown';
+type RainProspect = 'likely' | 'possible' | 'dry' | 'unknown';
 
 /** Negative rain is a fault of the feed, so it is missing, not zero. */
 export const soundRainMm = (rainMm: number | null): number | null =>

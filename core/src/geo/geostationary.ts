@@ -14,7 +14,7 @@ export interface GeostationaryView {
   poleKm: number;
 }
 
-export interface ViewPoint {
+interface ViewPoint {
   column: number;
   line: number;
 }

@@ -20,7 +20,7 @@ export const distanceKm = (from: Position, to: Position): number => getDistance(
 export const bearingDeg = (from: Position, to: Position): number => getGreatCircleBearing(from, to);
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export const compassPoint = (degrees: number): CompassPoint =>
   COMPASS_POINTS[Math.round(degrees / 45) % COMPASS_POINTS.length];

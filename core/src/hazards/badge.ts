@@ -3,7 +3,7 @@ import type { HazardLevel } from '../schemas/hazards';
 import type { Cyclone } from '../schemas/cyclones';
 import { type HazardStanding, LEVEL_RANK, worstLevel } from './standing';
 
-export type WorstInForce =
+type WorstInForce =
   | { kind: 'areas' | 'cyclone'; level: HazardLevel }
   | { kind: 'signal'; level: HazardLevel; signal: number }
   | { kind: 'unknown' };

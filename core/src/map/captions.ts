@@ -2,11 +2,11 @@ import { mercatorY } from '../geo/mercator';
 import type { Bounds, Position } from '../geo/position';
 import { pointsPerDegree } from './camera';
 
-export const CAPTION_SIDES = ['right', 'left', 'above', 'below'] as const;
+const CAPTION_SIDES = ['right', 'left', 'above', 'below'] as const;
 export type CaptionSide = (typeof CAPTION_SIDES)[number];
 
 /** A marker and the room that its caption needs, in points. */
-export interface Captioned extends Position {
+interface Captioned extends Position {
   size: number;
   caption: { width: number; height: number } | null;
   /** It is drawn only with its caption, and holds no room until then: a town's name. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS, PH_OFFSET_MS } from '../time';
 
 /** `ready` is on the device, `waiting` has yet to be downloaded, and a `gap` has no picture. */
-export type TickState = 'ready' | 'waiting' | 'gap';
+type TickState = 'ready' | 'waiting' | 'gap';
 
 export interface Tick {
   timeMs: number;

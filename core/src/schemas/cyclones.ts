@@ -7,7 +7,7 @@ const category = z
   .enum(CATEGORIES)
   .describe('As PAGASA prints it. LPA and LOW are lows, and XT is extratropical');
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   time: isoTime,
   lat: latitude,
   lon: longitude,
@@ -17,7 +17,7 @@ export const trackPointSchema = z.object({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-export const forecastRowSchema = z.object({
+const forecastRowSchema = z.object({
   leadH: z.number().int().describe('As printed; leads usually count from 3 h before issue'),
   time: isoTime,
   lat: latitude.nullable().describe('Null where only the bulletin page could be read'),
@@ -28,7 +28,7 @@ export const forecastRowSchema = z.object({
 });
 export type ForecastRow = z.infer<typeof forecastRowSchema>;
 
-export const windSignalSchema = z.object({
+const windSignalSchema = z.object({
   level: z.number().int().min(1).max(5),
   areas: z.array(
     z.object({

@@ -14,7 +14,7 @@ export const forecastQuerySchema = z.object({
   lon: covered(FORECAST_BOUNDS.west, FORECAST_BOUNDS.east, 'E'),
 });
 
-export const slotSchema = z.object({
+const slotSchema = z.object({
   start: isoTime,
   end: isoTime,
   rainMm: measure.describe("The members' mean"),
@@ -30,7 +30,7 @@ export const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-export const daySchema = z.object({
+const daySchema = z.object({
   date: z.iso.date().describe('The Philippine calendar day'),
   partial: z.boolean().describe('The slots cover only part of this day'),
   rainMm: measure,
@@ -40,7 +40,7 @@ export const daySchema = z.object({
 });
 export type Day = z.infer<typeof daySchema>;
 
-export const currentSchema = z.object({
+const currentSchema = z.object({
   source: z.enum(['station', 'model']),
   time: isoTime,
   station: z
@@ -73,7 +73,7 @@ export const cityOutlookSchema = z.object({
 });
 export type CityOutlook = z.infer<typeof cityOutlookSchema>;
 
-export const synopsisSchema = z.object({
+const synopsisSchema = z.object({
   issuedAt: isoTime,
   text: z.string(),
   conditions: z.array(

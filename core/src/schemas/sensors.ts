@@ -14,7 +14,7 @@ export const readingSchema = z.object({
 });
 export type Reading = z.infer<typeof readingSchema>;
 
-export const thresholdsSchema = z.object({
+const thresholdsSchema = z.object({
   alert: z.number(),
   alarm: z.number(),
   critical: z.number(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isoTime } from './common';
 
-export const sourceStatusSchema = z.object({
+const sourceStatusSchema = z.object({
   id: z.string(),
   name: z.string(),
   state: z.enum(['ok', 'waiting', 'overdue', 'failing', 'off']),

@@ -3,7 +3,7 @@ import type { Sensor } from '../schemas/sensors';
 
 /** From best to worst. */
 export const STREAM_STATUSES = ['normal', 'alert', 'alarm', 'critical'] as const;
-export type StreamStatus = (typeof STREAM_STATUSES)[number];
+type StreamStatus = (typeof STREAM_STATUSES)[number];
 
 export const THRESHOLD_NAMES = ['alert', 'alarm', 'critical'] as const;
 

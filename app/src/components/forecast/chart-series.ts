@@ -15,7 +15,7 @@ import { hourAndDay, type Speaker } from './rain-sentence';
 /** Where light rain ends, so that it never fills the panel. */
 const LEAST_RAIN_TOP_MM = 7.5;
 
-export interface Series extends Omit<PlotProps, 'slotWidth'> {
+interface Series extends Omit<PlotProps, 'slotWidth'> {
   title: string;
   label: string;
 }

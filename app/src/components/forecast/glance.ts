@@ -7,7 +7,7 @@ import type { Forecast } from '@tfm/core/schemas/forecast';
 import { type RainSentence, rainSentence, type Speaker } from './rain-sentence';
 
 /** What the header, a saved place's row and the Map's line all say of a forecast. */
-export interface Glance {
+interface Glance {
   conditions: Conditions | null;
   sky: Sky;
   sentence: RainSentence;

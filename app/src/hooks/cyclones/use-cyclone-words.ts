@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { unbroken, useFormat } from '@/assets/format';
 
-export interface CycloneWords {
+interface CycloneWords {
   /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
   title(cyclone: Cyclone): string;
   /** `Uwan`, or the category of a cyclone with no name. */

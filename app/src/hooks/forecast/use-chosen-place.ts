@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { rememberPlace, useLastPlace } from '@/store/last-place';
 import { useSavedPlaces } from '@/store/places';
 
-export interface ChosenPlace {
+interface ChosenPlace {
   /** Null on a first visit, and for a place that forecasts do not cover. */
   position: Position | null;
   outside: boolean;

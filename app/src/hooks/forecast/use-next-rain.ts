@@ -7,7 +7,7 @@ import { useForecast } from '@/network/forecast';
 
 import { useSpeaker } from './use-speaker';
 
-export interface NextRain {
+interface NextRain {
   /** Null while there is no forecast. */
   sky: Sky | null;
   tempC: number | null;

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
 
-export interface HazardWords {
+interface HazardWords {
   /** `High risk of floods and landslides` */
   risk(group: HazardGroup): string;
   /** `Oton, Pavia`, or `Whole province` */

@@ -10,7 +10,7 @@ import { useNowMs } from '@/store/clock';
 import { useMeasures } from './appearance';
 
 /** A sensor in words, for its screen and for sharing. A line that does not apply is null. */
-export interface SensorSummary {
+interface SensorSummary {
   state: SensorState;
   value: string;
   valueLine: string | null;

@@ -8,9 +8,9 @@ import { advisoryListing, weatherAdvisoryPdf } from './weather-advisories';
 
 const SITE = 'https://www.pagasa.dost.gov.ph';
 export const BULLETIN_PAGE_URL = `${SITE}/tropical-cyclone/severe-weather-bulletin`;
-export const ADVISORY_PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
-export const TRACK_FILE_URL = `${FILES}/cyclone.dat`;
-export const WEATHER_ADVISORIES_URL = `${FILES}/weather_advisory/`;
+const ADVISORY_PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
+const TRACK_FILE_URL = `${FILES}/cyclone.dat`;
+const WEATHER_ADVISORIES_URL = `${FILES}/weather_advisory/`;
 
 export const pdf = (body: Uint8Array): FeedReply => ({ type: 'application/pdf', body });
 

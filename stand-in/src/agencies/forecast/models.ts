@@ -5,7 +5,7 @@ import { isPublished, type ListedMessage, modelBucket, type ModelFile } from './
 import { type GribHeader, gribMessage, gridSection, simplePacking } from './grib-writer';
 import { type Air, GRID, GROUND_M, type ModelWeather, SLOT_MS } from './weather';
 
-export interface PlayedVariable extends Pick<GribHeader, 'parameter' | 'level'> {
+interface PlayedVariable extends Pick<GribHeader, 'parameter' | 'level'> {
   name: string;
   statistic?: 'acc' | 'ave';
   least: number;
