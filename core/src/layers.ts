@@ -8,6 +8,20 @@ export const LAYER_GROUPS = [
 ] as const;
 export type LayerGroup = (typeof LAYER_GROUPS)[number];
 
+/** What a raster's colours can stand for. */
+export const LAYER_MEASURES = [
+  'cloud',
+  'radar',
+  'gauges',
+  'rain-rate',
+  'temperature',
+  'pressure',
+  'humidity',
+  'chance-of-rain',
+  'rain-forecast',
+] as const;
+export type LayerMeasure = (typeof LAYER_MEASURES)[number];
+
 /** Ids of the layers that the app draws from its own data. Rasters are listed by the server. */
 export const VECTOR_LAYER = {
   par: 'par',

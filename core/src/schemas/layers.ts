@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FRAME_STEPS_MIN, LAYER_GROUPS } from '../layers';
+import { FRAME_STEPS_MIN, LAYER_GROUPS, LAYER_MEASURES } from '../layers';
 import { boundsSchema, isoTime, latitude, longitude, queryNumber } from './common';
 
 export const layerDefSchema = z.object({
@@ -17,6 +17,7 @@ export const layerDefSchema = z.object({
     .enum(['observed', 'estimate', 'model'])
     .optional()
     .describe('How a raster came about; frames of a model layer may lie in the future'),
+  measure: z.enum(LAYER_MEASURES).optional().describe("What a raster's colours stand for"),
   solid: z
     .boolean()
     .optional()
@@ -25,7 +26,8 @@ export const layerDefSchema = z.object({
     .object({ lat: latitude, lon: longitude, radiusKm: z.number() })
     .optional()
     .describe("A radar station's range ring"),
-  typhoonId: z.string().optional().describe('The storm that a close-up follows'),
+  typhoonId: z.string().optional().describe('The cyclone that a close-up follows'),
+  cycloneName: z.string().optional().describe('What that cyclone is called'),
 });
 export type LayerDef = z.infer<typeof layerDefSchema>;
 

@@ -27,7 +27,7 @@ const LayerRow = ({ def }: { def: LayerDef }): ReactElement => {
   return (
     <ToggleRow
       role={kind === 'raster' ? 'radio' : 'switch'}
-      title={layerName(t, id, def)}
+      title={layerName(t, def)}
       detail={basisLabel(t, def)}
       on={useLayerOn(id)}
       onChange={(on) => {

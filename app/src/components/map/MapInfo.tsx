@@ -24,7 +24,7 @@ export const MapInfo = ({ def, shapes: { problems, notes }, credit }: Props): Re
     <ExplainButton title={t('info.title')} look="floating">
       {def && (
         <>
-          <ThemedText bold>{layerName(t, def.id, def)}</ThemedText>
+          <ThemedText bold>{layerName(t, def)}</ThemedText>
           <Legend def={def} />
           {scale && <ThemedText>{t(`scale.${scale}.meaning`)}</ThemedText>}
           {def.basis === 'model' && <ThemedText>{t('info.model')}</ThemedText>}

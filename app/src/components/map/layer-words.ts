@@ -1,4 +1,9 @@
-import { SATELLITE_OPAQUE, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import {
+  type LayerGroup,
+  type LayerMeasure,
+  SATELLITE_OPAQUE,
+  SATELLITE_TRANSPARENT,
+} from '@tfm/core/layers';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import type { TFunction } from 'i18next';
 
@@ -7,33 +12,33 @@ import { map } from '@/assets/translations/map';
 type Translate = TFunction<'map'>;
 type Known = keyof typeof map.en.layer;
 
-const DOPPLER = 'doppler-';
-
 const isKnown = (id: string): id is Known => id in map.en.layer;
 
-/** `doppler-tagaytay-400` is `Tagaytay 400 km`. */
-const stationOf = (id: string): string =>
-  id
-    .slice(DOPPLER.length)
-    .replace(/^\w/, (letter) => letter.toUpperCase())
-    .replace(/-(\d+)$/, ' $1 km');
-
-/** In the user's language. A layer that is newer than the app keeps the server's name. */
-export const layerName = (t: Translate, id: string, def?: LayerDef): string => {
+/**
+ * In the user's language. A layer that is newer than the app keeps the server's name.
+ * Until the server's list has arrived, a layer has only its id and group.
+ */
+export const layerName = (
+  t: Translate,
+  { id, group, name, cycloneName }: Partial<LayerDef> & { id: string; group: LayerGroup },
+): string => {
   if (isKnown(id)) return t(`layer.${id}`);
-  if (id.startsWith(DOPPLER)) return t('doppler', { station: stationOf(id) });
-  if (def?.typhoonId) return t('closeUp.of', { cyclone: def.name.replace(/ close-up$/, '') });
-  return def?.name ?? t('closeUp.title');
+  if (group === 'doppler') return name ? t('doppler', { station: name }) : t('group.doppler');
+  if (cycloneName) return t('closeUp.of', { cyclone: cycloneName });
+  return name ?? t('closeUp.title');
 };
 
-export type Scale = keyof typeof map.en.scale;
-
-/** What a raster's colours measure. */
-export const scaleOf = ({ id, group, typhoonId }: LayerDef): Scale | null => {
+/** For a list saved by version 0.1.0, which has no `measure`. */
+const savedMeasure = ({ id, group, typhoonId }: LayerDef): string => {
   if (typhoonId || id === SATELLITE_OPAQUE || id === SATELLITE_TRANSPARENT) return 'cloud';
   if (group === 'doppler') return 'radar';
-  if (id.startsWith('rainfall-')) return 'gauges';
-  return id in map.en.scale ? (id as Scale) : null;
+  return id.startsWith('rainfall-') ? 'gauges' : id;
+};
+
+/** What a raster's colours measure; null if the app has no words for it. */
+export const scaleOf = (def: LayerDef): LayerMeasure | null => {
+  const measure = def.measure ?? savedMeasure(def);
+  return measure in map.en.scale ? (measure as LayerMeasure) : null;
 };
 
 /** "Model guidance" or "Rough estimate", for a layer that is not an observation. */

@@ -51,7 +51,7 @@ export const useMapContent = (viewport: MapViewport | null): MapContent => {
     useCycloneLayer(shown?.timeMs ?? null),
   ]);
 
-  const name = raster && layerName(t, raster.layerId, def);
+  const name = raster && layerName(t, def ?? { id: raster.layerId, group: raster.group });
   const drawn = shown && def;
   const dating = shown?.dating ?? shapes.datings.at(0) ?? null;
   return {
