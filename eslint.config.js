@@ -1,6 +1,9 @@
+import { dirname, join, parse, relative, sep } from 'node:path';
+
 import js from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -39,6 +42,58 @@ const nativeEdge = {
   message: 'Device abilities are reached through src/platform.',
 };
 
+/** The server's folders and top files, lowest first. Each imports only from the lines above it. */
+const SERVER_BASE = [
+  ['cause', 'clock'],
+  ['settings'],
+  ['db', 'formats', 'workers'],
+  ['feeds'],
+  ['http'],
+  ['pagasa', 'raster'],
+  ['services', 'subject'],
+];
+const SERVER_SUBJECTS = [
+  ['places'],
+  ['sensors'],
+  ['cyclones', 'forecast'],
+  ['imagery', 'warnings'],
+  ['alerts', 'town-page'],
+];
+const SERVER_ORDER = [
+  ...SERVER_BASE,
+  ...SERVER_SUBJECTS,
+  ['subjects', 'worker'],
+  ['server'],
+  ['cli'],
+];
+
+const serverLayout = {
+  meta: {
+    messages: {
+      upward: '{{own}} may not import {{other}}. See docs/architecture.md.',
+      inside: 'Import {{other}} through its index.ts.',
+    },
+  },
+  create: (context) => {
+    const partsOf = (path) => relative(join(import.meta.dirname, 'server/src'), path).split(sep);
+    const rankOf = (name) => SERVER_ORDER.findIndex((line) => line.includes(name));
+    const own = parse(partsOf(context.filename)[0]).name;
+    const check = (node) => {
+      if (!node.source?.value?.startsWith('.')) return;
+      const [first, inner] = partsOf(join(dirname(context.filename), node.source.value));
+      const other = parse(first).name;
+      if (other === own || first === '..') return;
+      const report = (messageId) => context.report({ node, messageId, data: { own, other } });
+      if (rankOf(other) < 0 || rankOf(other) >= rankOf(own)) report('upward');
+      else if (inner && own !== 'worker' && SERVER_SUBJECTS.flat().includes(other))
+        report('inside');
+    };
+    return {
+      'ImportDeclaration, ImportExpression, ExportNamedDeclaration, ExportAllDeclaration': check,
+    };
+  },
+};
+
 const MISSING_ON_HERMES = 'Hermes lacks this, or differs by platform.';
 const notOnHermes = [
   ...['toSorted', 'toReversed', 'toSpliced', 'toLocaleString'].map((property) => ({ property })),
@@ -52,8 +107,10 @@ export default defineConfig(
   typescript.configs.recommended,
   {
     languageOptions: { globals: globals.node },
+    plugins: { 'import-sort': importSort },
     rules: {
       eqeqeq: 'error',
+      'import-sort/imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
@@ -66,6 +123,28 @@ export default defineConfig(
     },
   },
   { files: ['server/**'], ignores: TESTS, rules: forbid(workspaces('app', 'stand-in')) },
+  {
+    files: ['server/src/**'],
+    ignores: TESTS,
+    plugins: { layout: { rules: { server: serverLayout } } },
+    rules: { 'layout/server': 'error' },
+  },
+  {
+    files: ['{app,core,server,stand-in}/src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: {
+        project: [
+          'tsconfig.json',
+          'core/tsconfig.json',
+          'app/tsconfig.json',
+          'app/tsconfig.web.json',
+        ],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
   { files: ['stand-in/**'], ignores: TESTS, rules: forbid(workspaces('app', 'server')) },
   {
     files: ['{core,app}/src/**'],
@@ -118,7 +197,10 @@ export default defineConfig(
   {
     files: ['app/src/platform/**'],
     ignores: TESTS,
-    rules: forbid(workspaces('server', 'stand-in'), noNode, schemasAsTypes),
+    rules: forbid(workspaces('server', 'stand-in'), noNode, schemasAsTypes, {
+      group: ['@/components/*', '../**/components/*'],
+      message: 'Components build on the platform, and not the other way round.',
+    }),
   },
   {
     files: ['app/*.js', 'app/jest/**', 'app/**/*.test.{ts,tsx}'],

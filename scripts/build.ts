@@ -17,7 +17,7 @@ const buildPrograms = (): Promise<unknown> =>
   bundle({
     entryPoints: {
       cli: 'server/src/cli/main.ts',
-      worker: 'server/src/workers/run-task.ts',
+      worker: 'server/src/worker.ts',
       'stand-in': 'stand-in/src/main.ts',
     },
     outdir: outDir,

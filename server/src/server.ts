@@ -3,15 +3,15 @@ import { join } from 'node:path';
 
 import type { Logger } from 'pino';
 
-import { createAreas } from './areas';
-import type { Area } from './areas/area';
 import { causeOf } from './cause';
 import { type Clock, createClock } from './clock';
+import { type Database, openDatabase } from './db/database';
 import { createScheduler, type Scheduler } from './feeds/scheduler';
 import { createHttpApp } from './http/app';
 import { createServices, type Services } from './services';
 import { isDemo, SettingError, type Settings } from './settings';
-import { type Database, openDatabase } from './store/database';
+import type { Subject } from './subject';
+import { createSubjects, subjectRoutes } from './subjects';
 
 export interface ServerOptions {
   /** The browser build; without it only the API is served. */
@@ -24,7 +24,7 @@ export interface ServerOptions {
 export interface Server {
   url: string;
   services: Services;
-  areas: Area[];
+  subjects: Subject[];
   scheduler: Scheduler;
   /** Begins polling the sources and checking alerts. */
   start(): void;
@@ -50,12 +50,16 @@ export const openServer = async (
 ): Promise<Server> => {
   const clock = options.clock ?? createClock(settings.CLOCK_START);
   const services = createServices(settings, openStore(settings), clock, options.log);
-  const areas = createAreas(services);
-  const sources = areas
-    .flatMap((area) => area.sources)
+  const subjects = createSubjects(services);
+  const sources = subjects
+    .flatMap((subject) => subject.sources)
     .filter(({ id }) => !settings.SOURCES_OFF.includes(id));
   const scheduler = createScheduler(sources, services, options.feedTimeoutMs);
-  const app = await createHttpApp(services, areas, options.webDir);
+  const app = await createHttpApp(
+    services,
+    (http) => subjectRoutes(http, services, subjects),
+    options.webDir,
+  );
 
   const url = await app
     .listen({ host: settings.HOST, port: settings.PORT })
@@ -67,18 +71,18 @@ export const openServer = async (
   return {
     url,
     services,
-    areas,
+    subjects,
     scheduler,
     start: () => {
       scheduler.start();
-      areas.forEach((area) => area.start?.());
+      subjects.forEach((subject) => subject.start?.());
     },
     close: async () => {
       await Promise.all([
         app.close(),
         scheduler.stop(),
         services.workers.close(),
-        ...areas.map((area) => area.stop?.()),
+        ...subjects.map((subject) => subject.stop?.()),
       ]);
       services.db.close();
     },

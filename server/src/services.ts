@@ -1,14 +1,14 @@
 import { type Logger, pino } from 'pino';
 
 import type { Clock } from './clock';
+import type { Database } from './db/database';
 import { createHealth, type Health } from './feeds/health';
+import { openSourceRecords, type SourceRecords } from './feeds/source-records';
+import { type FrameStore, openFrameStore } from './raster/store';
 import type { Settings } from './settings';
-import type { Database } from './store/database';
-import { type FrameStore, openFrameStore } from './store/frames';
-import { openSourceRecords, type SourceRecords } from './store/source-records';
 import { createWorkers, type Workers } from './workers/pool';
 
-/** What every area of the server is built from. */
+/** What every subject of the server is built from. */
 export interface Services {
   settings: Settings;
   clock: Clock;
@@ -19,6 +19,8 @@ export interface Services {
   health: Health;
   workers: Workers;
 }
+
+export const startWorkers = (): Workers => createWorkers(new URL('./worker.mjs', import.meta.url));
 
 export const createServices = (
   settings: Settings,
@@ -39,6 +41,6 @@ export const createServices = (
     frames: openFrameStore(db),
     sourceRecords,
     health: createHealth(sourceRecords, clock, settings.SOURCES_OFF),
-    workers: createWorkers(),
+    workers: startWorkers(),
   };
 };

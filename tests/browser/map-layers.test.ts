@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pixelAt } from '@tfm/core/geo/mercator';
-import type { Frame, LayerDef } from '@tfm/core/schemas/layers';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import type { Frame, LayerDef } from '@tfm/core/schemas/layers';
 import { HOUR_MS } from '@tfm/core/time';
 
 import { expect, screenshot, seedRecord, startSite, test } from '../support/browser';

@@ -1,6 +1,5 @@
 import { pixelAt } from '@tfm/core/geo/mercator';
 import { distanceKm } from '@tfm/core/geo/position';
-
 import replayNepartak from '@tfm/stand-in/scenarios/replay-nepartak';
 
 import { expect, screenshot, startSite, test } from '../support/browser';

@@ -1,10 +1,10 @@
 import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
-import { cycloneReaders } from '@tfm/server/areas/cyclones';
-import { toCyclone } from '@tfm/server/products/cyclones/typhoon';
-import { readBulletinPage } from '@tfm/server/sources/cyclones/read-bulletin-page';
-import { readTrackFile } from '@tfm/server/sources/cyclones/read-track-file';
-import { readAdvisoryListing } from '@tfm/server/sources/weather-advisories/read-listing';
-import { bulletinPdf, weatherAdvisoryPdf } from '@tfm/server/workers/tasks/cyclones';
+import { cycloneReaders } from '@tfm/server/cyclones/index';
+import { readBulletinPage } from '@tfm/server/cyclones/sources/bulletins/read-bulletin-page';
+import { readTrackFile } from '@tfm/server/cyclones/sources/tracks/read-track-file';
+import { readAdvisoryListing } from '@tfm/server/cyclones/sources/weather-advisories/read-listing';
+import { bulletinPdf, weatherAdvisoryPdf } from '@tfm/server/cyclones/tasks';
+import { toCyclone } from '@tfm/server/cyclones/to-cyclone';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import replay from '@tfm/stand-in/scenarios/replay-two-storms';
 import { describe, expect, it } from 'vitest';

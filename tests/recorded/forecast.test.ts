@@ -1,9 +1,9 @@
-import { forecastReaders } from '@tfm/server/areas/forecast';
+import { forecastReaders } from '@tfm/server/forecast/index';
+import { townsCoveredBy } from '@tfm/server/forecast/sources/city-outlook/coverage';
+import { readCityOutlook } from '@tfm/server/forecast/sources/city-outlook/read';
+import { inventoryNameOf, type Variable } from '@tfm/server/forecast/sources/noaa/variables';
 import { readInventory } from '@tfm/server/formats/grib2/inventory';
 import { readGrib } from '@tfm/server/formats/grib2/read';
-import { townsCoveredBy } from '@tfm/server/sources/city-outlook/coverage';
-import { readCityOutlook } from '@tfm/server/sources/city-outlook/read';
-import { inventoryNameOf, type Variable } from '@tfm/server/sources/noaa/variables';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import replay from '@tfm/stand-in/scenarios/replay-gfs';
 import { describe, expect, it, onTestFinished } from 'vitest';

@@ -1,8 +1,11 @@
 import { groupHazards } from '@tfm/core/hazards/groups';
 import type { HazardArea } from '@tfm/core/schemas/hazards';
 import { toIso } from '@tfm/core/time';
-import { hazardReaders } from '@tfm/server/areas/hazards';
-import { readAdvisoryIndex, readFloodAdvisory } from '@tfm/server/sources/flood-advisories/read';
+import { warningReaders } from '@tfm/server/warnings/index';
+import {
+  readAdvisoryIndex,
+  readFloodAdvisory,
+} from '@tfm/server/warnings/sources/flood-advisories/read';
 import { capAgency } from '@tfm/stand-in/agencies/hazards/cap';
 import { warningsPage } from '@tfm/stand-in/agencies/hazards/warnings-page';
 import { recordedFile } from '@tfm/stand-in/recorded';
@@ -103,7 +106,7 @@ describe('flood advisories', () => {
 describe('heavy rainfall warnings', () => {
   const areasIn = (name: string) => {
     const message = recordedFile(`hazards/rainfall-warnings/${name}.html`).toString();
-    return hazardReaders['rainfall-warnings'](
+    return warningReaders['rainfall-warnings'](
       Buffer.from(warningsPage([message])),
       {},
     ) as HazardArea[];

@@ -7,9 +7,9 @@ import {
   readRainHistory,
   readStreamHistory,
   readStreamList,
-} from '@tfm/server/sources/flood-system/read';
-import { townOfStation } from '@tfm/server/sources/stations/place';
-import { readStationTable } from '@tfm/server/sources/stations/read';
+} from '@tfm/server/sensors/sources/flood-system/read';
+import { townOfStation } from '@tfm/server/sensors/sources/stations/place';
+import { readStationTable } from '@tfm/server/sensors/sources/stations/read';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import { parse } from 'csv-parse/sync';
 import { expect, it, onTestFinished } from 'vitest';

@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { FILE_READERS } from '@tfm/server/areas/index';
+import { FILE_READERS } from '@tfm/server/subjects';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
 import { startStandIn } from '@tfm/stand-in/stand-in';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

@@ -1,15 +1,15 @@
-import { newsItemSchema } from '@tfm/core/schemas/news';
 import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
+import { newsItemSchema } from '@tfm/core/schemas/news';
 import { HOUR_MS } from '@tfm/core/time';
-import type { CycloneFinder } from '@tfm/server/areas/area';
-import { agenciesFor } from '@tfm/stand-in/agencies/index';
+import type { CycloneFinder } from '@tfm/server/cyclones/index';
 import { BULLETIN_PAGE_URL } from '@tfm/stand-in/agencies/cyclones/index';
+import { agenciesFor } from '@tfm/stand-in/agencies/index';
 import type { FeedRequest, Scenario } from '@tfm/stand-in/agency';
 import calm from '@tfm/stand-in/scenarios/calm';
 import cycloneUnknown from '@tfm/stand-in/scenarios/cyclone-unknown';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
-import { LUZON_TYPHOON, cycloneAt } from '@tfm/stand-in/world';
+import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
@@ -22,7 +22,7 @@ const headerOf = async (stack: Stack, name: string, path = '/typhoons') =>
   (await stack.get(path)).headers.get(name);
 
 /** The typhoon scenario, some hours further on (or back) than its usual start. */
-const cycloneAt = (hours: number): Scenario => ({
+const typhoonAt = (hours: number): Scenario => ({
   about: 'The typhoon at another stage',
   agencies: (startMs) =>
     agenciesFor({ startMs: startMs - hours * HOUR_MS, cyclones: [LUZON_TYPHOON] }),
@@ -68,7 +68,7 @@ describe('with two storms', () => {
   });
 
   it('tells imagery where the centre was, from a day back to the present', () => {
-    const finder = stack.server.areas.find((area) => 'activeStorms' in area) as unknown;
+    const finder = stack.server.subjects.find((subject) => 'activeCyclones' in subject) as unknown;
     const [cyclone] = (finder as CycloneFinder).activeCyclones();
     const startMs = Date.parse(DEFAULT_START);
     for (const timeMs of [startMs - 24 * HOUR_MS, startMs]) {
@@ -206,7 +206,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   });
 
   it('follows one storm from advisory to named bulletin, with no gap between', async () => {
-    await start({ scenario: cycloneAt(-58) });
+    await start({ scenario: typhoonAt(-58) });
     await stack.poll(...CYCLONE_SOURCES);
     const [outside] = await cyclonesOf(stack);
     expect(outside).toMatchObject({
@@ -231,7 +231,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
   });
 
   it('ends a storm with its final bulletin, which stays in the news', async () => {
-    await start({ scenario: cycloneAt(54) });
+    await start({ scenario: typhoonAt(54) });
     await stack.poll('cyclone-bulletins');
     expect(await cyclonesOf(stack)).toHaveLength(1);
 

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { pixelAt } from '@tfm/core/geo/mercator';
 import { type Forecast, forecastSchema } from '@tfm/core/schemas/forecast';
 import { DAY_MS, HOUR_MS } from '@tfm/core/time';
-import type { RainFinder } from '@tfm/server/areas/area';
+import type { RainFinder } from '@tfm/server/forecast/index';
 import { TOWNS } from '@tfm/server/places/towns';
 import { modelAgencies } from '@tfm/stand-in/agencies/forecast/models';
 import { gridOf, weatherOf } from '@tfm/stand-in/agencies/forecast/weather';
@@ -167,8 +167,8 @@ describe('with a whole run', () => {
   });
 
   it('gives alerts the same figures', async () => {
-    const finder = stack.server.areas.find(
-      (area) => 'rainOutlook' in area,
+    const finder = stack.server.subjects.find(
+      (subject) => 'rainOutlook' in subject,
     ) as unknown as RainFinder;
     const outlook = finder.rainOutlook()!;
     expect((await forecastAt(MARIKINA)).slots).toMatchObject(

@@ -9,7 +9,7 @@ import type { Scenario } from '@tfm/stand-in/agency';
 import oneFrame from '@tfm/stand-in/scenarios/one-frame';
 import satelliteGap from '@tfm/stand-in/scenarios/satellite-gap';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
-import { LUZON_TYPHOON, cycloneAt } from '@tfm/stand-in/world';
+import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { fetchPicture, newestPicture } from '../support/pictures';
@@ -96,7 +96,7 @@ describe('a first start during a typhoon', () => {
   test('a storm learnt of later gets a close-up of every frame, with no download', async () => {
     expect(await closeUpsOf(stack)).toEqual([]);
     const downloads = downloadsOf(stack).length;
-    stack.server.areas.find(({ sources }) => sources[0]?.id === 'himawari')!.start!();
+    stack.server.subjects.find(({ sources }) => sources[0]?.id === 'himawari')!.start!();
     await stack.poll(...CYCLONE_SOURCES);
 
     const [{ id, typhoonId }] = await closeUpsOf(stack);

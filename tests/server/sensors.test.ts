@@ -6,8 +6,8 @@ import { pixelAt } from '@tfm/core/geo/mercator';
 import type { Position } from '@tfm/core/geo/position';
 import { type Reading, readingSchema, type Sensor, sensorSchema } from '@tfm/core/schemas/sensors';
 import { DAY_MS, HOUR_MS, MINUTE_MS, phTime } from '@tfm/core/time';
-import type { StationFinder } from '@tfm/server/areas/area';
-import { RAINFALL_GRID } from '@tfm/server/products/sensors/paint-rainfall';
+import type { StationFinder } from '@tfm/server/sensors/index';
+import { RAINFALL_GRID } from '@tfm/server/sensors/paint-rainfall';
 import { isStationTable, stationPage } from '@tfm/stand-in/agencies/sensors/station-table';
 import { type Agency, html, json, type Scenario } from '@tfm/stand-in/agency';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
@@ -49,7 +49,7 @@ const tableOf = (rows: (nowMs: number) => [string, string, number][]): Scenario 
   );
 
 const finderOf = (stack: Stack) =>
-  stack.server.areas.find((area) => 'currentNear' in area) as unknown as StationFinder;
+  stack.server.subjects.find((subject) => 'currentNear' in subject) as unknown as StationFinder;
 
 /** The colour of a layer at a place, as `#RRGGBB`; null where it is blank. */
 const colourAt = async (stack: Stack, layerId: string, place: Position) => {

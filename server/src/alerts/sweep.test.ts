@@ -3,9 +3,9 @@ import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { openDatabase } from '../store/database';
-import { type DeviceRecord, openDeviceStore } from './devices';
+import { openDatabase } from '../db/database';
 import type { Delivery } from './sender';
+import { type DeviceRecord, openDeviceStore } from './store';
 import { sweepDevices } from './sweep';
 
 const SLOT_MS = 3 * HOUR_MS;

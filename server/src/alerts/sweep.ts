@@ -6,10 +6,10 @@ import { rainAlertDue, type RainOutlook, toRainOutlook } from '@tfm/core/alerts/
 import type { Position } from '@tfm/core/geo/position';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 
-import type { RainFinder } from '../areas/area';
 import type { Clock } from '../clock';
-import type { DeviceStore, StoredDevice } from './devices';
+import type { RainFinder } from '../forecast';
 import type { PushSender } from './sender';
+import type { DeviceStore, StoredDevice } from './store';
 import { utcOffsetMinIn } from './zones';
 
 export const SWEEP_EVERY_MS = MINUTE_MS;

@@ -2,15 +2,15 @@ import { setMaxListeners } from 'node:events';
 
 import { toIso } from '@tfm/core/time';
 
-import { createAreas } from '../areas';
 import { causeOf } from '../cause';
 import { createClock } from '../clock';
+import { openDatabase } from '../db/database';
 import { FeedError } from '../feeds/feed-error';
 import { feedClientFor } from '../feeds/scheduler';
+import type { Source } from '../feeds/source';
 import { createServices } from '../services';
 import { readSettings, type Settings } from '../settings';
-import type { Source } from '../sources/source';
-import { openDatabase } from '../store/database';
+import { createSubjects } from '../subjects';
 
 type Row = [source: string, reachable: string, readable: string, dataTime: string, cause: string];
 
@@ -34,7 +34,7 @@ export const checkFeeds = async (): Promise<void> => {
   const services = createServices(settings, openDatabase(':memory:'), clock);
   const { signal } = new AbortController();
   setMaxListeners(0, signal);
-  const sources = createAreas(services).flatMap((area) => area.sources);
+  const sources = createSubjects(services).flatMap((subject) => subject.sources);
   const rows = await Promise.all(sources.map((source) => check(source, settings, signal)));
   await services.workers.close();
 

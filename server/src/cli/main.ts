@@ -2,8 +2,8 @@
 import { Argument, Command } from 'commander';
 
 import manifest from '../../../package.json' with { type: 'json' };
-import { FILE_READERS } from '../areas';
 import { causeOf } from '../cause';
+import { FILE_READERS } from '../subjects';
 import { checkFeeds } from './check-feeds';
 import { demo } from './demo';
 import { parsePosition, readFeedFile } from './read';

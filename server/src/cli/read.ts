@@ -5,8 +5,8 @@ import { latitude, queryNumber } from '@tfm/core/schemas/common';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
-import { FILE_READERS } from '../areas';
 import { causeOf } from '../cause';
+import { FILE_READERS } from '../subjects';
 
 const positionSchema = z.tuple([queryNumber(latitude), queryNumber(z.number().min(-180).max(360))]);
 

@@ -2,7 +2,6 @@ import { LRUCache } from 'lru-cache';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { causeOf } from '../cause';
-import { noteSpentBytes } from '../spent-bytes';
 import { FeedError } from './feed-error';
 
 const USER_AGENT = `${manifest.name}/${manifest.version}`;
@@ -68,7 +67,6 @@ const readCapped = async (response: Response, maxBytes: number, host: string): P
     }
     chunks.push(chunk);
   }
-  noteSpentBytes(bytes);
   return Buffer.concat(chunks, bytes);
 };
 

@@ -2,8 +2,8 @@ import type { SourceStatus } from '@tfm/core/schemas/status';
 import { toIso } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
-import type { Source } from '../sources/source';
-import type { SourceRecord, SourceRecords } from '../store/source-records';
+import type { Source } from './source';
+import type { SourceRecord, SourceRecords } from './source-records';
 
 /** How each source is doing. */
 export interface Health {

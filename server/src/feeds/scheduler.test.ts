@@ -1,12 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import { expect, test, vi } from 'vitest';
 
+import { openDatabase } from '../db/database';
 import { createServices } from '../services';
 import { readSettings } from '../settings';
-import type { Source } from '../sources/source';
-import { openDatabase } from '../store/database';
 import { FeedError } from './feed-error';
 import { createScheduler } from './scheduler';
+import type { Source } from './source';
 
 const NOON = Date.parse('2026-11-15T12:00+08:00');
 

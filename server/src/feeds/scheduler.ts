@@ -1,15 +1,17 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { mayReplace } from '@tfm/core/freshness';
-import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import type { Logger } from 'pino';
 
 import { causeOf } from '../cause';
-import type { Services } from '../services';
+import type { Clock } from '../clock';
 import type { Settings } from '../settings';
-import type { Source } from '../sources/source';
 import { createFeedClient, type FeedClient } from './client';
 import { FeedError } from './feed-error';
+import { refuseOlder } from './order';
+import type { Source } from './source';
+import type { SourceRecords } from './source-records';
 
 const FIRST_RETRY_MS = MINUTE_MS;
 const LONGEST_BACK_OFF_MS = 20 * MINUTE_MS;
@@ -43,9 +45,16 @@ export interface Scheduler {
   stop(): Promise<void>;
 }
 
+interface SchedulerParts {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  sourceRecords: SourceRecords;
+}
+
 export const createScheduler = (
   sources: readonly Source[],
-  { settings, clock, log, sourceRecords }: Services,
+  { settings, clock, log, sourceRecords }: SchedulerParts,
   timeoutMs?: number,
 ): Scheduler => {
   const stopping = new AbortController();
@@ -67,9 +76,7 @@ export const createScheduler = (
       const { dataTimeMs, problem, againInMs } = await entry.source.poll(entry.feed, signal);
       signal.throwIfAborted();
       const nowMs = clock.nowMs();
-      if (dataTimeMs !== null && !mayReplace(before.dataTimeMs, dataTimeMs, nowMs)) {
-        throw new Error(`the feed went back to older data, of ${toIso(dataTimeMs)}`);
-      }
+      refuseOlder(before.dataTimeMs, dataTimeMs, nowMs);
       sourceRecords.put(id, {
         ...before,
         successMs: nowMs,

@@ -2,24 +2,22 @@ import fastifySwagger from '@fastify/swagger';
 import { HEADER } from '@tfm/core/headers';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Logger } from 'pino';
 
 import manifest from '../../../package.json' with { type: 'json' };
-import type { Area } from '../areas/area';
-import { PAR_LAYER } from '../products/layers/layer';
-import type { Services } from '../services';
+import type { Database } from '../db/database';
 import { isDemo } from '../settings';
 import { answerProblems, sendProblem } from './problems';
 import { keepPreparedReplies } from './product-route';
-import { layerRoutes } from './routes/layers';
-import { statusRoutes } from './routes/status';
+import { type StatusParts, statusRoutes } from './status';
 import { serveWebApp } from './web-app';
 
 export const createHttpApp = async (
-  services: Services,
-  areas: Area[],
+  parts: StatusParts & { db: Database; log: Logger },
+  addRoutes: (app: FastifyInstance) => void,
   webDir?: string,
 ): Promise<FastifyInstance> => {
-  const { settings, clock, log } = services;
+  const { settings, clock, log } = parts;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's own request log holds the query string, and so the user's position.
@@ -35,7 +33,7 @@ export const createHttpApp = async (
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   answerProblems(app);
-  keepPreparedReplies(app, services);
+  keepPreparedReplies(app, parts);
 
   const demo = isDemo(settings);
   app.addHook('onRequest', (_request, reply, done) => {
@@ -61,9 +59,8 @@ export const createHttpApp = async (
   app.get('/openapi.json', { schema: { hide: true } }, (_, reply) =>
     reply.header('cache-control', 'public, max-age=300').send(app.swagger()),
   );
-  statusRoutes(app, services);
-  layerRoutes(app, services, () => [PAR_LAYER, ...areas.flatMap((area) => area.layers?.() ?? [])]);
-  areas.forEach((area) => area.routes?.(app));
+  statusRoutes(app, parts);
+  addRoutes(app);
   if (webDir) await serveWebApp(app, webDir);
   return app;
 };

@@ -1,4 +1,4 @@
-import { type Section, damaged, unsupported } from './section';
+import { damaged, type Section, unsupported } from './section';
 
 /** What a field holds, and for when. */
 export interface GribProduct {

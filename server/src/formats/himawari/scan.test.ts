@@ -9,7 +9,7 @@ import {
 import { expect, test } from 'vitest';
 
 import { expectSurvivesMutations } from '../../../../tests/support/mutations';
-import { readSegment } from '../../sources/himawari/segments';
+import { readSegment } from '../../imagery/sources/himawari/segments';
 import { describeScan } from './describe';
 import { readScan, readUnpackedScan } from './scan';
 

@@ -2,7 +2,7 @@ import { distanceKm, type Position } from '@tfm/core/geo/position';
 import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { type Agency, html } from '../../agency';
-import { rainFieldAt, cycloneAt, type World } from '../../world';
+import { cycloneAt, rainFieldAt, type World } from '../../world';
 
 const PLACES: [name: string, lat: number, lon: number, highC: number][] = [
   ['Bacolod City', 10.67, 122.95, 32],

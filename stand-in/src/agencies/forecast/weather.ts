@@ -1,7 +1,7 @@
 import { KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-import { rainFieldAt, cyclonesAt, type World } from '../../world';
+import { cyclonesAt, rainFieldAt, type World } from '../../world';
 import type { GribGrid } from './grib-writer';
 
 /** NOAA's grids are global. A regional one keeps a whole run to a few seconds. */

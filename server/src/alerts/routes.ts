@@ -1,0 +1,115 @@
+import fastifyRateLimit from '@fastify/rate-limit';
+import { alertKeyOf } from '@tfm/core/alerts/last-alerts';
+import { problemSchema } from '@tfm/core/schemas/common';
+import {
+  type Device,
+  deviceSchema,
+  deviceTokenSchema,
+  type Registration,
+  registrationSchema,
+} from '@tfm/core/schemas/devices';
+import { MINUTE_MS, toIso } from '@tfm/core/time';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import type { Clock } from '../clock';
+import { HttpProblem } from '../http/problems';
+import type { PushSender } from './sender';
+import type { DeviceStore } from './store';
+import { knownZone } from './zones';
+
+const BODY_LIMIT_KB = 16;
+/** A carrier puts thousands of phones behind one address, so the tight limit is the token's. */
+const WRITES_PER_MINUTE = { address: 1200, token: 30 };
+
+interface Parts {
+  store: DeviceStore;
+  sender: PushSender | null;
+  clock: Clock;
+}
+
+type Hook = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+
+const tokenOf = ({ body }: FastifyRequest): string => (body as Pick<Device, 'token'>).token;
+
+const limitBy = (
+  scope: FastifyInstance,
+  what: keyof typeof WRITES_PER_MINUTE,
+  options: { keyGenerator?: typeof tokenOf } = {},
+): Hook => {
+  const max = WRITES_PER_MINUTE[what];
+  const count = scope.createRateLimit({ ...options, max, timeWindow: MINUTE_MS });
+  return async (request, reply) => {
+    const limit = await count(request);
+    if (limit.isAllowed || !limit.isExceeded) return;
+    reply.header('retry-after', limit.ttlInSeconds);
+    throw new HttpProblem(429, `one ${what} may write at most ${max} times a minute`);
+  };
+};
+
+const register = ({ store, sender, clock }: Parts, device: Device): Registration => {
+  const { token, places, ...rules } = device;
+  const timeZone = knownZone(device.timeZone);
+  if (!timeZone) throw new HttpProblem(400, 'must be a zone such as Asia/Manila', 'timeZone');
+
+  const told = places.flatMap((place): [string, number][] =>
+    place.lastAlertAt === null ? [] : [[alertKeyOf(place), Date.parse(place.lastAlertAt)]],
+  );
+  const record = {
+    ...rules,
+    timeZone,
+    places: places.map(({ lastAlertAt, ...place }) => ({ ...place, key: alertKeyOf(place) })),
+  };
+  // A phone that is told to check for itself must not be pushed to later, so nothing is kept of it.
+  const push = places.length > 0 && sender !== null && sender.reaches(token);
+  const times = store.put(token, push ? record : null, Object.fromEntries(told), clock.nowMs());
+  return {
+    push,
+    lastAlerts: Object.fromEntries(Object.entries(times).map(([key, atMs]) => [key, toIso(atMs)])),
+  };
+};
+
+/** The token travels in the body, never in the address, so that no log can hold it. */
+export const deviceRoutes = (app: FastifyInstance, parts: Parts): void =>
+  void app.register(async (scope) => {
+    await scope.register(fastifyRateLimit, { global: false });
+    const guards = {
+      bodyLimit: BODY_LIMIT_KB * 1000,
+      onRequest: limitBy(scope, 'address'),
+      preHandler: limitBy(scope, 'token', { keyGenerator: tokenOf }),
+      errorHandler: (error: FastifyError) => {
+        if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') throw error;
+        throw new HttpProblem(413, `must be at most ${BODY_LIMIT_KB} kB`, 'body');
+      },
+    };
+    const problems = { 400: problemSchema, 413: problemSchema, 429: problemSchema };
+
+    scope.post<{ Body: Device }>(
+      '/devices',
+      {
+        ...guards,
+        schema: {
+          summary: "Replaces a phone's rain alert places and rules",
+          body: deviceSchema,
+          response: { 200: registrationSchema, ...problems },
+        },
+      },
+      ({ body }, reply) => reply.header('cache-control', 'no-store').send(register(parts, body)),
+    );
+
+    scope.delete(
+      '/devices',
+      {
+        ...guards,
+        schema: {
+          summary: "Deletes a phone's record. The answer does not say whether there was one",
+          body: deviceTokenSchema,
+          response: { 204: z.null(), ...problems },
+        },
+      },
+      (request, reply) => {
+        parts.store.put(tokenOf(request), null, {}, parts.clock.nowMs());
+        return reply.code(204).send();
+      },
+    );
+  });

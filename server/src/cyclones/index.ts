@@ -1,0 +1,108 @@
+import {
+  CATEGORY_COLORS,
+  CATEGORY_FROM_KPH,
+  CATEGORY_NAMES,
+  TROPICAL_CATEGORIES,
+} from '@tfm/core/cyclones/category';
+import { cycloneName } from '@tfm/core/cyclones/names';
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import { centreAt } from '@tfm/core/cyclones/track';
+import type { Position } from '@tfm/core/geo/position';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { toIso } from '@tfm/core/time';
+
+import { vectorLayer } from '../raster/layer';
+import { type Services, startWorkers } from '../services';
+import type { FileReader, Subject } from '../subject';
+import type { Workers } from '../workers/pool';
+import type { Bulletin, TrackFix } from './bulletin';
+import { openCycloneLedger } from './ledger';
+import { weatherAdvisoryNews } from './news';
+import { openNewsStore } from './news-store';
+import { newCycloneId, type Origin } from './record';
+import { cycloneRoutes } from './routes';
+import { advisorySource } from './sources/bulletins/advisory-source';
+import { bulletinSource } from './sources/bulletins/bulletin-source';
+import { readBulletinPage } from './sources/bulletins/read-bulletin-page';
+import { readTrackFile } from './sources/tracks/read-track-file';
+import { trackSource } from './sources/tracks/track-source';
+import { weatherAdvisorySource } from './sources/weather-advisories/source';
+import { toCyclone } from './to-cyclone';
+
+/** What imagery needs from cyclones. */
+export interface CycloneFinder {
+  /** Each active storm, with its centre at a time; null where its track does not reach. */
+  activeCyclones(): { id: string; name: string; centreAt(timeMs: number): Position | null }[];
+}
+
+const CYCLONE_LAYER = vectorLayer({
+  id: VECTOR_LAYER.cycloneUpdate,
+  group: 'outlook',
+  name: 'Cyclone update',
+  credit: CYCLONE_CREDIT,
+  unit: 'km/h',
+  legendStops: TROPICAL_CATEGORIES.map((category) => ({
+    value: CATEGORY_FROM_KPH[category],
+    color: CATEGORY_COLORS[category],
+  })),
+});
+
+export const cyclonesSubject = (services: Services): Subject & CycloneFinder => {
+  const news = openNewsStore(services.db);
+  const ledger = openCycloneLedger(services, news);
+  return {
+    sources: [
+      bulletinSource(services, ledger),
+      advisorySource(services, ledger),
+      trackSource(ledger),
+      weatherAdvisorySource(services, news),
+    ],
+    routes: (app) => cycloneRoutes(app, services, ledger, news),
+    layers: () => [CYCLONE_LAYER],
+    activeCyclones: () =>
+      ledger.active().map((cyclone) => ({
+        id: cyclone.id,
+        name: cycloneName(cyclone) ?? CATEGORY_NAMES[cyclone.category],
+        centreAt: (timeMs) => {
+          const centre = centreAt(cyclone.track, timeMs);
+          return centre && { lat: centre.lat, lon: centre.lon };
+        },
+      })),
+  };
+};
+
+const asCyclone = (origin: Origin, bulletin: Bulletin): Cyclone =>
+  toCyclone({ id: newCycloneId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} });
+
+/** A saved PDF is read within the same limits of time and memory as a fetched one. */
+const inWorker = async <Result>(run: (workers: Workers) => Promise<Result>): Promise<Result> => {
+  const workers = startWorkers();
+  try {
+    return await run(workers);
+  } finally {
+    await workers.close();
+  }
+};
+
+const dated = ({ timeMs, ...fix }: TrackFix): object => ({ time: toIso(timeMs), ...fix });
+
+export const cycloneReaders: Record<string, FileReader> = {
+  bulletin: async (bytes) =>
+    asCyclone('pdf', await inWorker((workers) => workers.run('cyclones', 'bulletinPdf', bytes))),
+  'bulletin-page': (bytes) =>
+    readBulletinPage(bytes).map(({ bulletin }) => asCyclone('page', bulletin)),
+  'cyclone-track': (bytes) =>
+    readTrackFile(bytes).map(({ past, forecast, ...names }) => ({
+      ...names,
+      past: past.map(dated),
+      forecast: forecast.map(dated),
+    })),
+  'weather-advisory': async (bytes) => {
+    const advisory = await inWorker((workers) =>
+      workers.run('cyclones', 'weatherAdvisoryPdf', bytes),
+    );
+    if (!advisory) throw new Error('not a weather advisory: it has no such title');
+    return weatherAdvisoryNews(advisory);
+  },
+};

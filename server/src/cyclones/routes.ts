@@ -1,0 +1,72 @@
+import { CYCLONE_SOURCE, overdueAtMs } from '@tfm/core/cyclones/state';
+import { cycloneSchema } from '@tfm/core/schemas/cyclones';
+import { newsItemSchema } from '@tfm/core/schemas/news';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { neverRead } from '../http/problems';
+import { productRoute } from '../http/product-route';
+import type { Services } from '../services';
+import type { CycloneLedger } from './ledger';
+import type { NewsStore } from './news-store';
+
+const { bulletins, advisories, weatherAdvisories } = CYCLONE_SOURCE;
+const CYCLONE_SOURCES = [bulletins, advisories];
+const NEWS_SOURCES = [bulletins, advisories, weatherAdvisories];
+
+/** Each bulletin is several pages, and the list is fetched over prepaid data. */
+const NEWS_ITEMS = 15;
+
+const earliest = (timesMs: (number | null)[]): number | null => {
+  const known = timesMs.filter((ms) => ms !== null);
+  return known.length > 0 ? Math.min(...known) : null;
+};
+
+export const cycloneRoutes = (
+  app: FastifyInstance,
+  { health }: Services,
+  ledger: CycloneLedger,
+  news: NewsStore,
+): void => {
+  productRoute(app, {
+    url: '/typhoons',
+    summary:
+      'Active tropical cyclones, greatest threat first. An empty list means "none" unless X-Unread-Sources names cyclone-bulletins',
+    response: z.array(cycloneSchema),
+    load: () => {
+      const cyclones = ledger.active();
+      const pageOverdueMs = health.overdueAtMs(bulletins);
+      if (cyclones.length === 0 && pageOverdueMs === null) throw neverRead('The cyclone bulletin');
+      return {
+        body: cyclones,
+        dataTimeMs: ledger.dataTimeMs(),
+        staleAfterMs: earliest([pageOverdueMs, ...cyclones.map(overdueAtMs)]),
+        unreadSources: health.unread(CYCLONE_SOURCES),
+      };
+    },
+  });
+
+  productRoute(app, {
+    url: '/news',
+    summary: 'The latest cyclone bulletins and weather advisories, newest first',
+    response: z.array(newsItemSchema),
+    load: () => {
+      const dueMs = NEWS_SOURCES.map(health.overdueAtMs);
+      const latest = news.latest(NEWS_ITEMS);
+      if (latest.length === 0 && earliest(dueMs) === null) throw neverRead('News');
+      // Every active storm leads to its text, however much has been issued since.
+      const older = ledger
+        .active()
+        .filter(({ newsId }) => !latest.some(({ id }) => id === newsId))
+        .flatMap(({ newsId }) => news.get(newsId) ?? []);
+      // Old news is not stale news: the list is dated by the last look for more.
+      const readMs = NEWS_SOURCES.map((id) => health.recordOf(id).successMs ?? 0);
+      return {
+        body: [...latest, ...older],
+        dataTimeMs: Math.max(...readMs) || null,
+        staleAfterMs: dueMs[0] ?? earliest(dueMs),
+        unreadSources: health.unread(NEWS_SOURCES),
+      };
+    },
+  });
+};

@@ -1,0 +1,36 @@
+import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { DAY_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+
+import type { Source } from '../../../feeds/source';
+import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
+import type { Services } from '../../../services';
+import type { CycloneLedger } from '../../ledger';
+import { createPdfReader } from './pdf-reader';
+
+const PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
+/** The file outlives its storm, so its presence alone does not mean that one is active. */
+const OLDEST_ADVISORY_MS = 2 * DAY_MS;
+
+/** Storms that are still outside the PAR. */
+export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedger): Source => {
+  const readPdf = createPdfReader(workers);
+  return {
+    id: CYCLONE_SOURCE.advisories,
+    name: 'PAGASA tropical cyclone advisories',
+    hosts: [...SITE_HOSTS, ...FILE_HOSTS],
+    everyMs: 15 * MINUTE_MS,
+    overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+    poll: async (feed) => {
+      const urls = await workers.run('cyclones', 'advisoryPage', await feed.get({ url: PAGE_URL }));
+      const advisories = await Promise.all(urls.map((url) => readPdf(feed, url)));
+      for (const { kind, issuedMs } of advisories) {
+        if (kind !== 'advisory' || issuedMs < clock.nowMs() - OLDEST_ADVISORY_MS) {
+          throw new Error(`the advisory page leads to the ${kind} of ${toIso(issuedMs)}`);
+        }
+      }
+      ledger.recordListing('advisory', 'pdf', advisories);
+      return { dataTimeMs: advisories.length > 0 ? ledger.newestIssueMs('advisory') : null };
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { MINUTE_MS } from '@tfm/core/time';
+
+import type { Source } from '../../../feeds/source';
+import { FILE_HOSTS, FILES } from '../../../pagasa/hosts';
+import type { CycloneLedger } from '../../ledger';
+import { readTrackFile } from './read-track-file';
+
+/** The file is about 1 kB. */
+const MAX_BYTES = 64 * 2 ** 10;
+
+/** It adds to a storm's history, but never makes one active: the last storm stays in it for weeks. */
+export const trackSource = (ledger: CycloneLedger): Source => ({
+  id: CYCLONE_SOURCE.track,
+  name: 'PAGASA cyclone track file',
+  hosts: FILE_HOSTS,
+  everyMs: 15 * MINUTE_MS,
+  overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+  poll: async (feed) => {
+    const bytes = await feed.get({ url: `${FILES}/cyclone.dat`, maxBytes: MAX_BYTES });
+    ledger.recordTracks(readTrackFile(bytes));
+    return { dataTimeMs: ledger.newestFixMs() };
+  },
+});

@@ -1,0 +1,66 @@
+import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
+
+import { causeOf } from '../../../cause';
+import type { FeedClient } from '../../../feeds/client';
+import { openDocument } from '../../../feeds/documents';
+import { FeedError } from '../../../feeds/feed-error';
+import type { Source } from '../../../feeds/source';
+import { FILE_HOSTS } from '../../../pagasa/hosts';
+import type { Services } from '../../../services';
+import { MAX_PDF_BYTES } from '../../bulletin';
+import { weatherAdvisoryNews } from '../../news';
+import type { NewsStore } from '../../news-store';
+import { type ListedFile, LISTING_URL, readAdvisoryListing } from './read-listing';
+
+/** A day of advisories. */
+const NEWEST_FILES = 4;
+const OLDEST_FILE_MS = 7 * DAY_MS;
+
+const keyOf = ({ url, listedMs }: ListedFile): string => `${listedMs} ${url}`;
+
+export const weatherAdvisorySource = (services: Services, news: NewsStore): Source => {
+  const { workers, clock } = services;
+  const taken = openDocument<string[]>(services, 'weather-advisory-files');
+
+  const take = async (feed: FeedClient, { url, listedMs }: ListedFile): Promise<void> => {
+    const bytes = await feed.get({ url, maxBytes: MAX_PDF_BYTES, once: true });
+    const advisory = await workers.run('cyclones', 'weatherAdvisoryPdf', bytes);
+    if (!advisory) return;
+    // A date misprinted far ahead would pin the item to the top of News.
+    const issuedMs = advisory.issuedMs > listedMs + DAY_MS ? listedMs : advisory.issuedMs;
+    news.put(weatherAdvisoryNews({ ...advisory, issuedMs }));
+  };
+
+  return {
+    id: CYCLONE_SOURCE.weatherAdvisories,
+    name: 'PAGASA weather advisories',
+    hosts: FILE_HOSTS,
+    everyMs: 15 * MINUTE_MS,
+    overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+    poll: async (feed) => {
+      const files = readAdvisoryListing(await feed.get({ url: LISTING_URL }))
+        .filter(({ listedMs }) => listedMs > clock.nowMs() - OLDEST_FILE_MS)
+        .slice(0, NEWEST_FILES);
+      const done = new Set(taken.get()?.value);
+      let problem: string | undefined;
+      for (const file of files.filter((listed) => !done.has(keyOf(listed)))) {
+        try {
+          await take(feed, file);
+          done.add(keyOf(file));
+        } catch (error) {
+          problem ??= `${file.url.slice(LISTING_URL.length)}: ${causeOf(error)}`;
+          if (error instanceof FeedError && error.details.status !== 404) break;
+        }
+      }
+      taken.put(
+        files.map(keyOf).filter((key) => done.has(key)),
+        null,
+      );
+      // Without the newest advisory, News would pass for complete.
+      if (problem && !done.has(keyOf(files[0]))) throw new Error(problem);
+      return { dataTimeMs: news.newestMs('weather-advisory'), problem };
+    },
+  };
+};

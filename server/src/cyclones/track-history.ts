@@ -1,0 +1,40 @@
+import type { TrackedCyclone, TrackFix } from './bulletin';
+
+const MAX_FIXES = 400;
+
+const lastMs = ({ past }: TrackedCyclone): number => past[past.length - 1].timeMs;
+
+const inOrder = (fixes: TrackFix[]): TrackFix[] =>
+  [...new Map(fixes.map((fix) => [fix.timeMs, fix])).values()]
+    .sort((a, b) => a.timeMs - b.timeMs)
+    .slice(-MAX_FIXES);
+
+/** A storm is renamed in the file as it gains names, but its earlier fixes stay. */
+const isSameTrack = (a: TrackedCyclone, b: TrackedCyclone): boolean =>
+  a.past.some((one) =>
+    b.past.some(
+      ({ timeMs, lat, lon }) => timeMs === one.timeMs && lat === one.lat && lon === one.lon,
+    ),
+  );
+
+/**
+ * Adds a reading of the track file to the earlier ones, oldest track first. The file drops a storm
+ * when the next one forms, and an older copy of it must not shorten a track.
+ */
+export const mergeTracks = (
+  held: readonly TrackedCyclone[],
+  read: readonly TrackedCyclone[],
+  keptSinceMs: number,
+): TrackedCyclone[] => {
+  const merged = read.map((unsorted) => {
+    const track = { ...unsorted, past: inOrder(unsorted.past) };
+    const earlier = held.find((other) => isSameTrack(other, track));
+    if (!earlier) return track;
+    const [older, newer] = lastMs(earlier) > lastMs(track) ? [track, earlier] : [earlier, track];
+    return { ...newer, past: inOrder([...older.past, ...newer.past]) };
+  });
+  const dropped = held.filter(
+    (track) => lastMs(track) >= keptSinceMs && !read.some((other) => isSameTrack(other, track)),
+  );
+  return [...dropped, ...merged].sort((a, b) => lastMs(a) - lastMs(b));
+};

@@ -1,0 +1,87 @@
+import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Slot, Synopsis } from '@tfm/core/schemas/forecast';
+
+import { openDocument } from '../feeds/documents';
+import { readGrib } from '../formats/grib2/read';
+import { vectorLayer } from '../raster/layer';
+import type { StationFinder } from '../sensors';
+import type { Services } from '../services';
+import type { FileReader, Subject } from '../subject';
+import { modelLayers } from './layers';
+import { cellAt } from './model-grid';
+import type { CoveringOutlook } from './outlook';
+import { forecastRoutes } from './routes';
+import { rainAt, slotStarts } from './slots';
+import { readCityOutlook } from './sources/city-outlook/read';
+import { cityOutlookSource } from './sources/city-outlook/source';
+import { gefsSource } from './sources/noaa/gefs';
+import { gfsSource } from './sources/noaa/gfs';
+import { readSynopsis } from './sources/synopsis/read';
+import { synopsisSource } from './sources/synopsis/source';
+import { openModelRuns } from './store';
+
+/** What alerts need from forecasts. */
+export interface RainFinder {
+  /** The run being served, or null if there is none. */
+  rainOutlook(): {
+    issuedAtMs: number;
+    /** Equal for positions that share a grid point; null outside the forecast area. */
+    cellOf(position: Position): number | null;
+    /** A grid point's slots from the one in progress on. */
+    slotsOf(cell: number): Pick<Slot, 'start' | 'end' | 'rainMm' | 'chancePct'>[];
+  } | null;
+}
+
+const OUTLOOK_LAYER = vectorLayer({
+  id: VECTOR_LAYER.weatherOutlook,
+  group: 'outlook',
+  name: 'Weather outlook',
+  credit: 'DOST-PAGASA',
+});
+
+export const forecastSubject = (
+  services: Services,
+  stations: StationFinder,
+): Subject & RainFinder => {
+  const { settings, clock, workers } = services;
+  const runs = openModelRuns(services.db);
+  const outlooks = openDocument<CoveringOutlook[]>(services, 'city-outlook');
+  const synopsis = openDocument<Synopsis>(services, 'synopsis');
+  const layers = modelLayers(services, runs);
+  const intake = { runs, clock, workers, onServed: layers.paintFirstDay, onSettled: layers.paint };
+  const gefs = gefsSource(settings.GEFS_URL, intake);
+
+  return {
+    sources: [
+      gefs,
+      gfsSource(settings.GFS_URL, gefs, intake),
+      cityOutlookSource(outlooks, workers),
+      synopsisSource(synopsis, workers),
+    ],
+    routes: (app) => forecastRoutes(app, services, { runs, stations, outlooks, synopsis }),
+    layers: () => [...layers.list(), OUTLOOK_LAYER],
+    rainOutlook: () => {
+      const run = runs.served();
+      return (
+        run && {
+          issuedAtMs: run.runMs,
+          cellOf: (position) => (isWithin(FORECAST_BOUNDS, position) ? cellAt(position) : null),
+          slotsOf: (cell) =>
+            slotStarts(run, clock.nowMs()).map((startMs) => rainAt(run, cell, startMs)),
+        }
+      );
+    },
+  };
+};
+
+export const forecastReaders: Record<string, FileReader> = {
+  grib: (bytes, { at }) =>
+    readGrib(bytes).map(({ sample, runMs, ...description }) => {
+      if (!at) return { run: new Date(runMs).toISOString(), ...description };
+      const [value] = sample([at.lat], [at.lon]);
+      return { value: Number.isNaN(value) ? null : value };
+    }),
+  'city-outlook': readCityOutlook,
+  synopsis: readSynopsis,
+};

@@ -1,0 +1,78 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import {
+  cityOutlookSchema,
+  forecastQuerySchema,
+  forecastSchema,
+  type Synopsis,
+} from '@tfm/core/schemas/forecast';
+import { toIso } from '@tfm/core/time';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import type { Document } from '../feeds/documents';
+import { HttpProblem, neverRead } from '../http/problems';
+import { productRoute } from '../http/product-route';
+import type { StationFinder } from '../sensors';
+import type { Services } from '../services';
+import { forecastAt } from './forecast';
+import { comingOutlook, type CoveringOutlook } from './outlook';
+import type { ModelRuns } from './store';
+
+/** Slots and days turn on the hour. This is for a station's reading, which ages at any moment. */
+const MAX_AGE_S = 300;
+
+interface ForecastStores {
+  runs: ModelRuns;
+  stations: StationFinder;
+  outlooks: Document<CoveringOutlook[]>;
+  synopsis: Document<Synopsis>;
+}
+
+export const forecastRoutes = (
+  app: FastifyInstance,
+  { clock, health }: Services,
+  { runs, stations, outlooks, synopsis }: ForecastStores,
+): void => {
+  productRoute(app, {
+    url: '/forecast',
+    summary: 'Five days in 3-hour slots for a place, with the official outlook',
+    query: forecastQuerySchema,
+    response: forecastSchema,
+    maxAgeS: MAX_AGE_S,
+    load: ({ query }) => {
+      const [run, nowMs] = [runs.served(), clock.nowMs()];
+      if (!run) throw neverRead('The forecast');
+      if (run.reachMs <= nowMs) {
+        throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
+      }
+      const ingredients = {
+        run,
+        station: stations.currentNear(query),
+        outlooks: outlooks.get()?.value ?? [],
+        synopsis: synopsis.get()?.value,
+      };
+      return {
+        body: forecastAt(query, ingredients, nowMs),
+        dataTimeMs: run.runMs,
+        staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
+      };
+    },
+  });
+
+  productRoute(app, {
+    url: '/outlook',
+    summary: "PAGASA's outlook for the places that it covers",
+    response: z.array(cityOutlookSchema),
+    load: () => {
+      const held = outlooks.get();
+      if (!held) throw neverRead("PAGASA's outlook");
+      const body = held.value.flatMap(({ outlook }) => comingOutlook(outlook, clock.nowMs()) ?? []);
+      if (body.length === 0) throw new HttpProblem(503, 'every day of the newest outlook is over');
+      return {
+        body,
+        dataTimeMs: held.dataTimeMs,
+        staleAfterMs: health.overdueAtMs('city-outlook'),
+      };
+    },
+  });
+};

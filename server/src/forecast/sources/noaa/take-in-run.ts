@@ -1,0 +1,108 @@
+import { causeOf } from '../../../cause';
+import { asksToWait } from '../../../feeds/feed-error';
+import type { Services } from '../../../services';
+import { isSameRun, type RunId } from '../../model-run';
+import type { ModelRuns } from '../../store';
+import { fetchBlock } from './fetch-block';
+import type { NoaaModel, RunFiles } from './run-files';
+import { isInLine, shouldTakeOver, unsoundHours } from './succession';
+
+/** A block is some 25 MB, so one that stays incomplete is not fetched for ever. */
+const MOST_TRIES = 3;
+
+export interface Intake extends Pick<Services, 'clock' | 'workers'> {
+  model: NoaaModel;
+  runs: ModelRuns;
+  /** Called when the run being served has grown by a block. */
+  onServed(): Promise<void>;
+}
+
+export interface Offer extends RunId {
+  /** Its last step is there, so a file that is missing is lost rather than late. */
+  published: boolean;
+  /** How often each block has come incomplete, by its hour. */
+  tries: Map<number, number>;
+}
+
+/**
+ * Fetches what the store lacks of a run, nearest steps first, and serves it as soon as it may.
+ * Each block is stored as it comes, so a poll that is cut short loses at most one.
+ * Gives the first thing that went wrong, if anything did.
+ */
+export const takeInRun = async (
+  { model, runs, clock, workers, onServed }: Intake,
+  offer: Offer,
+  openFiles: () => RunFiles,
+  signal: AbortSignal,
+): Promise<string | undefined> => {
+  const { runMs, published, tries } = offer;
+  const problems: string[] = [];
+  const serveIfDue = (): void => {
+    if (shouldTakeOver(runs, offer, clock.nowMs())) runs.serve(offer);
+  };
+  runs.begin(offer);
+
+  const takeGround = async (): Promise<void> => {
+    if (runs.hasGround(offer)) return;
+    const groundM = await openFiles()
+      .field(model.meanMember, 'groundM', 0)
+      .catch((error: unknown) => {
+        problems.push(`the model's ground: ${causeOf(error)}`);
+      });
+    signal.throwIfAborted();
+    // The ground does not change from run to run, so the last one's will do.
+    const served = runs.served();
+    const knownM = groundM ?? (served?.model === offer.model ? served.groundM : null);
+    if (knownM) runs.putGround(offer, knownM);
+  };
+  const grounding = takeGround();
+
+  let failure: unknown;
+  let failuresInRow = 0;
+  let taken = 0;
+  for (const hour of unsoundHours(runs.blocksOf(offer), runMs, clock.nowMs())) {
+    const tried = (tries.get(hour) ?? 0) + 1;
+    if (tried > MOST_TRIES) continue;
+    const [block] = await Promise.all([
+      fetchBlock(model, openFiles(), workers, { runMs, hour }),
+      grounding,
+    ]);
+    signal.throwIfAborted();
+    if (!isInLine(offer, runs.served(), clock.nowMs())) return undefined;
+    const { errors, members, fields } = block;
+    const at = `hour ${hour}`;
+    if (errors.some(asksToWait)) throw errors.find(asksToWait);
+
+    if (block.slots[0].members === 0) {
+      if (errors.length > 0) {
+        failure = errors[0];
+        failuresInRow += 1;
+        if (failuresInRow > 1) throw failure;
+        problems.push(`${at}: ${causeOf(failure)}`);
+      } else if (published) {
+        tries.set(hour, tried);
+        problems.push(`${at}: no rain field is there`);
+      } else break;
+      continue;
+    }
+
+    failuresInRow = 0;
+    taken += 1;
+    tries.set(hour, tried);
+    const mayYetFill = block.meanFailed || (block.hasGaps && !published);
+    const sound = members >= model.fewestMembers && (!mayYetFill || tried === MOST_TRIES);
+    const held = runs.blocksOf(offer).find((record) => record.hour === hour);
+    if (sound || fields > (held?.fields ?? 0))
+      runs.putBlock(offer, { hour, sound, fields }, block.slots);
+    if (errors.length > 0) problems.push(`${at}: ${causeOf(errors[0])}`);
+    else if (published && members < model.rainMembers.length) {
+      problems.push(`${at}: only ${members} of ${model.rainMembers.length} members`);
+    }
+    serveIfDue();
+    if (isSameRun(offer, runs.served())) await onServed();
+  }
+  await grounding;
+  if (failure && taken === 0) throw failure;
+  serveIfDue();
+  return problems[0];
+};

@@ -1,0 +1,39 @@
+import type { Synopsis } from '@tfm/core/schemas/forecast';
+import { squeeze } from '@tfm/core/text';
+import { toIso } from '@tfm/core/time';
+
+import { loadMarkup } from '../../../pagasa/markup';
+import { readIssueTime } from './issue-time';
+
+/** PAGASA's daily forecast. A cyclone block comes and goes, so parts are found by their headings. */
+export const readSynopsis = (bytes: Uint8Array): Synopsis => {
+  const page = Buffer.from(bytes).toString();
+  const $ = loadMarkup(page);
+  $('script, style').remove();
+  $('br, p, li').before(' ');
+
+  /** The first `part` after a heading, in page order, unless another such heading comes first. */
+  const partAfter = (headings: string, title: RegExp, part: string): ReturnType<typeof $> => {
+    const found = $(`${headings}, ${part}`);
+    const at = found
+      .toArray()
+      .findIndex((node) => $(node).is(headings) && title.test(squeeze($(node).text())));
+    return found.slice(at + 1, at < 0 ? 0 : at + 2).filter(part);
+  };
+
+  const text = squeeze(partAfter('.panel-heading', /^synopsis:?$/i, '.panel-body').text());
+  if (!text) throw new Error("not PAGASA's daily forecast: it has no synopsis");
+  if (!/<\/body>/i.test(page)) throw new Error('the daily forecast page is cut off');
+
+  const conditions = partAfter('h3', /^forecast weather conditions?/i, 'table')
+    .find('tr')
+    .toArray()
+    .map((row) =>
+      $('td', row)
+        .toArray()
+        .map((cell) => squeeze($(cell).text())),
+    )
+    .filter((cells) => cells.length === 4 && cells[0] !== '')
+    .map(([place, condition, cause, impacts]) => ({ place, condition, cause, impacts }));
+  return { issuedAt: toIso(readIssueTime($('.issue').text())), text, conditions };
+};

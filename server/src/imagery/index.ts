@@ -1,0 +1,27 @@
+import type { CycloneFinder } from '../cyclones';
+import { describeScan } from '../formats/himawari/describe';
+import { readScan } from '../formats/himawari/scan';
+import type { Services } from '../services';
+import type { FileReader, Subject } from '../subject';
+import { RADAR_LAYERS } from './radar/layers';
+import { createCloseUps } from './satellite/close-ups';
+import { closeUpLayer, SATELLITE_LAYERS } from './satellite/layers';
+import { himawariSource } from './sources/himawari/source';
+import { describeMosaic } from './sources/radar/describe';
+import { readMosaic } from './sources/radar/mosaic';
+import { radarSource } from './sources/radar/source';
+
+export const imagerySubject = (services: Services, cyclones: CycloneFinder): Subject => {
+  const closeUps = createCloseUps(services, cyclones);
+  return {
+    sources: [himawariSource(services, closeUps.catchUp), radarSource(services)],
+    layers: () => [...SATELLITE_LAYERS, ...closeUps.cyclones().map(closeUpLayer), ...RADAR_LAYERS],
+    start: closeUps.start,
+    stop: closeUps.stop,
+  };
+};
+
+export const imageryReaders: Record<string, FileReader> = {
+  himawari: async (bytes, { at }) => describeScan(await readScan(bytes), at),
+  radar: async (bytes, { at }) => describeMosaic(await readMosaic(bytes), at),
+};

@@ -1,0 +1,49 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { closeUpLayerId, SATELLITE_OPAQUE, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import { RAIN_RATE_SCALE } from '@tfm/core/raster/rain-rate';
+import { CLOUD_TOP_LEGEND } from '@tfm/core/raster/satellite';
+import { legendStopsOf } from '@tfm/core/raster/scale';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+
+import { type Layer, rasterLayer } from '../../raster/layer';
+import { OVERVIEW_PRODUCT, RAIN_RATE_PRODUCT } from './store';
+
+const satelliteLayer = (
+  product: string,
+  def: Pick<LayerDef, 'id' | 'name'> & Partial<LayerDef>,
+): Layer =>
+  rasterLayer(
+    {
+      group: 'overview',
+      animated: true,
+      basis: 'observed',
+      unit: '°C',
+      legendStops: CLOUD_TOP_LEGEND,
+      credit: 'Himawari data: JMA, distributed by NOAA; processed',
+      ...def,
+    },
+    { product, sourceIds: ['himawari'], overdueAfterMs: OVERDUE_AFTER_MS.satellite },
+  );
+
+export const SATELLITE_LAYERS = [
+  satelliteLayer(OVERVIEW_PRODUCT, { id: SATELLITE_TRANSPARENT, name: 'Satellite (transparent)' }),
+  satelliteLayer(OVERVIEW_PRODUCT, {
+    id: SATELLITE_OPAQUE,
+    name: 'Satellite (opaque)',
+    solid: true,
+  }),
+  satelliteLayer(RAIN_RATE_PRODUCT, {
+    id: 'rain-rate',
+    name: 'Rain rate (rough satellite estimate)',
+    basis: 'estimate',
+    unit: 'mm/h',
+    legendStops: legendStopsOf(RAIN_RATE_SCALE),
+  }),
+];
+
+export const closeUpLayer = ({ id, name }: { id: string; name: string }): Layer =>
+  satelliteLayer(closeUpLayerId(id), {
+    id: closeUpLayerId(id),
+    name: `${name} close-up`,
+    typhoonId: id,
+  });

@@ -1,0 +1,30 @@
+import type { FeedClient } from '../../../feeds/client';
+import { readListing } from './listing';
+import { listingRequest, type Satellite, SATELLITES, segmentKey, SEGMENTS } from './requests';
+
+/** Gives the satellite whose bucket has all of a slot's segments, or null if neither has. */
+export type SlotFinder = (feed: FeedClient, slotMs: number) => Promise<Satellite | null>;
+
+/**
+ * The satellite that delivered last is asked first, and only its failure is an error: the spare's
+ * bucket may be empty or gone for years.
+ */
+export const createSlotFinder = (): SlotFinder => {
+  let serving: Satellite = SATELLITES[0];
+  return async (feed, slotMs) => {
+    let failure: unknown;
+    for (const satellite of new Set([serving, ...SATELLITES])) {
+      try {
+        const keys = readListing(await feed.get(listingRequest(satellite, slotMs)));
+        if (SEGMENTS.every((segment) => keys.includes(segmentKey(satellite, slotMs, segment)))) {
+          serving = satellite;
+          return satellite;
+        }
+      } catch (error) {
+        if (satellite === serving) failure = error;
+      }
+    }
+    if (failure) throw failure;
+    return null;
+  };
+};

@@ -1,0 +1,81 @@
+import { LAYER_GROUPS } from '@tfm/core/layers';
+import { frameSchema, framesQuerySchema, layerDefSchema } from '@tfm/core/schemas/layers';
+import { toIso } from '@tfm/core/time';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import type { Clock } from '../clock';
+import type { Health } from '../feeds/health';
+import { HttpProblem, neverRead } from '../http/problems';
+import { productRoute } from '../http/product-route';
+import { comingFrames, latestFrames } from './choose-frames';
+import type { Layer } from './layer';
+import type { FrameStore } from './store';
+
+const groupOrder = ({ def }: Layer): number => LAYER_GROUPS.indexOf(def.group);
+
+export const layerRoutes = (
+  app: FastifyInstance,
+  { frames, health, clock }: { frames: FrameStore; health: Health; clock: Clock },
+  layers: () => Layer[],
+): void => {
+  productRoute(app, {
+    url: '/layers',
+    summary: 'Every map layer',
+    response: z.array(layerDefSchema),
+    load: () => ({
+      body: layers()
+        .toSorted((a, b) => groupOrder(a) - groupOrder(b))
+        .map(({ def }) => def),
+      dataTimeMs: null,
+      staleAfterMs: null,
+    }),
+  });
+
+  productRoute(app, {
+    url: '/layers/:id/frames',
+    summary: "A raster layer's frames, oldest first",
+    params: z.object({ id: z.string() }),
+    query: framesQuerySchema,
+    response: z.array(frameSchema),
+    load: ({ params, query }) => {
+      const { def, origin } = layers().find((layer) => layer.def.id === params.id) ?? {};
+      if (!def || !origin) throw new HttpProblem(404, 'no raster layer has this id', 'id');
+      const stored = frames.list(origin.product);
+      const newest = stored.at(-1);
+      if (!newest) throw neverRead(def.name);
+      const choice = def.animated ? query : { limit: 1 };
+      const chosen =
+        def.basis === 'model'
+          ? comingFrames(stored, choice, clock.nowMs())
+          : latestFrames(stored, choice);
+      const unread = health.unread(origin.sourceIds);
+      return {
+        body: chosen.map(({ timeMs, name, bounds, bytes }) => ({
+          layerId: def.id,
+          time: toIso(timeMs),
+          url: def.frameUrlTemplate.replace('{name}', name),
+          cachedPath: null,
+          bounds,
+          bytes,
+        })),
+        dataTimeMs: newest.dataTimeMs,
+        staleAfterMs: newest.dataTimeMs + origin.overdueAfterMs,
+        unreadSources: unread.length === origin.sourceIds.length ? unread : [],
+      };
+    },
+  });
+
+  app.get<{ Params: { name: string } }>(
+    '/frames/:name',
+    { schema: { summary: 'One frame: a Web Mercator palette PNG', produces: ['image/png'] } },
+    ({ params, headers }, reply) => {
+      const png = frames.png(params.name);
+      if (!png) throw new HttpProblem(404, 'this frame is not kept', 'name');
+      const etag = `"${params.name.slice(-14, -4)}"`;
+      reply.header('etag', etag).header('cache-control', 'public, max-age=31536000, immutable');
+      if (headers['if-none-match']?.includes(etag)) reply.code(304).send();
+      else reply.header('content-type', 'image/png').send(png);
+    },
+  );
+};

@@ -1,0 +1,84 @@
+import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Sample } from '@tfm/core/sensors/kinds';
+import { toIso } from '@tfm/core/time';
+
+import { openDocument } from '../feeds/documents';
+import { vectorLayer } from '../raster/layer';
+import type { Services } from '../services';
+import type { FileReader, Subject } from '../subject';
+import { createCatalogue, CREDITS } from './catalogue';
+import { RAINFALL_LAYERS, rainfallPainter } from './rainfall';
+import { sensorRoutes } from './routes';
+import { rainGaugesSource } from './sources/flood-system/rain-gauges';
+import {
+  readRainHistory,
+  readRainList,
+  readStreamHistory,
+  readStreamList,
+} from './sources/flood-system/read';
+import { streamGaugesSource } from './sources/flood-system/stream-gauges';
+import { townOfStation } from './sources/stations/place';
+import { loadPositions, readPositions } from './sources/stations/positions';
+import { readStationTable, type StationRow } from './sources/stations/read';
+import { stationsSource } from './sources/stations/source';
+import { readTideRecord } from './sources/tides/read';
+import { tidesSource } from './sources/tides/source';
+import { createStationFinder, type StationFinder } from './station-finder';
+import { openSensorStore } from './store';
+
+export type { StationFinder };
+
+const SENSOR_LAYERS = [
+  { id: VECTOR_LAYER.weatherStations, name: 'Weather stations', credit: CREDITS.stations },
+  { id: VECTOR_LAYER.streamGauges, name: 'Stream gauges', credit: CREDITS['stream-gauges'] },
+  { id: VECTOR_LAYER.rainGauges, name: 'Rain gauges', credit: CREDITS['rain-gauges'] },
+  { id: VECTOR_LAYER.tideLevels, name: 'Tide levels', credit: CREDITS.tides },
+].map((def) => vectorLayer({ ...def, group: 'sensors' }));
+
+export const sensorsSubject = (services: Services): Subject & StationFinder => {
+  const store = openSensorStore(services);
+  const table = openDocument<StationRow[]>(services, 'stations');
+  const catalogue = createCatalogue(store, loadPositions(services.settings.STATION_POSITIONS));
+  const paintRainfall = rainfallPainter(services, store, catalogue);
+  return {
+    sources: [
+      streamGaugesSource(services, store),
+      rainGaugesSource(services, store, paintRainfall),
+      stationsSource(services, { store, table }, paintRainfall),
+      tidesSource(services, store),
+    ],
+    routes: (app) => sensorRoutes(app, services, store, catalogue),
+    layers: () => [...RAINFALL_LAYERS, ...SENSOR_LAYERS],
+    ...createStationFinder(services.clock, table, catalogue),
+  };
+};
+
+const printed = (samples: Sample[]): { time: string; value: number }[] =>
+  samples.map(({ timeMs, value }) => ({ time: toIso(timeMs), value }));
+
+export const sensorReaders: Record<string, FileReader> = {
+  'stream-gauges': (bytes) =>
+    readStreamList(bytes).map(({ stampMs, levels, ...gauge }) => ({
+      ...gauge,
+      time: toIso(stampMs),
+      levels: printed(levels),
+    })),
+  'stream-history': (bytes) => printed(readStreamHistory(bytes)),
+  'rain-gauges': readRainList,
+  'rain-history': (bytes) => printed(readRainHistory(bytes)),
+  stations: (bytes) =>
+    readStationTable(bytes).map(({ timeMs, ...row }) => {
+      const town = townOfStation(row.name);
+      return {
+        ...row,
+        time: timeMs === null ? null : toIso(timeMs),
+        town: town && `${town.name}, ${town.province}`,
+      };
+    }),
+  tides: (bytes) => {
+    const { instrument, levels } = readTideRecord(bytes);
+    return { instrument, levels: printed(levels) };
+  },
+  'station-positions': (bytes) =>
+    [...readPositions(bytes)].map(([id, position]) => ({ id, ...position })),
+};

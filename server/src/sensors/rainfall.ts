@@ -1,0 +1,73 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { legendStopsOf } from '@tfm/core/raster/scale';
+import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
+import { rainTotalMm } from '@tfm/core/sensors/rain-total';
+import { type RainfallHours, rainfallScale } from '@tfm/core/sensors/rainfall-scale';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import pLimit from 'p-limit';
+
+import { type Layer, rasterLayer } from '../raster/layer';
+import type { Services } from '../services';
+import { type Catalogue, CREDITS } from './catalogue';
+import { type GaugeTotal, RAINFALL_GRID } from './paint-rainfall';
+import { newestMs, type SensorStore } from './store';
+
+const WINDOWS: { id: string; name: string; hours: RainfallHours }[] = [
+  { id: 'rainfall-contour', name: 'Rainfall contour, last hour', hours: 1 },
+  { id: 'rainfall-3h', name: '3-hour rainfall', hours: 3 },
+  { id: 'rainfall-6h', name: '6-hour rainfall', hours: 6 },
+  { id: 'rainfall-12h', name: '12-hour rainfall', hours: 12 },
+  { id: 'rainfall-24h', name: '24-hour rainfall', hours: 24 },
+];
+
+/** How late a gauge's next value may be, by the feed's delay and ours, and still not be missing. */
+const DELAY_MS = 20 * MINUTE_MS;
+
+export const RAINFALL_LAYERS: Layer[] = WINDOWS.map(({ id, name, hours }) =>
+  rasterLayer(
+    {
+      id,
+      name,
+      group: 'overview',
+      animated: false,
+      legendStops: legendStopsOf(rainfallScale(hours)),
+      unit: 'mm',
+      credit: CREDITS['rain-gauges'],
+      basis: 'observed',
+    },
+    { product: id, sourceIds: SENSOR_SOURCES.rain, overdueAfterMs: OVERDUE_AFTER_MS.gauge },
+  ),
+);
+
+/** Gives the function that draws the five layers anew from what is stored, one call at a time. */
+export const rainfallPainter = (
+  { frames, workers }: Services,
+  store: SensorStore,
+  catalogue: Catalogue,
+): (() => Promise<void>) => {
+  const inTurn = pLimit(1);
+
+  /** A gauge with an incomplete window is left out: its total would pass for less rain than fell. */
+  const totalsAt = (timeMs: number, hours: number): GaugeTotal[] =>
+    catalogue.list('rain').flatMap(({ id, position, latest, stepMin }) => {
+      const onTime = latest && timeMs - latest.timeMs <= stepMin * MINUTE_MS + DELAY_MS;
+      const endMs = onTime ? latest.timeMs : timeMs;
+      const samples = store.samples(id, 'rain', endMs - hours * HOUR_MS);
+      const rainMm = rainTotalMm(samples, { stepMin, hours, endMs });
+      return rainMm === null ? [] : { ...position, rainMm };
+    });
+
+  return () =>
+    inTurn(async () => {
+      const timeMs = newestMs(catalogue.list('rain').map(({ latest }) => latest?.timeMs));
+      if (timeMs === null) return;
+      for (const { id, hours } of WINDOWS) {
+        const gauges = totalsAt(timeMs, hours);
+        // An empty picture would read as no rain. The last one stays, and ages.
+        if (gauges.length === 0) continue;
+        const png = await workers.run('sensors', 'paintRainfall', { hours, gauges });
+        frames.put(id, { timeMs, bounds: RAINFALL_GRID.bounds, png });
+        frames.prune(id, timeMs - HOUR_MS);
+      }
+    });
+};

@@ -1,0 +1,93 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import {
+  readingSchema,
+  readingsQuerySchema,
+  sensorSchema,
+  sensorsQuerySchema,
+} from '@tfm/core/schemas/sensors';
+import { SENSOR_SOURCES, type SensorType, typeOfSensor } from '@tfm/core/sensors/kinds';
+import { HOUR_MS } from '@tfm/core/time';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { HttpProblem, neverRead } from '../http/problems';
+import { type Product, productRoute } from '../http/product-route';
+import type { Services } from '../services';
+import type { Catalogue, PlacedSensor } from './catalogue';
+import { newestMs, type SensorStore } from './store';
+
+const idSchema = z.object({ id: z.string() });
+
+const sourcesOf = (type?: SensorType): readonly string[] =>
+  type ? SENSOR_SOURCES[type] : [...new Set(Object.values(SENSOR_SOURCES).flat())];
+
+export const sensorRoutes = (
+  app: FastifyInstance,
+  { clock, health }: Services,
+  store: SensorStore,
+  catalogue: Catalogue,
+): void => {
+  const wasRead = (type?: SensorType): boolean =>
+    sourcesOf(type).some((id) => health.recordOf(id).successMs !== null);
+
+  const dated = <Body>(
+    body: Body,
+    sensors: PlacedSensor[],
+    sourceIds: readonly string[],
+  ): Product<Body> => {
+    const dataTimeMs = newestMs(sensors.map(({ latest }) => latest?.timeMs));
+    return {
+      body,
+      dataTimeMs,
+      staleAfterMs: dataTimeMs && dataTimeMs + OVERDUE_AFTER_MS.gauge,
+      unreadSources: health.unread(sourceIds),
+    };
+  };
+
+  const sensorCalled = (id: string): PlacedSensor => {
+    const sensor = catalogue.find(id);
+    if (sensor) return sensor;
+    const type = typeOfSensor(id);
+    throw type && !wasRead(type)
+      ? neverRead('This sensor')
+      : new HttpProblem(404, 'no sensor has this id', 'id');
+  };
+
+  productRoute(app, {
+    url: '/sensors',
+    summary: 'Every sensor whose position is known, or those of one type',
+    query: sensorsQuerySchema,
+    response: z.array(sensorSchema),
+    load: ({ query: { type } }) => {
+      const sensors = catalogue.list(type);
+      if (sensors.length === 0 && !wasRead(type)) throw neverRead('The list of sensors');
+      const nowMs = clock.nowMs();
+      const body = sensors.map((sensor) => catalogue.describe(sensor, nowMs));
+      return dated(body, sensors, sourcesOf(type));
+    },
+  });
+
+  productRoute(app, {
+    url: '/sensors/:id',
+    summary: 'One sensor',
+    params: idSchema,
+    response: sensorSchema,
+    load: ({ params }) => {
+      const sensor = sensorCalled(params.id);
+      return dated(catalogue.describe(sensor, clock.nowMs()), [sensor], [sensor.sourceId]);
+    },
+  });
+
+  productRoute(app, {
+    url: '/sensors/:id/readings',
+    summary: "A sensor's readings, oldest first. A missing one is left out",
+    params: idSchema,
+    query: readingsQuerySchema,
+    response: z.array(readingSchema),
+    load: ({ params, query }) => {
+      const sensor = sensorCalled(params.id);
+      const body = catalogue.readings(sensor, clock.nowMs() - query.hours * HOUR_MS);
+      return dated(body, [sensor], [sensor.sourceId]);
+    },
+  });
+};

@@ -1,0 +1,76 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import type { Sample } from '@tfm/core/sensors/kinds';
+import { MINUTE_MS, toIso } from '@tfm/core/time';
+
+import type { FeedClient } from '../../../feeds/client';
+import { refuseOlder } from '../../../feeds/order';
+import type { Source } from '../../../feeds/source';
+import type { Services } from '../../../services';
+import { isMisdated, newestMs, type SensorReport, type SensorStore } from '../../store';
+import { readEachGauge } from '../each-gauge';
+import { type ListedStreamGauge, readStreamHistory, readStreamList } from './read';
+import { askHistory, askStreamList, FLOOD_SYSTEM_HOST, GAUGES_AT_ONCE, STEP_MIN } from './requests';
+
+const ID = 'stream-gauges';
+/** The list holds this step and the one before, so lists up to two steps apart leave no gap. */
+const GAPLESS_MS = 2 * STEP_MIN * MINUTE_MS;
+
+const reportOf = (
+  { code, name, position, thresholds }: ListedStreamGauge,
+  level: Sample[],
+): SensorReport => ({
+  sensor: {
+    type: 'stream',
+    code,
+    sourceId: ID,
+    name,
+    position,
+    approximate: false,
+    thresholds,
+    stepMin: STEP_MIN,
+  },
+  samples: { level },
+});
+
+/** One request a poll. A gauge's history is asked for only at the start and after a gap. */
+export const streamGaugesSource = ({ clock, health }: Services, store: SensorStore): Source => {
+  const gaplessToMs = new Map<string, number>();
+
+  const readList = async (
+    feed: FeedClient,
+  ): Promise<{ gauges: ListedStreamGauge[]; dataTimeMs: number }> => {
+    const listed = readStreamList(await askStreamList(feed));
+    const gauges = listed.filter(({ stampMs }) => !isMisdated(stampMs, clock.nowMs()));
+    const dataTimeMs = newestMs(gauges.map(({ stampMs }) => stampMs));
+    if (dataTimeMs === null) {
+      throw new Error(`the list is dated in the future, ${toIso(listed[0].stampMs)}`);
+    }
+    return { gauges, dataTimeMs };
+  };
+
+  return {
+    id: ID,
+    name: 'PAGASA flood system: stream gauges',
+    hosts: [FLOOD_SYSTEM_HOST],
+    everyMs: STEP_MIN * MINUTE_MS,
+    overdue: { afterMs: OVERDUE_AFTER_MS.gauge, since: 'data' },
+    probe: readList,
+    poll: async (feed) => {
+      const { gauges, dataTimeMs } = await readList(feed);
+      refuseOlder(health.recordOf(ID).dataTimeMs, dataTimeMs, clock.nowMs());
+      store.put(gauges.map((gauge) => reportOf(gauge, gauge.levels)));
+
+      const behind = gauges.filter(({ code, stampMs }) => {
+        const gapless = stampMs - (gaplessToMs.get(code) ?? 0) <= GAPLESS_MS;
+        if (gapless) gaplessToMs.set(code, stampMs);
+        return !gapless;
+      });
+      const { problem } = await readEachGauge(behind, GAUGES_AT_ONCE, async (gauge) => {
+        const bytes = await askHistory(feed, 'water', gauge.code, gauge.stampMs);
+        store.put([reportOf(gauge, readStreamHistory(bytes))]);
+        gaplessToMs.set(gauge.code, gauge.stampMs);
+      });
+      return { dataTimeMs, problem };
+    },
+  };
+};

@@ -1,0 +1,14 @@
+import type { TaskCall, TaskGroups } from './workers/pool';
+
+/** A worker loads a subject's tasks on first use. */
+const LOADERS: { [Group in keyof TaskGroups]: () => Promise<TaskGroups[Group]> } = {
+  cyclones: () => import('./cyclones/tasks'),
+  forecast: () => import('./forecast/tasks'),
+  imagery: () => import('./imagery/tasks'),
+  sensors: () => import('./sensors/tasks'),
+};
+
+export default async ({ group, name, input }: TaskCall): Promise<unknown> => {
+  const tasks: Record<string, unknown> = await LOADERS[group]();
+  return (tasks[name] as (input: unknown) => unknown)(input);
+};

@@ -1,7 +1,0 @@
-// Node does not pass a TypeScript loader on to worker threads, so a checkout starts them here.
-// The build bundles run-task.ts under this same name.
-import { register } from 'tsx/esm/api';
-
-register();
-
-export default (await import('./run-task.ts')).default;
