@@ -3,7 +3,7 @@ import type { Padding } from '@tfm/core/map/camera';
 import type { DatedFrame } from '@tfm/core/map/loop';
 import type { Ref } from 'react';
 
-import type { MapPolygon, MapLine, MapMarker, MapViewport } from './map/shapes';
+import type { MapLine, MapMarker, MapPolygon, MapViewport } from './map/shapes';
 
 /** A frame and where on the device its file is. */
 export interface MapPicture extends DatedFrame {

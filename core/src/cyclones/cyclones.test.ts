@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { distanceKm } from '../geo/position';
-import type { TrackPoint, Cyclone } from '../schemas/cyclones';
+import type { Cyclone, TrackPoint } from '../schemas/cyclones';
 import { HOUR_MS, toIso } from '../time';
 import { approachTo, shownDistanceKm } from './approach';
 import { type Category, categoryOfWind } from './category';
 import { agencyTitle, cycloneName } from './names';
-import { cycloneState, isThreat, overdueAtMs, cycloneDating } from './state';
+import { cycloneDating, cycloneState, isThreat, overdueAtMs } from './state';
 import { centreAt, forecastLeads, stretchesOf } from './track';
 
 const FIX_MS = Date.parse('2026-11-15T10:00:00+08:00');

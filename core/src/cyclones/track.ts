@@ -1,5 +1,5 @@
 import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
-import type { ForecastRow, TrackPoint, Cyclone } from '../schemas/cyclones';
+import type { Cyclone, ForecastRow, TrackPoint } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
 import type { Category } from './category';
 

@@ -1,6 +1,6 @@
 import { highestSignal, isThreat } from '../cyclones/state';
-import type { HazardLevel } from '../schemas/hazards';
 import type { Cyclone } from '../schemas/cyclones';
+import type { HazardLevel } from '../schemas/hazards';
 import { type HazardStanding, LEVEL_RANK, worstLevel } from './standing';
 
 type WorstInForce =

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import type { HazardArea } from '../schemas/hazards';
 import type { Cyclone } from '../schemas/cyclones';
+import type { HazardArea } from '../schemas/hazards';
 import { worstInForce } from './badge';
 import { boundsOfAreas } from './geometry';
 import { groupHazards } from './groups';

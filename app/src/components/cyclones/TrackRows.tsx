@@ -1,6 +1,6 @@
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { forecastLeads, pastPoints, timeOf } from '@tfm/core/cyclones/track';
-import type { TrackPoint, Cyclone } from '@tfm/core/schemas/cyclones';
+import type { Cyclone, TrackPoint } from '@tfm/core/schemas/cyclones';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { midnightMsOf, outlookDaysAhead } from '@tfm/core/forecast/timeline';
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { CityOutlook, Forecast, Synopsis } from '@tfm/core/schemas/forecast';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
-import WholeIcon from 'lucide-static/icons/scan.svg';
 import LayersIcon from 'lucide-static/icons/layers.svg';
 import ZoomOutIcon from 'lucide-static/icons/minus.svg';
 import ZoomInIcon from 'lucide-static/icons/plus.svg';
+import WholeIcon from 'lucide-static/icons/scan.svg';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

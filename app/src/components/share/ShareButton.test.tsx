@@ -1,10 +1,10 @@
 import '@/assets/translations';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import sharp from 'sharp';
 import { Image } from 'react-native';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import sharp from 'sharp';
 
 import { ShareButton } from './ShareButton';
 

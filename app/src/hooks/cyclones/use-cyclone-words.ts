@@ -1,6 +1,6 @@
 import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { properName, cycloneName } from '@tfm/core/cyclones/names';
+import { cycloneName, properName } from '@tfm/core/cyclones/names';
 import { highestSignal } from '@tfm/core/cyclones/state';
 import { compassPoint, type Position } from '@tfm/core/geo/position';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';

@@ -1,8 +1,8 @@
 import {
   CYCLONE_SOURCE,
+  cycloneDating,
   type CycloneState,
   cycloneState,
-  cycloneDating,
 } from '@tfm/core/cyclones/state';
 import { type Dating, judgeFreshness } from '@tfm/core/freshness';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';

@@ -10,7 +10,7 @@ import { LEVEL_COLORS } from '@/assets/level-colors';
 import { useTheme } from '@/assets/theme';
 import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
 import { useHazardAreas } from '@/network/hazards';
-import type { MapPolygon, MapMarker, MapShapes } from '@/platform/map/shapes';
+import type { MapMarker, MapPolygon, MapShapes } from '@/platform/map/shapes';
 import { useLayerOn } from '@/store/layers';
 
 import { useHazardStanding } from './use-hazard-standing';

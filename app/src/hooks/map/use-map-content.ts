@@ -1,6 +1,6 @@
 import { dataTimeOf, type Dating } from '@tfm/core/freshness';
-import { LAND_BOUNDS } from '@tfm/core/map/land';
 import { ZOOM_LIMITS } from '@tfm/core/map/camera';
+import { LAND_BOUNDS } from '@tfm/core/map/land';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import { useTranslation } from 'react-i18next';
 

@@ -22,7 +22,7 @@ import { featuresOf, layersIn, SHAPE_LAYERS, styleIn } from './browser-style.web
 import { BrowserMarker } from './BrowserMarker.web';
 import { landmarksAt } from './landmarks';
 import { usePlacedMarkers } from './marker-layout';
-import type { MapPolygon, MapLine } from './shapes';
+import type { MapLine, MapPolygon } from './shapes';
 import { cameraOptions, useBrowserCamera, ZOOM_SHIFT } from './use-browser-camera.web';
 import { useBrowserPicture } from './use-browser-picture.web';
 import { useUnchangedShapes } from './use-unchanged-shapes';

@@ -27,7 +27,7 @@ import { useSetting } from '@/store/settings';
 import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
 import { usePlacedMarkers } from './marker-layout';
 import { PhoneMarker } from './PhoneMarker';
-import { PhonePolygon, PhoneCoast, PhoneLine } from './PhoneShapes';
+import { PhoneCoast, PhoneLine, PhonePolygon } from './PhoneShapes';
 
 /** Android decodes every picture that it is handed, however fast they come. */
 const LEAST_MS_PER_PICTURE = 90;

@@ -6,7 +6,7 @@ import { type LatLng, Polygon, Polyline } from 'react-native-maps';
 import { CASING, translucent, useMapColors } from '@/assets/map-theme';
 
 import { COARSE_LAND } from './coast';
-import type { MapPolygon, MapLine } from './shapes';
+import type { MapLine, MapPolygon } from './shapes';
 
 /** As far as any picture reaches. */
 const COAST_BOUNDS: Bounds = { north: 30, south: 0, east: 147, west: 108 };

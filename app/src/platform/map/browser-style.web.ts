@@ -1,6 +1,6 @@
 import type { Position } from '@tfm/core/geo/position';
-import { LAND_BOUNDS, unpackRing } from '@tfm/core/map/land';
 import type { Bounds } from '@tfm/core/geo/position';
+import { LAND_BOUNDS, unpackRing } from '@tfm/core/map/land';
 import type { Feature, FeatureCollection } from 'geojson';
 import type {
   Coordinates,
@@ -12,7 +12,7 @@ import type {
 import { CASING, type MapColors } from '@/assets/map-theme';
 
 import packedLand from './land-fine.generated.json';
-import type { MapPolygon, MapLine } from './shapes';
+import type { MapLine, MapPolygon } from './shapes';
 
 /** The layers in which a tap looks for a shape. */
 export const SHAPE_LAYERS = ['line-casing', 'polygon'];

@@ -1,4 +1,4 @@
-import { type CaptionSide, captionOffset, placeCaptions } from '@tfm/core/map/captions';
+import { captionOffset, type CaptionSide, placeCaptions } from '@tfm/core/map/captions';
 import { useMemo } from 'react';
 
 import { device } from '../device';

@@ -1,7 +1,7 @@
 import type { Position } from '@tfm/core/geo/position';
 import { useState } from 'react';
 
-import type { MapPolygon, MapLine } from './shapes';
+import type { MapLine, MapPolygon } from './shapes';
 
 const samePoints = (a: Position[], b: Position[]): boolean =>
   a === b ||

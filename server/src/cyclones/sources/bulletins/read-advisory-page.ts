@@ -1,13 +1,14 @@
 import { squeeze } from '@tfm/core/text';
 
 import { FILES } from '../../../pagasa/hosts';
-import { loadPage, pdfLink } from './read-bulletin-page';
+import { loadMarkup } from '../../../pagasa/markup';
+import { pdfLink } from './read-bulletin-page';
 
 const MAX_ADVISORIES = 4;
 
 /** The advisories' PDFs. It is empty only where the page says, in words, that there is none. */
 export const readAdvisoryPage = (bytes: Uint8Array): string[] => {
-  const $ = loadPage(bytes);
+  const $ = loadMarkup(bytes);
   const text = squeeze($('body').text());
   if (/No Active Tropical Cyclone outside/i.test(text)) return [];
 

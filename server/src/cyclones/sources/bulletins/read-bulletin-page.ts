@@ -1,9 +1,10 @@
 import type { WindSignal } from '@tfm/core/schemas/cyclones';
 import { squeeze } from '@tfm/core/text';
 import { DAY_MS, HOUR_MS } from '@tfm/core/time';
-import { type Cheerio, type CheerioAPI, loadBuffer } from 'cheerio';
+import type { Cheerio, CheerioAPI } from 'cheerio';
 
 import { SITE } from '../../../pagasa/hosts';
+import { loadMarkup } from '../../../pagasa/markup';
 import { nextIssueAfter, readDateTimeMs } from '../../../pagasa/printed-times';
 import { type Bulletin } from '../../bulletin';
 import {
@@ -33,9 +34,6 @@ const MAX_CYCLONES = 12;
 const textOf = (nodes: Nodes): string => squeeze(nodes.text());
 const textsOf = ($: CheerioAPI, nodes: Nodes): string[] =>
   nodes.toArray().map((node) => textOf($(node)));
-
-export const loadPage = (bytes: Uint8Array): CheerioAPI =>
-  loadBuffer(Buffer.from(bytes), { encoding: { defaultEncoding: 'utf-8' } });
 
 /** A link to a PDF, made whole. The file names hold a `#`, which is not always encoded. */
 export const pdfLink = (href = ''): string[] => {
@@ -164,7 +162,7 @@ const readPane = ($: CheerioAPI, pane: Nodes, tab: Nodes): PageCyclone => {
 
 /** The storms on the page. It is empty only where the page says, in words, that there is none. */
 export const readBulletinPage = (bytes: Uint8Array): PageCyclone[] => {
-  const $ = loadPage(bytes);
+  const $ = loadMarkup(bytes);
   const product = $('.tropical-cyclone-weather-bulletin-page');
   if (product.length === 0) throw new Error('not the tropical cyclone bulletin page');
 

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { FILES } from '../../../pagasa/hosts';
-import { loadPage } from '../bulletins/read-bulletin-page';
+import { loadMarkup } from '../../../pagasa/markup';
 
 export const LISTING_URL = `${FILES}/weather_advisory/`;
 
@@ -15,7 +15,7 @@ export interface ListedFile {
 
 /** The folder's advisories, newest first. The listing itself sorts as text. */
 export const readAdvisoryListing = (bytes: Uint8Array): ListedFile[] => {
-  const $ = loadPage(bytes);
+  const $ = loadMarkup(bytes);
   if (!/^\s*Index of .*weather_advisory/i.test($('title').text())) {
     throw new Error('not the listing of weather advisories');
   }

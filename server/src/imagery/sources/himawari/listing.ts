@@ -1,8 +1,8 @@
-import { load } from 'cheerio';
+import { loadMarkup } from '../../../pagasa/markup';
 
 /** The keys in an S3 listing. */
 export const readListing = (bytes: Buffer): string[] => {
-  const $ = load(bytes.toString(), { xml: true });
+  const $ = loadMarkup(bytes, { xml: true });
   const keyCount = $('ListBucketResult > KeyCount').text();
   if (!keyCount) throw new Error('the reply is not an S3 listing');
   const keys = $('Contents > Key')

@@ -1,7 +1,7 @@
 import { squeeze } from '@tfm/core/text';
 import { parsePhTime } from '@tfm/core/time';
-import { load } from 'cheerio';
 
+import { loadMarkup } from '../../../pagasa/markup';
 import { possibleValue, type Quantity } from '../sensor-values';
 
 /** One row of the table. A value that is missing or impossible is null. */
@@ -46,7 +46,7 @@ const rowOf = (cell: (column: string) => string): StationRow => {
 
 /** PAGASA's table of automated weather stations. Columns are found by their headings. */
 export const readStationTable = (bytes: Uint8Array): StationRow[] => {
-  const $ = load(new TextDecoder().decode(bytes));
+  const $ = loadMarkup(bytes);
   for (const table of $('table')) {
     const [headings = [], ...lines] = $(table)
       .find('tr')
