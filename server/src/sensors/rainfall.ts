@@ -30,6 +30,7 @@ export const RAINFALL_LAYERS: Layer[] = WINDOWS.map(({ id, name, hours }) =>
       name,
       group: 'overview',
       animated: false,
+      measure: 'gauges',
       legendStops: legendStopsOf(rainfallScale(hours)),
       unit: 'mm',
       credit: CREDITS['rain-gauges'],

@@ -66,7 +66,7 @@ export const modelLayers = ({ frames, workers }: Services, runs: ModelRuns): Mod
         const { scale, ...def } = MODEL_LAYERS[id];
         const credit = MODEL_CREDIT[runs.served()?.model ?? 'GEFS'];
         return rasterLayer(
-          { id, ...def, credit, basis: 'model', legendStops: legendStopsOf(scale) },
+          { id, ...def, credit, basis: 'model', measure: id, legendStops: legendStopsOf(scale) },
           { product: id, sourceIds: ['gefs', 'gfs'], overdueAfterMs: OVERDUE_AFTER_MS.modelRun },
         );
       }),

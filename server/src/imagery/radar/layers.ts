@@ -15,6 +15,7 @@ export const RADAR_LAYERS = RADAR_STATIONS.map(({ id, name, range }) =>
       animated: true,
       basis: 'observed',
       unit: '',
+      measure: 'radar',
       legendStops: legendStopsOf(RADAR_SCALE),
       credit: 'DOST-PAGASA national radar mosaic',
     },

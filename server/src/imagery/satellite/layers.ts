@@ -18,6 +18,7 @@ const satelliteLayer = (
       animated: true,
       basis: 'observed',
       unit: '°C',
+      measure: 'cloud',
       legendStops: CLOUD_TOP_LEGEND,
       credit: 'Himawari data: JMA, distributed by NOAA; processed',
       ...def,
@@ -37,6 +38,7 @@ export const SATELLITE_LAYERS = [
     name: 'Rain rate (rough satellite estimate)',
     basis: 'estimate',
     unit: 'mm/h',
+    measure: 'rain-rate',
     legendStops: legendStopsOf(RAIN_RATE_SCALE),
   }),
 ];
@@ -46,4 +48,5 @@ export const closeUpLayer = ({ id, name }: { id: string; name: string }): Layer 
     id: closeUpLayerId(id),
     name: `${name} close-up`,
     typhoonId: id,
+    cycloneName: name,
   });
