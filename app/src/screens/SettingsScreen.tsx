@@ -1,3 +1,4 @@
+import { UNIT_SYMBOLS } from '@tfm/core/format';
 import { SETTING_CHOICES } from '@tfm/core/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,13 +52,13 @@ export const SettingsScreen = (): ReactElement => {
           name="windUnit"
           title={t('name.windUnit')}
           choices={windUnit}
-          labelOf={(choice) => t(`common:unit.${choice}`)}
+          labelOf={(choice) => UNIT_SYMBOLS[choice]}
         />
         <ChoiceSetting
           name="rainUnit"
           title={t('name.rainUnit')}
           choices={rainUnit}
-          labelOf={(choice) => t(`common:unit.${choice}`)}
+          labelOf={(choice) => UNIT_SYMBOLS[choice]}
         />
 
         <SectionBand title={t('section.loop')} />

@@ -38,13 +38,6 @@ export const common = wording(
       stale: 'Stale · {{age}} · {{time}}',
       'age-unknown': '{{time}} · age unknown',
     },
-    age: {
-      now: 'just now',
-      minutes: '{{amount}} min ago',
-      hours: '{{amount}} h ago',
-      days: '{{amount}} days ago',
-    },
-    unit: { kph: 'km/h', mps: 'm/s', kt: 'kt', mm: 'mm', in: 'in' },
     compass: {
       N: 'north',
       NE: 'northeast',
@@ -55,8 +48,6 @@ export const common = wording(
       W: 'west',
       NW: 'northwest',
     },
-    weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
-    months: 'January February March April May June July August September October November December',
     saving: {
       saved: '{{name}} is saved.',
       duplicate: 'Already saved as {{name}}.',
@@ -100,13 +91,6 @@ export const common = wording(
       stale: 'Luma na · {{age}} · {{time}}',
       'age-unknown': '{{time}} · hindi alam kung gaano katagal na',
     },
-    age: {
-      now: 'ngayon lang',
-      minutes: '{{amount}} minuto na',
-      hours: '{{amount}} oras na',
-      days: '{{amount}} araw na',
-    },
-    unit: { kph: 'km/h', mps: 'm/s', kt: 'kt', mm: 'mm', in: 'in' },
     compass: {
       N: 'hilaga',
       NE: 'hilagang-silangan',
@@ -117,9 +101,6 @@ export const common = wording(
       W: 'kanluran',
       NW: 'hilagang-kanluran',
     },
-    weekdays: 'Linggo Lunes Martes Miyerkules Huwebes Biyernes Sabado',
-    months:
-      'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre',
     saving: {
       saved: 'Naka-save na ang {{name}}.',
       duplicate: 'Dati nang naka-save bilang {{name}}.',

@@ -1,7 +1,7 @@
 import { summariseRain } from '@tfm/core/forecast/rain-summary';
+import { createFormat } from '@tfm/core/format';
 import { DEFAULT_SETTINGS } from '@tfm/core/settings';
 
-import { createFormat } from '@/assets/format';
 import { i18next } from '@/assets/translations';
 
 import {
@@ -19,7 +19,7 @@ const said = (rains: RainAndChance[], { language = 'en', rainMeasured = false } 
   const nowMs = nov(15, '12:10');
   const speaker = {
     t: i18next.getFixedT(language, 'forecast'),
-    format: createFormat(i18next.getFixedT(language), DEFAULT_SETTINGS),
+    format: createFormat(language, DEFAULT_SETTINGS),
     nowMs,
   };
   const summary = summariseRain(slotsFrom(nov(15, '11:00'), rains), nowMs);

@@ -1,0 +1,114 @@
+import type { Language, Settings } from './settings';
+import { DAY_MS, HOUR_MS, MINUTE_MS, phDate, phTime } from './time';
+import { rainIn, temperatureIn, windIn } from './units';
+
+export const DASH = '–';
+
+/** Keeps a figure and its unit on one line. */
+export const unbroken = (text: string): string => text.replace(/ /g, '\u00A0');
+
+type Units = Pick<Settings, 'temperatureUnit' | 'windUnit' | 'rainUnit'>;
+type Measure = number | null | undefined;
+
+/** Times are Philippine, figures are in the user's units, and a missing figure is a dash. */
+export interface Format {
+  /** `2:10 PM` */
+  time(ms: number): string;
+  /** `2 PM` */
+  hour(ms: number): string;
+  /** `Wednesday` */
+  weekday(ms: number): string;
+  /** `Wed` */
+  shortWeekday(ms: number): string;
+  /** `6 Jan` */
+  date(ms: number): string;
+  /** `6 January` */
+  longDate(ms: number): string;
+  /** `Wed 2:10 PM` */
+  dayTime(ms: number): string;
+  /** `Wed 6 Jan 2027, 2:10 PM PHT` */
+  full(ms: number): string;
+  /** `2:10 PM` today, else `5 Jan, 2:10 PM` */
+  when(ms: number, nowMs: number): string;
+  /** `12 min ago` */
+  age(ageMs: number): string;
+  /** `27°` */
+  temperature(tempC: Measure): string;
+  /** `45 km/h` */
+  wind(windKph: Measure): string;
+  /** `0.9 mm` */
+  rain(rainMm: Measure): string;
+  /** `80%` */
+  percent(pct: Measure): string;
+}
+
+/** The language, units and moment in which facts are put into words. */
+export interface Speaker {
+  language: Language;
+  format: Format;
+  nowMs: number;
+}
+
+export const UNIT_SYMBOLS = { kph: 'km/h', mps: 'm/s', kt: 'kt', mm: 'mm', in: 'in' } as const;
+
+const ENGLISH = {
+  weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+  months: 'January February March April May June July August September October November December',
+  justNow: 'just now',
+  minutesAgo: (amount: number) => `${amount} min ago`,
+  hoursAgo: (amount: number) => `${amount} h ago`,
+  daysAgo: (amount: number) => `${amount} days ago`,
+};
+
+const WORDS: Record<Language, typeof ENGLISH> = {
+  en: ENGLISH,
+  fil: {
+    weekdays: 'Linggo Lunes Martes Miyerkules Huwebes Biyernes Sabado',
+    months:
+      'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre',
+    justNow: 'ngayon lang',
+    minutesAgo: (amount) => `${amount} minuto na`,
+    hoursAgo: (amount) => `${amount} oras na`,
+    daysAgo: (amount) => `${amount} araw na`,
+  },
+};
+
+const orDash =
+  (write: (value: number) => string) =>
+  (value: Measure): string =>
+    value === null || value === undefined ? DASH : write(value);
+
+export const createFormat = (
+  language: Language,
+  { temperatureUnit, windUnit, rainUnit }: Units,
+): Format => {
+  const words = WORDS[language];
+  const weekdays = words.weekdays.split(' ');
+  const months = words.months.split(' ');
+  const time = (ms: number): string => phTime(ms).format('h:mm A');
+  const weekday = (ms: number): string => weekdays[phTime(ms).day()];
+  const shortWeekday = (ms: number): string => weekday(ms).slice(0, 3);
+  const month = (ms: number): string => months[phTime(ms).month()];
+  const date = (ms: number): string => `${phTime(ms).date()} ${month(ms).slice(0, 3)}`;
+  return {
+    time,
+    weekday,
+    shortWeekday,
+    date,
+    hour: (ms) => phTime(ms).format('h A'),
+    longDate: (ms) => `${phTime(ms).date()} ${month(ms)}`,
+    dayTime: (ms) => `${shortWeekday(ms)} ${time(ms)}`,
+    full: (ms) => `${shortWeekday(ms)} ${date(ms)} ${phTime(ms).year()}, ${time(ms)} PHT`,
+    when: (ms, nowMs) => (phDate(ms) === phDate(nowMs) ? time(ms) : `${date(ms)}, ${time(ms)}`),
+    age: (ageMs) => {
+      if (ageMs < MINUTE_MS) return words.justNow;
+      if (ageMs < 2 * HOUR_MS) return words.minutesAgo(Math.floor(ageMs / MINUTE_MS));
+      if (ageMs < 2 * DAY_MS) return words.hoursAgo(Math.floor(ageMs / HOUR_MS));
+      return words.daysAgo(Math.floor(ageMs / DAY_MS));
+    },
+    temperature: orDash((tempC) => `${temperatureIn(temperatureUnit, tempC)}°`),
+    wind: orDash((windKph) => `${windIn(windUnit, windKph)} ${UNIT_SYMBOLS[windUnit]}`),
+    rain: orDash((rainMm) => `${rainIn(rainUnit, rainMm)} ${UNIT_SYMBOLS[rainUnit]}`),
+    percent: orDash((pct) => `${Math.round(pct)}%`),
+  };
+};
