@@ -67,7 +67,7 @@ test.describe('one storm', () => {
         'Signal No. 4',
         /Luzon: .*Catanduanes/,
         /The centre is now about \d+0 km to the east\./,
-        /Closest: about [1-3]0 km, around Mon\s[2-4]\sPM\./,
+        /Closest: likely within 1[0-3]0 km, around Mon\s[2-4]\sPM\./,
         'It is forecast to come no closer.',
         /reach far from the centre/,
       ]) {
@@ -155,7 +155,7 @@ test.describe('one storm', () => {
     await page.goto(`${held.site.url}/app/forecast?lat=15.76&lon=121.56`);
     const line = button(
       page,
-      /Typhoon Halimbawa.*Up to Signal No. 4.*Closest: about [1-3]0 km.*far from the centre/,
+      /Typhoon Halimbawa.*Up to Signal No. 4.*Closest: likely within 1[0-3]0 km.*far from the centre/,
     );
     await line.scrollIntoViewIfNeeded();
     await screenshot(page, 'storm-approach');

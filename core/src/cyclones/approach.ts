@@ -1,5 +1,6 @@
 import { bearingDeg, distanceKm, type Position } from '../geo/position';
-import type { TrackPoint } from '../schemas/cyclones';
+import type { Cyclone } from '../schemas/cyclones';
+import { trackErrorAtKm } from './cone';
 import { between, centreAt, latestFix, timeOf } from './track';
 
 interface Approach {
@@ -12,7 +13,15 @@ interface Approach {
     | { kind: 'no-forecast' }
     | { kind: 'moving-away' }
     /** `still-closing`: the forecast ends before the cyclone has passed. */
-    | { kind: 'passes' | 'still-closing'; timeMs: number; distanceKm: number };
+    | {
+        kind: 'passes' | 'still-closing';
+        timeMs: number;
+        /** On the forecast line itself. */
+        distanceKm: number;
+        /** Anywhere in the cone. `fromKm` is 0 where the centre may pass over the place. */
+        fromKm: number;
+        toKm: number;
+      };
 }
 
 /** A dip in distance smaller than this is lost in the rounding of the printed positions. */
@@ -29,10 +38,11 @@ const nearestShare = (from: Position, to: Position, place: Position): number => 
 
 /** How a cyclone stands to a place, and how near its centre comes on the forecast track from now. */
 export const approachTo = (
-  track: readonly TrackPoint[],
+  cyclone: Pick<Cyclone, 'track' | 'forecast'>,
   place: Position,
   nowMs: number,
 ): Approach | null => {
+  const { track } = cyclone;
   const ahead = track.filter((point) => point.forecast && timeOf(point) > nowMs);
   const now = ahead.length > 0 ? centreAt(track, nowMs) : null;
   if (!now) {
@@ -64,6 +74,11 @@ export const approachTo = (
     .reduce((best, next) => (next.distanceKm < best.distanceKm ? next : best));
 
   const nowKm = distanceKm(place, now);
+  const errorKm = trackErrorAtKm(cyclone, nearest.timeMs);
+  const range = {
+    fromKm: Math.max(0, nearest.distanceKm - errorKm),
+    toKm: nearest.distanceKm + errorKm,
+  };
   const kind = nearest.timeMs === path[path.length - 1].timeMs ? 'still-closing' : 'passes';
   return {
     distanceKm: nowKm,
@@ -72,7 +87,7 @@ export const approachTo = (
     closest:
       nowKm - nearest.distanceKm < SAME_DISTANCE_KM
         ? { kind: 'moving-away' }
-        : { kind, ...nearest },
+        : { kind, ...nearest, ...range },
   };
 };
 

@@ -6,6 +6,7 @@ import type { Cyclone, TrackPoint } from '../schemas/cyclones';
 import { HOUR_MS, toIso } from '../time';
 import { approachTo, shownDistanceKm } from './approach';
 import { type Category, categoryOfWind } from './category';
+import { coneCircles, trackErrorKm } from './cone';
 import { agencyTitle, cycloneName } from './names';
 import { cycloneDating, cycloneState, isThreat, overdueAtMs } from './state';
 import { centreAt, forecastLeads, stretchesOf } from './track';
@@ -25,6 +26,29 @@ const WESTWARD = [
   point(12, 14, 124),
   point(24, 14, 122, 'STS'),
 ];
+
+/** Leads count from the fix at hour 0. */
+const along = (track: TrackPoint[]) => ({
+  track,
+  forecast: [{ leadH: 12, time: toIso(at(12)) }] as Cyclone['forecast'],
+});
+
+describe('the cone', () => {
+  it('widens with the lead, between the measured errors and no further', () => {
+    expect([-1, 6, 12, 30, 84, 120, 144].map(trackErrorKm)).toEqual([
+      0, 31, 62, 105, 287, 522, 522,
+    ]);
+  });
+
+  it('starts at the latest fix, and needs no radius in a saved copy', () => {
+    expect(coneCircles(along(WESTWARD)).map(({ lon, radiusKm }) => [lon, radiusKm])).toEqual([
+      [126, 0],
+      [124, 62],
+      [122, 90],
+    ]);
+    expect(coneCircles(along(WESTWARD.slice(0, 3)))).toEqual([]);
+  });
+});
 
 describe('the track', () => {
   it('places the centre between points, and claims nothing far beyond its ends', () => {
@@ -56,29 +80,31 @@ describe('the track', () => {
 
 describe('the approach to a place', () => {
   it('finds a closest point that lies between two forecast points', () => {
-    const approach = approachTo(WESTWARD, { lat: 15, lon: 123 }, at(6))!;
+    const approach = approachTo(along(WESTWARD), { lat: 15, lon: 123 }, at(6))!;
     expect(approach.distanceKm).toBeCloseTo(242, -1);
     expect(approach.bearingDeg).toBeCloseTo(117, -1);
     expect(approach.closest).toEqual({
       kind: 'passes',
       timeMs: at(18),
       distanceKm: expect.closeTo(111, -0.5),
+      fromKm: expect.closeTo(111 - 76, -0.5),
+      toKm: expect.closeTo(111 + 76, -0.5),
     });
   });
 
   it('looks only ahead, and says when the forecast ends too soon or has run out', () => {
     const kindFor = (lon: number, hour: number) =>
-      approachTo(WESTWARD, { lat: 14.5, lon }, at(hour))?.closest.kind;
+      approachTo(along(WESTWARD), { lat: 14.5, lon }, at(hour))?.closest.kind;
     expect([kindFor(125, 1), kindFor(125, 9), kindFor(119, 1)]).toEqual([
       'passes',
       'moving-away',
       'still-closing',
     ]);
-    expect(approachTo(WESTWARD, { lat: 14, lon: 121 }, at(25))).toMatchObject({
+    expect(approachTo(along(WESTWARD), { lat: 14, lon: 121 }, at(25))).toMatchObject({
       asOfMs: at(0),
       closest: { kind: 'no-forecast' },
     });
-    expect(approachTo([], { lat: 14, lon: 121 }, at(0))).toBeNull();
+    expect(approachTo(along([]), { lat: 14, lon: 121 }, at(0))).toBeNull();
   });
 
   it('agrees with walking the track, on any track', () => {
@@ -91,7 +117,7 @@ describe('the approach to a place', () => {
         const walked = Array.from({ length: 240 * (path.length - 1) + 1 }, (_, step) =>
           distanceKm(place, centreAt(track, at(step / 20))!),
         );
-        const { closest, distanceKm: nowKm } = approachTo(track, place, at(0))!;
+        const { closest, distanceKm: nowKm } = approachTo(along(track), place, at(0))!;
         const foundKm = 'distanceKm' in closest ? closest.distanceKm : nowKm;
         expect(Math.abs(foundKm - Math.min(...walked))).toBeLessThan(6);
       }),

@@ -25,6 +25,10 @@ const forecastRowSchema = z.object({
   location: z.string(),
   category: category.nullable(),
   windKph: measure,
+  radiusKm: z
+    .number()
+    .optional()
+    .describe("Our own, from PAGASA's past errors: the centre stays this near 7 times in 10"),
 });
 export type ForecastRow = z.infer<typeof forecastRowSchema>;
 
@@ -65,6 +69,20 @@ export const cycloneSchema = z.object({
     .array(windSignalSchema)
     .nullable()
     .describe('Highest first. Empty where none is in force, null where they could not be read'),
+  signalsIssuedAt: isoTime
+    .optional()
+    .describe(
+      "Present where this bulletin's signals could not be read, and an earlier one's are given",
+    ),
+  forecastIssuedAt: isoTime
+    .optional()
+    .describe(
+      "Present where this bulletin's forecast has no positions, and `track` ends in an earlier one's",
+    ),
+  state: z
+    .enum(['in-force', 'unconfirmed'])
+    .optional()
+    .describe("`unconfirmed`: PAGASA's page dropped it early, with no final bulletin"),
   newsId: z.string().describe("The bulletin's text in /news"),
 });
 export type Cyclone = z.infer<typeof cycloneSchema>;

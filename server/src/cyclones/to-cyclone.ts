@@ -1,3 +1,4 @@
+import { trackErrorKm } from '@tfm/core/cyclones/cone';
 import { latestFix } from '@tfm/core/cyclones/track';
 import { isInsidePar } from '@tfm/core/geo/par';
 import type { Cyclone, ForecastRow, TrackPoint } from '@tfm/core/schemas/cyclones';
@@ -88,7 +89,7 @@ export const toCyclone = (
     location: latest.location,
     movement: latest.movement,
     windRadiusKm: latest.windRadiusKm,
-    forecast,
+    forecast: forecast.map((row) => ({ ...row, radiusKm: trackErrorKm(row.leadH) })),
     signals: latest.signals,
     newsId: newsIdOf(cyclone.id, latest),
   };

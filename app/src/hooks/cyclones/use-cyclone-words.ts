@@ -66,8 +66,8 @@ export const useCycloneWords = (): CycloneWords => {
         return cyclones.some(({ signals }) => signals === null) ? t('signalsUnknown') : null;
       },
       coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
-      approach: ({ track }, place, nowMs, stale) => {
-        const approach = approachTo(track, place, nowMs);
+      approach: (cyclone, place, nowMs, stale) => {
+        const approach = approachTo(cyclone, place, nowMs);
         if (!approach) return { now: t('places.unplaced'), closest: null };
         const { asOfMs, closest } = approach;
         const where = {
@@ -82,7 +82,10 @@ export const useCycloneWords = (): CycloneWords => {
           closest:
             'timeMs' in closest
               ? t(`places.${closest.kind}`, {
-                  km: shownDistanceKm(closest.distanceKm),
+                  range: t(closest.fromKm < 10 ? 'places.within' : 'places.between', {
+                    from: shownDistanceKm(closest.fromKm),
+                    to: shownDistanceKm(closest.toKm),
+                  }),
                   time: unbroken(dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS))),
                 })
               : t(`places.${stale && closest.kind === 'moving-away' ? 'awayStale' : closest.kind}`),
