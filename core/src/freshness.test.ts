@@ -34,7 +34,9 @@ test('data from the future has an unknown age', () => {
 });
 
 test('an older product never replaces a newer, unless that one is misdated into the future', () => {
-  expect(mayReplace(NOON, NOON - 1, NOON)).toBe(false);
-  expect(mayReplace(NOON, NOON, NOON)).toBe(true);
-  expect(mayReplace(NOON + DAY_MS, NOON, NOON)).toBe(true);
+  const held = (dataTimeMs: number) => ({ dataTimeMs, fetchedAtMs: NOON, staleAfterMs: null });
+  expect(mayReplace(held(NOON), NOON - 1, NOON)).toBe(false);
+  expect(mayReplace(held(NOON), NOON, NOON)).toBe(true);
+  expect(mayReplace(held(NOON + DAY_MS), NOON, NOON)).toBe(true);
+  expect(mayReplace(held(NOON + DAY_MS), NOON, NOON + 2 * DAY_MS)).toBe(true);
 });

@@ -19,6 +19,8 @@ export const OVERDUE_AFTER_MS = {
 /** Clocks drift, so only data further ahead than this counts as coming from the future. */
 export const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
+export const isAhead = (timeMs: number, nowMs: number): boolean => timeMs > nowMs + CLOCK_SLACK_MS;
+
 export interface Dating {
   fetchedAtMs: number;
   dataTimeMs: number | null;
@@ -34,7 +36,7 @@ export type Freshness =
 
 export const judgeFreshness = (dating: Dating, nowMs: number, refreshMin: number): Freshness => {
   const dataTimeMs = dataTimeOf(dating);
-  if (Math.max(dataTimeMs, dating.fetchedAtMs) > nowMs + CLOCK_SLACK_MS) {
+  if (isAhead(Math.max(dataTimeMs, dating.fetchedAtMs), nowMs)) {
     return { state: 'age-unknown', ageMs: null };
   }
   const notFetched = nowMs - dating.fetchedAtMs > 2 * refreshMin * MINUTE_MS;
@@ -46,15 +48,11 @@ export const judgeFreshness = (dating: Dating, nowMs: number, refreshMin: number
 };
 
 /**
- * Whether a product may take the place of the one held. An older one may not, unless the one held
- * is dated in the future: a single misdated product must not shut out all that follow.
+ * Whether a reply may take the place of the copy held. An older one may not, unless the copy's date
+ * is in doubt: ahead of the clock, now or when it was fetched.
  */
-export const mayReplace = (
-  heldTimeMs: number | null,
-  offeredTimeMs: number | null,
-  nowMs: number,
-): boolean =>
-  heldTimeMs === null ||
+export const mayReplace = (held: Dating, offeredTimeMs: number | null, nowMs: number): boolean =>
+  held.dataTimeMs === null ||
   offeredTimeMs === null ||
-  offeredTimeMs >= heldTimeMs ||
-  heldTimeMs > nowMs + CLOCK_SLACK_MS;
+  offeredTimeMs >= held.dataTimeMs ||
+  isAhead(held.dataTimeMs, Math.min(nowMs, held.fetchedAtMs));

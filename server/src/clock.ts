@@ -2,6 +2,8 @@ export interface Clock {
   /** How far this clock is ahead of real time. */
   readonly offsetMs: number;
   nowMs(): number;
+  /** Time run, which nobody can set. Only a simulated clock needs its own. */
+  steadyMs?: () => number;
 }
 
 /** A clock that runs at real speed from `startMs`, or from the present. */

@@ -2,6 +2,7 @@ import { type Logger, pino } from 'pino';
 
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import { openSettledClock, type SettledClock } from './db/settled-clock';
 import { createHealth, type Health } from './feeds/health';
 import { openSourceRecords, type SourceRecords } from './feeds/source-records';
 import { type FrameStore, openFrameStore } from './raster/store';
@@ -12,6 +13,7 @@ import { createWorkers, type Workers } from './workers/pool';
 export interface Services {
   settings: Settings;
   clock: Clock;
+  settledClock: SettledClock;
   log: Logger;
   db: Database;
   frames: FrameStore;
@@ -36,6 +38,7 @@ export const createServices = (
   return {
     settings,
     clock,
+    settledClock: openSettledClock(db, clock),
     log,
     db,
     frames: openFrameStore(db),

@@ -39,7 +39,7 @@ export const refreshCopy = async <Body>(path: string, essential: boolean): Promi
 
   const held = await loadCopy<Body>(path);
   const dataTimeMs = timeIn(headers, HEADER.dataTime);
-  if (held && !mayReplace(held.dating.dataTimeMs, dataTimeMs, nowMs())) return held;
+  if (held && !mayReplace(held.dating, dataTimeMs, nowMs())) return held;
   const copy: Copy<Body> = {
     body,
     etag: headers.get('etag'),

@@ -1,9 +1,12 @@
+import { hash } from 'node:crypto';
+
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
-import { refuseOlder } from './order';
+import { admit, type FeedHistory, newestSoundMs, stampOf, wentBack } from './order';
 
 export interface Dated<Value> {
   value: Value;
+  /** As printed. */
   dataTimeMs: number | null;
   readMs: number;
 }
@@ -11,15 +14,19 @@ export interface Dated<Value> {
 /** The newest copy of one small product, held in memory and kept across restarts. */
 export interface Document<Value> {
   get(): Dated<Value> | null;
-  /** Throws, and keeps what it holds, if that is newer. */
-  put(value: Value, dataTimeMs: number | null): void;
+  /**
+   * Throws, and keeps what it holds, if a newer one has been read. With no time, it is just stored.
+   * Gives the time that its age counts from, which is never after it was first seen.
+   */
+  put(value: Value, dataTimeMs: number | null): number | null;
 }
 
-/** Open each key once, and share the result. */
-export const openDocument = <Value>(
-  { db, clock }: { db: Database; clock: Clock },
-  key: string,
-): Document<Value> => {
+interface Parts {
+  db: Database;
+  clock: Clock;
+}
+
+const openRow = <Value>({ db }: Parts, key: string) => {
   const row = db
     .prepare<[string], { json: string; dataTimeMs: number | null; readMs: number }>(
       'SELECT json, data_time_ms AS dataTimeMs, read_ms AS readMs FROM documents WHERE key = ?',
@@ -30,12 +37,46 @@ export const openDocument = <Value>(
     : null;
   const upsert = db.prepare('REPLACE INTO documents VALUES (?, ?, ?, ?)');
   return {
-    get: () => held,
+    get: (): Dated<Value> | null => held,
+    set: (dated: Dated<Value>): void => {
+      upsert.run(key, dated.dataTimeMs, dated.readMs, JSON.stringify(dated.value));
+      held = dated;
+    },
+  };
+};
+
+const keyOf = (value: unknown): string =>
+  hash('sha1', JSON.stringify(value), 'base64url').slice(0, 8);
+
+/** For a document stored with no history beside it. */
+const historyOf = (held: Dated<unknown> | null): FeedHistory => ({
+  readMs: held?.readMs ?? null,
+  stamps: held?.dataTimeMs
+    ? [{ ...stampOf(held.dataTimeMs, held.readMs, null), key: keyOf(held.value) }]
+    : [],
+});
+
+/** Open each key once, and share the result. */
+export const openDocument = <Value>(parts: Parts, key: string): Document<Value> => {
+  const row = openRow<Value>(parts, key);
+  const historyRow = openRow<FeedHistory>(parts, `${key}/history`);
+
+  const judge = (value: Value, printedMs: number, readMs: number): number => {
+    const before = historyRow.get()?.value ?? historyOf(row.get());
+    const { stamp, history } = admit(before, { printedMs, key: keyOf(value) }, readMs);
+    // There is room for one copy, so one that is far behind cannot be shown beside a newer.
+    if (stamp.doubt !== 'ahead' && printedMs < newestSoundMs(before)) throw wentBack(printedMs);
+    historyRow.set({ value: history, dataTimeMs: null, readMs });
+    return stamp.doubt === 'ahead' ? stamp.seenMs : printedMs;
+  };
+
+  return {
+    get: row.get,
     put: (value, dataTimeMs) => {
-      const readMs = clock.nowMs();
-      refuseOlder(held?.dataTimeMs ?? null, dataTimeMs, readMs);
-      upsert.run(key, dataTimeMs, readMs, JSON.stringify(value));
-      held = { value, dataTimeMs, readMs };
+      const readMs = parts.clock.nowMs();
+      const asOfMs = dataTimeMs === null ? null : judge(value, dataTimeMs, readMs);
+      row.set({ value, dataTimeMs, readMs });
+      return asOfMs;
     },
   };
 };

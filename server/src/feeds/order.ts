@@ -1,14 +1,113 @@
-import { mayReplace } from '@tfm/core/freshness';
-import { toIso } from '@tfm/core/time';
+/**
+ * The one rule for a message that is older, newer, misdated or missing. It is pure, and all that
+ * it remembers is JSON, which a source stores beside its messages.
+ */
+import { isAhead } from '@tfm/core/freshness';
+import { HOUR_MS, toIso } from '@tfm/core/time';
+
+/** Longer than an issue is posted late, and shorter than the gap between two issues. */
+const POSTING_LAG_MS = 2 * HOUR_MS;
+/** Short of the twelve hours that AM for PM takes off. */
+const FAR_BEHIND_MS = 9 * HOUR_MS;
+const STAMPS_KEPT = 64;
+const READS_THAT_CONFIRM = 2;
+
+/** A message's date, judged once, when it was first seen. The clock's catching up ends no doubt. */
+export interface Stamp {
+  printedMs: number;
+  seenMs: number;
+  /** When its feed was last read without it; null if the feed had never been read. */
+  absentMs: number | null;
+  doubt: 'ahead' | 'behind' | null;
+}
+
+export const stampOf = (printedMs: number, nowMs: number, lastReadMs: number | null): Stamp => {
+  const absentMs = lastReadMs === null ? null : Math.min(lastReadMs, nowMs);
+  const isBehind = absentMs !== null && printedMs < absentMs - FAR_BEHIND_MS;
+  const doubt = isAhead(printedMs, nowMs) ? 'ahead' : isBehind ? 'behind' : null;
+  return { printedMs, seenMs: nowMs, absentMs, doubt };
+};
+
+/** The time that a message's life is counted from. */
+export const believedMs = ({ printedMs, seenMs, doubt }: Stamp): number =>
+  doubt ? seenMs : printedMs;
+
+/**
+ * Whether one message is evidence that another is over. A doubtful one ends nothing that is soundly
+ * dated, and gives way to any that came after it.
+ */
+export const supersedes = (message: Stamp, other: Stamp): boolean => {
+  if (!other.doubt) return !message.doubt && message.printedMs > other.printedMs;
+  const cameAfter = message.seenMs > other.seenMs;
+  if (message.doubt) return cameAfter && message.doubt === 'ahead';
+  const earliestMs = (other.absentMs ?? -Infinity) - POSTING_LAG_MS;
+  return message.printedMs > other.seenMs || (cameAfter && message.printedMs >= earliestMs);
+};
+
+/** What a feed has shown so far. */
+export interface FeedHistory {
+  readMs: number | null;
+  /** The last seen come last. */
+  stamps: (Stamp & { key: string })[];
+}
+
+export const NO_HISTORY: FeedHistory = { readMs: null, stamps: [] };
+
+/** The newest date that is not in doubt. */
+export const newestSoundMs = ({ stamps }: FeedHistory): number =>
+  Math.max(...stamps.map(({ printedMs, doubt }) => (doubt ? -Infinity : printedMs)));
+
+/**
+ * `newer` and `same` (a repeat or a correction) replace what is held. `older` changes nothing.
+ * `doubtful` is shown with its time in doubt, and ends only what it `supersedes`.
+ */
+export type Verdict = 'newer' | 'same' | 'older' | 'doubtful';
+
+/**
+ * Judges a message against the history of its feed, or of its one subject in a feed of several.
+ * `key` tells apart messages that print the same time, as a misprint and the true issue of that
+ * hour do: a number, an id or a hash of the text.
+ */
+export const admit = (
+  history: FeedHistory,
+  { printedMs, key }: { printedMs: number; key: string },
+  nowMs: number,
+): { verdict: Verdict; stamp: Stamp; history: FeedHistory } => {
+  const known = history.stamps.find((one) => one.key === key && one.printedMs === printedMs);
+  const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs), key };
+  const newestMs = newestSoundMs(history);
+  const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
+  const stamps = [...history.stamps.filter((one) => one !== known), stamp];
+  return {
+    verdict: stamp.doubt ? 'doubtful' : order,
+    // One that was first seen while our own clock ran ahead.
+    stamp: { ...stamp, seenMs: Math.min(stamp.seenMs, nowMs) },
+    history: {
+      readMs: nowMs,
+      stamps: stamps
+        .filter((one, at) => at >= stamps.length - STAMPS_KEPT || one.printedMs === newestMs)
+        .map((one) => ({ ...one, seenMs: Math.min(one.seenMs, nowMs) })),
+    },
+  };
+};
+
+export type Standing = 'in-force' | 'renewal-awaited' | 'unconfirmed' | 'ended';
+
+export interface Life {
+  /** When it runs out, or its successor is promised. */
+  dueMs: number;
+  /** How long it stays after that while no successor comes. */
+  awaitedForMs: number;
+  /** The readings running in which its feed said "none", with no final. */
+  missedReads: number;
+}
+
+/** How a message stands that nothing has superseded. Work it out when asked, and never store it. */
+export const standingOf = ({ dueMs, awaitedForMs, missedReads }: Life, nowMs: number): Standing => {
+  if (nowMs >= dueMs + (missedReads >= READS_THAT_CONFIRM ? 0 : awaitedForMs)) return 'ended';
+  if (missedReads > 0) return 'unconfirmed';
+  return nowMs < dueMs ? 'in-force' : 'renewal-awaited';
+};
 
 export const wentBack = (offeredMs: number): Error =>
   new Error(`the feed went back to older data, of ${toIso(offeredMs)}`);
-
-/** Throws if what a feed offers is older than what is held. */
-export const refuseOlder = (
-  heldMs: number | null,
-  offeredMs: number | null,
-  nowMs: number,
-): void => {
-  if (offeredMs !== null && !mayReplace(heldMs, offeredMs, nowMs)) throw wentBack(offeredMs);
-};

@@ -9,7 +9,6 @@ import type { Clock } from '../clock';
 import type { Settings } from '../settings';
 import { createFeedClient, type FeedClient } from './client';
 import { FeedError } from './feed-error';
-import { refuseOlder } from './order';
 import type { Source } from './source';
 import type { SourceRecords } from './source-records';
 
@@ -76,7 +75,6 @@ export const createScheduler = (
       const { dataTimeMs, problem, againInMs } = await entry.source.poll(entry.feed, signal);
       signal.throwIfAborted();
       const nowMs = clock.nowMs();
-      refuseOlder(before.dataTimeMs, dataTimeMs, nowMs);
       sourceRecords.put(id, {
         ...before,
         successMs: nowMs,

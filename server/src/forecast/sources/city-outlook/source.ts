@@ -35,8 +35,6 @@ export const cityOutlookSource = (
     }
     const problem = unplaced.length > 0 ? `no town is known for ${unplaced.join(', ')}` : undefined;
     if (placed.length === 0) throw new Error(problem);
-    const dataTimeMs = Date.parse(listed[0].issuedAt);
-    stored.put(placed, dataTimeMs);
-    return { dataTimeMs, problem };
+    return { dataTimeMs: stored.put(placed, Date.parse(listed[0].issuedAt)), problem };
   },
 });

@@ -17,8 +17,6 @@ export const synopsisSource = (stored: Document<Synopsis>, workers: Workers): So
   poll: async (feed) => {
     const page = await feed.get({ url: `${SITE}/weather` });
     const synopsis = await workers.run('forecast', 'readSynopsis', page);
-    const dataTimeMs = Date.parse(synopsis.issuedAt);
-    stored.put(synopsis, dataTimeMs);
-    return { dataTimeMs };
+    return { dataTimeMs: stored.put(synopsis, Date.parse(synopsis.issuedAt)) };
   },
 });

@@ -3,7 +3,7 @@ import type { Sample } from '@tfm/core/sensors/kinds';
 import { MINUTE_MS, toIso } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
-import { refuseOlder } from '../../../feeds/order';
+import { openDocument } from '../../../feeds/documents';
 import type { Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
 import { isMisdated, newestMs, type SensorReport, type SensorStore } from '../../store';
@@ -33,7 +33,9 @@ const reportOf = (
 });
 
 /** One request a poll. A gauge's history is asked for only at the start and after a gap. */
-export const streamGaugesSource = ({ clock, health }: Services, store: SensorStore): Source => {
+export const streamGaugesSource = (services: Services, store: SensorStore): Source => {
+  const { clock } = services;
+  const lastList = openDocument<null>(services, ID);
   const gaplessToMs = new Map<string, number>();
 
   const readList = async (
@@ -57,7 +59,7 @@ export const streamGaugesSource = ({ clock, health }: Services, store: SensorSto
     probe: readList,
     poll: async (feed) => {
       const { gauges, dataTimeMs } = await readList(feed);
-      refuseOlder(health.recordOf(ID).dataTimeMs, dataTimeMs, clock.nowMs());
+      lastList.put(null, dataTimeMs);
       store.put(gauges.map((gauge) => reportOf(gauge, gauge.levels)));
 
       const behind = gauges.filter(({ code, stampMs }) => {

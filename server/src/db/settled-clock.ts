@@ -1,0 +1,46 @@
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+
+import type { Clock } from '../clock';
+import type { Database } from './database';
+
+const KEY = 'settled-clock';
+const BELIEVED_AFTER_MS = 6 * HOUR_MS;
+const SAVE_EVERY_MS = 10 * MINUTE_MS;
+
+/** The time by which anything is deleted for its age. */
+export interface SettledClock {
+  /** The clock's time, less any leap forward that has not yet lasted six hours, a restart's included. */
+  nowMs(): number;
+}
+
+export const openSettledClock = (db: Database, clock: Clock): SettledClock => {
+  const steadyMs = clock.steadyMs ?? ((): number => performance.now());
+  const save = db.prepare(`REPLACE INTO documents VALUES ('${KEY}', NULL, ?, 'null')`);
+  // A database with no such row was last known to be right when its sources were read.
+  let savedMs = db
+    .prepare<[], number | null>(
+      `SELECT coalesce((SELECT read_ms FROM documents WHERE key = '${KEY}'),
+         (SELECT max(success_ms) FROM source_records))`,
+    )
+    .pluck()
+    .get();
+  let offsetMs = (savedMs ?? clock.nowMs()) - steadyMs();
+  let leap: { offsetMs: number; sinceMs: number } | null = null;
+
+  return {
+    nowMs: () => {
+      const [wallMs, runMs] = [clock.nowMs(), steadyMs()];
+      const shownOffsetMs = wallMs - runMs;
+      if (!leap || Math.abs(shownOffsetMs - leap.offsetMs) > MINUTE_MS) {
+        leap = { offsetMs: shownOffsetMs, sinceMs: runMs };
+      }
+      if (runMs - leap.sinceMs >= BELIEVED_AFTER_MS) offsetMs = shownOffsetMs;
+      const settledMs = Math.min(wallMs, Math.ceil(runMs + offsetMs));
+      if (Math.abs(settledMs - (savedMs ?? 0)) > SAVE_EVERY_MS) {
+        save.run(settledMs);
+        savedMs = settledMs;
+      }
+      return settledMs;
+    },
+  };
+};
