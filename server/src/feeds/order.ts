@@ -3,12 +3,13 @@
  * it remembers is JSON, which a source stores beside its messages.
  */
 import { isAhead } from '@tfm/core/freshness';
-import { HOUR_MS, toIso } from '@tfm/core/time';
+import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 
 /** Longer than an issue is posted late, and shorter than the gap between two issues. */
 const POSTING_LAG_MS = 2 * HOUR_MS;
 /** Short of the twelve hours that AM for PM takes off. */
 const FAR_BEHIND_MS = 9 * HOUR_MS;
+const EAGER_FOR_MS = 15 * MINUTE_MS;
 const STAMPS_KEPT = 64;
 const READS_THAT_CONFIRM = 2;
 
@@ -21,10 +22,16 @@ export interface Stamp {
   doubt: 'ahead' | 'behind' | null;
 }
 
-export const stampOf = (printedMs: number, nowMs: number, lastReadMs: number | null): Stamp => {
+/** `earlyMs` is how long before its printed time the feed is known to post a message. */
+export const stampOf = (
+  printedMs: number,
+  nowMs: number,
+  lastReadMs: number | null,
+  earlyMs = 0,
+): Stamp => {
   const absentMs = lastReadMs === null ? null : Math.min(lastReadMs, nowMs);
   const isBehind = absentMs !== null && printedMs < absentMs - FAR_BEHIND_MS;
-  const doubt = isAhead(printedMs, nowMs) ? 'ahead' : isBehind ? 'behind' : null;
+  const doubt = isAhead(printedMs, nowMs + earlyMs) ? 'ahead' : isBehind ? 'behind' : null;
   return { printedMs, seenMs: nowMs, absentMs, doubt };
 };
 
@@ -70,11 +77,11 @@ export type Verdict = 'newer' | 'same' | 'older' | 'doubtful';
  */
 export const admit = (
   history: FeedHistory,
-  { printedMs, key }: { printedMs: number; key: string },
+  { printedMs, key, earlyMs }: { printedMs: number; key: string; earlyMs?: number },
   nowMs: number,
 ): { verdict: Verdict; stamp: Stamp; history: FeedHistory } => {
   const known = history.stamps.find((one) => one.key === key && one.printedMs === printedMs);
-  const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs), key };
+  const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs, earlyMs), key };
   const newestMs = newestSoundMs(history);
   const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
   const stamps = [...history.stamps.filter((one) => one !== known), stamp];
@@ -108,6 +115,15 @@ export const standingOf = ({ dueMs, awaitedForMs, missedReads }: Life, nowMs: nu
   if (missedReads > 0) return 'unconfirmed';
   return nowMs < dueMs ? 'in-force' : 'renewal-awaited';
 };
+
+/** The wait before a feed is asked again, given when the successors of its messages are promised. */
+export const pollWaitMs = (promisedMs: readonly number[], nowMs: number, usualMs: number): number =>
+  Math.min(
+    usualMs,
+    ...promisedMs
+      .filter((dueMs) => nowMs < dueMs + EAGER_FOR_MS)
+      .map((dueMs) => Math.max(dueMs - nowMs, MINUTE_MS)),
+  );
 
 export const wentBack = (offeredMs: number): Error =>
   new Error(`the feed went back to older data, of ${toIso(offeredMs)}`);

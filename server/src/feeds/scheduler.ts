@@ -72,14 +72,17 @@ export const createScheduler = (
     if (!entry) throw new Error(`no source is called ${id}`);
     const before = sourceRecords.get(id);
     try {
-      const { dataTimeMs, problem, againInMs } = await entry.source.poll(entry.feed, signal);
+      const { dataTimeMs, problem, unread, againInMs } = await entry.source.poll(
+        entry.feed,
+        signal,
+      );
       signal.throwIfAborted();
       const nowMs = clock.nowMs();
       sourceRecords.put(id, {
         ...before,
         successMs: nowMs,
         dataTimeMs,
-        failures: 0,
+        failures: unread ? 1 : 0,
         ...(problem && { errorMs: nowMs, error: problem }),
       });
       log[problem ? 'warn' : 'debug']({ source: id, problem }, 'source read');

@@ -5,6 +5,8 @@ export interface PollResult {
   dataTimeMs: number | null;
   /** Part of the feed failed and the rest was stored. `/status` shows this as the last error. */
   problem?: string;
+  /** What failed matters: the source counts as unread, but is not backed off. */
+  unread?: boolean;
   /** Work is left, or is expected soon: poll again after this long instead of `everyMs`. */
   againInMs?: number;
 }
