@@ -1,6 +1,7 @@
 import type { City } from '../schemas/cities';
 import type { HazardArea, HazardLevel } from '../schemas/hazards';
-import { FLOOD_ADVISORIES, HAZARD_SOURCE_IDS, sourcesCovering } from './sources';
+import { FLOOD_ADVISORIES } from '../warnings/products';
+import { HAZARD_SOURCE_IDS, sourcesCovering } from './sources';
 
 export const LEVEL_RANK: Record<HazardLevel, number> = { low: 1, moderate: 2, high: 3 };
 

@@ -1,7 +1,7 @@
 import { distanceKm, FORECAST_BOUNDS, isWithin } from '@tfm/core/geo/position';
-import { officeOf } from '@tfm/core/hazards/sources';
 import { nearestOf } from '@tfm/core/places/nearest';
 import { createPlaceSearch } from '@tfm/core/places/search';
+import { officeOf } from '@tfm/core/warnings/offices';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

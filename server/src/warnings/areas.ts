@@ -1,7 +1,8 @@
-import { FLOOD_ADVISORIES, type Office, warningsSourceId } from '@tfm/core/hazards/sources';
 import { nameKey } from '@tfm/core/places/names';
 import type { Hazard, HazardArea, HazardGeometry } from '@tfm/core/schemas/hazards';
 import { MINUTE_MS, toIso } from '@tfm/core/time';
+import { type Office, warningsSourceId } from '@tfm/core/warnings/offices';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 
 import { locateAdvised, type Located, locateWarned } from './locate';
 import type { FloodAdvisory, Ring } from './sources/flood-advisories/read';

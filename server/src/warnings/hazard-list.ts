@@ -1,8 +1,10 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import { FLOOD_ADVISORIES, HAZARD_SOURCE_IDS, type Office } from '@tfm/core/hazards/sources';
+import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
 import { LEVEL_RANK } from '@tfm/core/hazards/standing';
 import type { HazardArea } from '@tfm/core/schemas/hazards';
 import { DAY_MS } from '@tfm/core/time';
+import { type Office } from '@tfm/core/warnings/offices';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 
 import type { Document } from '../feeds/documents';
 import { neverRead } from '../http/problems';

@@ -1,13 +1,9 @@
-import {
-  FLOOD_ADVISORIES,
-  HAZARD_CREDIT,
-  type Office,
-  OFFICES,
-  warningsSourceId,
-} from '@tfm/core/hazards/sources';
+import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { hazardAreaSchema } from '@tfm/core/schemas/hazards';
 import { toIso } from '@tfm/core/time';
+import { type Office, OFFICES, warningsSourceId } from '@tfm/core/warnings/offices';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import { z } from 'zod';
 
 import { openDocument } from '../feeds/documents';

@@ -1,6 +1,6 @@
 import type { Position } from '@tfm/core/geo/position';
-import { type Office, officeOf } from '@tfm/core/hazards/sources';
 import type { HazardArea, HazardGeometry } from '@tfm/core/schemas/hazards';
+import { type Office, officeOf } from '@tfm/core/warnings/offices';
 
 import type { Town } from '../places';
 import { type Province, provincesCoded, provincesNamed, townsNamed } from '../places';

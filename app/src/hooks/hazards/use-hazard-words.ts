@@ -1,11 +1,8 @@
 import type { HazardGroup } from '@tfm/core/hazards/groups';
-import {
-  FLOOD_ADVISORIES,
-  HAZARD_SOURCE_IDS,
-  OFFICES,
-  warningsSourceId,
-} from '@tfm/core/hazards/sources';
+import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
 import { phDate } from '@tfm/core/time';
+import { OFFICES, warningsSourceId } from '@tfm/core/warnings/offices';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,6 @@
 import type { Position } from '@tfm/core/geo/position';
-import { type Office, officeOf } from '@tfm/core/hazards/sources';
 import { floorTo, HOUR_MS } from '@tfm/core/time';
+import { type Office, officeOf } from '@tfm/core/warnings/offices';
 
 import type { Agency } from '../../agency';
 import { rainFieldAt, type World } from '../../world';

@@ -1,5 +1,5 @@
-import { type Office, OFFICES } from '@tfm/core/hazards/sources';
 import { HOUR_MS, phDate, phTime } from '@tfm/core/time';
+import { type Office, OFFICES } from '@tfm/core/warnings/offices';
 
 import { type Agency, html } from '../../agency';
 

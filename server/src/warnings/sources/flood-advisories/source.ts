@@ -1,6 +1,6 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import { FLOOD_ADVISORIES } from '@tfm/core/hazards/sources';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import pLimit from 'p-limit';
 
 import { causeOf } from '../../../cause';

@@ -1,6 +1,6 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import { type Office, warningsSourceId } from '@tfm/core/hazards/sources';
 import { MINUTE_MS } from '@tfm/core/time';
+import { type Office, warningsSourceId } from '@tfm/core/warnings/offices';
 
 import type { Document } from '../../../feeds/documents';
 import type { Source } from '../../../feeds/source';

@@ -1,0 +1,60 @@
+import { CYCLONE_SOURCE } from '../cyclones/state';
+import { SENSOR_SOURCES } from '../sensors/kinds';
+import { officeOf, OFFICES, warningsSourceId } from './offices';
+
+export const FLOOD_ADVISORIES = 'flood-advisories';
+
+interface ProductRow {
+  /** The ids in /status of the sources that issue it. */
+  sourceIds: readonly string[];
+  /** Which of them speaks for a province; null where the product is never issued for it. */
+  sourceFor(province: string): string | null;
+}
+
+const nationwide = (sourceId: string): ProductRow => ({
+  sourceIds: [sourceId],
+  sourceFor: () => sourceId,
+});
+
+const BY_OFFICE: ProductRow = {
+  sourceIds: OFFICES.map(warningsSourceId),
+  sourceFor: (province) => warningsSourceId(officeOf(province)),
+};
+
+/** Only the Pasig, Marikina and Tullahan basins have stream gauges. */
+const GAUGED_PROVINCES = ['Metro Manila', 'Rizal'];
+
+/** Every official product that is served as a warning. At equal severity, the earlier row leads. */
+export const PRODUCTS = {
+  'wind-signal': nationwide(CYCLONE_SOURCE.bulletins),
+  'storm-surge': nationwide(CYCLONE_SOURCE.bulletins),
+  'rainfall-warning': BY_OFFICE,
+  river: {
+    sourceIds: SENSOR_SOURCES.stream,
+    sourceFor: (province) =>
+      GAUGED_PROVINCES.includes(province) ? SENSOR_SOURCES.stream[0] : null,
+  },
+  'flood-advisory': nationwide(FLOOD_ADVISORIES),
+  'rain-advisory': BY_OFFICE,
+  'rain-outlook': nationwide(CYCLONE_SOURCE.weatherAdvisories),
+} satisfies Record<string, ProductRow>;
+
+export type WarningProduct = keyof typeof PRODUCTS;
+export const PRODUCT_IDS = Object.keys(PRODUCTS) as WarningProduct[];
+
+/** A newer server may send a product that is not in the table. */
+export const isKnownProduct = (product: string): product is WarningProduct =>
+  (PRODUCT_IDS as string[]).includes(product);
+
+const ROWS: ProductRow[] = Object.values(PRODUCTS);
+
+export const WARNING_SOURCE_IDS = [...new Set(ROWS.flatMap(({ sourceIds }) => sourceIds))];
+
+/** The sources that must all be read before a province can be called clear. */
+export const sourcesFor = (province: string): string[] => [
+  ...new Set(ROWS.flatMap((row) => row.sourceFor(province) ?? [])),
+];
+
+/** What is not known while a source is unread. Empty for a source that is not in the table. */
+export const productsOf = (sourceId: string): WarningProduct[] =>
+  PRODUCT_IDS.filter((product) => (PRODUCTS[product] as ProductRow).sourceIds.includes(sourceId));
