@@ -9,4 +9,6 @@ module.exports = {
       { alias: { '@': path.join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] },
     ],
   ],
+  // Metro runs import() itself, and Jest cannot.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

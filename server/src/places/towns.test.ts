@@ -1,5 +1,6 @@
 import { distanceKm, FORECAST_BOUNDS, isWithin } from '@tfm/core/geo/position';
 import { nearestOf } from '@tfm/core/places/nearest';
+import { townAt } from '@tfm/core/places/outlines';
 import { createPlaceSearch } from '@tfm/core/places/search';
 import { officeOf } from '@tfm/core/warnings/offices';
 import fc from 'fast-check';
@@ -54,11 +55,17 @@ describe('the list', () => {
   });
 });
 
-test('the nearest town is the nearest by great circle, at sea too', () => {
+test('a position is in the town that holds it, not in the one whose centre is nearest', () => {
+  expect(nearestTown({ lat: 14.776, lon: 121.044 }).name).toBe('Caloocan');
+  expect(nearestTown({ lat: 14.73, lon: 121.06 }).name).toBe('Quezon City');
+});
+
+test('far out at sea, the nearest town is the nearest by great circle', () => {
   const degrees = (min: number, max: number) =>
     fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000);
   fc.assert(
     fc.property(fc.record({ lat: degrees(4, 22), lon: degrees(114, 128) }), (position) => {
+      fc.pre(townAt(position) === null);
       const leastKm = Math.min(...TOWNS.map((town) => distanceKm(town, position)));
       expect(distanceKm(nearestTown(position), position)).toBeLessThanOrEqual(
         leastKm * 1.01 + 0.01,

@@ -1,5 +1,6 @@
 import type { Position } from '@tfm/core/geo/position';
 import { createNearestFinder } from '@tfm/core/places/nearest';
+import { townAt } from '@tfm/core/places/outlines';
 import type { City } from '@tfm/core/schemas/cities';
 
 import generated from './towns.generated.json' with { type: 'json' };
@@ -13,4 +14,9 @@ export interface Town extends City {
 /** Every city and municipality, cities and larger places first. Made by scripts/build-towns.ts. */
 export const TOWNS: readonly Town[] = generated;
 
-export const nearestTown: (position: Position) => Town = createNearestFinder(TOWNS);
+const TOWNS_BY_ID = new Map(TOWNS.map((town) => [town.id, town]));
+const nearestCentre = createNearestFinder(TOWNS);
+
+/** The town that holds a position. Outside the Philippines, the one whose centre is nearest. */
+export const nearestTown = (position: Position): Town =>
+  TOWNS_BY_ID.get(townAt(position)?.id ?? '') ?? nearestCentre(position);
