@@ -2,6 +2,13 @@ import type { Subject } from '../subject';
 import { cityRoutes } from './routes';
 
 export { type Province, provincesCoded, provincesNamed, townsNamed } from './match';
+export {
+  matchCodedArea,
+  matchLevels,
+  matchPlaces,
+  namedPlacesOf,
+  type PlaceMatch,
+} from './named-places';
 export { nearestTown, type Town, TOWNS } from './towns';
 
 export const placesSubject = (): Subject => ({ sources: [], routes: cityRoutes });

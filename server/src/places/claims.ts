@@ -1,0 +1,184 @@
+import { distanceKm } from '@tfm/core/geo/position';
+import type { NamedPlaces } from '@tfm/core/schemas/warnings';
+
+import { findArea, findIslands, findTowns, findWithin, nameOf } from './find-place';
+import { areaOf, isOffshore, type Place, PROVINCE_NAMES } from './gazetteer';
+import type { Mention } from './mentions';
+import type { Town } from './towns';
+
+/** What one level's text says, before it is weighed against the other levels. */
+export interface Claims {
+  named: Set<Town>;
+  /** Covered unless some level names them: a province's islands, or a "rest" that its list omits. */
+  implied: Set<Town>;
+  parts: Set<Place>;
+  wholeProvinces: Set<string>;
+  unmatched: NamedPlaces['unmatched'];
+}
+
+/** How far outside its heading's province a listed town can lie and still be the one meant. */
+const NEIGHBOUR_KM = 40;
+const LONGEST_NAME_WORDS = 4;
+
+/** The provinces that any run of these words names, or names a town of. */
+const provincesSuggested = (words: readonly string[], likely: (town: Place) => boolean) => {
+  const whole = findTowns(nameOf(words), 'exactly').filter(likely);
+  if (whole.length > 0) return whole.flatMap(({ provinces }) => provinces);
+  const found: string[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    for (let end = Math.min(words.length, start + LONGEST_NAME_WORDS); end > start; end -= 1) {
+      const area = findArea(nameOf(words.slice(start, end)), 'exactly');
+      if (!area) continue;
+      found.push(...area.provinces);
+      start = end - 1;
+      break;
+    }
+  }
+  return found;
+};
+
+/** The one province that holds most of a list whose heading is missing, misprinted or wrong. */
+const provinceHolding = (list: readonly Mention[]): Place | undefined => {
+  const counts = new Map<string, number>();
+  for (const { words } of list) {
+    const name = nameOf(words);
+    const places = [findTowns(name, 'exactly'), findIslands(name, 'exactly') ?? []].flat();
+    for (const province of new Set(places.map(({ provinces }) => provinces[0]))) {
+      counts.set(province, (counts.get(province) ?? 0) + 1);
+    }
+  }
+  const [first, second] = PROVINCE_NAMES.filter((name) => counts.has(name))
+    .map((name) => ({ name, count: counts.get(name) ?? 0 }))
+    .sort((a, b) => b.count - a.count);
+  const isClear =
+    first?.count >= 2 && first.count > list.length / 2 && first.count !== second?.count;
+  return isClear ? areaOf(first.name, [first.name]) : undefined;
+};
+
+const isNextTo = (head: Place, { towns: [town] }: Place): boolean =>
+  head.towns.some((other) => distanceKm(town, other) < NEIGHBOUR_KM);
+
+export const claimsOf = (lists: readonly Mention[][], likely: (town: Place) => boolean): Claims => {
+  const claims: Claims = {
+    named: new Set(),
+    implied: new Set(),
+    parts: new Set(),
+    wholeProvinces: new Set(),
+    unmatched: [],
+  };
+
+  const doubt = (name: string, provinces: readonly string[]): void => {
+    for (const province of provinces.length > 0 ? new Set(provinces) : [null]) {
+      claims.unmatched.push({ name, province });
+    }
+  };
+
+  const takeWhole = (place: Place, isMainland = false, left: readonly Town[] = []): void => {
+    if (place.kind === 'part') return void claims.parts.add(place);
+    for (const town of place.towns) {
+      if (left.includes(town)) continue;
+      if (place.kind !== 'area' || !isOffshore(town)) claims.named.add(town);
+      else if (!isMainland) claims.implied.add(town);
+    }
+    for (const part of place.parts ?? []) claims.parts.add(part);
+    if (place.kind === 'area' && !isMainland && left.length === 0) {
+      for (const province of place.provinces) claims.wholeProvinces.add(province);
+    }
+  };
+
+  /** Names that are not of the place that they are listed under. */
+  const takeStrays = (heading: Mention, strays: readonly Mention[]): void => {
+    const head = heading.place;
+    const holder = provinceHolding(strays);
+    const heldBy = ({ provinces }: Place, words: readonly string[]): Place | undefined =>
+      findWithin(provinces, nameOf(words), 'exactly') ??
+      findWithin(provinces, nameOf(words), 'nearly');
+    // Either the heading or the list is wrong, so the list is taken and the heading is in doubt.
+    if (holder && head) doubt(heading.printed, head.provinces);
+    for (const item of holder ? heading.list : strays) {
+      const { printed, words } = item;
+      const held = holder && heldBy(holder, words);
+      if (held) takeWhole(held);
+      else if (!strays.includes(item)) continue;
+      else if (head) {
+        const name = nameOf(words);
+        const neighbours = findTowns(name, 'exactly').filter((town) => isNextTo(head, town));
+        const meant = [head, holder ?? [], neighbours, findArea(name, 'exactly') ?? []].flat();
+        doubt(
+          printed,
+          meant.flatMap(({ provinces }) => provinces),
+        );
+      } else {
+        const suggested = [heading.words, words].flatMap((part) =>
+          provincesSuggested(part, likely),
+        );
+        doubt(`${printed} (${heading.printed})`, holder?.provinces ?? suggested);
+      }
+    }
+  };
+
+  const take = (mention: Mention, following: readonly Mention[]): void => {
+    const { place, qualifiers, printed, rival } = mention;
+    if (rival) doubt(printed, rival.provinces);
+    const exceptAt = mention.list.findIndex(({ link }) => link === 'except');
+    const list = exceptAt < 0 ? mention.list : mention.list.slice(0, exceptAt);
+    const strays = list.filter((item) => !item.place && item.words.length > 0);
+
+    if (!place) {
+      if (strays.length > 0) takeStrays(mention, strays);
+      else if (mention.words.length > 0) doubt(printed, provincesSuggested(mention.words, likely));
+      return;
+    }
+    if (place.kind === 'town' || place.kind === 'part') {
+      // Its brackets hold its other name or its districts, unless they list its neighbours.
+      takeWhole(place);
+      if (list.length > 1) takeAll(list.filter((item) => item.place));
+      return;
+    }
+
+    takeAll(list.filter((item) => item.place));
+    takeStrays(mention, strays);
+
+    // "Quezon including Polillo Islands (Infanta, Real)": the list is the province's.
+    const [next] = following;
+    const listIsLate =
+      next?.link === 'including' &&
+      next.list.some((item) => item.place?.kind === 'town' && !isOffshore(item.place.towns[0]));
+    const narrows = (item: Mention): boolean =>
+      item.words.length > 0 &&
+      item.link !== 'including' &&
+      (place.kind === 'area' ||
+        item.place?.kind !== 'town' ||
+        place.towns.includes(item.place.towns[0]));
+    const isIncluded = list[0]?.link === 'including';
+    const isListed =
+      (!isIncluded && list.some(narrows)) || (listIsLate && qualifiers.has('portion'));
+    const isMainland = qualifiers.has('mainland');
+
+    if (isListed) {
+      if (!qualifiers.has('rest') || qualifiers.has('portion')) return;
+      for (const town of place.towns) {
+        if (!isMainland || !isOffshore(town)) claims.implied.add(town);
+      }
+    } else if (qualifiers.has('portion') && place.towns.length > 1) {
+      doubt(printed, place.provinces);
+    } else {
+      const excepted = exceptAt < 0 ? [] : mention.list.slice(exceptAt);
+      if (next?.link === 'except') excepted.push(next);
+      const left = excepted.flatMap((item) =>
+        item.place && item.place.kind !== 'part' && !item.qualifiers.has('portion')
+          ? item.place.towns
+          : [],
+      );
+      takeWhole(place, isMainland, left);
+    }
+  };
+
+  const takeAll = (mentions: readonly Mention[]): void =>
+    mentions.forEach((mention, at) => {
+      if (mention.link !== 'except') take(mention, mentions.slice(at + 1, at + 2));
+    });
+
+  lists.forEach(takeAll);
+  return claims;
+};

@@ -1,0 +1,169 @@
+import type { Name, Spelling } from './find-place';
+import { findArea, findIslands, findTowns, findWithin, nameOf } from './find-place';
+import type { Place } from './gazetteer';
+import { type Phrase, type Qualifier, qualifierOf, type Token, tokenise } from './phrases';
+
+/** One entry of a list of places, with the entries in the brackets after it. */
+export interface Mention {
+  printed: string;
+  /** Its words after the qualifiers. None in "the northern portion", where the name was left out. */
+  words: readonly string[];
+  place: Place | undefined;
+  qualifiers: ReadonlySet<Qualifier>;
+  link: Phrase['link'];
+  list: Mention[];
+  /** A province that it may mean instead, in brackets that never close. */
+  rival?: Place;
+}
+
+type Find = (name: Name, spelling: Spelling) => Place | undefined;
+
+const MOST_WORDS_UNPARTED = 16;
+const DEEPEST = 4;
+
+type Reading = Pick<Mention, 'words' | 'place' | 'qualifiers'>;
+
+/** Qualifiers are taken off one by one, since "Eastern Samar" is no portion of Samar. */
+const readName = (words: readonly string[], find: Find, spelling: Spelling): Reading => {
+  const qualifiers = new Set<Qualifier>();
+  let end = words.length;
+  // "Palawan mainland"
+  const last = end > 1 && qualifierOf(words[end - 1]);
+  if (last === 'mainland') qualifiers.add(last);
+  if (last === 'mainland' || (last && words[end - 1].startsWith('area'))) end -= 1;
+  for (let start = 0; start < end; start += 1) {
+    const name = words.slice(start, end);
+    const place = find(nameOf(name), spelling);
+    const qualifier = qualifierOf(words[start]);
+    if (place || !qualifier) return { words: name, place, qualifiers };
+    qualifiers.add(qualifier);
+  }
+  return { words: [], place: undefined, qualifiers };
+};
+
+/** The names in a list typed without its commas; empty unless every word is part of a known one. */
+const readRunTogether = (words: readonly string[], find: Find): Reading[] => {
+  if (words.length > MOST_WORDS_UNPARTED) return [];
+  const readings: Reading[] = [];
+  for (let start = 0, end = words.length; start < words.length;) {
+    const reading = readName(words.slice(start, end), find, 'exactly');
+    if (reading.place) {
+      readings.push(reading);
+      [start, end] = [end, words.length];
+    } else if ((end -= 1) === start) return [];
+  }
+  return readings;
+};
+
+const readPhrase = ({ printed, words, link }: Phrase, find: Find): Mention[] => {
+  let readings = [readName(words, find, 'exactly')];
+  if (!readings[0].place && readings[0].words.length > 0) {
+    const misprinted = readName(words, find, 'nearly');
+    const several = misprinted.place ? [misprinted] : readRunTogether(words, find);
+    if (several.length > 0) readings = several;
+  }
+  return readings.map((reading) => ({ ...reading, printed, link, list: [] }));
+};
+
+/** Whether each opening bracket, by its position, is ever closed. */
+const closedBrackets = (tokens: readonly Token[]): Set<number> => {
+  const open: number[] = [];
+  const closed = new Set<number>();
+  tokens.forEach((token, at) => {
+    if (token === '(' && tokens[at + 1] !== '(') open.push(at);
+    else if (token === ')') closed.add(open.pop() ?? -1);
+  });
+  return closed;
+};
+
+/** A name outside brackets. `before` is the last area named, which a stray town most likely is in. */
+const findAlone =
+  (before: Place | undefined, link: Phrase['link'], likely: (town: Place) => boolean): Find =>
+  (name, spelling) => {
+    const near = before && findWithin(before.provinces, name, spelling);
+    const area = findArea(name, spelling);
+    const saysIsland = name.stem !== name.key;
+    // Cagayan has a Camiguin Island, and Batanes a Batan.
+    if (near && near.kind !== 'town' && (saysIsland || link === 'including')) return near;
+    const islands = findIslands(name, spelling);
+    if (area ?? islands) return area ?? islands;
+    if (near && (!name.saysCity || near.towns[0].isCity)) return near;
+    const towns = findTowns(name, spelling).filter(likely);
+    return towns.length === 1 ? towns[0] : undefined;
+  };
+
+/** A name in the brackets after `head`. */
+const findListed =
+  (head: Place, likely: (town: Place) => boolean): Find =>
+  (name, spelling) => {
+    const area = head.provinces.length > 1 ? findArea(name, spelling) : undefined;
+    if (area?.provinces.every((province) => head.provinces.includes(province))) return area;
+    const within = findWithin(head.provinces, name, spelling);
+    if (within ?? !name.saysCity) return within;
+    // An independent city is listed under whichever province is next to it.
+    const cities = findTowns(name, spelling).filter((one) => one.towns[0].isCity && likely(one));
+    return cities.length === 1 ? cities[0] : undefined;
+  };
+
+/**
+ * Reads `the northern portion of Iloilo (Carles, Estancia), Capiz and #Guimaras`. It is typed by
+ * hand, so brackets may not pair. `likely` tells which towns a name with no province may mean.
+ */
+export const readMentions = (text: string, likely: (town: Place) => boolean): Mention[] => {
+  const tokens = tokenise(text);
+  const closed = closedBrackets(tokens);
+  const mentions: Mention[] = [];
+  let open: { head: Mention; closes: boolean }[] = [];
+  let last: Mention | undefined;
+  let lastArea: Place | undefined;
+
+  tokens.forEach((token, at) => {
+    if (token === ')') {
+      last = open.pop()?.head ?? last;
+      return;
+    }
+    if (token === '(') {
+      if (tokens[at + 1] === '(' || !last || open.length >= DEEPEST) return;
+      open.push({ head: last, closes: closed.has(at) });
+      return;
+    }
+
+    const alone = (): Mention[] => readPhrase(token, findAlone(lastArea, token.link, likely));
+    const inner = open.at(-1);
+    if (inner) {
+      const scope = open.findLast(({ head }) => head.place)?.head.place;
+      const listed = readPhrase(token, scope ? findListed(scope, likely) : () => undefined);
+      const [{ place, qualifiers }] = listed;
+      const startsList = tokens[at + 1] === '(';
+      const mayLeave = (!inner.closes || startsList) && (!place || place.kind === 'town');
+      const outside = mayLeave ? alone()[0].place : undefined;
+      const leaves =
+        (outside?.kind === 'area' || (outside?.kind === 'islands' && !place && !!scope)) &&
+        (!place ||
+          (!inner.closes && (startsList || token.link === 'hashtag' || qualifiers.size > 0)));
+      if (!leaves) {
+        if (outside?.kind === 'area' && !inner.closes) listed[0].rival = outside;
+        inner.head.list.push(...listed);
+        last = listed.at(-1);
+        return;
+      }
+      open = [];
+    }
+
+    for (const mention of alone()) {
+      const previous = mentions.at(-1);
+      const lostItsBracket =
+        mention.place?.kind === 'town' &&
+        previous?.qualifiers.has('portion') &&
+        previous.list.length === 0 &&
+        previous.place?.provinces.includes(mention.place.provinces[0]);
+      if (previous && lostItsBracket) {
+        previous.list.push(mention);
+        open = [{ head: previous, closes: false }];
+      } else mentions.push(mention);
+      last = mention;
+      if (mention.place && mention.place.kind !== 'town') lastArea = mention.place;
+    }
+  });
+  return mentions;
+};

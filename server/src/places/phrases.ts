@@ -1,0 +1,84 @@
+import { plainWords } from '@tfm/core/places/names';
+import { matchWithTypo } from '@tfm/core/places/typos';
+import { squeeze } from '@tfm/core/text';
+
+/** The words between two marks of a list: "the northern portion of mainland Cagayan". */
+export interface Phrase {
+  printed: string;
+  words: string[];
+  /** What stands before it. */
+  link: 'comma' | 'and' | 'including' | 'except' | 'hashtag';
+}
+
+export type Token = Phrase | '(' | ')';
+
+const LONGEST_PHRASE = 200;
+
+const isNearly = (word: string, ...meant: string[]): boolean =>
+  meant.some((one) => word === one || matchWithTypo(word, one) === 'whole');
+
+const linkOf = (piece: string): Phrase['link'] | undefined => {
+  const word = piece.toLowerCase();
+  if (/^[,;:/\n•]$/.test(word)) return 'comma';
+  if (word === '#') return 'hashtag';
+  if (/^(and|&|or|plus)$/.test(word)) return 'and';
+  if (/^(incl?\.?|includes?|with|especially)$/.test(word) || isNearly(word, 'including')) {
+    return 'including';
+  }
+  return /^(except|excluding)$/.test(word) ? 'except' : undefined;
+};
+
+/** Cuts a list of places into phrases and brackets. */
+export const tokenise = (text: string): Token[] => {
+  const pieces =
+    text
+      .normalize('NFKC')
+      // Hashtag spelling: `CityOfAlaminos`, `EnriqueB.Magalona`.
+      .replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 ')
+      .replace(/\bas well as\b/gi, 'and')
+      .match(/[()[\]{},;:/\n•#&]|[^\s()[\]{},;:/•#&]+/g) ?? [];
+  const tokens: Token[] = [];
+  let held: string[] = [];
+  let link: Phrase['link'] = 'comma';
+  const endPhrase = (): void => {
+    const printed = squeeze(held.join(' ').slice(0, LONGEST_PHRASE)).replace(/^[. ]+|[. ]+$/g, '');
+    const words = plainWords(printed);
+    held = [];
+    if (words.length === 0) return;
+    tokens.push({ printed, words, link });
+    link = 'comma';
+  };
+  for (const piece of pieces) {
+    const next = linkOf(piece);
+    const startsPhrase = piece.toLowerCase() === 'the' && held.at(-1)?.toLowerCase() !== 'of';
+    if (next || startsPhrase || /^[()[\]{}]$/.test(piece)) endPhrase();
+    if (next) link = next;
+    else if ('([{'.includes(piece)) tokens.push('(');
+    else if (')]}'.includes(piece)) tokens.push(')');
+    else held.push(piece);
+  }
+  endPhrase();
+  return tokens;
+};
+
+export type Qualifier = 'portion' | 'rest' | 'mainland' | 'filler';
+
+const FILLERS = new Set(
+  (
+    'the of in over for whole entire all also province provinces town towns municipality ' +
+    'municipalities cities area areas is island islands group none'
+  ).split(' '),
+);
+const PORTIONS = /^(parts?|sections?|half|tip|coasts?|coastal|extreme|far|some|most|upper|lower)$/;
+/** Points of the compass, however they are joined or mistyped: "northeastern", "sountheastern". */
+const DIRECTION = /^((north|south)?(east|west)?|(no|so|ea|we)[a-z]{2,12}(er|ern|ernn|en))(most)?$/;
+
+/** What a word before a name says of it. */
+export const qualifierOf = (word: string): Qualifier | undefined => {
+  if (FILLERS.has(word)) return 'filler';
+  if (/^(rest|remaining|remainder|other)$/.test(word)) return 'rest';
+  if (isNearly(word, 'mainland')) return 'mainland';
+  const isPortion =
+    PORTIONS.test(word) || DIRECTION.test(word) || isNearly(word, 'portion', 'portions', 'central');
+  return isPortion ? 'portion' : undefined;
+};
