@@ -10,9 +10,11 @@ import { prefetchNewestFrame } from './frames';
 import { hazardAreasEndpoint } from './hazards';
 import { newsEndpoint } from './news';
 import { fetchCopy, useResource } from './resource';
+import { warningsEndpoint } from './warnings';
 
 /** One at a time and most needed first, so that a weak signal is left to the screen in front. */
 const prefetch = async (cycloneIds: string[]): Promise<void> => {
+  await fetchCopy(warningsEndpoint);
   await fetchCopy(hazardAreasEndpoint);
   for (const place of placesRecord.get()) await fetchCopy(forecastEndpoint(place));
   await prefetchNewestFrame(SATELLITE_TRANSPARENT);

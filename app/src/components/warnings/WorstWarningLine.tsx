@@ -1,0 +1,38 @@
+import { entriesOf, type Town } from '@tfm/core/warnings/standing';
+import { briefOf } from '@tfm/core/warnings/words';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCoreSpeaker } from '@/assets/format';
+import type { ColorName } from '@/assets/theme';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useTownStanding } from '@/hooks/warnings/use-town-standing';
+
+import { WarningMark } from './WarningMark';
+
+interface Props {
+  town: Town | null | undefined;
+  color?: ColorName;
+}
+
+/** A place's worst warning in one line, or that it is not known. A town that is clear gets none. */
+export const WorstWarningLine = ({ town, color = 'text' }: Props): ReactElement | null => {
+  const speaker = useCoreSpeaker();
+  const standing = useTownStanding(town);
+  const text = standing && briefOf(standing, speaker);
+  if (!standing || !text) return null;
+  const [worst, ...others] = entriesOf(standing);
+  return (
+    <View style={styles.line}>
+      <WarningMark warning={worst?.warning} inDoubt={worst?.reach === 'doubt'} size={22} />
+      <ThemedText variant="caption" color={color} bold={worst !== undefined} style={styles.text}>
+        {others.length > 0 ? `${text} +${others.length}` : text}
+      </ThemedText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import { dataTimeOf, type Dating } from '@tfm/core/freshness';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import {
+  type HeldWarnings,
+  standingIn,
+  type Town,
+  type TownStanding,
+} from '@tfm/core/warnings/standing';
+import { useMemo } from 'react';
+
+import { useFreshness } from '@/hooks/common/use-freshness';
+import { useWarnings } from '@/network/warnings';
+import { useNowMs } from '@/store/clock';
+
+const NO_WARNINGS: Warning[] = [];
+
+export interface DatedWarnings extends HeldWarnings {
+  /** Both are null where no copy could be had. */
+  dating: Dating | null;
+  asOfMs: number | null;
+}
+
+/** The country's warnings and how far they can be trusted; null while the first copy is on its way. */
+export const useHeldWarnings = (wanted = true): DatedWarnings | null => {
+  const { data: warnings = NO_WARNINGS, dating, unreadSources, loading } = useWarnings(wanted);
+  const isFresh = useFreshness(dating)?.state === 'fresh';
+  return useMemo(
+    () =>
+      loading
+        ? null
+        : { warnings, unreadSources, isFresh, dating, asOfMs: dating && dataTimeOf(dating) },
+    [loading, warnings, unreadSources, isFresh, dating],
+  );
+};
+
+/** What is in force in one town by the app's clock; null until both the town and a reply are known. */
+export const useTownStanding = (town: Town | null | undefined): TownStanding | null => {
+  const held = useHeldWarnings();
+  const nowMs = useNowMs();
+  return useMemo(() => (held && town ? standingIn(held, town, nowMs) : null), [held, town, nowMs]);
+};

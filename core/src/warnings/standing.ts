@@ -1,0 +1,129 @@
+import { CYCLONE_SOURCE } from '../cyclones/state';
+import type { City } from '../schemas/cities';
+import type { Warning } from '../schemas/warnings';
+import { worstFirst } from './order';
+import { FLOOD_ADVISORIES, sourcesFor, WARNING_SOURCE_IDS } from './products';
+import { rankOf } from './severity';
+import { statusOf, type WarningStatus } from './status';
+import { townIndexOf } from './town-index';
+
+export type Town = Pick<City, 'id' | 'name' | 'province'>;
+
+/** A copy of the country's warnings. With none to be had, it is empty and not fresh. */
+export interface HeldWarnings {
+  warnings: readonly Warning[];
+  unreadSources: readonly string[];
+  isFresh: boolean;
+}
+
+/** One warning, as it bears on one town. */
+export interface TownWarning {
+  warning: Warning;
+  status: WarningStatus;
+  /** It names the town, a place that may be the town, or only an island of the town. */
+  reach: 'town' | 'doubt' | 'island';
+  /** The unmatched names, or the islands. */
+  names: string[];
+}
+
+/** Each list is worst first. A town is known to be clear only when all of them are empty. */
+export interface TownStanding {
+  town: Town;
+  /** An expired one stays, since nothing says that it was not renewed. */
+  inForce: TownWarning[];
+  /** For a window that has not begun, such as tomorrow's rain outlook. */
+  upcoming: TownWarning[];
+  /** Doubts and islands that are worse than what the town itself has of that product. */
+  possible: TownWarning[];
+  /** Sources that may have issued something that these lack. */
+  unknownSources: string[];
+}
+
+/** Whether `other` tells someone who is under `own` nothing new. */
+const covers = (own: Warning, other: Warning): boolean =>
+  own.product === other.product &&
+  worstFirst(own, other) <= 0 &&
+  (own.product !== 'rain-outlook' || own.validFrom === other.validFrom);
+
+/** A source that is not in the table is a newer server's, and may speak for any town. */
+const speaksFor = (sourceId: string, sources: readonly string[]): boolean =>
+  sources.includes(sourceId) || !WARNING_SOURCE_IDS.includes(sourceId);
+
+const looseReach = (
+  { unmatched, townParts = [], sourceId }: Warning,
+  town: Town,
+  sources: readonly string[],
+): Pick<TownWarning, 'reach' | 'names'> => {
+  // A flood advisory lists its provinces, so a stray name of its own is a river or a basin.
+  const anyTown = sourceId !== FLOOD_ADVISORIES && speaksFor(sourceId, sources);
+  const strays = unmatched.filter(({ province }) =>
+    province === null ? anyTown : province === town.province,
+  );
+  const loose = strays.length > 0 ? strays : townParts.filter(({ townId }) => townId === town.id);
+  return { reach: strays.length > 0 ? 'doubt' : 'island', names: loose.map(({ name }) => name) };
+};
+
+export const standingIn = (held: HeldWarnings, town: Town, nowMs: number): TownStanding => {
+  const { byTown, withLooseNames } = townIndexOf(held.warnings);
+  const sources = sourcesFor(town.province);
+  const statusNow = (warning: Warning): WarningStatus => statusOf(warning, held.isFresh, nowMs);
+
+  const own = (byTown.get(town.id) ?? []).map((warning): TownWarning => ({
+    warning,
+    status: statusNow(warning),
+    reach: 'town',
+    names: [],
+  }));
+  const possible = withLooseNames.flatMap((warning): TownWarning[] => {
+    const loose = looseReach(warning, town, sources);
+    const isNews = loose.names.length > 0 && !own.some((entry) => covers(entry.warning, warning));
+    return isNews ? [{ warning, status: statusNow(warning), ...loose }] : [];
+  });
+  return {
+    town,
+    inForce: own.filter(({ status }) => status !== 'upcoming'),
+    upcoming: own.filter(({ status }) => status === 'upcoming'),
+    possible,
+    unknownSources: [
+      ...new Set([
+        ...(held.isFresh ? [] : sources),
+        ...held.unreadSources.filter((id) => speaksFor(id, sources)),
+      ]),
+    ],
+  };
+};
+
+/** A warning that may not be the town's, or is still to come, leads only if it is this much worse. */
+const RANKS_TO_OUTWEIGH = 2;
+
+/** Everything that bears on a town, with the one thing to say of it first. */
+export const entriesOf = ({ inForce, possible, upcoming }: TownStanding): TownWarning[] => {
+  const weightOf = (entry: TownWarning): number =>
+    rankOf(entry.warning.severity) - (inForce.includes(entry) ? 0 : RANKS_TO_OUTWEIGH - 0.5);
+  return [...inForce, ...possible, ...upcoming].sort((a, b) => weightOf(b) - weightOf(a));
+};
+
+/** The town's wind signal, 1 to 5; 0 if it is known to have none; null if that is not known. */
+export const signalIn = ({ inForce, possible, unknownSources }: TownStanding): number | null => {
+  const isSignal = ({ warning }: TownWarning): boolean => warning.product === 'wind-signal';
+  const own = inForce.find(isSignal);
+  if (own) return own.warning.signal ?? null;
+  const inDoubt = possible.some((entry) => isSignal(entry) && entry.reach === 'doubt');
+  return inDoubt || unknownSources.includes(CYCLONE_SOURCE.bulletins) ? null : 0;
+};
+
+/** Among towns where a rough fix may really lie, the worst warning that the town itself is spared. */
+export const worseNearby = (
+  own: TownStanding,
+  neighbours: readonly TownStanding[],
+): { town: Town; entry: TownWarning } | null => {
+  const worstOwn = own.inForce.at(0)?.warning;
+  const isWorse = ({ warning }: TownWarning): boolean =>
+    !worstOwn ||
+    (rankOf(warning.severity) >= rankOf(worstOwn.severity) &&
+      !own.inForce.some((entry) => covers(entry.warning, warning)));
+  const worse = neighbours
+    .flatMap(({ town, inForce }) => inForce.filter(isWorse).map((entry) => ({ town, entry })))
+    .sort((a, b) => worstFirst(a.entry.warning, b.entry.warning));
+  return worse.at(0) ?? null;
+};

@@ -1,0 +1,36 @@
+import type { Warning } from '../schemas/warnings';
+import { worstFirst } from './order';
+
+interface TownIndex {
+  /** Every list is worst first, and then earliest first. */
+  byTown: Map<string, Warning[]>;
+  /** Those with a name that is not a whole town: an unmatched one, or an island. */
+  withLooseNames: Warning[];
+}
+
+const build = (warnings: readonly Warning[]): TownIndex => {
+  const sorted = [...warnings].sort(
+    (a, b) => worstFirst(a, b) || Date.parse(a.validFrom) - Date.parse(b.validFrom),
+  );
+  const byTown = new Map<string, Warning[]>();
+  for (const warning of sorted) {
+    for (const id of new Set(warning.townIds)) {
+      if (!byTown.get(id)?.push(warning)) byTown.set(id, [warning]);
+    }
+  }
+  return {
+    byTown,
+    withLooseNames: sorted.filter(
+      ({ unmatched, townParts }) => unmatched.length > 0 || townParts?.length,
+    ),
+  };
+};
+
+const built = new WeakMap<readonly Warning[], TownIndex>();
+
+/** Built once for each list, however many places ask. */
+export const townIndexOf = (warnings: readonly Warning[]): TownIndex => {
+  const index = built.get(warnings) ?? build(warnings);
+  built.set(warnings, index);
+  return index;
+};

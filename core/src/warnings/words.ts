@@ -1,0 +1,189 @@
+import { SIGNAL_WINDS_KPH } from '../cyclones/category';
+import { type Speaker, unbroken } from '../format';
+import type { Warning } from '../schemas/warnings';
+import type { Language } from '../settings';
+import { PHRASES } from './phrases';
+import { isKnownProduct, productsOf, sourcesFor } from './products';
+import { entriesOf, signalIn, type Town, type TownStanding, type TownWarning } from './standing';
+import type { WarningStatus } from './status';
+
+/** How long before its winds each signal is first raised, from No. 1. */
+const SIGNAL_LEAD_H = [36, 24, 18, 12, 12];
+
+/** `Signal No. 3`, `Orange rainfall warning` */
+export const nameOf = ({ product, label, severity }: Warning, language: Language): string => {
+  const names = isKnownProduct(product) ? PHRASES[language].names[product] : undefined;
+  return (typeof names === 'object' ? names[severity] : names) ?? label;
+};
+
+/** `Signal No. 3 in Dingalan`. A surge names whole provinces, but threatens only their shores. */
+export const headlineOf = (warning: Warning, place: string, language: Language): string => {
+  const { inTown, forTown, onCoasts } = PHRASES[language];
+  const name = nameOf(warning, language);
+  if (warning.product === 'storm-surge') return onCoasts(name, place);
+  return (warning.product === 'wind-signal' ? inTown : forTown)(name, place);
+};
+
+const signalMeaning = (signal: number, { language, format }: Speaker): string[] => {
+  const words = PHRASES[language];
+  const winds = SIGNAL_WINDS_KPH[signal];
+  if (!winds) return [];
+  const [from, hours] = [unbroken(format.wind(winds.from)), SIGNAL_LEAD_H[signal - 1]];
+  return [
+    words.impacts[signal - 1],
+    winds.to === null
+      ? words.windsFrom(from, hours)
+      : words.winds(from, unbroken(format.wind(winds.to)), hours),
+  ];
+};
+
+/** What it means for someone under it, in whole sentences. Empty for a product that is not known. */
+export const meaningOf = (warning: Warning, speaker: Speaker): string[] => {
+  const words = PHRASES[speaker.language];
+  const { product, severity, signal, phase, hazards } = warning;
+  if (product === 'wind-signal') return signalMeaning(signal ?? 0, speaker);
+  const sentences = [
+    product === 'storm-surge' && words.surge,
+    product === 'rainfall-warning' && words.flooding[severity],
+    product === 'flood-advisory' && words.rivers,
+    product === 'river' && words.gauge,
+    phase && words.phase[phase],
+    hazards?.includes('landslide') && words.landslides,
+  ];
+  return sentences.filter((sentence) => typeof sentence === 'string');
+};
+
+const timeOf = (time: string | number, { format, nowMs }: Speaker): string =>
+  unbroken(format.when(new Date(time).getTime(), nowMs));
+
+const windowOf = ({ validFrom, validTo }: Warning, { language, format }: Speaker): string => {
+  const [from, to] = [validFrom, validTo].map((time) => unbroken(format.dayTime(Date.parse(time))));
+  return PHRASES[language].window(from, to);
+};
+
+/** `Issued 2:00 PM, until 5:00 PM` */
+export const timesOf = (warning: Warning, status: WarningStatus, speaker: Speaker): string => {
+  const words = PHRASES[speaker.language];
+  const { product } = warning;
+  const issuedAt = timeOf(warning.issuedAt, speaker);
+  if (warning.timeInDoubt) return words.timeInDoubt(issuedAt);
+  if (product === 'river') return words.measured(issuedAt);
+  const issued = words.issued(issuedAt);
+  if (status === 'upcoming' || product === 'rain-outlook') {
+    return `${windowOf(warning, speaker)}. ${issued}`;
+  }
+  if (status !== 'in-force') return issued;
+  const ends = warning.typhoonId === undefined ? words.until : words.nextBulletin;
+  return `${issued}, ${ends(timeOf(warning.validTo, speaker))}`;
+};
+
+/** Why it may not be what is in force at this moment; null if there is no such doubt. */
+export const caveatOf = (
+  { validTo }: Warning,
+  status: WarningStatus,
+  speaker: Speaker,
+): string | null =>
+  status === 'in-force' || status === 'upcoming'
+    ? null
+    : PHRASES[speaker.language].caveat[status](timeOf(validTo, speaker));
+
+export interface WarningWords {
+  /** `Signal No. 3 in Dingalan` */
+  headline: string;
+  /** For one line under the town's name: `Signal No. 3 (expired)` */
+  brief: string;
+  meaning: string[];
+  /** Null unless the town's signal is higher than in the bulletin before. */
+  raised: string | null;
+  times: string;
+  caveat: string | null;
+}
+
+/** All that is said of one warning in one town. */
+export const wordWarning = (entry: TownWarning, town: Town, speaker: Speaker): WarningWords => {
+  const { warning, status, reach, names } = entry;
+  const { language } = speaker;
+  const words = PHRASES[language];
+  const name = nameOf(warning, language);
+  const onIsland = headlineOf(warning, names.join(', '), language);
+  const { headline, brief, lead } = {
+    town: { headline: headlineOf(warning, town.name, language), brief: name, lead: [] },
+    doubt: {
+      headline: words.mayApply(name, town.name),
+      brief: words.possibly(name),
+      lead: [words.doubt(town.name)],
+    },
+    island: { headline: onIsland, brief: onIsland, lead: [words.island(town.name)] },
+  }[reach];
+  const tag =
+    status === 'upcoming' ? windowOf(warning, speaker) : status !== 'in-force' && words.tag[status];
+  const isRaised = status === 'in-force' && warning.raisedTownIds?.includes(town.id);
+  return {
+    headline,
+    brief: tag ? `${brief} (${tag})` : brief,
+    meaning: [...lead, ...meaningOf(warning, speaker)],
+    raised: isRaised ? words.raised : null,
+    times: timesOf(warning, status, speaker),
+    caveat: caveatOf(warning, status, speaker),
+  };
+};
+
+/** `wind signals, storm surge` */
+export const productsInWords = (sourceIds: readonly string[], language: Language): string => {
+  const words = PHRASES[language];
+  const names = sourceIds.flatMap((id) => {
+    const products = productsOf(id);
+    return products.length > 0
+      ? products.map((product) => words.products[product])
+      : words.otherProducts;
+  });
+  return [...new Set(names)].join(', ');
+};
+
+const nothingIsKnown = ({ town, unknownSources }: TownStanding): boolean =>
+  sourcesFor(town.province).every((id) => unknownSources.includes(id));
+
+/** What could not be checked for a town; null if everything was. `asOfMs` is null with no copy. */
+export const unknownIn = (
+  standing: TownStanding,
+  asOfMs: number | null,
+  speaker: Speaker,
+): string | null => {
+  const { town, unknownSources } = standing;
+  const words = PHRASES[speaker.language];
+  if (unknownSources.length === 0) return null;
+  if (!nothingIsKnown(standing)) {
+    return words.someUnknown(town.name, productsInWords(unknownSources, speaker.language));
+  }
+  const checked = asOfMs === null ? '' : ` ${words.lastChecked(timeOf(asOfMs, speaker))}`;
+  return words.allUnknown(town.name) + checked;
+};
+
+/**
+ * The good news, as far as it is known: that the town has no warning, or at least no signal.
+ * Signals are spoken of only while `cycloneActive`, when that is the question people ask.
+ */
+export const clearIn = (
+  standing: TownStanding,
+  { asOfMs, cycloneActive }: { asOfMs: number | null; cycloneActive: boolean },
+  speaker: Speaker,
+): string | null => {
+  if (asOfMs === null) return null;
+  const words = PHRASES[speaker.language];
+  const [town, time] = [standing.town.name, timeOf(asOfMs, speaker)];
+  const entries = entriesOf(standing);
+  if (entries.length === 0 && standing.unknownSources.length === 0) {
+    return (cycloneActive ? words.clearOfSignals : words.clear)(town, time);
+  }
+  const onIsland = entries.some(({ warning }) => warning.product === 'wind-signal');
+  return cycloneActive && signalIn(standing) === 0 && !onIsland ? words.noSignal(town, time) : null;
+};
+
+/** A town in a few words, for a list of places; null if it is known to be clear. */
+export const briefOf = (standing: TownStanding, speaker: Speaker): string | null => {
+  const words = PHRASES[speaker.language];
+  const worst = entriesOf(standing).at(0);
+  if (worst) return wordWarning(worst, standing.town, speaker).brief;
+  if (standing.unknownSources.length === 0) return null;
+  return nothingIsKnown(standing) ? words.notKnown : words.someNotKnown;
+};
