@@ -1,7 +1,9 @@
 import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import type { Bounds, Position } from '@tfm/core/geo/position';
+import type { Fix } from '@tfm/core/places/fix';
 
+import { fixAt, fixRecord } from '@/store/fix';
 import { useMapFocus } from '@/store/map-focus';
 
 import type { StackParams, TabParams } from './routes';
@@ -25,7 +27,7 @@ export const onNavigationReady = (): void => {
 export const useStack = (): StackNavigationProp<StackParams> =>
   useNavigation<StackNavigationProp<StackParams>>();
 
-export const showForecast = (place?: Position): void =>
+const goToForecast = (place?: Position): void =>
   whenReady(() =>
     navigationRef.navigate('ForecastTab', {
       screen: 'Forecast',
@@ -33,6 +35,17 @@ export const showForecast = (place?: Position): void =>
       pop: true,
     }),
   );
+
+export const showForecast = (place?: Position): void => {
+  // A saved place may share its rounded position with a fix from across a border.
+  if (place && fixAt(place)) void fixRecord.update(() => null);
+  goToForecast(place);
+};
+
+export const showFix = (fix: Fix): void => {
+  void fixRecord.update(() => fix);
+  goToForecast(fix);
+};
 
 export const showOnMap = (bounds: Bounds): void => {
   useMapFocus.setState({ bounds: { ...bounds } });

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
-import { type Location, LOCATION_TIMING } from './location.types';
+import { exactFixOf, type Location, LOCATION_TIMING } from './location.types';
 
 const PERMISSION_DENIED = 1;
 
@@ -19,7 +19,7 @@ export const location: Location = {
     if (status === RESULTS.DENIED || status === RESULTS.BLOCKED) return 'denied';
     return new Promise((resolve) =>
       Geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+        ({ coords }) => resolve(exactFixOf(coords)),
         ({ code }) => resolve(code === PERMISSION_DENIED ? 'denied' : 'unavailable'),
         { ...LOCATION_TIMING, accuracy: { android: 'balanced', ios: 'kilometer' } },
       ),

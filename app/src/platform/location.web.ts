@@ -1,10 +1,10 @@
-import { type Location, LOCATION_TIMING } from './location.types';
+import { exactFixOf, type Location, LOCATION_TIMING } from './location.types';
 
 export const location: Location = {
   read: () =>
     new Promise((resolve) =>
       navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+        ({ coords }) => resolve(exactFixOf(coords)),
         (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
         LOCATION_TIMING,
       ),

@@ -12,7 +12,7 @@ import { useForecast } from '@/network/forecast';
 
 export const ForecastScreen = ({ route }: ScreenProps<'Forecast'>): ReactElement => {
   const { t } = useTranslation('forecast');
-  const { position, outside, badLink } = useChosenPlace(route.params);
+  const { position, town, outside, badLink } = useChosenPlace(route.params);
   const resource = useForecast(position);
   return (
     <Page dating={resource.dating}>
@@ -21,6 +21,7 @@ export const ForecastScreen = ({ route }: ScreenProps<'Forecast'>): ReactElement
         <PlaceForecast
           key={`${position.lat},${position.lon}`}
           position={position}
+          town={town}
           resource={resource}
         />
       ) : (

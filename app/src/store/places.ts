@@ -7,8 +7,11 @@ import {
   type SavedPlace,
   type SaveRefusal,
 } from '@tfm/core/places/saved-place';
+import { withTown } from '@tfm/core/places/saved-town';
 import uuid from 'react-native-uuid';
 
+import { fixAt } from './fix';
+import { loadOutlines } from './outlines';
 import { defineRecord, salvageList } from './record';
 
 /** In the user's order. */
@@ -19,6 +22,21 @@ export const placesRecord = defineRecord<SavedPlace[]>({
 });
 
 export const useSavedPlaces = (): SavedPlace[] => placesRecord.use((places) => places);
+
+const lacksTown = ({ townId }: SavedPlace): boolean => townId === undefined;
+
+/** Resolves once every saved place has its town, or the outlines have failed to load. */
+export const findSavedTowns = async (): Promise<void> => {
+  if (!placesRecord.get().some(lacksTown)) return;
+  // In a browser they are a file of their own. The next change or launch tries again.
+  const outlines = await loadOutlines().catch(() => null);
+  if (!outlines || !placesRecord.get().some(lacksTown)) return;
+  await placesRecord.update((places) =>
+    places.map((place) => (lacksTown(place) ? withTown(place, outlines) : place)),
+  );
+};
+
+placesRecord.subscribe(() => void findSavedTowns());
 
 const arrange = (change: (places: SavedPlace[]) => SavedPlace[]): Promise<boolean> =>
   placesRecord.update((places) =>
@@ -48,19 +66,16 @@ export const insertPlace = (place: SavedPlace): SaveRefusal | null => {
   return null;
 };
 
-export const savePlace = ({
-  kind,
-  name,
-  province,
-  lat,
-  lon,
-  stationId,
-}: PlaceToSave): SaveRefusal | null =>
-  insertPlace({
+export const savePlace = (place: PlaceToSave): SaveRefusal | null => {
+  const { kind, name, province, lat, lon, stationId } = place;
+  const fix = kind === 'city' ? fixAt(place) : null;
+  return insertPlace({
     id: uuid.v4(),
     kind,
     name: labelChars(name).slice(0, MAX_LABEL_CHARS).join(''),
     province,
+    townId: place.townId ?? fix?.town?.id,
+    located: fix !== null,
     customLabel: null,
     lat,
     lon,
@@ -69,6 +84,7 @@ export const savePlace = ({
     alertsOn: false,
     createdAt: new Date().toISOString(),
   });
+};
 
 export const changePlace = (
   id: string,

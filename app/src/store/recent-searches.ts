@@ -1,14 +1,12 @@
 import { isPosition } from '@tfm/core/places/chosen-position';
+import { isTownName } from '@tfm/core/places/fix';
 import type { City } from '@tfm/core/schemas/cities';
 
 import { defineRecord, salvageList } from './record';
 
 const MOST_KEPT = 8;
 
-const isCity = (value: unknown): value is City => {
-  const { id, name, province } = (value ?? {}) as City;
-  return isPosition(value) && [id, name, province].every((text) => typeof text === 'string');
-};
+const isCity = (value: unknown): value is City => isPosition(value) && isTownName(value);
 
 /** Newest first. */
 const recentRecord = defineRecord<City[]>({

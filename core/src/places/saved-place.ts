@@ -10,6 +10,10 @@ export interface SavedPlace extends Position {
   name: string;
   /** A city's province; null for a station. */
   province: string | null;
+  /** The id of its town in `/cities`: null outside the Philippines, and missing until it is found. */
+  townId?: string | null;
+  /** It is where the device was when it was saved. */
+  located?: boolean;
   customLabel: string | null;
   stationId: string | null;
   sortOrder: number;
@@ -20,7 +24,7 @@ export interface SavedPlace extends Position {
 /** What a screen knows of a place that the user asks to save. */
 export type PlaceToSave = Pick<
   SavedPlace,
-  'kind' | 'name' | 'province' | 'lat' | 'lon' | 'stationId'
+  'kind' | 'name' | 'province' | 'townId' | 'lat' | 'lon' | 'stationId'
 >;
 
 export const placeLabel = (place: SavedPlace): string => place.customLabel ?? place.name;
@@ -67,7 +71,9 @@ export const isSavedPlace = (value: unknown): value is SavedPlace => {
   return (
     [place.id, place.name, place.createdAt].every((text) => typeof text === 'string') &&
     [place.lat, place.lon, place.sortOrder].every(Number.isFinite) &&
-    [place.province, place.customLabel, place.stationId].every(isTextOrNull) &&
+    [place.province, place.townId ?? null, place.customLabel, place.stationId].every(
+      isTextOrNull,
+    ) &&
     (place.kind === 'city' || place.kind === 'station') &&
     typeof place.alertsOn === 'boolean'
   );

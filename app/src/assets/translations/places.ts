@@ -23,6 +23,8 @@ export const places = wording(
       denied: 'Location is not allowed for this app. Search for your town instead.',
       unavailable: 'Your location could not be found. Try again, or search for your town.',
       settings: 'Open settings',
+      found: 'Your location is found.',
+      show: 'Show',
     },
     saved: {
       empty: 'No saved places yet',
@@ -72,6 +74,8 @@ export const places = wording(
       denied: 'Walang pahintulot ang app sa lokasyon. Hanapin na lang ang bayan mo.',
       unavailable: 'Hindi makita ang lokasyon mo. Subukan muli, o hanapin ang bayan mo.',
       settings: 'Buksan ang mga setting',
+      found: 'Nahanap na ang lokasyon mo.',
+      show: 'Ipakita',
     },
     saved: {
       empty: 'Wala pang naka-save na lugar',

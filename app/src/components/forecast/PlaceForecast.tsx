@@ -1,7 +1,7 @@
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import StaleIcon from 'lucide-static/icons/history.svg';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,8 +14,8 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { CycloneApproach } from '@/components/cyclones/CycloneApproach';
 import { PlaceWarnings } from '@/components/hazards/PlaceWarnings';
 import { useFreshness } from '@/hooks/common/use-freshness';
-import { useNearestTown } from '@/hooks/forecast/use-nearest-town';
 import { usePlaceTitle } from '@/hooks/forecast/use-place-title';
+import type { PlaceTown } from '@/hooks/places/use-place-town';
 import { refreshShown } from '@/network/query-client';
 import type { Resource } from '@/network/resource';
 
@@ -26,16 +26,19 @@ import { SkyHeader } from './SkyHeader';
 
 interface Props {
   position: Position;
+  /** Undefined until it is known. */
+  town: PlaceTown | undefined;
   resource: Resource<Forecast>;
 }
 
-export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
+export const PlaceForecast = ({ position, town, resource }: Props): ReactElement => {
   const { t } = useTranslation('forecast');
   const format = useFormat();
   const { data, dating, loading, failure } = resource;
   const unavailable = !data && failure !== null;
-  const nearest = useNearestTown(position, unavailable);
-  const title = usePlaceTitle(position, data?.place ?? nearest);
+  const title = usePlaceTitle(position, town);
+  // The server sees only the rounded position, which may lie in the next town.
+  const inTown = useMemo(() => (data && town ? { ...data, place: town } : data), [data, town]);
   const freshness = useFreshness(dating);
   // The header is drawn first, on its own: on a slow phone it is the part that is waited for.
   const headerDrawn = useDeferredValue(data !== undefined, false);
@@ -50,7 +53,7 @@ export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
         />
       )}
       {!data && <BareHeader position={position} title={title} loading={loading} />}
-      <Loaded resource={resource} unavailable={t('unavailable')}>
+      <Loaded resource={{ ...resource, data: inTown }} unavailable={t('unavailable')}>
         {(forecast) => (
           <>
             <SkyHeader forecast={forecast} dating={dating} position={position} title={title} />
@@ -69,7 +72,7 @@ export const PlaceForecast = ({ position, resource }: Props): ReactElement => {
         )}
       </Loaded>
       {unavailable && <CycloneApproach place={position} />}
-      {unavailable && nearest && <PlaceWarnings city={nearest} />}
+      {unavailable && town && <PlaceWarnings city={town} />}
     </PageScroll>
   );
 };

@@ -27,7 +27,7 @@ export const CityRow = ({ city }: { city: City }): ReactElement => {
       actions={
         <SaveButton
           label={t('saveNamed', { name: fullName })}
-          place={{ kind: 'city', name, province, lat, lon, stationId: null }}
+          place={{ kind: 'city', name, province, townId: city.id, lat, lon, stationId: null }}
         />
       }
     />

@@ -4,20 +4,18 @@ import type { City } from '@tfm/core/schemas/cities';
 import { useTranslation } from 'react-i18next';
 
 import { useSavedPlaces } from '@/store/places';
-import { useRecentSearches } from '@/store/recent-searches';
 
 export interface PlaceTitle {
   name: string;
   detail: string | null;
 }
 
-/** Names a position at once from what the device knows, and by its nearest town when it is told. */
-export const usePlaceTitle = (position: Position, nearest: City | undefined): PlaceTitle | null => {
+/** Names a position by its town, or by the label that the user gave it. */
+export const usePlaceTitle = (position: Position, town: City | undefined): PlaceTitle | null => {
   const { t } = useTranslation('places');
-  const isHere = (place: Position): boolean => isSamePosition(place, position);
-  const saved = useSavedPlaces().find((place) => place.kind === 'city' && isHere(place));
-  const searched = useRecentSearches().find(isHere);
-  const town = saved ?? searched ?? nearest;
+  const saved = useSavedPlaces().find(
+    (place) => place.kind === 'city' && isSamePosition(place, position),
+  );
   if (!town) return null;
   return saved?.customLabel
     ? {

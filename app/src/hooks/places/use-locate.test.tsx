@@ -7,6 +7,8 @@ import { openSettings, PERMISSIONS, request } from 'react-native-permissions';
 
 import { SnackHost } from '@/components/common/Snack';
 import { navigationRef } from '@/navigators/navigation';
+import { fixRecord } from '@/store/fix';
+import { loadOutlines } from '@/store/outlines';
 
 import { useLocate } from './use-locate';
 
@@ -40,7 +42,7 @@ it.each([
   const platform = jest.replaceProperty(Platform, 'OS', os);
   askPermission.mockResolvedValue('granted');
   readPosition.mockImplementation((found) =>
-    found({ coords: { latitude: 14.650731, longitude: 121.102855 } }),
+    found({ coords: { latitude: 14.650731, longitude: 121.102855, accuracy: 20 } }),
   );
   await locate();
   platform.restore();
@@ -64,6 +66,19 @@ it.each(['denied', 'blocked'] as const)(
     expect(openSettings).toHaveBeenCalled();
   },
 );
+
+it('finds the town from the exact position, and keeps only the rounded one', async () => {
+  askPermission.mockResolvedValue('granted');
+  readPosition.mockImplementation((found) =>
+    found({ coords: { latitude: 14.5449, longitude: 121.0668, accuracy: 2000 } }),
+  );
+  await locate();
+
+  const { lat, lon, town, accuracyKm, neighbours } = fixRecord.get()!;
+  expect([lat, lon, town?.name, accuracyKm]).toEqual([14.54, 121.07, 'Pateros', 2]);
+  expect((await loadOutlines()).townAt({ lat, lon })?.name).toBe('Taguig');
+  expect(neighbours.map(({ name }) => name)).toEqual(expect.arrayContaining(['Taguig', 'Pasig']));
+});
 
 it('says so when the phone gets no fix', async () => {
   askPermission.mockResolvedValue('granted');

@@ -1,29 +1,47 @@
 import { coarsePosition } from '@tfm/core/places/chosen-position';
+import { placeFix } from '@tfm/core/places/fix';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { showSnack } from '@/components/common/Snack';
-import { showForecast } from '@/navigators/navigation';
+import { navigationRef, showFix, showForecast } from '@/navigators/navigation';
 import { location } from '@/platform/location';
+import { loadOutlines } from '@/store/outlines';
 
 /** Opens the forecast for where the device is, or says why it cannot. */
 export const useLocate = (): { locating: boolean; locate(): Promise<void> } => {
   const { t } = useTranslation('places');
   const [locating, setLocating] = useState(false);
 
+  const explain = (problem: 'denied' | 'unavailable'): void => {
+    const { openSettings } = location;
+    const cure =
+      problem === 'denied' && openSettings
+        ? { label: t('locate.settings'), onPress: openSettings }
+        : undefined;
+    showSnack(t(`locate.${problem}`), cure);
+  };
+
   const locate = async (): Promise<void> => {
     Keyboard.dismiss();
     setLocating(true);
-    const found = await location.read();
+    let movedOn = false;
+    const stopListening = navigationRef.addListener('state', () => (movedOn = true));
+    const [found, outlines] = await Promise.all([
+      location.read(),
+      loadOutlines().catch(() => null),
+    ]);
+    stopListening();
     setLocating(false);
-    if (typeof found !== 'string') return showForecast(coarsePosition(found));
-    const { openSettings } = location;
-    const cure =
-      found === 'denied' && openSettings
-        ? { label: t('locate.settings'), onPress: openSettings }
-        : undefined;
-    return showSnack(t(`locate.${found}`), cure);
+    if (typeof found === 'string') return explain(found);
+
+    // A browser may have failed to fetch the outlines. The server then names the rounded position.
+    const show = (): void =>
+      outlines ? showFix(placeFix(found, outlines)) : showForecast(coarsePosition(found));
+    return movedOn
+      ? showSnack(t('locate.found'), { label: t('locate.show'), onPress: show })
+      : show();
   };
   return { locating, locate };
 };

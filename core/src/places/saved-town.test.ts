@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import * as outlines from './outlines';
+import type { SavedPlace } from './saved-place';
+import { withTown } from './saved-town';
+
+const mended = (name: string, province: string | null, lat: number, lon: number) =>
+  withTown(
+    {
+      kind: province ? 'city' : 'station',
+      name,
+      province,
+      lat,
+      lon,
+      customLabel: 'Bahay',
+    } as SavedPlace,
+    outlines,
+  );
+
+test('a located place that was named after the nearest centre takes its town, and keeps its label', () => {
+  expect(mended('San Jose del Monte', 'Bulacan', 14.78, 121.04)).toMatchObject({
+    name: 'Caloocan',
+    province: 'Metro Manila',
+    townId: '1380100000',
+    customLabel: 'Bahay',
+  });
+});
+
+test('a town chosen by name stays, though its listed centre lay in the next town', () => {
+  expect(mended('Pateros', 'Metro Manila', 14.5391, 121.0726)).toMatchObject({
+    name: 'Pateros',
+    townId: '1381701000',
+  });
+});
+
+test('a station gains its town and keeps its name', () => {
+  expect(mended('Sto. Niño', null, 14.65, 121.1)).toMatchObject({
+    name: 'Sto. Niño',
+    province: null,
+    townId: '1380700000',
+  });
+});
+
+test('a place in Sabah is in no town', () => {
+  expect(mended('Balabac', 'Palawan', 5.98, 116.07).townId).toBeNull();
+});
