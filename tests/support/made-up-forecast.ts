@@ -1,4 +1,6 @@
-import type { Day, Forecast, Slot } from '@tfm/core/schemas/forecast';
+import { createFormat } from '@tfm/core/format';
+import type { Current, Day, Forecast, Slot } from '@tfm/core/schemas/forecast';
+import { DEFAULT_SETTINGS, type Language } from '@tfm/core/settings';
 import { HOUR_MS, phDate, toIso } from '@tfm/core/time';
 
 /** An instant in November 2026 on the Philippine clock: `nov(15, '14:20')`. The 15th is a Sunday. */
@@ -55,4 +57,22 @@ export const forecastOf = (slots: Slot[], more: Partial<Forecast> = {}): Forecas
   outlook: { city: null, synopsis: null },
   credits: ['NOAA'],
   ...more,
+});
+
+export const readingAt = (timeMs: number, rainMmPerHour: number | null): Current => ({
+  source: 'station',
+  time: toIso(timeMs),
+  station: { id: 'garden', name: 'Garden', distanceKm: 6, approximate: true },
+  tempC: 26.5,
+  heatIndexC: 29,
+  humidityPct: 90,
+  windKph: 4,
+  windFromDeg: null,
+  rainMmPerHour,
+});
+
+export const speakerAt = (nowMs: number, language: Language = 'en') => ({
+  language,
+  format: createFormat(language, DEFAULT_SETTINGS),
+  nowMs,
 });

@@ -1,11 +1,21 @@
 import { OVERDUE_AFTER_MS } from '../freshness';
 import type { Current, Forecast } from '../schemas/forecast';
-import { rateClass } from './rain-class';
+import { MINUTE_MS } from '../time';
+import { isWet, rateClass, soundRainMm } from './rain-class';
 import { type Sky, skyKindOf } from './sky';
 import { isNight } from './sun';
 import { slotsAhead, startMsOf } from './timeline';
 
 type Figures = Pick<Current, 'tempC' | 'heatIndexC' | 'humidityPct' | 'windKph' | 'windFromDeg'>;
+
+/** Showers come and go within the hour, so an older reading does not speak for the present. */
+const RAIN_READING_RECENT_MS = 30 * MINUTE_MS;
+
+export interface MeasuredRain {
+  mmPerHour: number;
+  timeMs: number;
+  recent: boolean;
+}
 
 export interface Conditions extends Figures {
   sky: Sky;
@@ -13,7 +23,9 @@ export interface Conditions extends Figures {
   station: Current['station'];
   /** Of the reading, or the start of the slot. */
   timeMs: number;
-  rainMeasured: boolean;
+  /** The sky is the station's too, not the model's. */
+  skyMeasured: boolean;
+  rain: MeasuredRain | null;
 }
 
 const figuresOf = ({ tempC, heatIndexC, humidityPct, windKph, windFromDeg }: Figures): Figures => ({
@@ -36,15 +48,21 @@ export const conditionsAt = (
   const sky: Sky = { kind: slot ? skyKindOf(slot) : 'unknown', night: isNight(place, nowMs) };
 
   if (current?.station && Math.abs(nowMs - Date.parse(current.time)) <= OVERDUE_AFTER_MS.gauge) {
-    const mmPerHour = current.rainMmPerHour ?? 0;
+    const [timeMs, mmPerHour] = [Date.parse(current.time), soundRainMm(current.rainMmPerHour)];
+    const recent = nowMs - timeMs <= RAIN_READING_RECENT_MS;
+    const rain = mmPerHour === null ? null : { mmPerHour, timeMs, recent };
+    // A gauge cannot see cloud, so a dry reading has a say only against a wet model.
+    const skyMeasured = !!rain?.recent && (rain.mmPerHour > 0 || !slot || isWet(slot));
     return {
       ...figuresOf(current),
-      sky: mmPerHour > 0 ? { ...sky, kind: rateClass(mmPerHour) } : sky,
+      sky: skyMeasured ? { ...sky, kind: mmPerHour ? rateClass(mmPerHour) : 'dry' } : sky,
       station: current.station,
-      timeMs: Date.parse(current.time),
-      rainMeasured: mmPerHour > 0,
+      timeMs,
+      skyMeasured,
+      rain,
     };
   }
   if (!slot) return null;
-  return { ...figuresOf(slot), sky, station: null, timeMs: startMsOf(slot), rainMeasured: false };
+  const timeMs = startMsOf(slot);
+  return { ...figuresOf(slot), sky, station: null, timeMs, skyMeasured: false, rain: null };
 };

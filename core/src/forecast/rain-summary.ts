@@ -1,129 +1,130 @@
 import type { Slot } from '../schemas/forecast';
 import { DAY_MS } from '../time';
-import { isWet, type RainClass, rainProspect, rainRank, slotRainClass } from './rain-class';
-import { endMsOf, slotsAhead, startMsOf } from './timeline';
+import { isWet, type RainClass, rainProspect, slotRainClass } from './rain-class';
+import { endMsOf, leadingRun, slotsAhead, startMsOf } from './timeline';
 
 /** Less than this in a day prints as zero. */
 const TRACE_MM = 0.05;
 
-export interface Rain {
+export interface RainSpell {
   prospect: 'likely' | 'possible';
-  /** Null when its amount is missing. */
+  /** That of its peak. Null when its amounts are missing. */
   rainClass: RainClass | null;
   fromMs: number;
+  underWay: boolean;
+  /** Null when it is not seen to end. */
+  untilMs: number | null;
+  /** Slots of another prospect lie within it. */
+  broken: boolean;
+  rainMm: number | null;
+  /** `rainClass` is not true of most of it. */
+  atTimes: boolean;
+  /** When its peak comes, if that is only at times and it does not open with it. */
+  peakMs: number | null;
 }
 
-export interface RainSpell extends Rain {
+/** Every wet slot of the next 24 hours is in one of the three spells. */
+export interface WetSummary {
   kind: 'rain';
-  underWay: boolean;
-  /** Null when the forecast does not see it end. */
-  untilMs: number | null;
-  rainMm: number | null;
-  /** `rainClass` is that of its peak, and is not true of most of it. */
-  atTimes: boolean;
-  /** When that peak comes, unless the spell opens with it. */
-  peakMs: number | null;
-  /** Heavier or surer rain after it, which the spell's own words would hide. */
-  later: Rain | null;
+  /** The first likely rain, or with none the first possible rain. */
+  first: RainSpell;
+  /** The rest of the rain that is as sure as the first. */
+  again: RainSpell | null;
+  /** Possible rain around likely rain. */
+  fringe: RainSpell | null;
+  /** Hours that are not known would otherwise pass for dry. */
+  partlyUnknown: boolean;
 }
 
 export type RainSummary =
-  | RainSpell
+  | WetSummary
   /** For the next 24 hours. `trace` is a little rain, or a little chance of it. */
-  | { kind: 'dry'; trace: boolean; later: Rain | null }
+  | { kind: 'dry'; trace: boolean; later: RainSpell | null }
   /** Dry for as long as is known, which is less than 24 hours. */
   | { kind: 'dry-then-unknown'; untilMs: number }
   | { kind: 'unknown' }
   | { kind: 'run-out' };
 
 const isLikely = (slot: Slot): boolean => rainProspect(slot) === 'likely';
-
-const rainOf = (slot: Slot): Rain => ({
-  prospect: isLikely(slot) ? 'likely' : 'possible',
-  rainClass: slotRainClass(slot),
-  fromMs: startMsOf(slot),
-});
-
-const leadingRun = (slots: Slot[], belongs: (slot: Slot) => boolean): Slot[] => {
-  const end = slots.findIndex((slot) => !belongs(slot));
-  return end < 0 ? slots : slots.slice(0, end);
-};
-
-/** Heaviness first, then how sure it is. */
-const seriousness = (slot: Slot): number =>
-  2 * Math.max(0, rainRank(slotRainClass(slot))) + Number(isLikely(slot));
-
-/** The earliest of the most serious. There must be at least one. */
-export const worstSlot = (slots: readonly Slot[]): Slot =>
-  slots.reduce((worst, slot) => (seriousness(slot) > seriousness(worst) ? slot : worst));
+const isPossible = (slot: Slot): boolean => rainProspect(slot) === 'possible';
+const isDry = (slot: Slot): boolean => rainProspect(slot) === 'dry';
 
 const totalMm = (slots: Slot[]): number | null =>
   slots.some(({ rainMm }) => rainMm === null)
     ? null
     : slots.reduce((sum, { rainMm }) => sum + (rainMm ?? 0), 0);
 
-/** `slots` begins with a wet one. */
-const spellOf = (slots: Slot[], nowMs: number): RainSpell => {
-  // A doubtful edge that leads straight into likely rain is not a spell of its own.
-  const isEdge =
-    slots.length > 1 &&
-    !isLikely(slots[0]) &&
-    isLikely(slots[1]) &&
-    seriousness(slots[1]) > seriousness(slots[0]);
-  const rest = isEdge ? slots.slice(1) : slots;
-  const spell = leadingRun(rest, (slot) => rainProspect(slot) === rainProspect(rest[0]));
-  const after = rest.slice(spell.length);
-  const fromMs = startMsOf(spell[0]);
+/** `wet` is in order, and all of one prospect. */
+const spellOf = (wet: Slot[], seenToEnd: boolean, nowMs: number): RainSpell => {
+  const [fromMs, endMs] = [startMsOf(wet[0]), endMsOf(wet[wet.length - 1])];
   const underWay = fromMs <= nowMs;
-
-  const peak = spell.reduce((top, slot) => ((slot.rainMm ?? -1) > (top.rainMm ?? -1) ? slot : top));
-  const { prospect, rainClass } = rainOf(peak);
-  const alike = spell.filter((slot) => slotRainClass(slot) === rainClass);
+  const peak = wet.reduce((top, slot) => ((slot.rainMm ?? -1) > (top.rainMm ?? -1) ? slot : top));
+  const rainClass = slotRainClass(peak);
+  const alike = wet.filter((slot) => slotRainClass(slot) === rainClass);
   // Drizzle now must not be called torrential, nor a long wet day named after one burst.
-  const namesSpell =
-    2 * alike.length >= spell.length && spell.indexOf(alike[0]) <= (underWay ? 0 : 1);
+  const namesSpell = 2 * alike.length >= wet.length && wet.indexOf(alike[0]) <= (underWay ? 0 : 1);
   const atTimes = !namesSpell && rainClass !== 'light';
-
-  const worst = worstSlot([
-    peak,
-    ...after.filter((slot) => isWet(slot) && startMsOf(slot) < nowMs + DAY_MS),
-  ]);
   return {
-    kind: 'rain',
-    prospect,
+    prospect: isLikely(peak) ? 'likely' : 'possible',
     rainClass,
     fromMs,
     underWay,
-    untilMs: after.length > 0 && rainProspect(after[0]) !== 'unknown' ? startMsOf(after[0]) : null,
-    rainMm: totalMm(spell),
+    untilMs: seenToEnd ? endMs : null,
+    broken: wet.some((slot, nth) => nth > 0 && slot.start !== wet[nth - 1].end),
+    rainMm: totalMm(wet),
     atTimes,
-    peakMs: atTimes && peak !== spell[0] ? startMsOf(peak) : null,
-    later: worst === peak ? null : rainOf(worst),
+    peakMs: atTimes && peak !== wet[0] ? startMsOf(peak) : null,
   };
 };
 
-/** What the one plain sentence says: when rain starts or stops, how heavy it is, and how much. */
+/** The wet slots of the day, and past its end the rain that is then falling, while it only eases. */
+const slotsToTell = (slots: Slot[], day: Slot[]): Slot[] => {
+  const [last, beyond] = [day[day.length - 1], slots.slice(day.length)];
+  const likely = isLikely(last) ? leadingRun(beyond, isLikely) : [];
+  const possible = isWet(last) ? leadingRun(beyond.slice(likely.length), isPossible) : [];
+  return [...day.filter(isWet), ...likely, ...possible];
+};
+
+const wetSummary = (slots: Slot[], day: Slot[], nowMs: number): WetSummary => {
+  const told = slotsToTell(slots, day);
+  // An end is given only where what follows is dry, or is told too.
+  const spell = (wet: Slot[]): RainSpell => {
+    const next = slots.at(slots.indexOf(wet[wet.length - 1]) + 1);
+    return spellOf(wet, next !== undefined && (isDry(next) || told.includes(next)), nowMs);
+  };
+  const surest = told.some(isLikely) ? told.filter(isLikely) : told;
+  const first = leadingRun(slots.slice(slots.indexOf(surest[0])), (slot) => surest.includes(slot));
+  const again = surest.slice(first.length);
+  const fringe = told.filter((slot) => !surest.includes(slot));
+  return {
+    kind: 'rain',
+    first: spell(first),
+    again: again.length > 0 ? spell(again) : null,
+    fringe: fringe.length > 0 ? spell(fringe) : null,
+    partlyUnknown:
+      startMsOf(day[0]) > nowMs ||
+      endMsOf(day[day.length - 1]) < nowMs + DAY_MS ||
+      day.some((slot) => rainProspect(slot) === 'unknown'),
+  };
+};
+
+/** What is said of the next 24 hours: when rain starts and stops, how heavy it is, and how much. */
 export const summariseRain = (allSlots: readonly Slot[], nowMs: number): RainSummary => {
   const slots = slotsAhead(allSlots, nowMs);
   if (slots.length === 0) return { kind: 'run-out' };
 
-  const firstWet = slots.findIndex(isWet);
-  const dry = leadingRun(slots, (slot) => rainProspect(slot) === 'dry');
-  const dryUntilMs =
-    dry.length > 0 && startMsOf(dry[0]) <= nowMs ? endMsOf(dry[dry.length - 1]) : null;
+  const day = slots.filter((slot) => startMsOf(slot) < nowMs + DAY_MS);
+  if (day.some(isWet)) return wetSummary(slots, day, nowMs);
 
-  if (dryUntilMs !== null && dryUntilMs >= nowMs + DAY_MS) {
-    const day = dry.filter((slot) => startMsOf(slot) < nowMs + DAY_MS);
-    return {
-      kind: 'dry',
-      trace: (totalMm(day) ?? 0) >= TRACE_MM || day.some(({ chancePct }) => (chancePct ?? 0) >= 5),
-      later: firstWet < 0 ? null : rainOf(slots[firstWet]),
-    };
-  }
-  if (firstWet >= 0 && startMsOf(slots[firstWet]) < nowMs + DAY_MS) {
-    return spellOf(slots.slice(firstWet), nowMs);
-  }
-  return dryUntilMs === null
-    ? { kind: 'unknown' }
-    : { kind: 'dry-then-unknown', untilMs: dryUntilMs };
+  const lastDry = leadingRun(slots, isDry).at(-1);
+  if (!lastDry || startMsOf(slots[0]) > nowMs) return { kind: 'unknown' };
+  const untilMs = endMsOf(lastDry);
+  if (untilMs < nowMs + DAY_MS) return { kind: 'dry-then-unknown', untilMs };
+
+  const nextWet = slots.find(isWet);
+  return {
+    kind: 'dry',
+    trace: (totalMm(day) ?? 0) >= TRACE_MM || day.some(({ chancePct }) => (chancePct ?? 0) >= 5),
+    later: nextWet ? spellOf([nextWet], false, nowMs) : null,
+  };
 };

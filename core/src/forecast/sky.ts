@@ -1,7 +1,6 @@
 import type { Position } from '../geo/position';
 import type { Slot } from '../schemas/forecast';
-import { isWet, type RainClass, rainProspect, slotRainClass } from './rain-class';
-import { worstSlot } from './rain-summary';
+import { isWet, type RainClass, rainProspect, rainRank, slotRainClass } from './rain-class';
 import { isNight } from './sun';
 import { endMsOf, startMsOf } from './timeline';
 
@@ -36,6 +35,13 @@ export const slotSky = (slot: Slot, place: Position): Sky => ({
   kind: skyKindOf(slot),
   night: isNight(place, (startMsOf(slot) + endMsOf(slot)) / 2),
 });
+
+/** Heaviness first, then how sure it is. */
+const seriousness = (slot: Slot): number =>
+  2 * Math.max(0, rainRank(slotRainClass(slot))) + Number(rainProspect(slot) === 'likely');
+
+const worstSlot = (slots: readonly Slot[]): Slot =>
+  slots.reduce((worst, slot) => (seriousness(slot) > seriousness(worst) ? slot : worst));
 
 /** A day goes by its worst rain; a dry one by its cloud while the sun is up. */
 export const daySky = (slots: readonly Slot[], place: Position): Sky => {

@@ -1,21 +1,16 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
-import { dryFor, forecastOf, nov, slotsFrom } from '../../../tests/support/made-up-forecast';
-import type { Current } from '../schemas/forecast';
+import {
+  dryFor,
+  forecastOf,
+  nov,
+  readingAt,
+  slotsFrom,
+} from '../../../tests/support/made-up-forecast';
 import { conditionsAt } from './conditions';
 import { daysAhead, outlookDaysAhead, slotsAhead, slotsByPlace } from './timeline';
 
-const READING: Current = {
-  source: 'station',
-  time: '2026-11-15T08:00:00+08:00',
-  station: { id: 'garden', name: 'Garden', distanceKm: 6, approximate: true },
-  tempC: 26.5,
-  heatIndexC: 29,
-  humidityPct: 90,
-  windKph: 4,
-  windFromDeg: null,
-  rainMmPerHour: 0,
-};
+const READING = readingAt(nov(15, '08:00'), 0);
 const keptAt8 = forecastOf(slotsFrom(nov(15, '08:00'), dryFor(40)), { current: READING });
 
 describe.each([
@@ -71,7 +66,7 @@ describe('current conditions', () => {
   it('show measured rain over a dry model', () => {
     const raining = { ...keptAt8, current: { ...READING, rainMmPerHour: 8 } };
     expect(conditionsAt(raining, nov(15, '08:30'))).toMatchObject({
-      rainMeasured: true,
+      skyMeasured: true,
       sky: { kind: 'heavy', night: false },
     });
   });

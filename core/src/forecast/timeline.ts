@@ -18,6 +18,11 @@ export const slotsAhead = (slots: readonly Slot[], nowMs: number): Slot[] =>
     .filter((slot) => endMsOf(slot) > nowMs)
     .map((slot) => ({ ...slot, rainMm: soundRainMm(slot.rainMm) }));
 
+export const leadingRun = (slots: readonly Slot[], belongs: (slot: Slot) => boolean): Slot[] => {
+  const end = slots.findIndex((slot) => !belongs(slot));
+  return slots.slice(0, end < 0 ? undefined : end);
+};
+
 export interface DayAhead extends Day {
   midnightMs: number;
   /** Those that start in the day and have not ended. Today's also has the one in progress. */

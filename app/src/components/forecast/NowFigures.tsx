@@ -8,9 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { ON_BACKDROP } from '@/assets/sky-colors';
 import { MARGIN } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useSpeaker } from '@/hooks/forecast/use-speaker';
-
-import type { Speaker } from './rain-sentence';
+import { type Speaker, useSpeaker } from '@/hooks/forecast/use-speaker';
 
 const sourceLine = ({ station, timeMs }: Conditions, { t, format, nowMs }: Speaker): string =>
   station

@@ -1,3 +1,5 @@
+import { glanceAt } from '@tfm/core/forecast/glance';
+import { inOneLine } from '@tfm/core/forecast/rain-sentence';
 import type { Dating } from '@tfm/core/freshness';
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
@@ -15,7 +17,6 @@ import { useSpeaker } from '@/hooks/forecast/use-speaker';
 import { Gradient } from '@/platform/Gradient';
 
 import { ComingHours } from './ComingHours';
-import { glanceAt, inOneLine } from './glance';
 import { NowFigures } from './NowFigures';
 import { PlaceBar } from './PlaceBar';
 import { SkySymbol } from './SkySymbol';
@@ -33,7 +34,7 @@ export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactEl
   const { t, format, nowMs } = speaker;
   const cramped = useIsCramped();
   const view = useRef<View>(null);
-  const { conditions, sky, sentence } = glanceAt(forecast, speaker);
+  const { conditions, sky, skyText, sentence } = glanceAt(forecast, speaker);
   const { name, province } = forecast.place;
   const backdrop = backdropOf(sky);
   const subject = {
@@ -63,7 +64,7 @@ export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactEl
               </ThemedText>
             </View>
             <ThemedText color="white" center maxScale={1.5}>
-              {t(`sky.${sky.kind}`)}
+              {skyText}
             </ThemedText>
           </View>
           <SaveButton

@@ -1,6 +1,7 @@
 import { shownChancePct } from '@tfm/core/forecast/chance';
 import { amountRange, temperatureRange } from '@tfm/core/forecast/chart-range';
 import { slotRainClass } from '@tfm/core/forecast/rain-class';
+import { hourAndDay } from '@tfm/core/forecast/span-words';
 import { startMsOf } from '@tfm/core/forecast/timeline';
 import type { Slot } from '@tfm/core/schemas/forecast';
 import type { Settings } from '@tfm/core/settings';
@@ -8,9 +9,9 @@ import { rainIn, temperatureIn } from '@tfm/core/units';
 
 import { rainColorOf, TEMPERATURE_LINE } from '@/assets/sky-colors';
 import type { Theme } from '@/assets/theme';
+import type { Speaker } from '@/hooks/forecast/use-speaker';
 
 import type { PlotProps } from './Plot';
-import { hourAndDay, type Speaker } from './rain-sentence';
 
 /** Where light rain ends, so that it never fills the panel. */
 const LEAST_RAIN_TOP_MM = 7.5;

@@ -8,8 +8,7 @@ import { phDate } from '@tfm/core/time';
 
 import { DASH } from '@/assets/format';
 import { i18next } from '@/assets/translations';
-
-import type { Speaker } from './rain-sentence';
+import type { Speaker } from '@/hooks/forecast/use-speaker';
 
 /** A screen reader would skip a dash, and the figure would seem not to be there. */
 export const aloud = (figure: string): string => (figure === DASH ? i18next.t('notKnown') : figure);

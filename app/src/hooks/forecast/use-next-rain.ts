@@ -1,7 +1,8 @@
+import { glanceAt } from '@tfm/core/forecast/glance';
+import { inOneLine } from '@tfm/core/forecast/rain-sentence';
 import type { Sky } from '@tfm/core/forecast/sky';
 import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
 
-import { glanceAt, inOneLine } from '@/components/forecast/glance';
 import { useFreshness } from '@/hooks/common/use-freshness';
 import { useForecast } from '@/network/forecast';
 

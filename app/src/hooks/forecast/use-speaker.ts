@@ -1,14 +1,17 @@
+import type { Speaker as CoreSpeaker } from '@tfm/core/format';
+import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/assets/format';
-import type { Speaker } from '@/components/forecast/rain-sentence';
-import { useNowMs } from '@/store/clock';
+import { useCoreSpeaker } from '@/assets/format';
 
-/** The language, units and moment in which a forecast is put into words. */
+export interface Speaker extends CoreSpeaker {
+  t: TFunction<'forecast'>;
+}
+
+/** Core's speaker, with the forecast screen's own text. */
 export const useSpeaker = (): Speaker => {
   const { t } = useTranslation('forecast');
-  const format = useFormat();
-  const nowMs = useNowMs();
-  return useMemo(() => ({ t, format, nowMs }), [t, format, nowMs]);
+  const speaker = useCoreSpeaker();
+  return useMemo(() => ({ ...speaker, t }), [speaker, t]);
 };

@@ -1,0 +1,41 @@
+import type { Speaker } from '../format';
+import type { Forecast } from '../schemas/forecast';
+import { type Conditions, conditionsAt } from './conditions';
+import { type RainSentence, rainSentence } from './rain-sentence';
+import { summariseRain } from './rain-summary';
+import type { Sky } from './sky';
+import { isNight } from './sun';
+import { FORECAST_WORDS } from './words';
+
+/** What the header, a saved place's row, the Map's line and a town's web page all say of a forecast. */
+interface Glance {
+  conditions: Conditions | null;
+  sky: Sky;
+  /** Beside a station's figures, it says whether the sky was measured too. */
+  skyText: string;
+  sentence: RainSentence;
+}
+
+const skyTextOf = (sky: Sky, conditions: Conditions | null, { language }: Speaker): string => {
+  const words = FORECAST_WORDS[language];
+  const name = words.sky[sky.kind];
+  if (!conditions?.station || sky.kind === 'unknown') return name;
+  if (!conditions.skyMeasured) return words.skyForecast(name);
+  return sky.kind === 'dry' ? words.noRainMeasured : name;
+};
+
+export const glanceAt = (
+  forecast: Pick<Forecast, 'current' | 'slots' | 'place'>,
+  speaker: Speaker,
+): Glance => {
+  const { nowMs } = speaker;
+  const conditions = conditionsAt(forecast, nowMs);
+  const sky = conditions?.sky ?? { kind: 'unknown', night: isNight(forecast.place, nowMs) };
+  const summary = summariseRain(forecast.slots, nowMs);
+  return {
+    conditions,
+    sky,
+    skyText: skyTextOf(sky, conditions, speaker),
+    sentence: rainSentence(summary, conditions?.rain ?? null, speaker),
+  };
+};

@@ -1,0 +1,104 @@
+import { type Speaker, unbroken } from '../format';
+import type { MeasuredRain } from './conditions';
+import { rainRank } from './rain-class';
+import type { RainSpell, RainSummary, WetSummary } from './rain-summary';
+import { hourAndDay, hourAndOtherDay, spanWords } from './span-words';
+import { FORECAST_WORDS } from './words';
+
+export interface RainSentence {
+  main: string;
+  /** The rest of the day's rain, and its peak. It goes wherever `main` goes. */
+  later: string | null;
+}
+
+interface Telling {
+  /** It opens the sentence, so no other day has been named. */
+  leads?: boolean;
+  manner?: 'again' | 'onAndOff' | 'otherTimes';
+  withAmount?: boolean;
+}
+
+const spellSentence = (
+  spell: RainSpell,
+  { leads, manner, withAmount }: Telling,
+  speaker: Speaker,
+): string => {
+  const words = FORECAST_WORDS[speaker.language];
+  const { prospect, untilMs, rainMm, rainClass, atTimes } = spell;
+  const name = rainClass ? words.sky[rainClass] : words.rain;
+  const text = [
+    atTimes && rainClass && rainClass !== 'light' ? words.atTimes[rainClass] : name,
+    words.prospect[prospect],
+    ...(manner ? [words.manner[manner]] : []),
+    spanWords(spell, speaker, leads ? hourAndOtherDay : hourAndDay),
+  ].join(' ');
+  if (!withAmount || !rainMm) return `${text}.`;
+  // "About 4.3 mm" would claim more than the model knows.
+  const amount = unbroken(speaker.format.rain(rainMm < 1 ? rainMm : Math.round(rainMm)));
+  return `${text}, ${untilMs === null ? words.orMore(amount) : words.about(amount)}.`;
+};
+
+const wetSentences = (
+  { first, again, fringe, partlyUnknown }: WetSummary,
+  speaker: Speaker,
+): string[] => {
+  const words = FORECAST_WORDS[speaker.language];
+  const heavier = again && rainRank(again.rainClass) > rainRank(first.rainClass) ? again : first;
+  const withPeak = (spell: RainSpell, telling: Telling): string[] => [
+    spellSentence(spell, { ...telling, withAmount: true }, speaker),
+    ...(spell === heavier && spell.peakMs !== null
+      ? [words.heaviest(hourAndDay(spell.peakMs, speaker))]
+      : []),
+  ];
+  const sentences = withPeak(first, { leads: true });
+  if (again) {
+    const repeated = again.rainClass === first.rainClass ? 'again' : undefined;
+    sentences.push(...withPeak(again, { manner: again.broken ? 'onAndOff' : repeated }));
+  }
+  if (fringe) {
+    const manner = fringe.broken ? 'otherTimes' : undefined;
+    sentences.push(spellSentence(fringe, { manner }, speaker));
+  }
+  return partlyUnknown ? [...sentences, words.partlyUnknown] : sentences;
+};
+
+const modelSentences = (summary: RainSummary, speaker: Speaker): string[] => {
+  const words = FORECAST_WORDS[speaker.language];
+  switch (summary.kind) {
+    case 'rain':
+      return wetSentences(summary, speaker);
+    case 'dry':
+      return [
+        summary.trace ? words.trace : words.dry,
+        ...(summary.later ? [spellSentence(summary.later, {}, speaker)] : []),
+      ];
+    case 'dry-then-unknown':
+      return [words.dryThenUnknown(hourAndOtherDay(summary.untilMs, speaker))];
+    case 'unknown':
+      return [words.unknown];
+    case 'run-out':
+      return [words.runOut];
+  }
+};
+
+/** Rain that a station measures now outranks a model that has none. An older reading has its time. */
+export const rainSentence = (
+  summary: RainSummary,
+  measured: MeasuredRain | null,
+  speaker: Speaker,
+): RainSentence => {
+  const words = FORECAST_WORDS[speaker.language];
+  const sentences = modelSentences(summary, speaker);
+  const raining = summary.kind === 'rain' && (summary.first.underWay || summary.fringe?.underWay);
+  if (measured && measured.mmPerHour > 0 && !raining) {
+    if (!measured.recent) {
+      sentences.push(words.wasRaining(unbroken(speaker.format.time(measured.timeMs))));
+    } else if (summary.kind === 'rain') sentences.push(words.alreadyRaining);
+    else sentences[0] = words.raining;
+  }
+  const [main, ...rest] = sentences;
+  return { main, later: rest.length > 0 ? rest.join(' ') : null };
+};
+
+export const inOneLine = ({ main, later }: RainSentence): string =>
+  later ? `${main} ${later}` : main;
