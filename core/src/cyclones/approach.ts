@@ -3,7 +3,7 @@ import type { Cyclone } from '../schemas/cyclones';
 import { trackErrorAtKm } from './cone';
 import { between, centreAt, latestFix, timeOf } from './track';
 
-interface Approach {
+export interface Approach {
   /** Where the centre is from the place. */
   distanceKm: number;
   bearingDeg: number;

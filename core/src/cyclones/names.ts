@@ -19,3 +19,7 @@ export const agencyTitle = (cyclone: Named & Pick<Cyclone, 'category'>): string 
     .filter(Boolean)
     .join(' ');
 };
+
+/** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
+export const cycloneTitle = (cyclone: Named & Pick<Cyclone, 'category'>): string =>
+  [CATEGORY_NAMES[cyclone.category], cycloneName(cyclone)].join(' ').trim();

@@ -1,14 +1,14 @@
 import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
+import { closestInWords } from '@tfm/core/cyclones/approach-words';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { cycloneName, properName } from '@tfm/core/cyclones/names';
+import { cycloneName, cycloneTitle, properName } from '@tfm/core/cyclones/names';
 import { highestSignal } from '@tfm/core/cyclones/state';
 import { compassPoint, type Position } from '@tfm/core/geo/position';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
-import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { unbroken, useFormat } from '@/assets/format';
+import { useFormat, useLanguage } from '@/assets/format';
 
 interface CycloneWords {
   /** `Typhoon Uwan`. Categories keep PAGASA's English terms in every language. */
@@ -40,12 +40,13 @@ interface CycloneWords {
 
 export const useCycloneWords = (): CycloneWords => {
   const { t } = useTranslation(['cyclones', 'common']);
+  const language = useLanguage();
   const format = useFormat();
   return useMemo(() => {
     const dayHour = (ms: number): string => `${format.shortWeekday(ms)} ${format.hour(ms)}`;
     return {
       dayHour,
-      title: (cyclone) => [CATEGORY_NAMES[cyclone.category], cycloneName(cyclone)].join(' ').trim(),
+      title: cycloneTitle,
       name: (cyclone) => cycloneName(cyclone) ?? CATEGORY_NAMES[cyclone.category],
       otherName: ({ localName, intlName }) => {
         if (localName === null) return t('noLocalName');
@@ -69,7 +70,7 @@ export const useCycloneWords = (): CycloneWords => {
       approach: (cyclone, place, nowMs, stale) => {
         const approach = approachTo(cyclone, place, nowMs);
         if (!approach) return { now: t('places.unplaced'), closest: null };
-        const { asOfMs, closest } = approach;
+        const { asOfMs } = approach;
         const where = {
           km: shownDistanceKm(approach.distanceKm),
           direction: t(`common:compass.${compassPoint(approach.bearingDeg)}`),
@@ -79,18 +80,9 @@ export const useCycloneWords = (): CycloneWords => {
             asOfMs === null
               ? t(stale ? 'places.nowStale' : 'places.now', where)
               : t('places.then', { ...where, time: format.when(asOfMs, nowMs) }),
-          closest:
-            'timeMs' in closest
-              ? t(`places.${closest.kind}`, {
-                  range: t(closest.fromKm < 10 ? 'places.within' : 'places.between', {
-                    from: shownDistanceKm(closest.fromKm),
-                    to: shownDistanceKm(closest.toKm),
-                  }),
-                  time: unbroken(dayHour(floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS))),
-                })
-              : t(`places.${stale && closest.kind === 'moving-away' ? 'awayStale' : closest.kind}`),
+          closest: closestInWords(approach, stale, { language, format }),
         };
       },
     };
-  }, [t, format]);
+  }, [t, language, format]);
 };
