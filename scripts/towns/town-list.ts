@@ -1,22 +1,24 @@
 import { readFileSync } from 'node:fs';
 
+import { distanceKm, type Position } from '@tfm/core/geo/position';
 import { foldName, nameKey } from '@tfm/core/places/names';
+import { townAt } from '@tfm/core/places/outlines';
 import { parse } from 'csv-parse/sync';
 
 import type { Town } from '../../server/src/places/towns';
-import { openGazetteer, type Site } from './gazetteer';
+import { openGazetteer } from './gazetteer';
 import { OTHER_NAMES } from './other-names';
 import { readRegister, type Registered } from './register';
 
-/** Points inside the towns that GeoNames misses or misplaces. Their heights are not known. */
-const readCorrections = (): Map<string, Site> =>
+/** A position that was only nudged over a border keeps GeoNames' height. */
+const SAME_HEIGHT_KM = 2;
+
+/** Points inside the towns that GeoNames misses or misplaces. */
+const readCorrections = (): Map<string, Position> =>
   new Map(
     parse<Record<string, string>>(readFileSync(new URL('corrections.csv', import.meta.url)), {
       columns: true,
-    }).map(({ psgc, lat, lon }) => [
-      psgc,
-      { lat: Number(lat), lon: Number(lon), heightM: null, population: 0 },
-    ]),
+    }).map(({ psgc, lat, lon }) => [psgc, { lat: Number(lat), lon: Number(lon) }]),
   );
 
 /** People say "City" where the bare name would also mean a province or another town. */
@@ -35,7 +37,7 @@ const spokenName = (town: Registered, register: Registered[]): string => {
 export const buildTownList = (): Town[] => {
   const register = readRegister();
   const corrections = readCorrections();
-  const locate = openGazetteer();
+  const gazetteer = openGazetteer();
   const labels = register.map(({ name, province }) => `${name}, ${province}`);
   const stray = Object.keys(OTHER_NAMES).filter((label) => !labels.includes(label));
   if (stray.length > 0)
@@ -43,13 +45,16 @@ export const buildTownList = (): Town[] => {
 
   return register
     .map((town, index) => {
-      const found = locate(town);
+      const found = gazetteer.find(town);
       const site = corrections.get(town.id) ?? found;
-      if (!site)
-        throw new Error(`${labels[index]} has no position: add ${town.id} to corrections.csv`);
+      if (!site || townAt(site)?.id !== town.id)
+        throw new Error(
+          `${labels[index]} has no position in its outline: add ${town.id} to corrections.csv`,
+        );
       const otherNames = [town.oldName, ...(OTHER_NAMES[labels[index]] ?? [])].filter(
         (other) => other && nameKey(other) !== nameKey(town.name),
       );
+      const nearHeightM = found && distanceKm(found, site) <= SAME_HEIGHT_KM ? found.heightM : null;
       const listed: Town = {
         id: town.id,
         name: spokenName(town, register),
@@ -58,7 +63,7 @@ export const buildTownList = (): Town[] => {
         lon: site.lon,
         ...(otherNames.length > 0 && { otherNames }),
         isCity: town.isCity,
-        heightM: site.heightM,
+        heightM: nearHeightM ?? gazetteer.findInside(town)?.heightM ?? null,
       };
       return {
         listed,

@@ -113,8 +113,8 @@ test("a forecast has the model's slots, the station's reading, the outlook and t
     model: { name: 'GEFS', members: 31 },
     current: { source: 'station', time: at('14:20'), tempC: 29, humidityPct: 76 },
     slots: [
-      { start: at('14:00'), rainMm: 1.6, rainUpToMm: 3.8, chancePct: 45, tempC: 32.1, windKph: 35 },
-      { start: at('17:00'), rainMm: 3.7, chancePct: 100, tempC: 30.1, gustKph: 57, cloudPct: 90 },
+      { start: at('14:00'), rainMm: 1.6, rainUpToMm: 3.8, chancePct: 45, tempC: 32, windKph: 35 },
+      { start: at('17:00'), rainMm: 3.7, chancePct: 100, tempC: 30, gustKph: 57, cloudPct: 90 },
     ],
     outlook: {
       city: { name: 'Metro Manila', issuedAt: at('08:00') },

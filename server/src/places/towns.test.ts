@@ -41,6 +41,12 @@ describe('the list', () => {
     expect(named(name)).toMatchObject({ province, lat, lon });
   });
 
+  test('puts each town inside the outline that has its id and name', () => {
+    expect(TOWNS.map(townAt)).toEqual(
+      TOWNS.map(({ id, name, province }) => ({ id, name, province })),
+    );
+  });
+
   test('gives a height where one is known, and null elsewhere', () => {
     expect(named('Baguio').heightM).toBe(1493);
     expect(named('Limasawa').heightM).toBeNull();
