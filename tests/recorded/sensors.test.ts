@@ -8,8 +8,8 @@ import {
   readStreamHistory,
   readStreamList,
 } from '@tfm/server/sensors/sources/flood-system/read';
-import { townOfStation } from '@tfm/server/sensors/sources/stations/place';
 import { readStationTable } from '@tfm/server/sensors/sources/stations/read';
+import { STATION_SITES } from '@tfm/server/sensors/sources/stations/sites';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import { parse } from 'csv-parse/sync';
 import { expect, it, onTestFinished } from 'vitest';
@@ -140,15 +140,15 @@ it('reads the station table', async () => {
   ]);
 });
 
-it('places at least 105 of the 115 stations within 15 km, and none over 20 km', () => {
+it('places all 115 stations where PAGASA has them', () => {
   const sites: { site_id: string; lat: string; lon: string }[] = JSON.parse(
     file('panahon/aws-rainfall-2026-08-21.json').toString(),
   ).data;
-  const missesKm = readStationTable(file(STATION_TABLE)).flatMap(({ code, name }) => {
+  const missesKm = readStationTable(file(STATION_TABLE)).flatMap(({ code }) => {
     const { lat, lon } = sites.find(({ site_id }) => String(site_id) === code)!;
-    const town = townOfStation(name);
-    return town ? distanceKm(town, { lat: Number(lat), lon: Number(lon) }) : [];
+    const site = STATION_SITES.get(code);
+    return site ? distanceKm(site, { lat: Number(lat), lon: Number(lon) }) : [];
   });
-  expect(missesKm.filter((km) => km <= 15).length).toBeGreaterThanOrEqual(105);
-  expect(Math.max(...missesKm)).toBeLessThanOrEqual(20);
+  expect(missesKm).toHaveLength(115);
+  expect(Math.max(...missesKm)).toBeLessThan(0.02);
 });

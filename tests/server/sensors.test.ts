@@ -33,14 +33,24 @@ const withAgency = (agency: Agency): Scenario => ({
   agencies: (startMs) => [agency, ...typhoon.agencies(startMs)],
 });
 
+const SITE_IDS: Record<string, string> = { Virac: '5039', Baguio: '5020' };
+
 /** A table whose rows are given as name, rain and time. */
 const tableOf = (rows: (nowMs: number) => [string, string, number][]): Scenario =>
   withAgency(({ url, nowMs }) =>
     isStationTable(url)
       ? html(
           stationPage(
-            rows(nowMs).map(([name, rain, timeMs], index) => [
-              ...[String(index + 1), name, '26 °C', '90 %', '7.2 km/hr', 'NE', `${rain} mm/hr`],
+            rows(nowMs).map(([name, rain, timeMs]) => [
+              ...[
+                SITE_IDS[name.split(',')[0]],
+                name,
+                '26 °C',
+                '90 %',
+                '7.2 km/hr',
+                'NE',
+                `${rain} mm/hr`,
+              ],
               ...['1004', '0', phTime(timeMs).format('MMMM D, YYYY, h:mm a')],
             ]),
           ),
@@ -108,12 +118,11 @@ describe('the default scenario', () => {
     expect(await stack.json(`${path}?hours=1`)).toEqual(readings.slice(-6));
   });
 
-  it('leaves out sensors with no position, and marks those placed by name', async () => {
+  it('leaves out sensors with no position, and puts a station where it stands', async () => {
     const sensors: Sensor[] = await stack.json('/sensors');
     expect(sensors.filter(({ name }) => /Unmapped|Sample Farm/.test(name))).toEqual([]);
-    expect(new Set(sensors.filter((it) => it.approximate).map(({ stepMin }) => stepMin))).toEqual(
-      new Set([60]),
-    );
+    expect(sensors.filter((it) => it.approximate)).toEqual([]);
+    expect(await stack.json('/sensors/weather-98')).toMatchObject({ lat: 14.6451, lon: 121.0443 });
     expect((await stack.get('/sensors/stream-90000208')).status).toBe(404);
   });
 
@@ -150,12 +159,12 @@ describe('the default scenario', () => {
     expect(currentNear(MARIKINA)).toMatchObject({
       source: 'station',
       time: '2026-11-15T14:20:00+08:00',
-      station: { name: 'Marikina, Metro Manila AWS', approximate: true },
+      station: { id: 'weather-98', distanceKm: 6, approximate: false },
     });
     expect(currentNear({ lat: 14.65, lon: 121.27 })).toBeNull();
     const [dead, noThermometer] = [
-      { lat: 13.45, lon: 121.84 },
-      { lat: 15.33, lon: 119.98 },
+      { lat: 13.53, lon: 122.41 },
+      { lat: 14.97, lon: 120.2 },
     ];
     expect([currentNear(dead), currentNear(noThermometer)]).toEqual([null, null]);
   });
@@ -205,9 +214,9 @@ it('counts an hour of rain once, however often it is polled, and leaves a gap bl
     stack.skip(minutes * MINUTE_MS);
     await stack.poll('stations');
   }
-  const readings: Reading[] = await stack.json('/sensors/rain-1/readings');
+  const readings: Reading[] = await stack.json('/sensors/rain-5039/readings');
   expect(readings.map(({ value }) => value)).toEqual([20, 20, 20]);
-  expect((await stack.json('/sensors/rain-1')).lastHourMm).toBe(20);
+  expect((await stack.json('/sensors/rain-5039')).lastHourMm).toBe(20);
 
   const { legendStops } = (await stack.json('/layers')).find(
     ({ id }: Sensor) => id === 'rainfall-3h',
@@ -230,7 +239,7 @@ it('takes neither an older table nor a row dated in the future', async () => {
   await stack.poll('stations');
   expect(stack.status('stations').lastError?.cause).toMatch(/older data/);
   const sensors: Sensor[] = await stack.json('/sensors?type=rain');
-  expect(sensors.map(({ latest }) => latest?.value)).toEqual([5, undefined]);
+  expect(sensors.map(({ latest }) => latest?.value)).toEqual([undefined, 5]);
 });
 
 it("keeps the other gauges when one's history fails, and says so", async () => {
@@ -288,10 +297,11 @@ describe('STATION_POSITIONS', () => {
   };
 
   it('places stations and gauges exactly', async () => {
-    const file = await fileOf('id,lat,lon\n9049,15.7,120.9\n90000208,14.6,121.09\n');
+    const file = await fileOf('id,lat,lon\n9049,15.7,120.9\n98,14.7,121\n90000208,14.6,121.09\n');
     const stack = await ownStack({ env: { STATION_POSITIONS: file } });
     await stack.poll('stations', 'stream-gauges');
     expect(await stack.json('/sensors/stream-90000208')).toMatchObject({ lat: 14.6, lon: 121.09 });
+    expect(await stack.json('/sensors/rain-98')).toMatchObject({ lat: 14.7, lon: 121 });
     expect(finderOf(stack).currentNear({ lat: 15.7, lon: 120.9 })?.station).toEqual({
       id: 'weather-9049',
       name: 'Sample Farm AWS',

@@ -12,6 +12,7 @@ import { rainTotalMm, withoutOverlaps } from '@tfm/core/sensors/rain-total';
 import { streamStatus } from '@tfm/core/sensors/status';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
+import { STATION_SITES } from './sources/stations/sites';
 import type { SensorStore, StoredSensor } from './store';
 
 export const CREDITS: Record<SensorSourceId, string> = {
@@ -46,7 +47,8 @@ export const createCatalogue = (
 ): Catalogue => {
   const placed = (sensor: StoredSensor | undefined): PlacedSensor | undefined => {
     if (!sensor) return undefined;
-    const given = exact.get(sensor.code);
+    const site = sensor.sourceId === 'stations' ? STATION_SITES.get(sensor.code) : undefined;
+    const given = exact.get(sensor.code) ?? site;
     if (given) return { ...sensor, position: given, approximate: false };
     return sensor.position ? { ...sensor, position: sensor.position } : undefined;
   };

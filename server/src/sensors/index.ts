@@ -1,4 +1,5 @@
 import { VECTOR_LAYER } from '@tfm/core/layers';
+import { townAt } from '@tfm/core/places/outlines';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { toIso } from '@tfm/core/time';
 
@@ -17,9 +18,9 @@ import {
   readStreamList,
 } from './sources/flood-system/read';
 import { streamGaugesSource } from './sources/flood-system/stream-gauges';
-import { townOfStation } from './sources/stations/place';
 import { loadPositions, readPositions } from './sources/stations/positions';
 import { readStationTable, type StationRow } from './sources/stations/read';
+import { STATION_SITES } from './sources/stations/sites';
 import { stationsSource } from './sources/stations/source';
 import { readTideRecord } from './sources/tides/read';
 import { tidesSource } from './sources/tides/source';
@@ -68,10 +69,12 @@ export const sensorReaders: Record<string, FileReader> = {
   'rain-history': (bytes) => printed(readRainHistory(bytes)),
   stations: (bytes) =>
     readStationTable(bytes).map(({ timeMs, ...row }) => {
-      const town = townOfStation(row.name);
+      const position = STATION_SITES.get(row.code) ?? null;
+      const town = position && townAt(position);
       return {
         ...row,
         time: timeMs === null ? null : toIso(timeMs),
+        position,
         town: town && `${town.name}, ${town.province}`,
       };
     }),

@@ -21,13 +21,13 @@ const HEADINGS = [
 const WIND_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 /** By town. The real table has each of these faults. */
-const DEAD = ['Gonzaga', 'Boac', 'Jolo'];
-const NO_THERMOMETER = ['Iba', 'Ormoc'];
-const BROKEN_BAROMETER = ['Passi'];
-const HEIGHTS_M: Record<string, number> = { Baguio: 1450, Bontoc: 860, Tagaytay: 630 };
+const DEAD = ['Santa Ana', 'Mulanay', 'Zamboanga City'];
+const NO_THERMOMETER = ['San Marcelino', 'Villaba'];
+const BROKEN_BAROMETER = ['San Enrique'];
+const HEIGHTS_M: Record<string, number> = { 'La Trinidad': 1330, Atok: 2200, Indang: 300 };
 
 const cellsOf = (world: World, index: number, nowMs: number): string[] => {
-  const [name, lat, lon] = STATION_SITES[index];
+  const [id, name, lat, lon] = STATION_SITES[index];
   const [town] = name.split(',');
   const timeMs = floorTo(DEAD.includes(town) ? world.startMs - 2.3 * DAY_MS : nowMs, STEP_MS);
   const rainMm = rainMmAt(world, { lat, lon }, timeMs, 6);
@@ -49,7 +49,7 @@ const cellsOf = (world: World, index: number, nowMs: number): string[] => {
   const pressureHpa = 1010 - heightM / 9 - cycloneKph / 3;
   const blind = NO_THERMOMETER.includes(town);
   return [
-    String(9001 + index),
+    String(id),
     name,
     `${blind ? '--' : Math.round(tempC)} °C`,
     `${blind ? '--' : Math.round(humidityPct)} %`,

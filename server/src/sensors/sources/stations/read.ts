@@ -20,7 +20,7 @@ export interface StationRow {
 
 const REQUIRED_COLUMNS = ['site id', 'site name', 'last updated'];
 const TIME_FORMATS = ['MMMM D, YYYY, h:mm a', 'MMMM DD, YYYY, hh:mm a'];
-/** There are about 120, and each name is looked up among all the towns. */
+/** There are about 120. */
 const MAX_ROWS = 2000;
 const WIND_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 

@@ -7,7 +7,6 @@ import type { Document } from '../../../feeds/documents';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
 import { isMisdated, newestMs, type SensorReport, type SensorStore } from '../../store';
-import { townOfStation } from './place';
 import type { StationRow } from './read';
 
 const ID = 'stations';
@@ -18,12 +17,12 @@ const STEP_MIN = 60;
 /** A station is two sensors: a weather station and a rain gauge. */
 const reportsOf = (row: StationRow): SensorReport[] => {
   const { code, name, timeMs } = row;
-  const town = townOfStation(name);
   const facts = {
     code,
     sourceId: ID,
     name,
-    position: town && { lat: town.lat, lon: town.lon },
+    // The catalogue places stations. The only position ever stored for one is 0.1.0's guess.
+    position: null,
     approximate: true,
     thresholds: null,
     stepMin: STEP_MIN,
