@@ -17,13 +17,14 @@ export const createSubjects = (services: Services): Subject[] => {
   const cyclones = cyclonesSubject(services);
   const sensors = sensorsSubject(services);
   const forecast = forecastSubject(services, sensors);
+  const warnings = warningsSubject(services, sensors);
   const subjects = [
     placesSubject(),
     cyclones,
     imagerySubject(services, cyclones),
     sensors,
     forecast,
-    warningsSubject(services),
+    warnings,
     alertsSubject(services, forecast),
   ];
 

@@ -6,6 +6,7 @@ const LOADERS: { [Group in keyof TaskGroups]: () => Promise<TaskGroups[Group]> }
   forecast: () => import('./forecast/tasks'),
   imagery: () => import('./imagery/tasks'),
   sensors: () => import('./sensors/tasks'),
+  warnings: () => import('./warnings/tasks'),
 };
 
 export default async ({ group, name, input }: TaskCall): Promise<unknown> => {

@@ -63,7 +63,7 @@ describe('flood advisories', () => {
     ]);
     expect(toIso(moderate.expiresMs)).toBe('2026-10-23T17:33:27+08:00');
     expect(cancel).toMatchObject({
-      level: null,
+      severity: null,
       region: moderate.region,
       references: [moderate.id],
     });

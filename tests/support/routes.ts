@@ -10,4 +10,5 @@ export const PRODUCT_PATHS = [
   '/news',
   '/sensors',
   '/hazard-areas',
+  '/warnings',
 ];

@@ -1,5 +1,5 @@
 import { OVERDUE_AFTER_MS } from '../freshness';
-import type { Sensor } from '../schemas/sensors';
+import type { Sensor, Thresholds } from '../schemas/sensors';
 
 /** From best to worst. */
 export const STREAM_STATUSES = ['normal', 'alert', 'alarm', 'critical'] as const;
@@ -15,11 +15,18 @@ type Judged = Pick<Sensor, 'type' | 'thresholds' | 'latest'>;
 export const isSilent = ({ latest }: Pick<Sensor, 'latest'>, nowMs: number): boolean =>
   latest === null || nowMs - Date.parse(latest.time) > OVERDUE_AFTER_MS.gauge;
 
+/** The highest threshold that a level is at or over. */
+export const thresholdReached = (
+  thresholds: Thresholds,
+  levelM: number,
+): (typeof THRESHOLD_NAMES)[number] | undefined =>
+  THRESHOLD_NAMES.filter((name) => levelM >= thresholds[name]).pop();
+
 /** Null for a gauge with no thresholds or no recent reading: neither is known to be normal. */
 export const streamStatus = (sensor: Judged, nowMs: number): StreamStatus | null => {
   const { thresholds, latest } = sensor;
   if (!thresholds || !latest || isSilent(sensor, nowMs)) return null;
-  return THRESHOLD_NAMES.filter((name) => latest.value >= thresholds[name]).pop() ?? 'normal';
+  return thresholdReached(thresholds, latest.value) ?? 'normal';
 };
 
 export const sensorState = (sensor: Judged, nowMs: number): SensorState => {

@@ -24,3 +24,10 @@ export const officeOf = (province: string): Office =>
   OFFICES.find(
     (office) => office !== 'minprsd' && PROVINCES[office].split(',').includes(province),
   ) ?? 'minprsd';
+
+/** Provinces that a second office has also been seen to name. */
+const ALSO_NAMED_BY = new Map<string, Office>([['Oriental Mindoro', 'visprsd']]);
+
+/** Every office that may warn a province, its own first. */
+export const officesOver = (province: string): Office[] =>
+  [officeOf(province)].concat(ALSO_NAMED_BY.get(province) ?? []);

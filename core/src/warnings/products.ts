@@ -1,24 +1,24 @@
 import { CYCLONE_SOURCE } from '../cyclones/state';
 import { SENSOR_SOURCES } from '../sensors/kinds';
-import { officeOf, OFFICES, warningsSourceId } from './offices';
+import { OFFICES, officesOver, warningsSourceId } from './offices';
 
 export const FLOOD_ADVISORIES = 'flood-advisories';
 
 interface ProductRow {
   /** The ids in /status of the sources that issue it. */
   sourceIds: readonly string[];
-  /** Which of them speaks for a province; null where the product is never issued for it. */
-  sourceFor(province: string): string | null;
+  /** Which of them speak for a province; none where the product is never issued for it. */
+  sourcesFor(province: string): readonly string[];
 }
 
 const nationwide = (sourceId: string): ProductRow => ({
   sourceIds: [sourceId],
-  sourceFor: () => sourceId,
+  sourcesFor: () => [sourceId],
 });
 
 const BY_OFFICE: ProductRow = {
   sourceIds: OFFICES.map(warningsSourceId),
-  sourceFor: (province) => warningsSourceId(officeOf(province)),
+  sourcesFor: (province) => officesOver(province).map(warningsSourceId),
 };
 
 /** Only the Pasig, Marikina and Tullahan basins have stream gauges. */
@@ -31,8 +31,7 @@ export const PRODUCTS = {
   'rainfall-warning': BY_OFFICE,
   river: {
     sourceIds: SENSOR_SOURCES.stream,
-    sourceFor: (province) =>
-      GAUGED_PROVINCES.includes(province) ? SENSOR_SOURCES.stream[0] : null,
+    sourcesFor: (province) => (GAUGED_PROVINCES.includes(province) ? SENSOR_SOURCES.stream : []),
   },
   'flood-advisory': nationwide(FLOOD_ADVISORIES),
   'rain-advisory': BY_OFFICE,
@@ -52,7 +51,7 @@ export const WARNING_SOURCE_IDS = [...new Set(ROWS.flatMap(({ sourceIds }) => so
 
 /** The sources that must all be read before a province can be called clear. */
 export const sourcesFor = (province: string): string[] => [
-  ...new Set(ROWS.flatMap((row) => row.sourceFor(province) ?? [])),
+  ...new Set(ROWS.flatMap((row) => row.sourcesFor(province))),
 ];
 
 /** What is not known while a source is unread. Empty for a source that is not in the table. */

@@ -12,6 +12,8 @@ export interface SourceRecord {
 export interface SourceRecords {
   get(sourceId: string): SourceRecord;
   put(sourceId: string, record: SourceRecord): void;
+  /** Calls back whenever a poll has ended, well or not. */
+  onPut(listener: (sourceId: string) => void): void;
 }
 
 const NEVER_POLLED: SourceRecord = {
@@ -33,11 +35,14 @@ export const openSourceRecords = (db: Database): SourceRecords => {
   const upsert = db.prepare(
     'REPLACE INTO source_records VALUES (:id, :successMs, :dataTimeMs, :failures, :errorMs, :error)',
   );
+  const listeners: ((sourceId: string) => void)[] = [];
   return {
+    onPut: (listener) => listeners.push(listener),
     get: (id) => records.get(id) ?? NEVER_POLLED,
     put: (id, record) => {
       records.set(id, record);
       upsert.run({ id, ...record });
+      listeners.forEach((listener) => listener(id));
     },
   };
 };

@@ -9,6 +9,6 @@ export {
   namedPlacesOf,
   type PlaceMatch,
 } from './named-places';
-export { nearestTown, type Town, TOWNS } from './towns';
+export { nearestTown, type Town, townById, TOWNS } from './towns';
 
 export const placesSubject = (): Subject => ({ sources: [], routes: cityRoutes });

@@ -20,3 +20,5 @@ const nearestCentre = createNearestFinder(TOWNS);
 /** The town that holds a position. Outside the Philippines, the one whose centre is nearest. */
 export const nearestTown = (position: Position): Town =>
   TOWNS_BY_ID.get(townAt(position)?.id ?? '') ?? nearestCentre(position);
+
+export const townById = (id: string): Town | undefined => TOWNS_BY_ID.get(id);

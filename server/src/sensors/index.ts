@@ -26,8 +26,10 @@ import { readTideRecord } from './sources/tides/read';
 import { tidesSource } from './sources/tides/source';
 import { createStationFinder, type StationFinder } from './station-finder';
 import { openSensorStore } from './store';
+import { createStreamGaugeFinder, type StreamGaugeFinder } from './stream-gauge-finder';
 
-export type { StationFinder };
+export type { StationFinder, StreamGaugeFinder };
+export type { StreamGauge } from './stream-gauge-finder';
 
 const SENSOR_LAYERS = [
   { id: VECTOR_LAYER.weatherStations, name: 'Weather stations', credit: CREDITS.stations },
@@ -36,7 +38,7 @@ const SENSOR_LAYERS = [
   { id: VECTOR_LAYER.tideLevels, name: 'Tide levels', credit: CREDITS.tides },
 ].map((def) => vectorLayer({ ...def, group: 'sensors' }));
 
-export const sensorsSubject = (services: Services): Subject & StationFinder => {
+export const sensorsSubject = (services: Services): Subject & StationFinder & StreamGaugeFinder => {
   const store = openSensorStore(services);
   const table = openDocument<StationRow[]>(services, 'stations');
   const catalogue = createCatalogue(store, loadPositions(services.settings.STATION_POSITIONS));
@@ -50,6 +52,7 @@ export const sensorsSubject = (services: Services): Subject & StationFinder => {
     ],
     routes: (app) => sensorRoutes(app, services, store, catalogue),
     layers: () => [...RAINFALL_LAYERS, ...SENSOR_LAYERS],
+    ...createStreamGaugeFinder(store, catalogue),
     ...createStationFinder(services.clock, table, catalogue),
   };
 };

@@ -1,9 +1,10 @@
+import type { HazardArea } from '@tfm/core/schemas/hazards';
 import { type AdvisoryText, capDocument, capIndex } from '@tfm/stand-in/agencies/hazards/cap';
 import { expect, test } from 'vitest';
 
 import { expectSurvivesMutations } from '../../../../../tests/support/mutations';
-import { areasOfAdvisory } from '../../areas';
-import { readAdvisoryIndex, readFloodAdvisory } from './read';
+import { warningReaders } from '../../read-files';
+import { readAdvisoryIndex } from './read';
 
 const RING = '10,124 10,125 9,124.5 10,124';
 const ADVISORY: AdvisoryText = {
@@ -16,7 +17,8 @@ const ADVISORY: AdvisoryText = {
 
 const xmlOf = (changes: Partial<AdvisoryText> = {}) =>
   String(capDocument({ ...ADVISORY, ...changes }).xml);
-const areasIn = (xml: string) => areasOfAdvisory(readFloodAdvisory(Buffer.from(xml)));
+const areasIn = (xml: string) =>
+  warningReaders['flood-advisory'](Buffer.from(xml), {}) as HazardArea[];
 const floodsIn = (...provinces: AdvisoryText['provinces']) =>
   areasIn(xmlOf({ kind: 'Moderate', provinces })).map(({ name, geometry }) => [
     name,
@@ -51,8 +53,8 @@ test('a province keeps its warning whatever becomes of its outline or its name',
   ).toEqual([
     ['Cebu', 'MultiPolygon'],
     ['Bohol', 'Point'],
-    ['Narnia', 'Polygon'],
     ['Siquijor', 'Point'],
+    ['Narnia', 'Polygon'],
     ['Atlantis', undefined],
   ]);
   expect(floodsIn({ name: 'Sugbo', code: '072200000', outlines: [RING] })[0]).toEqual([

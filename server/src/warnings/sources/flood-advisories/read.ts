@@ -1,6 +1,6 @@
 import { isoTime } from '@tfm/core/schemas/common';
-import type { HazardLevel } from '@tfm/core/schemas/hazards';
 import { squeeze } from '@tfm/core/text';
+import { SEVERITIES, type Severity } from '@tfm/core/warnings/severity';
 
 import { loadMarkup } from '../../../pagasa/markup';
 
@@ -22,7 +22,8 @@ export interface FloodAdvisory {
   /** False for a test or an exercise, which neither warns nor ends a warning. */
   isActual: boolean;
   /** Null for a cancellation or an all-clear, which still carry areas and a severity. */
-  level: HazardLevel | null;
+  severity: Severity | null;
+  text: string;
   namesLandslides: boolean;
   /** The advisories that this one replaces. */
   references: string[];
@@ -30,13 +31,6 @@ export interface FloodAdvisory {
   /** The provinces in the text, some of which may have no area. */
   namesInText: string[];
 }
-
-const LEVELS = new Map<string, HazardLevel>([
-  ['Minor', 'low'],
-  ['Moderate', 'moderate'],
-  ['Severe', 'high'],
-  ['Extreme', 'high'],
-]);
 
 /** An advisory is for one region, and the country has 82 provinces. */
 const MAX_AREAS = 400;
@@ -47,8 +41,10 @@ const timeOf = (text: string, what: string): number => {
 };
 
 /** The Atom index, with only its flood advisories. */
-export const readAdvisoryIndex = (bytes: Buffer): { updatedMs: number; entries: IndexEntry[] } => {
-  const xml = bytes.toString();
+export const readAdvisoryIndex = (
+  bytes: Uint8Array,
+): { updatedMs: number; entries: IndexEntry[] } => {
+  const xml = new TextDecoder().decode(bytes);
   const $ = loadMarkup(xml, { xml: true });
   if (!/<\/feed>\s*$/.test(xml)) throw new Error('not a whole Atom feed');
   const entries = $('feed > entry')
@@ -84,9 +80,17 @@ const ringsOf = (polygon: string): Ring[] => {
   return isSound && ring.length >= 4 ? [ring] : [];
 };
 
+/** Its lines, less the Markdown of their bullets and bold type. */
+const plainText = (markdown: string): string =>
+  markdown
+    .split('\n')
+    .map((line) => squeeze(line.replaceAll('**', '')).replace(/^\+ ?/, ''))
+    .filter(Boolean)
+    .join('\n');
+
 /** One General Flood Advisory, in CAP 1.2. */
-export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
-  const xml = bytes.toString();
+export const readFloodAdvisory = (bytes: Uint8Array): FloodAdvisory => {
+  const xml = new TextDecoder().decode(bytes);
   const $ = loadMarkup(xml, { xml: true });
   const head = (name: string): string => squeeze($(`alert > ${name}`).text());
   const info = $('alert > info').first();
@@ -101,8 +105,8 @@ export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
     head('msgType') === 'Cancel' ||
     field('responseType').includes('AllClear') ||
     /\(Final\)/i.test(field('event'));
-  const level = ends ? null : LEVELS.get(field('severity'));
-  if (level === undefined) throw new Error('the advisory has no known severity');
+  const severity = ends ? null : SEVERITIES.find((one) => one === field('severity').toLowerCase());
+  if (severity === undefined) throw new Error('the advisory has no known severity');
 
   const areas = info
     .children('area')
@@ -120,7 +124,7 @@ export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
   );
   if (areas.length + namesInText.length > MAX_AREAS)
     throw new Error('the advisory names too many areas');
-  if (level && areas.length + namesInText.length === 0)
+  if (severity && areas.length + namesInText.length === 0)
     throw new Error('the advisory names no area');
 
   // Found as a sibling, since a cancellation leaves out the `parameter` round the pair.
@@ -131,7 +135,8 @@ export const readFloodAdvisory = (bytes: Buffer): FloodAdvisory => {
     expiresMs: timeOf(field('expires'), "the advisory's expires"),
     region: squeeze(region) || null,
     isActual: head('status') === 'Actual',
-    level,
+    severity,
+    text: plainText(`${info.children('description').text()}\n${field('instruction')}`),
     namesLandslides: /land ?slide/i.test(`${field('instruction')} ${field('description')}`),
     references: head('references')
       .split(' ')

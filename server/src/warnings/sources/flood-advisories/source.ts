@@ -4,70 +4,90 @@ import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import pLimit from 'p-limit';
 
 import { causeOf } from '../../../cause';
-import type { Clock } from '../../../clock';
-import type { Document } from '../../../feeds/documents';
+import { openDocument } from '../../../feeds/documents';
+import { pollWaitMs } from '../../../feeds/order';
 import type { Source } from '../../../feeds/source';
-import { type FloodAdvisory, readAdvisoryIndex, readFloodAdvisory } from './read';
+import type { Services } from '../../../services';
+import type { Message } from '../../board';
+import { openBoard } from '../../board-store';
+import { currentAt, dueMsOf, type Issuer, RENEWAL_WAIT_MS } from '../../lifetime';
+import { floodAdvisoryMessage, releasedAdvisoryMessages } from '../../products/flood-advisory';
+import { unlessUnchanged } from '../unless-unchanged';
+import type { IndexEntry } from './read';
 
 const HOST = 'publicalert.pagasa.dost.gov.ph';
 const MAX_BYTES = 2 ** 20;
 const MOST_PER_POLL = 200;
-const USUAL_LIFE_MS = 12 * HOUR_MS;
+const USUAL_WAIT_MS = 5 * MINUTE_MS;
+const COULD_STAND_FOR_MS = 12 * HOUR_MS + RENEWAL_WAIT_MS;
 
-export interface HeldAdvisories {
-  advisories: FloodAdvisory[];
-  /** The index lists an advisory that could be in force, and it could not be read. */
-  hasGap: boolean;
-}
+export const floodAdvisories = (services: Services): Issuer & { source: Source } => {
+  const { clock, workers } = services;
+  const board = openBoard(services, FLOOD_ADVISORIES, releasedAdvisoryMessages);
+  const lastIndex = openDocument<string[]>(services, `${FLOOD_ADVISORIES}/index`);
+  const readIndex = unlessUnchanged((bytes) => workers.run('warnings', 'readAdvisoryIndex', bytes));
 
-export const floodAdvisorySource = (held: Document<HeldAdvisories>, clock: Clock): Source => ({
-  id: FLOOD_ADVISORIES,
-  name: 'PAGASA general flood advisories',
-  hosts: [HOST],
-  everyMs: 5 * MINUTE_MS,
-  overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
-
-  poll: async (feed) => {
-    const index = readAdvisoryIndex(
-      await feed.get({ url: `https://${HOST}/feeds/`, maxBytes: MAX_BYTES }),
-    );
-    const nowMs = clock.nowMs();
-    // Kept even when the index drops them: a busy day can push a live advisory out of it.
-    const advisories = (held.get()?.value.advisories ?? []).filter(
-      ({ expiresMs }) => expiresMs > nowMs - 2 * DAY_MS,
-    );
-    const wanted = index.entries
+  /** The recent ones, and any that has just appeared, since its date may be wrong. */
+  const wantedOf = (entries: IndexEntry[]): IndexEntry[] => {
+    const listed = lastIndex.get()?.value;
+    const held = new Set(board.get().posted.map(({ key }) => key));
+    return entries
+      .filter(({ id }) => !held.has(id))
       .filter(
-        ({ id, updatedMs }) =>
-          updatedMs > nowMs - DAY_MS && !advisories.some((kept) => kept.id === id),
+        ({ id, updatedMs }) => updatedMs > clock.nowMs() - DAY_MS || listed?.includes(id) === false,
       )
       .slice(0, MOST_PER_POLL);
+  };
 
-    const failures: { id: string; updatedMs: number; error: unknown }[] = [];
-    await pLimit(4).map(wanted, async ({ id, path, updatedMs }) => {
+  const poll: Source['poll'] = async (feed) => {
+    const index = await readIndex(
+      await feed.get({ url: `https://${HOST}/feeds/`, maxBytes: MAX_BYTES }),
+    );
+    const messages: Message[] = [];
+    const failures: (IndexEntry & { error: unknown })[] = [];
+    await pLimit(4).map(wantedOf(index.entries), async (entry) => {
       try {
-        const url = `https://${HOST}${path}`;
-        const advisory = readFloodAdvisory(
-          await feed.get({ url, maxBytes: MAX_BYTES, once: true }),
-        );
-        if (!advisories.some((kept) => kept.id === advisory.id)) advisories.push(advisory);
+        const url = `https://${HOST}${entry.path}`;
+        const bytes = await feed.get({ url, maxBytes: MAX_BYTES, once: true });
+        const advisory = await workers.run('warnings', 'readFloodAdvisory', bytes);
+        messages.push(floodAdvisoryMessage(advisory));
       } catch (error) {
-        failures.push({ id, updatedMs, error });
+        failures.push({ ...entry, error });
       }
     });
 
-    const replaced = new Set(advisories.flatMap(({ references }) => references));
+    // A busy day can push a live advisory out of the index, so its absence says nothing.
+    messages.sort((a, b) => a.key.localeCompare(b.key));
+    const next = board.after({ messages, from: 'log' });
+    const nowMs = clock.nowMs();
+    const replaced = new Set(next.posted.flatMap(({ cancels = [] }) => cancels));
     const gaps = failures.filter(
-      ({ id, updatedMs }) => updatedMs > nowMs - USUAL_LIFE_MS && !replaced.has(id),
+      ({ id, updatedMs }) => updatedMs > nowMs - COULD_STAND_FOR_MS && !replaced.has(id),
     );
-    if (gaps.length > 0 && advisories.length === 0) throw gaps[0].error;
+    if (gaps.length > 0 && next.posted.length === 0) throw gaps[0].error;
 
-    advisories.sort((a, b) => a.sentMs - b.sentMs || a.id.localeCompare(b.id));
-    held.put({ advisories, hasGap: gaps.length > 0 }, index.updatedMs);
+    const ids = index.entries.map(({ id }) => id);
+    const dataTimeMs = lastIndex.put(ids, index.updatedMs);
+    board.put(next);
     return {
-      dataTimeMs: index.updatedMs,
+      dataTimeMs,
       problem:
         gaps[0] && `${gaps.length} of the advisories could not be read: ${causeOf(gaps[0].error)}`,
+      unread: gaps.length > 0,
+      againInMs: pollWaitMs(currentAt(board.issued(), nowMs).map(dueMsOf), nowMs, USUAL_WAIT_MS),
     };
-  },
-});
+  };
+
+  return {
+    sourceId: FLOOD_ADVISORIES,
+    issued: board.issued,
+    source: {
+      id: FLOOD_ADVISORIES,
+      name: 'PAGASA general flood advisories',
+      hosts: [HOST],
+      everyMs: USUAL_WAIT_MS,
+      overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+      poll,
+    },
+  };
+};

@@ -1,10 +1,11 @@
+import type { HazardArea } from '@tfm/core/schemas/hazards';
 import { toIso } from '@tfm/core/time';
 import { NO_WARNING, warningsPage } from '@tfm/stand-in/agencies/hazards/warnings-page';
 import { expect, test } from 'vitest';
 
 import { expectSurvivesMutations } from '../../../../../tests/support/mutations';
-import { areasOfWarning } from '../../areas';
-import { readWarningsPage } from './read';
+import { warningReaders } from '../../read-files';
+import { readRegionalPage } from './read';
 
 const TITLE = 'Heavy Rainfall Warning No. 2 #VISPRSD';
 const ISSUED = 'Issued at 08:00 AM 03 March 2027';
@@ -12,9 +13,11 @@ const RED = 'Red Warning: #Bohol';
 
 const page = (...messages: string[][]) =>
   Buffer.from(warningsPage(messages.map((lines) => lines.join('<br>'))));
-const read = (...messages: string[][]) => readWarningsPage(page(...messages))!;
+const read = (...messages: string[][]) => readRegionalPage(page(...messages)).warnings[0];
+const areasOn = (bytes: Buffer) => warningReaders['rainfall-warnings'](bytes, {}) as HazardArea[];
+const levelsOn = (...messages: string[][]) => areasOn(page(...messages)).map(({ level }) => level);
 const placed = (list: string, office: 'visprsd' | 'minprsd' = 'visprsd') =>
-  areasOfWarning(read([TITLE, ISSUED, `Red Warning: ${list}`]), office).map(
+  areasOn(page([TITLE.replace('VISPRSD', office), ISSUED, `Red Warning: ${list}`])).map(
     ({ scope, name, province }) =>
       scope === 'province' ? `all ${name}` : `${scope === 'town' ? '' : '?'}${name}/${province}`,
   );
@@ -39,13 +42,15 @@ test.each([
     'all Bohol; all Southern Leyte; Argao/Cebu; Santa Fe/Cebu',
   ],
   ['#Cebu(Argao Atlantis)', '?Argao Atlantis/Cebu'],
-  ['#Narnia(Argao)', '?Argao (Narnia)/null'],
+  ['#Narnia(Argao)', '?Argao (Narnia)/Cebu'],
 ])('places %s', (list, expected) => expect(placed(list).join('; ')).toBe(expected));
 
 test('a city is not taken for the province of the same name, and a divided province is both halves', () => {
-  expect(placed('#CotabatoCity, #DavaoCity(Toril), #Maguindanao', 'minprsd')).toEqual([
+  expect(placed('#CotabatoCity, #DavaoCity(Toril)', 'minprsd')).toEqual([
     'Cotabato City/Maguindanao del Norte',
     'Davao City/Davao del Sur',
+  ]);
+  expect(placed('#Maguindanao', 'minprsd')).toEqual([
     'all Maguindanao del Norte',
     'all Maguindanao del Sur',
   ]);
@@ -58,8 +63,18 @@ test('landslides are read for each level, and later paragraphs warn nobody', () 
     ...['Meanwhile, rain is falling in #Leyte.', 'Beware of landslides.'],
   ]);
   expect(levels).toEqual([
-    { level: 'high', namesLandslides: true, places: [{ name: 'Bohol', towns: [] }] },
-    { level: 'low', namesLandslides: false, places: [{ name: 'Cebu', towns: [] }] },
+    {
+      colour: 'red',
+      namesLandslides: true,
+      places: '#Bohol',
+      text: 'Red Warning: #Bohol\nassociated hazard: Floods and landslides',
+    },
+    {
+      colour: 'yellow',
+      namesLandslides: false,
+      places: 'Cebu.',
+      text: 'YELLOW WARNING LEVEL: Cebu.\nASSOCIATED HAZARD: FLOODING',
+    },
   ]);
 });
 
@@ -90,15 +105,15 @@ test.each([
   'RED WARNING LEVELS:\u00a0Bohol',
 ])('the level %j is not lost beside one that is typed well', (red) => {
   const { levels } = read([TITLE, ISSUED, red, 'Associated Hazard: FLOODING', '', ...YELLOW]);
-  expect(levels.map(({ level, places }) => `${level} ${places[0].name}`)).toEqual([
-    'high Bohol',
-    'low Cebu',
+  expect(levels.map(({ colour, places }) => `${colour} ${places.replace('#', '')}`)).toEqual([
+    'red Bohol',
+    'yellow Cebu',
   ]);
 });
 
 test('a sentence about a level is no heading', () => {
   const { levels } = read([TITLE, ISSUED, ...YELLOW, '', 'Red warning level is lifted in #Bohol.']);
-  expect(levels.map(({ level }) => level)).toEqual(['low']);
+  expect(levels.map(({ colour }) => colour)).toEqual(['yellow']);
 });
 
 test('a level that cannot be read makes the whole warning unknown', () => {
@@ -112,7 +127,7 @@ test('a list and its hazard line may run over several lines', () => {
     ...[TITLE, ISSUED, RED, '', '#Cebu'],
     ...['Associated Hazard: FLOODING in low-lying areas', 'and LANDSLIDES in the hills.'],
   ]).levels;
-  expect([places.map(({ name }) => name), namesLandslides]).toEqual([['Bohol', 'Cebu'], true]);
+  expect([places, namesLandslides]).toEqual(['#Bohol\n\n#Cebu', true]);
 });
 
 test('"final" ends a warning only in its title', () => {
@@ -139,15 +154,15 @@ test('the newest message stands, wherever it is on the page', () => {
   const first = [TITLE, ISSUED, RED];
   const amended = ['Heavy Rainfall Warning No. 2-A', ISSUED, 'Yellow Warning: #Bohol'];
   const final = ['Heavy Rainfall Warning No. 3-Final', 'Issued at 11:00 AM 03 March 2027', RED];
-  expect(read(first, amended).levels[0].level).toBe('low');
-  expect(read(first, final, amended).levels).toEqual([]);
-  expect(read([NO_WARNING], first).levels[0].level).toBe('high');
+  expect(levelsOn(first, amended)).toEqual(['low']);
+  expect(levelsOn(first, final, amended)).toEqual([]);
+  expect(levelsOn([NO_WARNING], first)).toEqual(['high']);
 });
 
 test('only a page that says so has no warning', () => {
-  expect(read([NO_WARNING])).toBeNull();
-  expect(read(['Rainfall Advisory No. 1', ISSUED, 'Rain is expected over #Bohol'])).toBeNull();
-  expect(() => readWarningsPage(Buffer.from('<h1>Down for repairs</h1>'))).toThrow('no #rainfalls');
+  expect(read([NO_WARNING])).toBeUndefined();
+  expect(read(['Rainfall Advisory No. 1', ISSUED, 'Rain is expected over #Bohol'])).toBeUndefined();
+  expect(() => readRegionalPage(Buffer.from('<h1>Down for repairs</h1>'))).toThrow('no #rainfalls');
   expect(() => read()).toThrow('does not say');
   expect(() => read(['Loading...'])).toThrow('does not say');
   expect(() => read([TITLE, ISSUED, 'Purple: #Bohol'])).toThrow('no red, orange or yellow');
@@ -163,8 +178,5 @@ test('damaged pages are read or refused', () =>
       'Red Warning: #Cebu(Argao and Oslob), #Bohol',
       'Associated Hazard: LANDSLIDES',
     ]),
-    (bytes) => {
-      const warning = readWarningsPage(bytes);
-      return warning && areasOfWarning(warning, 'visprsd');
-    },
+    areasOn,
   ));

@@ -1,0 +1,44 @@
+import { type Dated, openDocument } from '../feeds/documents';
+import type { Services } from '../services';
+import { afterReading, type Board, EMPTY_BOARD, issuedOn, type Reading } from './board';
+import type { Issued } from './lifetime';
+
+export interface BoardStore {
+  get(): Board;
+  /** What a reading made now would leave. Nothing is stored. */
+  after(reading: Pick<Reading, 'messages' | 'from'>): Board;
+  put(board: Board): void;
+  issued(): Issued[];
+}
+
+/** `messagesOf` converts what 0.1.0 stored under the source's id. It serves until the first `put`. */
+export const openBoard = <Released>(
+  services: Services,
+  sourceId: string,
+  messagesOf: (released: Released) => Reading['messages'],
+): BoardStore => {
+  const { clock, settledClock } = services;
+  const document = openDocument<Board>(services, `${sourceId}/board`);
+  const converted = (released: Dated<Released> | null): Board =>
+    released
+      ? afterReading(EMPTY_BOARD, {
+          messages: messagesOf(released.value),
+          from: 'log',
+          nowMs: released.readMs,
+        })
+      : EMPTY_BOARD;
+  let board = document.get()?.value ?? converted(openDocument<Released>(services, sourceId).get());
+  let issued = issuedOn(board);
+
+  return {
+    get: () => board,
+    after: (reading) =>
+      afterReading(board, { ...reading, nowMs: clock.nowMs(), settledMs: settledClock.nowMs() }),
+    put: (next) => {
+      document.put(next, null);
+      board = next;
+      issued = issuedOn(next);
+    },
+    issued: () => issued,
+  };
+};

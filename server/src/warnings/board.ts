@@ -1,0 +1,150 @@
+/** What a feed of dated messages has said, and which of its messages still stand. */
+import { hash } from 'node:crypto';
+
+import type { Warning } from '@tfm/core/schemas/warnings';
+import { DAY_MS, toIso } from '@tfm/core/time';
+
+import { believedMs, type Stamp, stampOf, supersedes } from '../feeds/order';
+import type { Drawing } from './hazard-areas';
+import { type Issued, RENEWAL_WAIT_MS } from './lifetime';
+
+/** An ended message is remembered, so that an old copy of its page is known for what it is. */
+const REMEMBERED_FOR_MS = 14 * DAY_MS;
+
+/** One warning of a message, before it is dated. */
+export interface Notice {
+  warning: Omit<Warning, 'state' | 'issuedAt' | 'validFrom' | 'validTo' | 'timeInDoubt'>;
+  lastsMs: number;
+  drawing?: Drawing;
+}
+
+export interface Message {
+  /** The same whenever the message is read again. */
+  key: string;
+  printedMs: number;
+  series: string;
+  /** Its place in its series, where it prints one. */
+  serial?: number;
+  /** The series whose earlier messages it ends. */
+  ends: string[];
+  /** The keys of messages that it ends, whatever their dates. */
+  cancels?: string[];
+  /** A successor or a final is due when it runs out. */
+  isRenewed: boolean;
+  /** Empty for a final. */
+  notices: Notice[];
+}
+
+/** For a message that has no id of its own. */
+export const keyOf = (printed: object): string =>
+  hash('sha1', JSON.stringify(printed)).slice(0, 12);
+
+interface Posted extends Message {
+  stamp: Stamp;
+  missedReads: number;
+  isOver: boolean;
+}
+
+export interface Board {
+  readMs: number | null;
+  posted: Posted[];
+}
+
+export const EMPTY_BOARD: Board = { readMs: null, posted: [] };
+
+export interface Reading {
+  messages: readonly Message[];
+  /** A page shows all that stands, so a message's absence counts. A log gives only what is new. */
+  from: 'page' | 'log';
+  nowMs: number;
+  /** By a clock that has not just leapt. */
+  settledMs?: number;
+}
+
+const ends = (later: Posted, earlier: Posted, isShown: boolean): boolean => {
+  if (later.key === earlier.key) return false;
+  if (later.cancels?.includes(earlier.key)) return true;
+  if (!later.ends.includes(earlier.series)) return false;
+  const lead =
+    later.series === earlier.series ? (later.serial ?? NaN) - (earlier.serial ?? NaN) : 0;
+  if (later.stamp.doubt || earlier.stamp.doubt) {
+    return !(lead < 0) && supersedes(later.stamp, earlier.stamp);
+  }
+  if (later.printedMs !== earlier.printedMs) return supersedes(later.stamp, earlier.stamp);
+  // A correction keeps its time and number. If the first text comes back, either may be the old copy.
+  return lead ? lead > 0 : !isShown && later.stamp.seenMs > earlier.stamp.seenMs;
+};
+
+/** The board after one more reading of its feed. */
+export const afterReading = (
+  board: Board,
+  { messages, from, nowMs, settledMs = nowMs }: Reading,
+): Board => {
+  const shown = new Map(messages.map((message) => [message.key, message]));
+  const all = new Map(
+    board.posted
+      .filter(({ key, stamp }) => shown.has(key) || stamp.seenMs > settledMs - REMEMBERED_FOR_MS)
+      .map((one) => [one.key, one]),
+  );
+  for (const [key, message] of shown) {
+    const stamp = all.get(key)?.stamp ?? stampOf(message.printedMs, nowMs, board.readMs);
+    all.set(key, { ...message, stamp, missedReads: 0, isOver: false });
+  }
+  const posted = [...all.values()].map((one) => ({
+    ...one,
+    stamp: {
+      ...one.stamp,
+      seenMs: Math.min(one.stamp.seenMs, nowMs),
+      absentMs: Math.min(one.stamp.absentMs ?? nowMs, nowMs),
+    },
+  }));
+
+  /** Where messages do not end each other, a page may show only the newest. */
+  const isMissing = (one: Posted): boolean =>
+    from === 'page' &&
+    !shown.has(one.key) &&
+    !messages.some(({ series }) => series === one.series && !one.ends.includes(series));
+
+  return {
+    readMs: nowMs,
+    posted: posted.map((one) =>
+      one.isOver || posted.some((other) => ends(other, one, shown.has(one.key)))
+        ? { ...one, isOver: true, notices: [] }
+        : { ...one, missedReads: one.missedReads + Number(isMissing(one)) },
+    ),
+  };
+};
+
+/** Whether every one of these messages has been ended. */
+export const areOver = ({ posted }: Board, messages: readonly Message[]): boolean =>
+  messages.every(({ key }) => posted.some((one) => one.key === key && one.isOver));
+
+const datedNotices = (
+  { notices, isRenewed }: Message,
+  { stamp, missedReads }: Pick<Posted, 'stamp' | 'missedReads'>,
+): Issued[] =>
+  notices.map(({ warning, lastsMs, drawing }) => ({
+    warning: {
+      ...warning,
+      issuedAt: toIso(stamp.printedMs),
+      validFrom: toIso(believedMs(stamp)),
+      validTo: toIso(believedMs(stamp) + lastsMs),
+      ...(stamp.doubt && { timeInDoubt: true }),
+    },
+    awaitedForMs: isRenewed ? RENEWAL_WAIT_MS : 0,
+    missedReads,
+    drawing,
+  }));
+
+export const issuedOn = ({ posted }: Board): Issued[] =>
+  posted.toSorted((a, b) => a.printedMs - b.printedMs).flatMap((one) => datedNotices(one, one));
+
+export const newestMsOn = ({ posted }: Board): number | null =>
+  posted.length > 0 ? Math.max(...posted.map(({ stamp }) => believedMs(stamp))) : null;
+
+/** A message's warnings, dated as it prints, whatever the clock says. */
+export const asPrinted = (message: Message): Issued[] =>
+  datedNotices(message, {
+    stamp: stampOf(message.printedMs, message.printedMs, null),
+    missedReads: 0,
+  });

@@ -1,0 +1,112 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
+import { LEVEL_RANK } from '@tfm/core/hazards/standing';
+import type { HazardArea } from '@tfm/core/schemas/hazards';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import { toIso } from '@tfm/core/time';
+import { worstFirst } from '@tfm/core/warnings/order';
+import { FLOOD_ADVISORIES, WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
+
+import { neverRead } from '../http/problems';
+import type { Product } from '../http/product-route';
+import type { Services } from '../services';
+import { areasOf } from './hazard-areas';
+import { type Current, currentAt, dueMsOf, type Issuer } from './lifetime';
+
+/** What other subjects need from warnings. */
+export interface WarningList {
+  /** As `GET /warnings` gives it, worst first. Throws a 503 until one source has been read. */
+  current(): Product<Warning[]>;
+  /** Calls back after each poll that changes the list. Gives the way to stop. */
+  onChange(listener: (warnings: Warning[]) => void): () => void;
+}
+
+/** A reader of /hazard-areas drops an entry at its `validTo`, so that is the end of the wait. */
+const untilWaitEnds = (one: Current): Current => ({
+  ...one,
+  warning: { ...one.warning, validTo: toIso(dueMsOf(one) + one.awaitedForMs) },
+});
+
+export const createWarningList = (
+  { clock, health, sourceRecords, log }: Services,
+  issuers: readonly Issuer[],
+): WarningList & { hazardAreas(): Product<HazardArea[]> } => {
+  const issuersOf = (sourceIds: readonly string[]): Issuer[] =>
+    issuers.filter(({ sourceId }) => sourceIds.includes(sourceId));
+
+  const currentFrom = (sourceIds: readonly string[]): Current[] =>
+    currentAt(
+      issuersOf(sourceIds).flatMap((issuer) => issuer.issued()),
+      clock.nowMs(),
+    );
+
+  const warnings = (): Warning[] =>
+    currentFrom(WARNING_SOURCE_IDS)
+      .map(({ warning }) => warning)
+      .sort((a, b) => worstFirst(a, b) || Date.parse(b.validFrom) - Date.parse(a.validFrom));
+
+  /** "Nothing in force" has no issue time, so a list is dated by its last reading. */
+  const dated = <Entry>(
+    body: Entry[],
+    sourceIds: readonly string[],
+    alsoUnread: readonly string[] = [],
+  ): Product<Entry[]> => {
+    const nowMs = clock.nowMs();
+    const readTimesMs = sourceIds.flatMap((id) => health.recordOf(id).successMs ?? []);
+    if (readTimesMs.length + body.length === 0) throw neverRead('The list of warnings');
+    const readMs = Math.min(Math.max(0, ...readTimesMs) || nowMs, nowMs);
+    const doubted = issuersOf(sourceIds).flatMap((one) =>
+      one.doubtAt?.(nowMs) ? one.sourceId : [],
+    );
+    const unread = new Set([...health.unread(sourceIds), ...doubted, ...alsoUnread]);
+    return {
+      body,
+      dataTimeMs: readMs,
+      staleAfterMs: readMs + OVERDUE_AFTER_MS.page,
+      unreadSources: sourceIds.filter((id) => unread.has(id)),
+    };
+  };
+
+  const listeners = new Set<(warnings: Warning[]) => void>();
+  let told = '';
+  sourceRecords.onPut((sourceId) => {
+    if (!WARNING_SOURCE_IDS.includes(sourceId)) return;
+    try {
+      const list = warnings();
+      const json = JSON.stringify(list);
+      if (json === told) return;
+      told = json;
+      listeners.forEach((listener) => listener(list));
+    } catch (error) {
+      log.error({ err: error }, 'could not pass on a change of warnings');
+    }
+  });
+
+  return {
+    current: () => dated(warnings(), WARNING_SOURCE_IDS),
+    onChange: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    hazardAreas: () => {
+      const drawn = currentFrom(HAZARD_SOURCE_IDS).filter(({ drawing }) => drawing);
+      const isLate = (one: Current): boolean => dueMsOf(one) <= clock.nowMs();
+      const areas = drawn
+        .flatMap((one) => areasOf(isLate(one) ? untilWaitEnds(one) : one))
+        .sort((a, b) => LEVEL_RANK[b.level] - LEVEL_RANK[a.level]);
+      // This shape has no state, and its readers take an advisory's stray name to mean no town.
+      const unsure = drawn.filter(
+        (one) =>
+          isLate(one) ||
+          (one.warning.sourceId === FLOOD_ADVISORIES &&
+            one.warning.unmatched.some(({ province }) => province === null)),
+      );
+      const seen = new Set<string>();
+      return dated(
+        areas.filter(({ id }) => !seen.has(id) && seen.add(id)),
+        HAZARD_SOURCE_IDS,
+        unsure.map(({ warning }) => warning.sourceId),
+      );
+    },
+  };
+};

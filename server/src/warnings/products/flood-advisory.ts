@@ -1,0 +1,87 @@
+import type { HazardLevel } from '@tfm/core/schemas/hazards';
+import { HOUR_MS } from '@tfm/core/time';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
+import type { Severity } from '@tfm/core/warnings/severity';
+
+import { matchCodedArea } from '../../places';
+import type { Message, Notice } from '../board';
+import { placesIn } from '../hazard-areas';
+import type { FloodAdvisory, Ring } from '../sources/flood-advisories/read';
+
+const USUAL_LIFE_MS = 12 * HOUR_MS;
+const LONGEST_LIFE_MS = 48 * HOUR_MS;
+
+const LABELS: Record<Severity, string> = {
+  minor: 'Flood advisory',
+  moderate: 'Moderate flood advisory',
+  severe: 'Severe flood advisory',
+  extreme: 'Extreme flood advisory',
+};
+
+const distinct = <T>(items: T[]): T[] => [
+  ...new Map(items.map((item) => [JSON.stringify(item), item])).values(),
+];
+
+const noticeOf = (advisory: FloodAdvisory, severity: Severity): Notice => {
+  const { areas, namesInText, sentMs, expiresMs, namesLandslides, text } = advisory;
+  const outlines: Record<string, Ring[]> = {};
+  const drawn = areas.map(({ name, code, rings }) => {
+    const match = matchCodedArea(name, code);
+    for (const key of placesIn(match).keys()) outlines[key] = [outlines[key] ?? [], rings].flat();
+    return match;
+  });
+  // An area that only its code could place is not a stray name in the text.
+  const onlyInText = namesInText.filter((name) => !areas.some((area) => area.name === name));
+  const matches = [...drawn, ...onlyInText.map((name) => matchCodedArea(name))];
+  const id = `gfa-${advisory.id}`;
+  const lastsMs = expiresMs - sentMs;
+  return {
+    warning: {
+      id,
+      sourceId: FLOOD_ADVISORIES,
+      product: 'flood-advisory',
+      label: LABELS[severity],
+      severity,
+      townIds: distinct(matches.flatMap(({ townIds }) => townIds)),
+      unmatched: distinct(matches.flatMap(({ unmatched }) => unmatched)),
+      text,
+      hazards: namesLandslides ? ['flood', 'landslide'] : ['flood'],
+    },
+    lastsMs: lastsMs > 0 && lastsMs <= LONGEST_LIFE_MS ? lastsMs : USUAL_LIFE_MS,
+    drawing: {
+      id,
+      wholeProvinces: distinct(matches.flatMap(({ wholeProvinces }) => wholeProvinces)),
+      outlines,
+    },
+  };
+};
+
+/** It ends those that it refers to, and its region's earlier ones in case a link is lost. */
+export const floodAdvisoryMessage = (advisory: FloodAdvisory): Message => {
+  const { id, sentMs, region, isActual, severity, references } = advisory;
+  return {
+    key: id,
+    printedMs: sentMs,
+    series: region ?? id,
+    ends: isActual && region ? [region] : [],
+    cancels: isActual ? references : [],
+    isRenewed: true,
+    notices: isActual && severity ? [noticeOf(advisory, severity)] : [],
+  };
+};
+
+/** As 0.1.0 stored it: with no text, and with Extreme as high as Severe. */
+type ReleasedAdvisory = Omit<FloodAdvisory, 'severity' | 'text'> & { level: HazardLevel | null };
+
+const RELEASED_SEVERITIES = { low: 'minor', moderate: 'moderate', high: 'severe' } as const;
+
+export const releasedAdvisoryMessages = (held: { advisories: ReleasedAdvisory[] }): Message[] =>
+  held.advisories.map(({ level, ...advisory }) =>
+    floodAdvisoryMessage({
+      ...advisory,
+      severity: level && RELEASED_SEVERITIES[level],
+      text: distinct([...advisory.areas.map(({ name }) => name), ...advisory.namesInText]).join(
+        ', ',
+      ),
+    }),
+  );

@@ -1,0 +1,57 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import type { Position } from '@tfm/core/geo/position';
+import { townsWithin } from '@tfm/core/places/outlines';
+import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
+import { thresholdReached } from '@tfm/core/sensors/status';
+import { toIso } from '@tfm/core/time';
+
+import type { StreamGauge, StreamGaugeFinder } from '../../sensors';
+import { type Issued, type Issuer, RENEWAL_WAIT_MS } from '../lifetime';
+
+const [SOURCE_ID] = SENSOR_SOURCES.stream;
+const REACH_KM = 2;
+const STATUSES = {
+  alert: { severity: 'moderate', label: 'Alert water level' },
+  alarm: { severity: 'severe', label: 'Alarm water level' },
+  critical: { severity: 'extreme', label: 'Critical water level' },
+} as const;
+
+/** Gauges are few, and stay where they are. */
+const townsByPosition = new Map<string, string[]>();
+
+const townsAround = (position: Position): string[] => {
+  const key = `${position.lat},${position.lon}`;
+  const ids = townsByPosition.get(key) ?? townsWithin(position, REACH_KM).map(({ id }) => id);
+  townsByPosition.set(key, ids);
+  return ids;
+};
+
+const warningOf = (gauge: StreamGauge): Issued[] => {
+  const { id, name, position, thresholds, latest, previous } = gauge;
+  const status = thresholdReached(thresholds, latest.value);
+  if (!status) return [];
+  const sustained =
+    previous && thresholdReached(thresholds, Math.min(latest.value, previous.value));
+  const warning: Issued['warning'] = {
+    id: `river-${id}-${status}`,
+    sourceId: SOURCE_ID,
+    product: 'river',
+    ...STATUSES[status],
+    issuedAt: toIso(latest.timeMs),
+    validFrom: toIso(latest.timeMs),
+    validTo: toIso(latest.timeMs + OVERDUE_AFTER_MS.gauge),
+    townIds: townsAround(position),
+    unmatched: [],
+    text: `${name}: ${latest.value.toFixed(2)} m. Its ${status} level is ${thresholds[status].toFixed(2)} m.`,
+    sensorId: id,
+    ...(sustained && { sustained }),
+  };
+  // A gauge that falls silent in a flood may have been drowned by it.
+  return [{ warning, awaitedForMs: RENEWAL_WAIT_MS, missedReads: 0 }];
+};
+
+/** Each stream gauge at or over a threshold warns the towns around it. */
+export const riverIssuer = (sensors: StreamGaugeFinder): Issuer => ({
+  sourceId: SOURCE_ID,
+  issued: () => sensors.streamGauges().flatMap(warningOf),
+});

@@ -1,0 +1,33 @@
+import { HOUR_MS } from '@tfm/core/time';
+
+import { nextIssueAfter, readDateTimeMs } from '../../../pagasa/printed-times';
+
+/** What every message of a regional office begins with. */
+export interface Heading {
+  /** Its number, and a half more for a revision such as `14-A`. */
+  serial?: number;
+  issuedMs: number;
+  isFinal: boolean;
+}
+
+const USUAL_LIFE_MS = 3 * HOUR_MS;
+const LONGEST_LIFE_MS = 9 * HOUR_MS;
+const NUMBER = /(?:Warning|Advisory) ?(?:No|Nr|Number|#)[.: ]*(\d+)([ -]*\w)?/i;
+
+export const headingOf = (message: string, what: string): Heading => {
+  const [title] = message.split(/Weather System|Issued/i, 1);
+  const [, number, revision] = NUMBER.exec(title) ?? [];
+  const issuedMs = readDateTimeMs(/\bIssued\b(.{0,60})/is.exec(message)?.[1] ?? '');
+  if (issuedMs === null) throw new Error(`${what} has no readable issue time`);
+  return {
+    ...(number && { serial: Number(number) + (revision ? 0.5 : 0) }),
+    issuedMs,
+    isFinal: /final/i.test(title),
+  };
+};
+
+export const promisedTimeOf = (message: string, issuedMs: number): number => {
+  const promise = /\bnext (?:warning|advisory|issu|update).{0,50}/i.exec(message)?.[0] ?? '';
+  const nextMs = nextIssueAfter(issuedMs, promise) ?? Infinity;
+  return nextMs - issuedMs <= LONGEST_LIFE_MS ? nextMs : issuedMs + USUAL_LIFE_MS;
+};

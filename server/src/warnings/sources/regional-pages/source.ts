@@ -1,0 +1,91 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { MINUTE_MS } from '@tfm/core/time';
+import { type Office, warningsSourceId } from '@tfm/core/warnings/offices';
+
+import { pollWaitMs, wentBack } from '../../../feeds/order';
+import type { Source } from '../../../feeds/source';
+import { SITE, SITE_HOSTS } from '../../../pagasa/hosts';
+import type { Services } from '../../../services';
+import { areOver, newestMsOn } from '../../board';
+import { openBoard } from '../../board-store';
+import { currentAt, dueMsOf, type Issued, type Issuer } from '../../lifetime';
+import { rainAdvisoryMessage } from '../../products/rain-advisory';
+import {
+  rainfallWarningMessage,
+  type ReleasedWarning,
+  releasedWarningMessages,
+} from '../../products/rainfall-warning';
+import { unlessUnchanged } from '../unless-unchanged';
+
+const REGIONS: Record<Office, string> = {
+  nlprsd: 'Northern Luzon',
+  ncrprsd: 'Metro Manila and nearby provinces',
+  slprsd: 'Southern Luzon',
+  visprsd: 'Visayas',
+  minprsd: 'Mindanao',
+};
+
+const USUAL_WAIT_MS = 10 * MINUTE_MS;
+const WARNED_WAIT_MS = 2 * MINUTE_MS;
+
+/** One source for each office, so that a page that cannot be read costs only its own region. */
+export const regionalPage = (services: Services, office: Office): Issuer & { source: Source } => {
+  const { clock, workers } = services;
+  const sourceId = warningsSourceId(office);
+  const board = openBoard(services, sourceId, (released: ReleasedWarning | null) =>
+    releasedWarningMessages(released, office),
+  );
+  const read = unlessUnchanged(async (bytes) => {
+    const page = await workers.run('warnings', 'readRegionalPage', bytes);
+    return {
+      warnings: page.warnings.map((warning) => rainfallWarningMessage(warning, office)),
+      advisories: page.advisories.map((advisory) => rainAdvisoryMessage(advisory, office)),
+      problem: page.problem,
+    };
+  });
+
+  const rainfallWarnings = (): Issued[] =>
+    board.issued().filter(({ warning }) => warning.product === 'rainfall-warning');
+
+  const doubtAt = (nowMs: number): string | undefined => {
+    const current = currentAt(rainfallWarnings(), nowMs);
+    if (current.some(({ warning }) => warning.state === 'unconfirmed')) {
+      return 'the page dropped a heavy rainfall warning with no final';
+    }
+    return current.length === 0 && rainfallWarnings().some(({ missedReads }) => missedReads === 0)
+      ? 'the page shows a heavy rainfall warning that has run out, and no final'
+      : undefined;
+  };
+
+  const poll: Source['poll'] = async (feed) => {
+    const page = await read(await feed.get({ url: `${SITE}/regional-forecast/${office}` }));
+    const { warnings, advisories } = page;
+    const next = board.after({ messages: [...warnings, ...advisories], from: 'page' });
+    if (warnings.length > 0 && areOver(next, warnings)) throw wentBack(warnings[0].printedMs);
+    board.put(next);
+
+    const nowMs = clock.nowMs();
+    const dueMs = currentAt(rainfallWarnings(), nowMs).map(dueMsOf);
+    const problem = page.problem ?? doubtAt(nowMs);
+    return {
+      dataTimeMs: newestMsOn(next),
+      problem,
+      unread: problem !== undefined,
+      againInMs: pollWaitMs(dueMs, nowMs, dueMs.length > 0 ? WARNED_WAIT_MS : USUAL_WAIT_MS),
+    };
+  };
+
+  return {
+    sourceId,
+    issued: board.issued,
+    doubtAt,
+    source: {
+      id: sourceId,
+      name: `PAGASA rainfall warnings and advisories, ${REGIONS[office]}`,
+      hosts: SITE_HOSTS,
+      everyMs: USUAL_WAIT_MS,
+      overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
+      poll,
+    },
+  };
+};
