@@ -34,7 +34,7 @@ export const overdueAtMs = (
     : Date.parse(cyclone.nextIssueAt));
 
 /** PAGASA often posts a bulletin a little before the hour that it prints. */
-const POSTED_EARLY_MS = HOUR_MS;
+export const POSTED_EARLY_MS = HOUR_MS;
 
 /** The list's dating, narrowed to one cyclone's own bulletin. */
 export const cycloneDating = (cyclone: Cyclone, list: Dating): Dating => {

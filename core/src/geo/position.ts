@@ -1,4 +1,4 @@
-import { getDistance, getGreatCircleBearing } from 'geolib';
+import { computeDestinationPoint, getDistance, getGreatCircleBearing } from 'geolib';
 
 export interface Position {
   lat: number;
@@ -18,6 +18,11 @@ export const distanceKm = (from: Position, to: Position): number => getDistance(
 
 /** Degrees clockwise from north. */
 export const bearingDeg = (from: Position, to: Position): number => getGreatCircleBearing(from, to);
+
+export const positionFrom = (from: Position, km: number, degrees: number): Position => {
+  const { latitude, longitude } = computeDestinationPoint(from, km * 1000, degrees);
+  return { lat: latitude, lon: longitude };
+};
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 type CompassPoint = (typeof COMPASS_POINTS)[number];

@@ -79,6 +79,10 @@ export const cycloneSchema = z.object({
     .describe(
       "Present where this bulletin's forecast has no positions, and `track` ends in an earlier one's",
     ),
+  timeInDoubt: z
+    .literal(true)
+    .optional()
+    .describe('Present where `issuedAt` is as printed, and does not fit the clock'),
   state: z
     .enum(['in-force', 'unconfirmed'])
     .optional()

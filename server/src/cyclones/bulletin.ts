@@ -42,4 +42,7 @@ export interface TrackedCyclone extends Pick<Bulletin, 'localName' | 'intlName'>
   forecast: TrackFix[];
 }
 
+export const newestIssueMs = (bulletins: Bulletin[]): number | null =>
+  bulletins.length > 0 ? Math.max(...bulletins.map(({ issuedMs }) => issuedMs)) : null;
+
 export const MAX_PDF_BYTES = 8 * 2 ** 20;

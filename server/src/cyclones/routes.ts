@@ -10,8 +10,7 @@ import type { Services } from '../services';
 import type { CycloneLedger } from './ledger';
 import type { NewsStore } from './news-store';
 
-const { bulletins, advisories, weatherAdvisories } = CYCLONE_SOURCE;
-const CYCLONE_SOURCES = [bulletins, advisories];
+const { bulletins, advisories, track, weatherAdvisories } = CYCLONE_SOURCE;
 const NEWS_SOURCES = [bulletins, advisories, weatherAdvisories];
 
 /** Each bulletin is several pages, and the list is fetched over prepaid data. */
@@ -31,7 +30,7 @@ export const cycloneRoutes = (
   productRoute(app, {
     url: '/typhoons',
     summary:
-      'Active tropical cyclones, greatest threat first. An empty list means "none" unless X-Unread-Sources names cyclone-bulletins',
+      'Active tropical cyclones, greatest threat first. An empty list is unknown inside the PAR if X-Unread-Sources names cyclone-bulletins, and outside it if it names cyclone-advisories',
     response: z.array(cycloneSchema),
     load: () => {
       const cyclones = ledger.active();
@@ -41,7 +40,9 @@ export const cycloneRoutes = (
         body: cyclones,
         dataTimeMs: ledger.dataTimeMs(),
         staleAfterMs: earliest([pageOverdueMs, ...cyclones.map(overdueAtMs)]),
-        unreadSources: health.unread(CYCLONE_SOURCES),
+        unreadSources: cyclones.some(({ forecastIssuedAt }) => forecastIssuedAt)
+          ? [bulletins, ...health.unread([advisories, track])]
+          : health.unread([bulletins, advisories]),
       };
     },
   });

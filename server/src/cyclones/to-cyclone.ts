@@ -1,12 +1,15 @@
 import { trackErrorKm } from '@tfm/core/cyclones/cone';
-import { latestFix } from '@tfm/core/cyclones/track';
+import { latestFix, timeOf } from '@tfm/core/cyclones/track';
 import { isInsidePar } from '@tfm/core/geo/par';
 import type { Cyclone, ForecastRow, TrackPoint } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
 import type { Bulletin, TrackedCyclone, TrackFix } from './bulletin';
+import { isTrackOf } from './identity';
+import { issuesShown } from './life';
 import { newsIdOf } from './news';
-import { bulletinsOf, type CycloneRecord, isSameCyclone, latestOf, namesOf } from './record';
+import { withoutMisprints } from './positions';
+import { bulletinOf, type CycloneRecord, type Issue, namesOf, stampOfIssue } from './record';
 
 /** The file's fixes differ a little from the bulletins' centres, so mixing them would zigzag. */
 const FILLS_GAPS_OVER_MS = 3 * HOUR_MS;
@@ -47,25 +50,65 @@ const placedForecast = (
   });
 };
 
-/** A storm as its newest bulletin has it, with the history of all the earlier ones. */
+const isPlaced = ({ lat }: ForecastRow): boolean => lat !== null;
+
+/** An issue whose date is in doubt has no sure place in history; while it is the newest, it is as of when it was seen. */
+const sureBulletinOf = (issue: Issue, index: number, issues: Issue[]): Bulletin => {
+  const bulletin = withoutMisprints(bulletinOf(issue));
+  const { doubt, seenMs } = stampOfIssue(issue);
+  if (!doubt || !bulletin.centre) return bulletin;
+  return {
+    ...bulletin,
+    centre: index === issues.length - 1 ? { ...bulletin.centre, timeMs: seenMs } : null,
+  };
+};
+
+/** Not being able to read a signal table lowers nothing: the last signals that were read stay. */
+const signalsOf = (bulletins: Bulletin[]): Pick<Cyclone, 'signals' | 'signalsIssuedAt'> => {
+  const read = bulletins.findLast(({ signals }) => signals !== null);
+  if (read && read === bulletins.at(-1)) return { signals: read.signals };
+  return read?.signals?.length
+    ? { signals: read.signals, signalsIssuedAt: toIso(read.issuedMs) }
+    : { signals: null };
+};
+
+/** While only the page's words are known, what is left of the last forecast that had positions. */
+const earlierForecast = (
+  bulletins: Bulletin[],
+  afterMs: number,
+): Pick<Cyclone, 'forecast' | 'forecastIssuedAt'> | null => {
+  const earlier = bulletins.findLast(({ forecast }) => forecast.some(isPlaced));
+  const forecast = earlier?.forecast.filter(({ time }) => Date.parse(time) > afterMs) ?? [];
+  return earlier && forecast.length > 0
+    ? { forecast, forecastIssuedAt: toIso(earlier.issuedMs) }
+    : null;
+};
+
+/** A cyclone as its newest bulletin has it, with the history of all the earlier ones. */
 export const toCyclone = (
   cyclone: CycloneRecord,
   trackFile: readonly TrackedCyclone[] = [],
 ): Cyclone => {
-  const latest = latestOf(cyclone);
-  const filed = trackFile.filter((tracked) => {
-    const last = tracked.past[tracked.past.length - 1];
-    return isSameCyclone(cyclone, tracked, last.timeMs, last);
-  });
+  const issues = issuesShown(cyclone);
+  const bulletins = issues.map(sureBulletinOf);
+  const [issue, latest] = [issues[issues.length - 1], bulletins[bulletins.length - 1]];
+  const filed = trackFile.filter((tracked) => isTrackOf(cyclone, tracked));
   const past = pastTrack(
-    bulletinsOf(cyclone),
+    bulletins,
     filed.flatMap((tracked) => tracked.past),
   );
-  const forecast = placedForecast(latest, filed.at(-1));
+  const fix = latestFix(past);
+  const placed = placedForecast(latest, filed.at(-1));
+  const isWhole = issue.pdf !== undefined || placed.some(isPlaced);
+  const earlier = isWhole ? null : earlierForecast(bulletins, fix ? timeOf(fix) : latest.issuedMs);
+  const forecast = earlier?.forecast ?? placed;
   const ahead = forecast.flatMap(({ time, lat, lon, category, windKph }) =>
-    lat === null || lon === null ? [] : { time, lat, lon, forecast: true, category, windKph },
+    lat === null || lon === null || (fix && Date.parse(time) <= timeOf(fix))
+      ? []
+      : { time, lat, lon, forecast: true, category, windKph },
   );
-  const centre = latest.centre ?? latestFix(past);
+  const saysOutside = /outside/i.test(latest.location ?? '');
+  const centre = latest.centre ?? (saysOutside ? undefined : fix);
   const names = namesOf(cyclone);
 
   return {
@@ -74,9 +117,7 @@ export const toCyclone = (
     intlName: names.intlName ?? filed.at(-1)?.intlName ?? null,
     category: latest.category,
     maxWindKph: latest.maxWindKph,
-    insidePar: centre
-      ? isInsidePar(centre)
-      : latest.kind === 'bulletin' && !/outside/i.test(latest.location ?? ''),
+    insidePar: centre ? isInsidePar(centre) : latest.kind === 'bulletin' && !saysOutside,
     track: [...past, ...ahead],
     gustKph: latest.gustKph,
     pressureHpa: latest.pressureHpa,
@@ -90,7 +131,9 @@ export const toCyclone = (
     movement: latest.movement,
     windRadiusKm: latest.windRadiusKm,
     forecast: forecast.map((row) => ({ ...row, radiusKm: trackErrorKm(row.leadH) })),
-    signals: latest.signals,
+    ...(earlier && { forecastIssuedAt: earlier.forecastIssuedAt }),
+    ...signalsOf(bulletins),
+    ...(stampOfIssue(issue).doubt && { timeInDoubt: true }),
     newsId: newsIdOf(cyclone.id, latest),
   };
 };

@@ -5,8 +5,9 @@ import { DAY_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 import type { Source } from '../../../feeds/source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
+import { newestIssueMs } from '../../bulletin';
 import type { CycloneLedger } from '../../ledger';
-import { createPdfReader } from './pdf-reader';
+import { createPdfReader, onceEach } from './read-once';
 
 const PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
 /** The file outlives its storm, so its presence alone does not mean that one is active. */
@@ -15,6 +16,7 @@ const OLDEST_ADVISORY_MS = 2 * DAY_MS;
 /** Storms that are still outside the PAR. */
 export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedger): Source => {
   const readPdf = createPdfReader(workers);
+  const readPage = onceEach(1, (bytes) => workers.run('cyclones', 'advisoryPage', bytes));
   return {
     id: CYCLONE_SOURCE.advisories,
     name: 'PAGASA tropical cyclone advisories',
@@ -22,7 +24,7 @@ export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedg
     everyMs: 15 * MINUTE_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
     poll: async (feed) => {
-      const urls = await workers.run('cyclones', 'advisoryPage', await feed.get({ url: PAGE_URL }));
+      const urls = await readPage(await feed.get({ url: PAGE_URL }));
       const advisories = await Promise.all(urls.map((url) => readPdf(feed, url)));
       for (const { kind, issuedMs } of advisories) {
         if (kind !== 'advisory' || issuedMs < clock.nowMs() - OLDEST_ADVISORY_MS) {
@@ -30,7 +32,7 @@ export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedg
         }
       }
       ledger.recordListing('advisory', 'pdf', advisories);
-      return { dataTimeMs: advisories.length > 0 ? ledger.newestIssueMs('advisory') : null };
+      return { dataTimeMs: newestIssueMs(advisories) };
     },
   };
 };

@@ -5,16 +5,19 @@ import { LRUCache } from 'lru-cache';
 
 import { causeOf } from '../../../cause';
 import type { FeedClient } from '../../../feeds/client';
+import { pollWaitMs } from '../../../feeds/order';
 import type { Source } from '../../../feeds/source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
-import { type Bulletin } from '../../bulletin';
+import { newestIssueMs } from '../../bulletin';
+import { NAME_HOLDS_MS } from '../../identity';
 import type { CycloneLedger } from '../../ledger';
-import { isSameIssue, NAME_HOLDS_MS } from '../../record';
-import { createPdfReader } from './pdf-reader';
 import type { PageCyclone } from './read-bulletin-page';
+import { createPdfReader, onceEach } from './read-once';
 
 const PAGE_URL = `${SITE}/tropical-cyclone/severe-weather-bulletin`;
+const CALM_POLL_MS = 10 * MINUTE_MS;
+const ACTIVE_POLL_MS = 2 * MINUTE_MS;
 const EARLIER_ISSUES_A_POLL = 3;
 const BACKFILL_GAP_MS = 15_000;
 const RETRY_EARLIER_AFTER_MS = 6 * HOUR_MS;
@@ -26,40 +29,56 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: CycloneLedg
   /** When each earlier issue was last asked for. Some are misfiled, and will never be read. */
   const askedMs = new LRUCache<string, number>({ max: 500 });
 
+  /** When each newest PDF was last found to be of the issue on the page. */
+  const checkedMs = new LRUCache<string, number>({ max: 20 });
+
+  const parsePage = onceEach(1, (bytes) => workers.run('cyclones', 'bulletinPage', bytes));
   const readPage = async (feed: FeedClient): Promise<PageCyclone[]> =>
-    workers.run('cyclones', 'bulletinPage', await feed.get({ url: PAGE_URL }));
+    parsePage(await feed.get({ url: PAGE_URL }));
 
   const takePdf = async (
     feed: FeedClient,
     { bulletin: shown }: PageCyclone,
     url: string,
     once: boolean,
-  ): Promise<Bulletin> => {
+  ): Promise<void> => {
     try {
       const bulletin = await readPdf(feed, url, once);
       const names = [bulletin.localName, bulletin.intlName];
       // A file of the same name can be left from the storm of four years ago.
-      const weeksApart = Math.abs(bulletin.issuedMs - shown.issuedMs) > NAME_HOLDS_MS;
+      const weeksApart = [shown.issuedMs, clock.nowMs()].every(
+        (ms) => Math.abs(bulletin.issuedMs - ms) > NAME_HOLDS_MS,
+      );
       if (!names.includes(shown.localName) || weeksApart)
         throw new Error('it is for another storm');
       ledger.record('pdf', bulletin);
-      return bulletin;
     } catch (error) {
       throw new Error(`${fileNameOf(url)}: ${causeOf(error)}`, { cause: error });
     }
   };
 
-  /** The page links the newest issue twice, and either file can lag behind it. */
+  const hasPdf = ({ bulletin }: PageCyclone): boolean =>
+    ledger.issuesOf(bulletin).at(-1)?.pdf !== undefined;
+
+  /**
+   * The page links the newest issue twice, and either file can lag behind it. Once it is read, it
+   * is asked for only now and then, in case it is corrected.
+   */
   const takeNewest = async (
     feed: FeedClient,
     cyclone: PageCyclone,
   ): Promise<string | undefined> => {
     const { bulletin: shown, pdfUrl, archive } = cyclone;
+    const key = `${shown.localName} ${shown.number}`;
+    const checkedAgoMs = Math.abs(clock.nowMs() - (checkedMs.get(key) ?? 0));
+    if (hasPdf(cyclone) && checkedAgoMs < CALM_POLL_MS) return undefined;
     let problem = `${shown.localName} has no PDF of bulletin ${shown.number} yet`;
     for (const url of new Set([pdfUrl ?? [], archive.at(-1)?.url ?? []].flat())) {
       try {
-        const bulletin = await takePdf(feed, cyclone, url, false);
-        if (bulletin.issuedMs >= shown.issuedMs || isSameIssue(bulletin, shown)) return undefined;
+        await takePdf(feed, cyclone, url, false);
+        if (!hasPdf(cyclone)) continue;
+        checkedMs.set(key, clock.nowMs());
+        return undefined;
       } catch (error) {
         problem = causeOf(error);
       }
@@ -69,11 +88,15 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: CycloneLedg
 
   const earlierIssues = (cyclones: PageCyclone[]): { cyclone: PageCyclone; url: string }[] =>
     cyclones.flatMap((cyclone) => {
-      const read = ledger.numbersRead(cyclone.bulletin);
+      const read = ledger
+        .issuesOf(cyclone.bulletin)
+        .flatMap(({ pdf }) => (pdf?.kind === 'bulletin' ? pdf.number : []));
       return cyclone.archive
         .slice(0, -1)
         .filter(({ number }) => !read.includes(number))
-        .filter(({ url }) => (askedMs.get(url) ?? 0) < clock.nowMs() - RETRY_EARLIER_AFTER_MS)
+        .filter(
+          ({ url }) => Math.abs(clock.nowMs() - (askedMs.get(url) ?? 0)) > RETRY_EARLIER_AFTER_MS,
+        )
         .map(({ url }) => ({ cyclone, url }))
         .reverse();
     });
@@ -82,7 +105,7 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: CycloneLedg
     id: CYCLONE_SOURCE.bulletins,
     name: 'PAGASA tropical cyclone bulletins',
     hosts: [...SITE_HOSTS, ...FILE_HOSTS],
-    everyMs: 10 * MINUTE_MS,
+    everyMs: CALM_POLL_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
     poll: async (feed) => {
       const cyclones = await readPage(feed);
@@ -96,10 +119,26 @@ export const bulletinSource = ({ workers, clock }: Services, ledger: CycloneLedg
         askedMs.set(url, clock.nowMs());
         await takePdf(feed, cyclone, url, true).catch((error) => problems.push(causeOf(error)));
       }
+      const active = ledger.active();
+      const unreadable = active.find(({ signals, signalsIssuedAt }) => !signals || signalsIssuedAt);
+      const promisedMs = active.flatMap(({ bulletinKind, nextIssueAt }) =>
+        bulletinKind === 'bulletin' && nextIssueAt ? Date.parse(nextIssueAt) : [],
+      );
+      const usualMs = active.some(
+        ({ bulletinKind, insidePar }) => bulletinKind === 'bulletin' || insidePar,
+      )
+        ? ACTIVE_POLL_MS
+        : CALM_POLL_MS;
       return {
-        dataTimeMs: cyclones.length > 0 ? ledger.newestIssueMs('bulletin') : null,
-        problem: problems.find(Boolean),
-        againInMs: wanted.length > EARLIER_ISSUES_A_POLL ? BACKFILL_GAP_MS : undefined,
+        dataTimeMs: newestIssueMs(shown),
+        problem: unreadable
+          ? `the wind signals of bulletin ${unreadable.bulletinNumber} could not be read`
+          : problems.find(Boolean),
+        unread: unreadable !== undefined,
+        againInMs:
+          wanted.length > EARLIER_ISSUES_A_POLL
+            ? BACKFILL_GAP_MS
+            : pollWaitMs(promisedMs, clock.nowMs(), usualMs),
       };
     },
     probe: async (feed) => {

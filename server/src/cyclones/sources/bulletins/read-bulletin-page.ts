@@ -65,7 +65,7 @@ const readSignals = ($: CheerioAPI, panel: Nodes): WindSignal[] | null => {
     const level = Number(/(?:signalno|tcws)([1-5])/.exec(marks)?.[1]);
     if (level) signals.push({ level, areas: [] });
     else if (/^Affected Areas/i.test(textOf(cells.first()))) {
-      areaRows += 1;
+      if (textOf(cells.eq(1)) !== '') areaRows += 1;
       signals.at(-1)?.areas.push(...readAreas($, cells.eq(1)));
     }
   }

@@ -129,7 +129,7 @@ describe('the bulletin PDF', () => {
 
 it("gives no storm the next one's fixes when a name line is odd or damaged", () => {
   const row = (lat: number) => `TD,2026-09-05,08:00,${lat},130,0\n`;
-  const file = `ISA{}\n${row(10)}"DALAWA" {TWO\n${row(15)}EOF\nTATLO\n${row(20)}`;
+  const file = `ISA{}\n${row(10)}"DALAWA" {TWO\n${row(15)}EOF\nTATLO\n${row(20)}Apat\n${row(22)}`;
   expect(
     readTrackFile(Buffer.from(file)).map(({ localName, past }) => [
       localName,
@@ -138,6 +138,17 @@ it("gives no storm the next one's fixes when a name line is odd or damaged", () 
   ).toEqual([
     ['ISA', [10]],
     ['DALAWA', [15]],
+    ['TATLO', [20]],
+    ['APAT', [22]],
+  ]);
+});
+
+it("does not take the site's menu for an advisory", () => {
+  const menu = '<nav><a href="/tcadvisory.pdf">Tropical Cyclone Advisory</a></nav>';
+  const read = (body: string) => readAdvisoryPage(Buffer.from(`<body>${menu}${body}</body>`));
+  expect(() => read('<h1>We could not find that page</h1>')).toThrow(/neither shows/);
+  expect(read('<h3>Tropical Cyclone Advisory #3</h3>')).toEqual([
+    expect.stringMatching(/tcadvisory.pdf$/),
   ]);
 });
 
@@ -148,7 +159,7 @@ it('does not take a listing with unreadable times for an empty one', () => {
 
 it('reads storms from the track file with or without EOF between, in Philippine time', () => {
   const rows =
-    'ISA{}\r\nTD,2026-09-05,08:00,10,135.3,0\r\nbroken\r\nTS,2026-09-05,20:00,11,133,60\r\n';
+    'ISA{}\r\nTD,2026-09-05,08:00,10,135.3,0\r\nTD,broken\r\nTS,2026-09-05,20:00,11,133,60\r\n';
   for (const between of ['', 'EOF\n']) {
     expect(
       readTrackFile(Buffer.from(`${rows}${between}{One}\nLPA,2026-09-05,08:00,9,120,0`)),

@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 import type { TrackedCyclone } from '../../bulletin';
 import { plausible } from '../bulletins/facts';
 
-const NAME_LINE = /^([^{}]*)\{([^{}]*)\}?$/;
+const NAME_LINE = /^([^{(]*)(?:[{(]([^})]*))?/;
 const TIME_FORMATS = ['YYYY-MM-DD HH:mm', 'YYYY-MM-DD H:mm', 'YYYY-MM-DD HH:mm:ss'];
 
 const nameOf = (text: string): string | null =>
@@ -23,19 +23,18 @@ export const readTrackFile = (bytes: Uint8Array): TrackedCyclone[] => {
   });
   const cyclones: TrackedCyclone[] = [];
   let open: TrackedCyclone | null = null;
-  for (const [first, date, clock, lat, lon, radiusKm] of rows) {
-    const names = NAME_LINE.exec(first);
-    if (names) {
-      const [localName, intlName] = names.slice(1).map(nameOf);
-      open = { localName, intlName, past: [], forecast: [] };
+  for (const [first, ...fields] of rows) {
+    if (first.toUpperCase() === 'EOF') open = null;
+    // Any other line without figures begins a cyclone, however its names are written.
+    else if (!fields.some((field) => /\d/.test(field)) && !isCategory(first) && !/\d/.test(first)) {
+      const [, local, intl = ''] = NAME_LINE.exec(first)!;
+      open = { localName: nameOf(local), intlName: nameOf(intl), past: [], forecast: [] };
       cyclones.push(open);
-      continue;
     }
-    // Rows under a damaged name line are not the previous storm's.
-    if (first === 'EOF') open = null;
+    const [date, clock, lat, lon, radiusKm] = fields;
     const timeMs = parsePhTime(`${date} ${clock}`, TIME_FORMATS);
     const position = lat && radiusKm ? plausible({ lat: Number(lat), lon: Number(lon) }) : null;
-    // `EOF`, and any row that is damaged: one bad fix should not cost the rest.
+    // One damaged fix should not cost the rest.
     if (timeMs === null || !position) continue;
     const fix = { ...position, timeMs, category: isCategory(first) ? first : null };
     open?.[Number(radiusKm) === 0 ? 'past' : 'forecast'].push(fix);

@@ -1,0 +1,77 @@
+import { distanceKm, type Position } from '@tfm/core/geo/position';
+import { DAY_MS, HOUR_MS, phTime } from '@tfm/core/time';
+
+import { believedMs } from '../feeds/order';
+import type { Bulletin, TrackedCyclone } from './bulletin';
+import { isLastWord } from './life';
+import { bulletinsOf, type CycloneRecord, type Names, namesOf, stampOfIssue } from './record';
+
+/** Local names come round every four years, so the id has the year. */
+export const newCycloneId = ({ localName, intlName, issuedMs, centre }: Bulletin): string => {
+  const unnamed = `unnamed-${phTime(issuedMs).format('MMDD')}-${Math.round(centre?.lon ?? 0)}e`;
+  const name = localName ?? intlName ?? unnamed;
+  const slug = name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z\d-]/g, '');
+  return `${phTime(issuedMs).year()}-${slug}`;
+};
+
+/** A cyclone can dissolve and form again, or leave the PAR and come back, under the same name. */
+export const NAME_HOLDS_MS = 21 * DAY_MS;
+const FOLLOWED_FOR_MS = 36 * HOUR_MS;
+/** The track file has a fix at least this often. */
+const TRACK_STEP_MS = 6 * HOUR_MS;
+/** Two cyclones' centres are never this close, and a weak one's may be moved this far. */
+const RELOCATION_KM = 250;
+const TOP_SPEED_KPH = 35;
+
+type Fix = Position & { timeMs: number };
+
+/** A shared name decides; so do different names. Null where there is no kind of name in common. */
+const byName = (cyclone: CycloneRecord, names: Names, timesMs: number[]): boolean | null => {
+  const isRecent = cyclone.issues
+    .map(stampOfIssue)
+    .some((stamp) => timesMs.some((ms) => Math.abs(believedMs(stamp) - ms) <= NAME_HOLDS_MS));
+  if (!isRecent) return false;
+  const known = namesOf(cyclone);
+  const given = [names.localName, names.intlName];
+  if ([known.localName, known.intlName].some((name) => name && given.includes(name))) return true;
+  return (known.localName && names.localName) || (known.intlName && names.intlName) ? false : null;
+};
+
+const centresOf = (cyclone: CycloneRecord): Fix[] =>
+  bulletinsOf(cyclone).flatMap(({ centre }) => centre ?? []);
+
+/** Whether a fix can be reached from the one of a path that is nearest to it in time. */
+const isOnPath = (path: Fix[], fix: Fix, withinMs: number): boolean => {
+  const apartMs = ({ timeMs }: Fix): number => Math.abs(timeMs - fix.timeMs);
+  const [nearest] = path.toSorted((a, b) => apartMs(a) - apartMs(b));
+  if (!nearest || apartMs(nearest) > withinMs) return false;
+  return distanceKm(nearest, fix) <= RELOCATION_KM + (TOP_SPEED_KPH * apartMs(nearest)) / HOUR_MS;
+};
+
+/**
+ * Whether an issue is of this cyclone. Where names do not decide it goes by position, as when an
+ * advisory's FUNG-WONG becomes the page's UWAN; but only a name brings back one that has ended.
+ * `listedMs` is when a page showed it, which stands in for a date that is misprinted.
+ */
+export const isSameCyclone = (
+  cyclone: CycloneRecord,
+  bulletin: Bulletin,
+  listedMs = bulletin.issuedMs,
+): boolean => {
+  const named = byName(cyclone, bulletin, [bulletin.issuedMs, listedMs]);
+  if (named !== null) return named;
+  const latest = bulletinsOf(cyclone).at(-1)!;
+  if (!bulletin.centre || (isLastWord(latest) && bulletin.issuedMs > latest.issuedMs)) return false;
+  const expected = latest.forecast
+    .flatMap(({ lat, lon, time }) => (lat && lon ? { lat, lon, timeMs: Date.parse(time) } : []))
+    .filter(({ timeMs }) => timeMs - latest.issuedMs <= FOLLOWED_FOR_MS);
+  return isOnPath([...centresOf(cyclone), ...expected], bulletin.centre, FOLLOWED_FOR_MS);
+};
+
+/** Whether a track of the track file is this cyclone's: by name, or by running beside its centres. */
+export const isTrackOf = (cyclone: CycloneRecord, tracked: TrackedCyclone): boolean =>
+  byName(cyclone, tracked, [tracked.past[tracked.past.length - 1].timeMs]) ??
+  centresOf(cyclone).some((centre) => isOnPath(tracked.past, centre, TRACK_STEP_MS));

@@ -1,0 +1,117 @@
+import { between } from '@tfm/core/cyclones/track';
+import { bearingDeg, distanceKm, type Position, positionFrom } from '@tfm/core/geo/position';
+import { HOUR_MS } from '@tfm/core/time';
+
+import { provincesNamed } from '../places/match';
+import type { Bulletin } from './bulletin';
+
+type Fix = Position & { timeMs: number };
+
+/** Where words put a centre: a distance and a bearing from a town, or at the town itself. */
+interface Worded {
+  town: Position;
+  km: number;
+  degrees: number;
+}
+
+const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+const FROM_TOWN =
+  /^(?<km>\d[\d,]*)\s*km\s+(?<direction>(?:north|south|east|west|[\s-])+)\s+of\s+(?<name>[^,]+),\s*(?<province>[^,(]+)/i;
+const AT_TOWN =
+  /^(?:over|in|at) the (?:coastal waters|vicinity) of\s+(?:[^,]+,\s*)?(?<name>[^,]+),\s*(?<province>[^,(]+)/i;
+
+/** A town is wide, and its coastal waters wider. */
+const AT_TOWN_KM = 120;
+const DISTANCE_SLACK = { km: 60, share: 0.05 };
+/** "East" is often written for what is nearer east-northeast. */
+const BEARING_SLACK_DEG = 35;
+/** No cyclone changes its velocity by this much from one leg of a forecast to the next. */
+const WORST_SWERVE_KPH = 35;
+const FAST_KPH = 45;
+
+const readWords = (location: string | null): Worded | null => {
+  const {
+    km = '0',
+    direction = 'north',
+    name,
+    province,
+  } = (FROM_TOWN.exec(location ?? '') ?? AT_TOWN.exec(location ?? ''))?.groups ?? {};
+  if (!name || !province) return null;
+  const towns = provincesNamed(province.split(/ or /)[0].trim()).flatMap((one) =>
+    one.townsNamed(name),
+  );
+  const point = COMPASS.indexOf(
+    direction.replace(/([nsew])(?:orth|outh|ast|est)|\W/gi, '$1').toUpperCase(),
+  );
+  if (towns.length !== 1 || point < 0) return null;
+  return { town: towns[0], km: Number(km.replace(',', '')), degrees: point * 22.5 };
+};
+
+const agrees = (fix: Position, { town, km, degrees }: Worded): boolean => {
+  const foundKm = distanceKm(town, fix);
+  if (km + foundKm <= AT_TOWN_KM) return true;
+  const turnDeg = Math.abs(((bearingDeg(town, fix) - degrees + 540) % 360) - 180);
+  return (
+    turnDeg <= BEARING_SLACK_DEG &&
+    Math.abs(foundKm - km) <= DISTANCE_SLACK.km + DISTANCE_SLACK.share * km
+  );
+};
+
+const placeOf = ({ town, km, degrees }: Worded): Position => positionFrom(town, km, degrees);
+
+/** Where the two fixes nearest in time put the centre, on a straight line. */
+const expectedAt = (timeMs: number, others: Fix[]): Position | null => {
+  const [a, b] = others.toSorted(
+    (one, two) => Math.abs(one.timeMs - timeMs) - Math.abs(two.timeMs - timeMs),
+  );
+  return b ? between(a, b, (timeMs - a.timeMs) / (b.timeMs - a.timeMs)) : (a ?? null);
+};
+
+/** The sharpest change of velocity along a path, or the most by which a leg is too fast. */
+const swerveKph = (path: Fix[]): number => {
+  const legs = path.slice(1).map((to, leg) => {
+    const kph = distanceKm(path[leg], to) / ((to.timeMs - path[leg].timeMs) / HOUR_MS);
+    const radians = (bearingDeg(path[leg], to) * Math.PI) / 180;
+    return { kph, east: kph * Math.sin(radians), north: kph * Math.cos(radians) };
+  });
+  const turns = legs
+    .slice(1)
+    .map(({ east, north }, leg) => Math.hypot(east - legs[leg].east, north - legs[leg].north));
+  return Math.max(0, ...turns, ...legs.map(({ kph }) => kph - FAST_KPH));
+};
+
+/** The times of the fixes that are contradicted: by their words, or else by the rest of the path. */
+const misprintsOf = (fixes: (Fix & { words: Worded | null })[]): number[] => {
+  const without = (path: Fix[], fix: Fix): Fix[] => path.filter((other) => other !== fix);
+  const belied = fixes.filter((fix) => {
+    if (!fix.words || agrees(fix, fix.words)) return false;
+    // The words can be the misprint, and the path says which it is.
+    const expected = expectedAt(fix.timeMs, without(fixes, fix));
+    return !expected || distanceKm(expected, placeOf(fix.words)) < distanceKm(expected, fix);
+  });
+  const rest = fixes.filter((fix) => !belied.includes(fix));
+  const strays = (swerveKph(rest) > WORST_SWERVE_KPH ? rest : [])
+    .filter((fix) => !fix.words || !agrees(fix, fix.words))
+    .map((fix) => ({ fix, leftKph: swerveKph(without(rest, fix)) }))
+    .filter(({ leftKph }) => leftKph <= WORST_SWERVE_KPH)
+    .sort((a, b) => a.leftKph - b.leftKph);
+  return [...belied, ...strays.slice(0, 1).map(({ fix }) => fix)].map(({ timeMs }) => timeMs);
+};
+
+/** The bulletin without the coordinates that it contradicts itself. Their words stay. */
+export const withoutMisprints = (bulletin: Bulletin): Bulletin => {
+  const { centre, location, forecast } = bulletin;
+  const misprintsMs = misprintsOf([
+    ...(centre ? [{ ...centre, words: readWords(location) }] : []),
+    ...forecast.flatMap(({ lat, lon, time, location: place }) =>
+      lat && lon ? { lat, lon, timeMs: Date.parse(time), words: readWords(place) } : [],
+    ),
+  ]);
+  return {
+    ...bulletin,
+    centre: centre && misprintsMs.includes(centre.timeMs) ? null : centre,
+    forecast: forecast.map((row) =>
+      misprintsMs.includes(Date.parse(row.time)) ? { ...row, lat: null, lon: null } : row,
+    ),
+  };
+};
