@@ -4,7 +4,7 @@ import { isInsidePar } from '@tfm/core/geo/par';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { toIso } from '@tfm/core/time';
 
-import { believedMs, standingOf } from '../feeds/order';
+import { standingOf } from '../feeds/order';
 import type { Bulletin, BulletinKind } from './bulletin';
 import { bulletinOf, bulletinsOf, type CycloneRecord, type Issue, stampOfIssue } from './record';
 
@@ -19,14 +19,15 @@ const isHandedOver = ({ kind, category, centre, forecast }: Bulletin): boolean =
 export const isLastWord = (bulletin: Bulletin): boolean =>
   bulletin.final && !isHandedOver(bulletin);
 
-/** An hour after the time that an issue promised for its successor. */
+/** An hour after its successor is promised. A promise that had passed when it was seen is none. */
 const dueMsOf = (issue: Issue): number => {
   const { kind, nextIssueMs } = bulletinOf(issue);
-  const stamp = stampOfIssue(issue);
+  const { doubt, seenMs } = stampOfIssue(issue);
+  const isPromised = !doubt && nextIssueMs !== null && nextIssueMs > seenMs;
   return overdueAtMs({
     bulletinKind: kind,
-    issuedAt: toIso(believedMs(stamp)),
-    nextIssueAt: stamp.doubt || nextIssueMs === null ? null : toIso(nextIssueMs),
+    issuedAt: toIso(seenMs),
+    nextIssueAt: isPromised ? toIso(nextIssueMs) : null,
   });
 };
 
