@@ -192,7 +192,7 @@ test.describe('one storm', () => {
     await enlargeText(page, 2);
     await page.setViewportSize({ width: 320, height: 7000 });
     await page.goto(`${held.site.url}/app/menu/typhoon`);
-    await expect(text(page, /Pinakamalapit: mga/)).toBeVisible();
+    await expect(text(page, /Pinakamalapit: malamang/)).toBeVisible();
     await screenshot(page, 'storm-large-text');
     const overflowing = await page.evaluate(`
       [...document.querySelectorAll('[role=main] [dir=auto]')]
@@ -235,6 +235,16 @@ test.describe('two storms', () => {
       await expect(text(page, 'Up to Signal No. 4')).toBeVisible();
     });
   }
+
+  test('one old calm page leaves them unconfirmed, with their signals', async ({ page }) => {
+    held.site.standIn.play(calm);
+    await held.site.poll('cyclone-bulletins');
+    await page.goto(`${held.site.url}/app/map`);
+    await expect(button(page, /Up to Signal No. 4 · unconfirmed/)).toBeVisible();
+    await page.goto(`${held.site.url}/app/map/typhoon`);
+    await expect(text(page, /Treat it and its signals as still in force/)).toBeVisible();
+    await screenshot(page, 'storm-unconfirmed');
+  });
 });
 
 test.describe('no storm', () => {
@@ -250,6 +260,19 @@ test.describe('no storm', () => {
       await expectAccessible(page);
     });
   }
+
+  test('outside the PAR is unknown while advisories are unread, on the Map too', async ({
+    page,
+  }) => {
+    const heal = held.site.standIn.fail('server-error', ({ url }) => /advisory/.test(url.pathname));
+    await held.site.poll('cyclone-advisories');
+    heal();
+    await page.goto(`${held.site.url}/app/map`);
+    await button(page, /Cyclones outside the PAR could not be checked/).click();
+    await expect(text(page, 'No tropical cyclone inside the PAR')).toBeVisible();
+    await expect(page.getByText('No active tropical cyclone')).toHaveCount(0);
+    await screenshot(page, 'storm-none-inside');
+  });
 
   for (const theme of THEMES) {
     test(`a page that is not understood is unknown, in the ${theme} theme`, async ({ page }) => {

@@ -15,6 +15,18 @@ export const pastPoints = (track: readonly TrackPoint[]): TrackPoint[] =>
 export const latestFix = (track: readonly TrackPoint[]): TrackPoint | undefined =>
   pastPoints(track).pop();
 
+/** Bulletins are at least this far apart. */
+const SHORTEST_GAP_MS = 3 * HOUR_MS;
+
+/** The fix that the newest bulletin's words describe; none where it gave no position to trust. */
+export const issuedFix = (
+  cyclone: Pick<Cyclone, 'track' | 'issuedAt' | 'timeInDoubt'>,
+): TrackPoint | undefined => {
+  const fix = latestFix(cyclone.track);
+  const isOwn = fix && Date.parse(cyclone.issuedAt) - timeOf(fix) <= SHORTEST_GAP_MS;
+  return isOwn || cyclone.timeInDoubt ? fix : undefined;
+};
+
 export const between = (from: Position, to: Position, share: number): Position => ({
   lat: from.lat + share * (to.lat - from.lat),
   lon: from.lon + share * (to.lon - from.lon),

@@ -7,6 +7,8 @@ export const cyclones = wording(
       'A solid line is where a cyclone has been, coloured and lettered by category. A dashed line is PAGASA’s forecast for its centre.',
     none: 'No active tropical cyclone',
     noneAsOf: 'PAGASA listed none as of {{time}}.',
+    noneInside: 'No tropical cyclone inside the PAR',
+    noneInsideAsOf: 'PAGASA listed none inside the PAR as of {{time}}.',
     unknown: 'Cyclone status unknown',
     unknownWhy:
       'PAGASA’s bulletin could not be read, so a cyclone may be active. Check the radio or pagasa.dost.gov.ph.',
@@ -15,6 +17,13 @@ export const cyclones = wording(
     bulletinsUnread: 'PAGASA’s bulletin page could not be read. There may be a newer bulletin.',
     advisoriesUnread: 'Cyclones outside the PAR could not be checked.',
     stale: 'Stale: this bulletin was issued {{age}}. The storm may have moved or changed since.',
+    doubt: {
+      unconfirmed:
+        'Unconfirmed: PAGASA’s page has not clearly ended this cyclone. Treat it and its signals as still in force.',
+      time: 'The time printed on this bulletin may be wrong.',
+      signals: 'The newest wind signals could not be read. Those shown were issued {{time}}.',
+      forecast: 'The newest forecast track could not be read. The one shown was issued {{time}}.',
+    },
     ended: 'That cyclone is no longer active.',
     choose: 'Active cyclones',
     strip: {
@@ -22,6 +31,7 @@ export const cyclones = wording(
       outside: '{{cyclone}} is outside the PAR',
       several: '{{amount}} active cyclones: {{names}}',
       asOf: 'as of {{time}}',
+      unconfirmed: 'unconfirmed',
     },
     intlName: 'International name: {{name}}',
     noIntlName: 'No international name given',
@@ -106,6 +116,17 @@ export const cyclones = wording(
     bulletinsUnread: 'Hindi mabasa ang pahina ng bulletin ng PAGASA. Maaaring may mas bago na.',
     advisoriesUnread: 'Hindi matingnan kung may bagyo sa labas ng PAR.',
     stale: 'Luma na ang bulletin na ito ({{age}}). Maaaring lumipat o nagbago na ang bagyo.',
+    noneInside: 'Walang bagyo sa loob ng PAR',
+    noneInsideAsOf: 'Walang nakalista ang PAGASA sa loob ng PAR noong {{time}}.',
+    doubt: {
+      unconfirmed:
+        'Hindi kumpirmado: hindi malinaw sa pahina ng PAGASA kung tapos na ang bagyong ito. Ituring na umiiral pa ito at ang mga signal nito.',
+      time: 'Maaaring mali ang oras na nakalimbag sa bulletin na ito.',
+      signals:
+        'Hindi mabasa ang pinakabagong mga wind signal. Inilabas noong {{time}} ang mga ipinapakita.',
+      forecast:
+        'Hindi mabasa ang pinakabagong tinatayang daraanan. Inilabas noong {{time}} ang ipinapakita.',
+    },
     ended: 'Hindi na aktibo ang bagyong iyon.',
     choose: 'Mga aktibong bagyo',
     strip: {
@@ -113,6 +134,7 @@ export const cyclones = wording(
       outside: 'Nasa labas ng PAR ang {{cyclone}}',
       several: '{{amount}} aktibong bagyo: {{names}}',
       asOf: 'noong {{time}}',
+      unconfirmed: 'hindi kumpirmado',
     },
     intlName: 'Pandaigdigang pangalan: {{name}}',
     noIntlName: 'Walang ibinigay na pandaigdigang pangalan',

@@ -1,4 +1,4 @@
-import { latestFix, timeOf } from '@tfm/core/cyclones/track';
+import { issuedFix, timeOf } from '@tfm/core/cyclones/track';
 import type { Dating } from '@tfm/core/freshness';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import MapIcon from 'lucide-static/icons/map.svg';
@@ -41,7 +41,7 @@ export const BulletinCard = ({
   const stack = useStack();
   const nowMs = useNowMs();
   const { bulletinKind, headline, location, movement, windRadiusKm, nextIssueAt, newsId } = cyclone;
-  const fix = latestFix(cyclone.track);
+  const fix = issuedFix(cyclone);
 
   return (
     <Card style={styles.card}>

@@ -21,7 +21,7 @@ export const CycloneCards = (): ReactElement => {
   const { t } = useTranslation(['cyclones', 'common']);
   const words = useCycloneWords();
   const stack = useStack();
-  const { state, cyclones, bulletinsUnread, advisoriesUnread, datingOf } = useCyclones();
+  const { state, cyclones, bulletinsUnread, advisoriesUnread, none, datingOf } = useCyclones();
   const chevron = <Glyph icon={ChevronIcon} size={20} />;
   const noneInsideKnown = bulletinsUnread && !cyclones.some(({ insidePar }) => insidePar);
   const standing = noneInsideKnown ? 'unknown' : state;
@@ -35,6 +35,11 @@ export const CycloneCards = (): ReactElement => {
             <ThemedText>
               {[words.winds(cyclone), cyclone.location].filter(Boolean).join('\n')}
             </ThemedText>
+            {words.doubts(cyclone).map((doubt) => (
+              <ThemedText key={doubt} variant="caption">
+                {doubt}
+              </ThemedText>
+            ))}
             <View style={styles.dated}>
               <ThemedText variant="caption">{`${words.issue(cyclone)} ·`}</ThemedText>
               <AgeLabel dating={datingOf(cyclone)} />
@@ -48,7 +53,13 @@ export const CycloneCards = (): ReactElement => {
             <Glyph icon={standing === 'unknown' ? UnknownIcon : CycloneIcon} size={28} />
             <View style={styles.text}>
               <ThemedText bold>
-                {t(standing === 'loading' ? 'common:screen.Cyclone' : standing)}
+                {t(
+                  standing === 'loading'
+                    ? 'common:screen.Cyclone'
+                    : standing === 'none'
+                      ? none
+                      : standing,
+                )}
               </ThemedText>
               {standing === 'none' ? (
                 <AgeLabel dating={datingOf()} />

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
 import { Strip } from '@/components/common/Strip';
+import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
 import type { ActiveCyclones } from '@/hooks/cyclones/use-cyclones';
 import { useNowMs } from '@/store/clock';
 
-/** The strongest reason, if any, to think that what the cyclone screen shows is out of date. */
+/** The reasons, if any, to think that what the cyclone screen shows is out of date. */
 export const CycloneDoubts = ({
   cyclones,
   cyclone,
@@ -18,16 +19,18 @@ export const CycloneDoubts = ({
 }): ReactElement | null => {
   const { t } = useTranslation(['cyclones', 'common']);
   const format = useFormat();
+  const words = useCycloneWords();
   const nowMs = useNowMs();
   const { data, failure, refresh } = cyclones.resource;
 
+  const own = cyclone ? words.doubts(cyclone) : [];
   const doubt = (): string | null => {
     if (cyclone && cyclones.isStale(cyclone)) {
       return t('stale', { age: format.age(nowMs - Date.parse(cyclone.issuedAt)) });
     }
     if (data && failure && failure !== 'offline') return t('common:notUpdated');
-    return cyclone && cyclones.bulletinsUnread ? t('bulletinsUnread') : null;
+    return cyclone && cyclones.bulletinsUnread && own.length === 0 ? t('bulletinsUnread') : null;
   };
-  const text = doubt();
+  const text = [doubt(), ...own].filter(Boolean).join(' ');
   return text ? <Strip tone="notice" icon={DoubtIcon} text={text} onPress={refresh} /> : null;
 };

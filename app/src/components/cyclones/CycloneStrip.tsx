@@ -21,7 +21,7 @@ export const CycloneStrip = (): ReactElement | null => {
   const words = useCycloneWords();
   const stack = useStack();
   const nowMs = useNowMs();
-  const { state, cyclones, bulletinsUnread, isStale, resource } = useCyclones();
+  const { state, cyclones, bulletinsUnread, advisoriesUnread, isStale, resource } = useCyclones();
   const threats = cyclones.filter(isThreat);
 
   const doubt = (text: string): ReactElement => (
@@ -32,9 +32,9 @@ export const CycloneStrip = (): ReactElement | null => {
     // Offline, the page's own strip gives the age of everything.
     const checkedMs = resource.dating?.dataTimeMs;
     const overdue = nowMs > (resource.dating?.staleAfterMs ?? Infinity) && !resource.failure;
-    return overdue && checkedMs
-      ? doubt(t('outdatedStrip', { time: format.when(checkedMs, nowMs) }))
-      : null;
+    if (overdue && checkedMs)
+      return doubt(t('outdatedStrip', { time: format.when(checkedMs, nowMs) }));
+    return state === 'none' && advisoriesUnread ? doubt(t('advisoriesUnread')) : null;
   }
 
   const named = threats.length > 0 ? threats : cyclones;
@@ -46,6 +46,7 @@ export const CycloneStrip = (): ReactElement | null => {
       ? nameOne(named[0])
       : t('strip.several', { amount: named.length, names: named.map(words.title).join(', ') }),
     words.signals(...named),
+    named.some((cyclone) => cyclone.state === 'unconfirmed') && t('strip.unconfirmed'),
     stale && t('strip.asOf', { time: format.when(Date.parse(stale.issuedAt), nowMs) }),
   ];
   return (

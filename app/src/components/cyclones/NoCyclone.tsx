@@ -46,10 +46,12 @@ export const NoCyclone = ({ cyclones, pictured }: Props): ReactElement => {
           />
         </View>
         <ThemedText variant="title" center>
-          {t(none ? 'none' : 'unknown')}
+          {t(none ? cyclones.none : 'unknown')}
         </ThemedText>
         <ThemedText color="secondary" center>
-          {none ? t('noneAsOf', { time: format.when(dataTimeOf(dating), nowMs) }) : t('unknownWhy')}
+          {none
+            ? t(`${cyclones.none}AsOf`, { time: format.when(dataTimeOf(dating), nowMs) })
+            : t('unknownWhy')}
         </ThemedText>
         {none && cyclones.advisoriesUnread && (
           <ThemedText color="secondary" center>

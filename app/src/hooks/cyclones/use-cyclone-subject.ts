@@ -17,7 +17,7 @@ export const useCycloneSubject = (cyclones: ActiveCyclones, cyclone?: Cyclone): 
   if (!cyclone) {
     const none = cyclones.state === 'none';
     return {
-      title: t(none ? 'none' : 'unknown'),
+      title: t(none ? cyclones.none : 'unknown'),
       lines: none && cyclones.advisoriesUnread ? [t('advisoriesUnread')] : [],
       dataTimeMs: none ? (cyclones.datingOf()?.dataTimeMs ?? null) : null,
       dating: none ? cyclones.datingOf() : null,
@@ -27,9 +27,12 @@ export const useCycloneSubject = (cyclones: ActiveCyclones, cyclone?: Cyclone): 
   const picture = layers?.find(({ id }) => id === closeUpLayerId(cyclone.id));
   return {
     title: `${words.title(cyclone)}, ${words.issue(cyclone)}`,
-    lines: [words.winds(cyclone), cyclone.location, words.signals(cyclone)].flatMap(
-      (line) => line || [],
-    ),
+    lines: [
+      words.winds(cyclone),
+      cyclone.location,
+      words.signals(cyclone),
+      ...words.doubts(cyclone),
+    ].flatMap((line) => line || []),
     dataTimeMs: Date.parse(cyclone.issuedAt),
     dating: cyclones.datingOf(cyclone),
     credit: [CYCLONE_CREDIT, picture?.credit].filter(Boolean).join('; '),

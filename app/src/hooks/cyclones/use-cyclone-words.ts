@@ -25,6 +25,8 @@ interface CycloneWords {
   winds(cyclone: Cyclone): string | null;
   /** `Up to Signal No. 4`, for the worst of the cyclones; null only where none is known to be raised. */
   signals(...cyclones: Cyclone[]): string | null;
+  /** A sentence for each part of it that is unconfirmed, or comes from an earlier bulletin. */
+  doubts(cyclone: Cyclone): string[];
   /** `Mon 2 AM` */
   dayHour(ms: number): string;
   /** `13.8°N 126.0°E` */
@@ -66,6 +68,13 @@ export const useCycloneWords = (): CycloneWords => {
         if (level > 0) return t(level > 1 ? 'upToSignal' : 'signal', { level });
         return cyclones.some(({ signals }) => signals === null) ? t('signalsUnknown') : null;
       },
+      doubts: ({ state, timeInDoubt, signalsIssuedAt, forecastIssuedAt }) =>
+        [
+          state === 'unconfirmed' && t('doubt.unconfirmed'),
+          timeInDoubt && t('doubt.time'),
+          signalsIssuedAt && t('doubt.signals', { time: dayHour(Date.parse(signalsIssuedAt)) }),
+          forecastIssuedAt && t('doubt.forecast', { time: dayHour(Date.parse(forecastIssuedAt)) }),
+        ].flatMap((line) => line || []),
       coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
       approach: (cyclone, place, nowMs, stale) => {
         const approach = approachTo(cyclone, place, nowMs);

@@ -21,6 +21,8 @@ export interface ActiveCyclones {
   /** The page that lists cyclones inside the PAR is not being read. */
   bulletinsUnread: boolean;
   advisoriesUnread: boolean;
+  /** The wording for an empty list, which speaks of the PAR alone while advisories are unread. */
+  none: 'none' | 'noneInside';
   /** A cyclone is dated by its own bulletin; with none given, the list's dating. */
   datingOf(cyclone?: Cyclone): Dating | null;
   isStale(cyclone?: Cyclone): boolean;
@@ -34,13 +36,15 @@ export const useCyclones = (): ActiveCyclones => {
   const { data, dating, unreadSources, loading, failure } = resource;
   const datingOf = (cyclone?: Cyclone): Dating | null =>
     dating && cyclone ? cycloneDating(cyclone, dating) : dating;
+  const advisoriesUnread = unreadSources.includes(CYCLONE_SOURCE.advisories);
   return {
     resource,
     state: loading ? 'loading' : cycloneState(data, unreadSources),
     cyclones: data ?? NO_CYCLONES,
     bulletinsUnread:
       unreadSources.includes(CYCLONE_SOURCE.bulletins) || (!data && failure !== null),
-    advisoriesUnread: unreadSources.includes(CYCLONE_SOURCE.advisories),
+    advisoriesUnread,
+    none: advisoriesUnread ? 'noneInside' : 'none',
     datingOf,
     isStale: (cyclone) => {
       const dated = datingOf(cyclone);
