@@ -1,4 +1,7 @@
-import type { TaskCall, TaskGroups } from './workers/pool';
+import { isMainThread } from 'node:worker_threads';
+
+import type { TaskCall } from './workers/lane';
+import type { TaskGroups } from './workers/pool';
 
 /** A worker loads a subject's tasks on first use. */
 const LOADERS: { [Group in keyof TaskGroups]: () => Promise<TaskGroups[Group]> } = {
@@ -9,7 +12,9 @@ const LOADERS: { [Group in keyof TaskGroups]: () => Promise<TaskGroups[Group]> }
   warnings: () => import('./warnings/tasks'),
 };
 
+if (isMainThread) (await import('./workers/process-lane')).serveProcessLane();
+
 export default async ({ group, name, input }: TaskCall): Promise<unknown> => {
-  const tasks: Record<string, unknown> = await LOADERS[group]();
-  return (tasks[name] as (input: unknown) => unknown)(input);
+  const tasks: Record<string, unknown> = await LOADERS[group as keyof TaskGroups]();
+  return name && (tasks[name] as (input: unknown) => unknown)(input);
 };

@@ -1,4 +1,6 @@
-import { Piscina } from 'piscina';
+import type { Lane } from './lane';
+import { createProcessLane } from './process-lane';
+import { createThreadLane } from './thread-lane';
 
 /**
  * Each subject's `tasks.ts` adds itself here. Every export of it is a task: a function of one
@@ -6,14 +8,6 @@ import { Piscina } from 'piscina';
  */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface TaskGroups {}
-
-export interface TaskCall {
-  group: keyof TaskGroups;
-  name: string;
-  input: unknown;
-}
-
-const TASK_TIMEOUT_MS = 120_000;
 
 type InputOf<Task> = Task extends (input: infer Input) => unknown ? Input : never;
 type OutputOf<Task> = Task extends (input: never) => infer Output ? Awaited<Output> : never;
@@ -36,25 +30,25 @@ const ownMemory = (views: Uint8Array[]): ArrayBuffer[] =>
     byteLength === buffer.byteLength ? (buffer as ArrayBuffer) : [],
   );
 
+/**
+ * A PDF can cost any time and memory, whatever its size. So each task whose name ends in `Pdf` has
+ * a process to itself, and nothing else waits behind it.
+ */
 export const createWorkers = (entry: URL): Workers => {
-  const pool = new Piscina<TaskCall>({
-    filename: entry.href,
-    minThreads: 0,
-    // Each thread holds its own decoders and their garbage: a second costs some 200 MB.
-    maxThreads: 1,
-    idleTimeout: 30_000,
-    execArgv: [],
-    recordTiming: false,
-    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
-  });
-  // A worker that dies fails its own task, and the pool starts another.
-  pool.on('error', () => undefined);
+  const thread = createThreadLane(entry);
+  const processes = new Map<string, Lane>();
+  let isClosed = false;
+  const laneOf = (name: string): Lane => {
+    if (isClosed || !name.endsWith('Pdf')) return thread;
+    if (!processes.has(name)) processes.set(name, createProcessLane(entry));
+    return processes.get(name)!;
+  };
   return {
     run: (group, name, input, handOver = []) =>
-      pool.run(
-        { group, name, input },
-        { transferList: ownMemory(handOver), signal: AbortSignal.timeout(TASK_TIMEOUT_MS) },
-      ),
-    close: () => pool.destroy(),
+      laneOf(name).run({ group, name, input }, ownMemory(handOver)) as never,
+    close: async () => {
+      isClosed = true;
+      await Promise.all([thread, ...processes.values()].map((lane) => lane.close()));
+    },
   };
 };
