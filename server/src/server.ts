@@ -1,11 +1,12 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import type { Logger } from 'pino';
 
 import { causeOf } from './cause';
 import { type Clock, createClock } from './clock';
-import { type Database, openDatabase } from './db/database';
+import { type Database, isDatabaseError, openDatabase } from './db/database';
+import { claimDatabase } from './db/lock';
 import { createScheduler, type Scheduler } from './feeds/scheduler';
 import { createHttpApp } from './http/app';
 import { createServices, type Services } from './services';
@@ -31,25 +32,37 @@ export interface Server {
   close(): Promise<void>;
 }
 
-/** Demo data has a file of its own, so that a later live run cannot serve it. */
-const openStore = (settings: Settings): Database => {
+interface Store {
+  db: Database;
+  close(): void;
+}
+
+const openStore = (file: string): Store => {
+  let release: (() => void) | undefined;
   try {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    return openDatabase(
-      join(settings.DATA_DIR, isDemo(settings) ? 'demo.sqlite' : 'monitor.sqlite'),
-    );
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+    release = claimDatabase(file);
+    const db = openDatabase(file);
+    return {
+      db,
+      close: () => {
+        db.close();
+        release?.();
+      },
+    };
   } catch (error) {
-    throw new SettingError('DATA_DIR', causeOf(error));
+    release?.();
+    throw isDatabaseError(error) ? error : new SettingError('DATA_DIR', causeOf(error));
   }
 };
 
-/** Opens the store and listens. No agency is asked until `start`. */
-export const openServer = async (
+const listen = async (
   settings: Settings,
-  options: ServerOptions = {},
+  store: Store,
+  options: ServerOptions,
 ): Promise<Server> => {
   const clock = options.clock ?? createClock(settings.CLOCK_START);
-  const services = createServices(settings, openStore(settings), clock, options.log);
+  const services = createServices(settings, store.db, clock, options.log);
   const subjects = createSubjects(services);
   const sources = subjects
     .flatMap((subject) => subject.sources)
@@ -84,7 +97,26 @@ export const openServer = async (
         services.workers.close(),
         ...subjects.map((subject) => subject.stop?.()),
       ]);
-      services.db.close();
+      store.close();
     },
   };
+};
+
+/** Opens the store and listens. No agency is asked until `start`. */
+export const openServer = async (
+  settings: Settings,
+  options: ServerOptions = {},
+): Promise<Server> => {
+  // Demo data has a file of its own, so that a later live run cannot serve it.
+  const file = join(settings.DATA_DIR, isDemo(settings) ? 'demo.sqlite' : 'monitor.sqlite');
+  let store: Store | undefined;
+  try {
+    store = openStore(file);
+    return await listen(settings, store, options);
+  } catch (error) {
+    store?.close();
+    throw isDatabaseError(error)
+      ? new SettingError('DATA_DIR', `${file}: ${causeOf(error)}`)
+      : error;
+  }
 };

@@ -4,6 +4,8 @@ import { MIGRATIONS } from './migrations';
 
 export type Database = Sqlite.Database;
 
+export const isDatabaseError = (error: unknown): boolean => error instanceof Sqlite.SqliteError;
+
 /** Opens the database and brings it up to date. `user_version` counts the migrations applied. */
 export const openDatabase = (file: string, migrations = MIGRATIONS): Database => {
   const db = new Sqlite(file);
@@ -24,5 +26,7 @@ export const openDatabase = (file: string, migrations = MIGRATIONS): Database =>
       db.pragma(`user_version = ${applied + index + 1}`);
     })(),
   );
+  // Waiting for another process's lock would stop every request. The write fails, and is tried again.
+  db.pragma('busy_timeout = 0');
   return db;
 };

@@ -4,6 +4,7 @@ import type { Problem } from '@tfm/core/schemas/common';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 
 import { causeOf } from '../cause';
+import { isBusy } from '../db/lock';
 
 export class HttpProblem extends Error {
   constructor(
@@ -45,6 +46,10 @@ export const answerProblems = (app: FastifyInstance): void => {
     }
     if (error.statusCode && error.statusCode < 500) {
       return sendProblem(reply, error.statusCode, { reason: error.message });
+    }
+    if (isBusy(error)) {
+      reply.header('retry-after', 30);
+      return sendProblem(reply, 503, { reason: 'another program has locked the database' });
     }
     request.log.error({ route: request.routeOptions.url, cause: causeOf(error) }, 'request failed');
     return sendProblem(reply, 500, { reason: 'the server failed; its log has the cause' });
