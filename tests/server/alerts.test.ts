@@ -220,23 +220,28 @@ describe('refusing', () => {
 
   test('one token that writes too often, but not its neighbours', async () => {
     const token = newToken();
-    const replies = await Promise.all(Array.from({ length: 31 }, () => write('DELETE', { token })));
+    const replies = await Promise.all(
+      Array.from({ length: 31 }, () => write('POST', { ...device, token })),
+    );
     const refused = replies.filter(({ status }) => status === 429);
     expect(refused).toHaveLength(1);
     expect(Number(refused[0].headers.get('retry-after'))).toBeGreaterThan(0);
     expect((await post(newToken())).push).toBe(true);
+    expect((await write('DELETE', { token })).status).toBe(204);
   });
 
-  test('one address only past what a carrier would send, and no other with it', async () => {
-    const from = async (address: string) => {
-      const body = { token: randomBytes(32).toString('hex') };
-      return (await write('DELETE', body, stack, { 'x-forwarded-for': address })).status;
+  test('one address only past what a carrier would send, and never its turning alerts off', async () => {
+    const from = async (address: string, method = 'POST') => {
+      const token = randomBytes(32).toString('hex');
+      const body = method === 'POST' ? { ...device, token, places: [] } : { token };
+      return (await write(method, body, stack, { 'x-forwarded-for': address })).status;
     };
     for (let batch = 0; batch < 24; batch += 1) {
       const statuses = await Promise.all(Array.from({ length: 50 }, () => from('192.0.2.1')));
-      expect(new Set(statuses)).toEqual(new Set([204]));
+      expect(new Set(statuses)).toEqual(new Set([200]));
     }
-    expect([await from('192.0.2.1'), await from('192.0.2.2')]).toEqual([429, 204]);
+    expect([await from('192.0.2.1'), await from('192.0.2.2')]).toEqual([429, 200]);
+    expect(await from('192.0.2.1', 'DELETE')).toBe(204);
   });
 });
 

@@ -45,7 +45,7 @@ const check = async (): Promise<void> => {
 
   await noteShownAlerts();
   await Promise.all([
-    syncRegistration(wanted()),
+    syncRegistration(wanted(), checkRainAlerts),
     within(FORECAST_WAIT_MS, Promise.all(wanted().map(refreshForecast)), []),
   ]);
   await raiseLocalAlerts(wanted());

@@ -101,6 +101,16 @@ test.each([
   expect(phone.titles()).toHaveLength(alerts);
 });
 
+test('a phone that was told to wait registers by itself within two minutes', async () => {
+  phone.server.postStatus = 429;
+  await phone.check();
+  phone.server.postStatus = 200;
+  await jest.advanceTimersByTimeAsync(59_000);
+  expect(methods()).toEqual(['POST']);
+  await jest.advanceTimersByTimeAsync(62_000);
+  expect(methods()).toEqual(['POST', 'POST']);
+});
+
 test('a record that the server refuses is withdrawn, and the phone takes over', async () => {
   await phone.check();
   phone.server.postStatus = 400;

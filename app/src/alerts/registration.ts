@@ -18,6 +18,10 @@ const REPLY_WAIT_MS = 15_000;
 /** An unchanged record is posted this often, to learn of pushes and that the server still sends. */
 const REPEAT_AFTER_MS = 10 * MINUTE_MS;
 
+/** The server counts writes by the minute. Phones that it refused together come back apart. */
+const retryWaitMs = (): number => (1 + Math.random()) * MINUTE_MS;
+
+let retry: ReturnType<typeof setTimeout> | undefined;
 let lastPost: { text: string; atMs: number } | undefined;
 
 const describeDevice = (token: string, timeZone: string, places: AlertPlace[]): Device => {
@@ -67,20 +71,25 @@ const register = async (device: Device): Promise<void> => {
 };
 
 /** Resolves to whether the server answered. */
-const tellServer = async (device: Device | null): Promise<boolean> => {
+const tellServer = async (device: Device | null, tryAgain: () => void): Promise<boolean> => {
+  clearTimeout(retry);
   try {
     await (device ? register(device) : unregister());
     return true;
   } catch (error) {
     if (!(error instanceof RequestError)) return false;
     // The server would go on pushing by its older record, so withdraw that and check here instead.
-    if (error.failure === 'rejected' && device) return tellServer(null);
+    if (error.failure === 'rejected' && device) return tellServer(null, tryAgain);
+    if (error.failure === 'unavailable') retry = setTimeout(tryAgain, retryWaitMs());
     return error.status === 429;
   }
 };
 
 /** Brings the server's record up to date, where push is possible. With no places, deletes it. */
-export const syncRegistration = async (places: AlertPlace[]): Promise<void> => {
+export const syncRegistration = async (
+  places: AlertPlace[],
+  tryAgain: () => void,
+): Promise<void> => {
   if (!systemPush) return;
   const token =
     places.length === 0
@@ -88,7 +97,7 @@ export const syncRegistration = async (places: AlertPlace[]): Promise<void> => {
       : ((await within(TOKEN_WAIT_MS, pushChannel.register(), null)) ??
         settingsRecord.get().pushToken);
   const device = token === null ? null : describeDevice(token, systemPush.timeZone(), places);
-  const answered = await within(REPLY_WAIT_MS, tellServer(device), false);
+  const answered = await within(REPLY_WAIT_MS, tellServer(device, tryAgain), false);
   if (!answered && settingsRecord.get().pushToken !== null) {
     await changeAlertRecord(({ contactLostMs }) => ({
       contactLostMs: Math.min(contactLostMs ?? Infinity, nowMs()),

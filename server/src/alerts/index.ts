@@ -15,12 +15,19 @@ export interface AlertsSubject extends Subject {
 }
 
 export const alertsSubject = (
-  { settings, db, clock, log }: Services,
+  { settings, db, clock, settledClock, log }: Services,
   rain: RainFinder,
 ): AlertsSubject => {
   const apple = readAppleSettings(settings);
   const sender = apple && createAppleSender(apple);
-  const parts = { store: openDeviceStore(db), rain, clock, sender, demo: isDemo(settings) };
+  const parts = {
+    store: openDeviceStore(db),
+    rain,
+    clock,
+    settledClock,
+    sender,
+    demo: isDemo(settings),
+  };
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   let running: Promise<void> | undefined;

@@ -75,28 +75,29 @@ export const deviceRoutes = (app: FastifyInstance, parts: Parts): void =>
     await scope.register(fastifyRateLimit, { global: false });
     const guards = {
       bodyLimit: BODY_LIMIT_KB * 1000,
-      onRequest: limitBy(scope, 'address'),
-      preHandler: limitBy(scope, 'token', { keyGenerator: tokenOf }),
       errorHandler: (error: FastifyError) => {
         if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') throw error;
         throw new HttpProblem(413, `must be at most ${BODY_LIMIT_KB} kB`, 'body');
       },
     };
-    const problems = { 400: problemSchema, 413: problemSchema, 429: problemSchema };
+    const problems = { 400: problemSchema, 413: problemSchema };
 
     scope.post<{ Body: Device }>(
       '/devices',
       {
         ...guards,
+        onRequest: limitBy(scope, 'address'),
+        preHandler: limitBy(scope, 'token', { keyGenerator: tokenOf }),
         schema: {
           summary: "Replaces a phone's rain alert places and rules",
           body: deviceSchema,
-          response: { 200: registrationSchema, ...problems },
+          response: { 200: registrationSchema, ...problems, 429: problemSchema },
         },
       },
       ({ body }, reply) => reply.header('cache-control', 'no-store').send(register(parts, body)),
     );
 
+    // Never limited: turning alerts off must work, and it can add no record.
     scope.delete(
       '/devices',
       {

@@ -44,6 +44,7 @@ const createWorld = () => {
         store: world.store,
         demo: false,
         clock: { offsetMs: 0, nowMs: () => world.nowMs },
+        settledClock: { nowMs: () => world.nowMs },
         rain: {
           rainOutlook: () => ({
             issuedAtMs: world.nowMs - 5 * HOUR_MS,

@@ -7,6 +7,7 @@ import type { Position } from '@tfm/core/geo/position';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
+import type { SettledClock } from '../db/settled-clock';
 import type { RainFinder } from '../forecast';
 import type { PushSender } from './sender';
 import type { DeviceStore, StoredDevice } from './store';
@@ -24,6 +25,7 @@ export interface SweepParts {
   store: DeviceStore;
   rain: RainFinder;
   clock: Clock;
+  settledClock: SettledClock;
   /** Without one, a sweep only clears out what has lapsed. */
   sender: PushSender | null;
   demo: boolean;
@@ -64,11 +66,11 @@ const claimPushes = (
   { store, demo }: SweepParts,
   { id, registration, times, seenMs }: StoredDevice,
   outlookAt: OutlookAt,
-  nowMs: number,
+  { nowMs, settledMs }: { nowMs: number; settledMs: number },
 ): Push[] => {
   const heldCount = times.size;
-  for (const [key, atMs] of times) if (nowMs - atMs >= ALERT_GAP_MS) times.delete(key);
-  if (registration ? nowMs - seenMs >= SILENT_FOR_MS : times.size === 0) {
+  for (const [key, atMs] of times) if (settledMs - atMs >= ALERT_GAP_MS) times.delete(key);
+  if (registration ? settledMs - seenMs >= SILENT_FOR_MS : times.size === 0) {
     store.erase(id);
     return [];
   }
@@ -123,7 +125,7 @@ const deliver = async (
 
 /** Checks every device once, a page at a time. What could not be sent is due again next time. */
 export const sweepDevices = async (parts: SweepParts, stop?: AbortSignal): Promise<SweepTally> => {
-  const { store, rain, clock, sender } = parts;
+  const { store, rain, clock, settledClock, sender } = parts;
   const outlookAt = sender ? outlooksFrom(rain) : () => null;
   const tally: SweepTally = { devices: 0, sent: 0, failed: 0, dropped: 0 };
   let lastId = 0;
@@ -133,9 +135,9 @@ export const sweepDevices = async (parts: SweepParts, stop?: AbortSignal): Promi
     lastId = page[page.length - 1].id;
     tally.devices += page.length;
 
-    const nowMs = clock.nowMs();
+    const time = { nowMs: clock.nowMs(), settledMs: settledClock.nowMs() };
     const pushes = store.inOneWrite(() =>
-      page.flatMap((device) => claimPushes(parts, device, outlookAt, nowMs)),
+      page.flatMap((device) => claimPushes(parts, device, outlookAt, time)),
     );
     if (sender && pushes.length > 0) await deliver(parts, sender, pushes, tally);
     await nextTurn();
