@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
 import { HOUR_MS } from '@tfm/core/time';
 
 import { expect, screen, startSite, test } from '../support/browser';
@@ -26,16 +30,18 @@ test('nginx answers from its cache, also with the origin down, and the app shows
     await page.goto(nginx.url);
     await expect(page.getByTestId('time-chip')).toContainText('min ago');
     const [shownAt] = /\d+:\d\d PM/.exec(await page.getByTestId('time-chip').innerText())!;
-    await (await get('/status')).text();
+    await (await get('/ping')).text();
+    expect((await get('/status')).status).toBe(200);
     await site.close();
+    expect((await get('/status')).status).toBe(502);
 
-    // Of all the routes, /status has the shortest life in the cache.
+    // Of all the routes, /ping has the shortest life in the cache.
     await expect
       .poll(async () => {
-        expect((await get('/status')).status).toBe(200);
+        expect((await get('/ping')).status).toBe(204);
         return nginx.log();
       })
-      .toMatch(/ \/status 200 \d+ STALE /);
+      .toMatch(/ \/ping 204 \d+ STALE /);
 
     const newcomer = await browser.newPage();
     await newcomer.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
@@ -46,5 +52,31 @@ test('nginx answers from its cache, also with the origin down, and the app shows
     expect(nginx.log()).not.toMatch(/14\.6543|\?|127\.0\.0\.1/);
   } finally {
     await nginx.stop();
+  }
+});
+
+test('an origin that has frozen is soon passed over, and /status says that it is down', async () => {
+  let isFrozen = false;
+  const origin = createServer((_request, response) => {
+    if (!isFrozen) response.setHeader('cache-control', 'max-age=1').end('copy');
+  }).listen(0, '127.0.0.1');
+  await once(origin, 'listening');
+  const nginx = await startNginx(`http://127.0.0.1:${(origin.address() as AddressInfo).port}`);
+  const text = async (path: string) => (await fetch(nginx.url + path)).text();
+  try {
+    await Promise.all([text('/typhoons'), text('/status')]);
+    isFrozen = true;
+    const replies = await Promise.all([1, 2, 3].map(() => fetch(`${nginx.url}/status`)));
+    expect(replies.map(({ status }) => status)).toEqual([504, 504, 504]);
+
+    let asked = 0;
+    origin.on('request', () => (asked += 1));
+    await expect
+      .poll(async () => (await text('/typhoons')) + nginx.log(), { intervals: [100] })
+      .toMatch(/^copy.* \/typhoons 200 \d+ STALE /s);
+    expect(asked).toBe(0);
+  } finally {
+    await nginx.stop();
+    origin.close().closeAllConnections();
   }
 });

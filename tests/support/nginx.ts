@@ -41,7 +41,7 @@ export const startNginx = async (originUrl: string) => {
 
   const port = await freePort();
   const site = readFileSync('deploy/nginx.conf', 'utf8')
-    .replace('127.0.0.1:8080', new URL(originUrl).host)
+    .replaceAll('127.0.0.1:8080', new URL(originUrl).host)
     .replace('listen 443 ssl http2', `listen 127.0.0.1:${port}`)
     .replaceAll(/\/var\/(cache|log)\/nginx|\/etc\/ssl\/typhoon-flood-monitor/g, dir);
   const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
