@@ -124,6 +124,15 @@ export default defineConfig(
   },
   { files: ['server/**'], ignores: TESTS, rules: forbid(workspaces('app', 'stand-in')) },
   {
+    files: ['server/**'],
+    ignores: [...TESTS, 'server/src/pagasa/markup.ts'],
+    rules: forbid(workspaces('app', 'stand-in'), {
+      group: ['cheerio', 'cheerio/*', 'htmlparser2', 'parse5*'],
+      allowTypeImports: true,
+      message: "Parse markup with loadMarkup, in a worker's task.",
+    }),
+  },
+  {
     files: ['server/src/**'],
     ignores: TESTS,
     plugins: { layout: { rules: { server: serverLayout } } },

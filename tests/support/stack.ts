@@ -31,8 +31,10 @@ export const startStack = async ({
   const clock = {
     offsetMs: Date.parse(at ?? scenario.clockStart ?? DEFAULT_START) - Date.now(),
     nowMs: () => Date.now() + clock.offsetMs + skippedMs,
+    steadyMs: () => performance.now() + skippedMs,
   };
   let skippedMs = 0;
+  let errorMs = 0;
   const standIn = await startStandIn(scenario, clock.nowMs);
   const dataDir = await mkdtemp(join(tmpdir(), 'tfm-test-'));
   if (database) await writeFile(join(dataDir, 'demo.sqlite'), database);
@@ -45,7 +47,7 @@ export const startStack = async ({
         DATA_DIR: dataDir,
         FEED_MIRROR: standIn.url,
       }),
-      { ...options, ...changes, clock },
+      { ...options, ...changes, clock: { ...clock, nowMs: () => clock.nowMs() + errorMs } },
     );
   const first = await open('0');
 
@@ -57,6 +59,8 @@ export const startStack = async ({
     nowMs: clock.nowMs,
     /** Moves the server's and the agencies' clock on. A browser's clock is moved with `page.clock`. */
     skip: (ms: number) => void (skippedMs += ms),
+    /** Sets the server's clock wrong by this much, while no time passes. Zero puts it right. */
+    missetClock: (ms: number) => void (errorMs = ms),
     /** Polls the sources once each, in order. */
     poll: async (...ids: string[]) => {
       for (const id of ids) await stack.server.scheduler.poll(id);

@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import { isAhead } from '@tfm/core/freshness';
+
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import { admit, type FeedHistory, newestSoundMs, stampOf, wentBack } from './order';
@@ -26,7 +28,7 @@ interface Parts {
   clock: Clock;
 }
 
-const openRow = <Value>({ db }: Parts, key: string) => {
+const openRow = <Value>({ db, clock }: Parts, key: string) => {
   const row = db
     .prepare<[string], { json: string; dataTimeMs: number | null; readMs: number }>(
       'SELECT json, data_time_ms AS dataTimeMs, read_ms AS readMs FROM documents WHERE key = ?',
@@ -37,7 +39,11 @@ const openRow = <Value>({ db }: Parts, key: string) => {
     : null;
   const upsert = db.prepare('REPLACE INTO documents VALUES (?, ?, ?, ?)');
   return {
-    get: (): Dated<Value> | null => held,
+    get: (): Dated<Value> | null => {
+      // It was read while the clock ran ahead.
+      if (held && isAhead(held.readMs, clock.nowMs())) held = { ...held, readMs: clock.nowMs() };
+      return held;
+    },
     set: (dated: Dated<Value>): void => {
       upsert.run(key, dated.dataTimeMs, dated.readMs, JSON.stringify(dated.value));
       held = dated;
@@ -65,7 +71,7 @@ export const openDocument = <Value>(parts: Parts, key: string): Document<Value> 
     const before = historyRow.get()?.value ?? historyOf(row.get());
     const { stamp, history } = admit(before, { printedMs, key: keyOf(value) }, readMs);
     // There is room for one copy, so one that is far behind cannot be shown beside a newer.
-    if (stamp.doubt !== 'ahead' && printedMs < newestSoundMs(before)) throw wentBack(printedMs);
+    if (stamp.doubt !== 'ahead' && printedMs < newestSoundMs(history)) throw wentBack(printedMs);
     historyRow.set({ value: history, dataTimeMs: null, readMs });
     return stamp.doubt === 'ahead' ? stamp.seenMs : printedMs;
   };

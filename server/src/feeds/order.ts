@@ -3,7 +3,7 @@
  * it remembers is JSON, which a source stores beside its messages.
  */
 import { isAhead } from '@tfm/core/freshness';
-import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 
 /** Longer than an issue is posted late, and shorter than the gap between two issues. */
 const POSTING_LAG_MS = 2 * HOUR_MS;
@@ -64,6 +64,19 @@ export const NO_HISTORY: FeedHistory = { readMs: null, stamps: [] };
 export const newestSoundMs = ({ stamps }: FeedHistory): number =>
   Math.max(...stamps.map(({ printedMs, doubt }) => (doubt ? -Infinity : printedMs)));
 
+/** Judges again a date that was judged by a clock that has since proved wrong, in either direction. */
+const mended = <One extends Stamp>(
+  stamp: One,
+  { readMs }: FeedHistory,
+  nowMs: number,
+  earlyMs?: number,
+): One => {
+  const hasLeapt = nowMs - (readMs ?? nowMs) > DAY_MS;
+  return isAhead(stamp.seenMs, nowMs) || (hasLeapt && stamp.doubt === 'ahead')
+    ? { ...stamp, ...stampOf(stamp.printedMs, nowMs, stamp.absentMs, earlyMs) }
+    : stamp;
+};
+
 /**
  * `newer` and `same` (a repeat or a correction) replace what is held. `older` changes nothing.
  * `doubtful` is shown with its time in doubt, and ends only what it `supersedes`.
@@ -80,22 +93,18 @@ export const admit = (
   { printedMs, key, earlyMs }: { printedMs: number; key: string; earlyMs?: number },
   nowMs: number,
 ): { verdict: Verdict; stamp: Stamp; history: FeedHistory } => {
-  const known = history.stamps.find((one) => one.key === key && one.printedMs === printedMs);
-  const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs, earlyMs), key };
-  const newestMs = newestSoundMs(history);
-  const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
-  const stamps = [...history.stamps.filter((one) => one !== known), stamp];
-  return {
-    verdict: stamp.doubt ? 'doubtful' : order,
-    // One that was first seen while our own clock ran ahead.
-    stamp: { ...stamp, seenMs: Math.min(stamp.seenMs, nowMs) },
-    history: {
-      readMs: nowMs,
-      stamps: stamps
-        .filter((one, at) => at >= stamps.length - STAMPS_KEPT || one.printedMs === newestMs)
-        .map((one) => ({ ...one, seenMs: Math.min(one.seenMs, nowMs) })),
-    },
+  const before = {
+    ...history,
+    stamps: history.stamps.map((one) => mended(one, history, nowMs, earlyMs)),
   };
+  const known = before.stamps.find((one) => one.key === key && one.printedMs === printedMs);
+  const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs, earlyMs), key };
+  const newestMs = newestSoundMs(before);
+  const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
+  const stamps = [...before.stamps.filter((one) => one !== known), stamp].filter(
+    (one, at, all) => at >= all.length - STAMPS_KEPT || one.printedMs === newestMs,
+  );
+  return { verdict: stamp.doubt ? 'doubtful' : order, stamp, history: { readMs: nowMs, stamps } };
 };
 
 export type Standing = 'in-force' | 'renewal-awaited' | 'unconfirmed' | 'ended';

@@ -10,7 +10,7 @@ import type { Settings } from '../settings';
 import { createFeedClient, type FeedClient } from './client';
 import { FeedError } from './feed-error';
 import type { Source } from './source';
-import type { SourceRecords } from './source-records';
+import type { SourceRecord, SourceRecords } from './source-records';
 
 const FIRST_RETRY_MS = MINUTE_MS;
 const LONGEST_BACK_OFF_MS = 20 * MINUTE_MS;
@@ -21,6 +21,13 @@ const backOffMs = (failures: number, retryAfterMs = 0): number =>
     Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_BACK_OFF_MS),
     Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS),
   );
+
+/** Mends a record that was written while the clock ran ahead. */
+const notAhead = (record: SourceRecord, nowMs: number): SourceRecord => ({
+  ...record,
+  successMs: record.successMs && Math.min(record.successMs, nowMs),
+  errorMs: record.errorMs && Math.min(record.errorMs, nowMs),
+});
 
 export const feedClientFor = (
   source: Source,
@@ -67,10 +74,19 @@ export const createScheduler = (
   );
   let loops: Promise<void>[] = [];
 
+  /** A record that cannot be saved is still held, and shown. */
+  const record = (id: string, outcome: SourceRecord): void => {
+    try {
+      sourceRecords.put(id, outcome);
+    } catch (error) {
+      log.error({ source: id, cause: causeOf(error) }, 'could not record a poll');
+    }
+  };
+
   const poll = async (id: string): Promise<number> => {
     const entry = polled.get(id);
     if (!entry) throw new Error(`no source is called ${id}`);
-    const before = sourceRecords.get(id);
+    const before = notAhead(sourceRecords.get(id), clock.nowMs());
     try {
       const { dataTimeMs, problem, unread, againInMs } = await entry.source.poll(
         entry.feed,
@@ -78,7 +94,7 @@ export const createScheduler = (
       );
       signal.throwIfAborted();
       const nowMs = clock.nowMs();
-      sourceRecords.put(id, {
+      record(id, {
         ...before,
         successMs: nowMs,
         dataTimeMs,
@@ -91,7 +107,7 @@ export const createScheduler = (
       if (signal.aborted) return 0;
       const failures = before.failures + 1;
       const cause = causeOf(error);
-      sourceRecords.put(id, { ...before, failures, errorMs: clock.nowMs(), error: cause });
+      record(id, { ...before, failures, errorMs: clock.nowMs(), error: cause });
       log.warn({ source: id, cause, failures }, 'source failed');
       return backOffMs(failures, error instanceof FeedError ? error.details.retryAfterMs : 0);
     }
@@ -99,11 +115,7 @@ export const createScheduler = (
 
   const loop = async ({ id }: Source): Promise<void> => {
     while (!signal.aborted) {
-      const waitMs = await poll(id).catch((error: unknown) => {
-        log.error({ source: id, cause: causeOf(error) }, 'could not record a poll');
-        return FIRST_RETRY_MS;
-      });
-      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
+      await sleep(await poll(id), undefined, { signal }).catch(() => undefined);
     }
   };
 

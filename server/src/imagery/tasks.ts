@@ -6,6 +6,7 @@ import { readSegment, type SegmentFile } from './sources/himawari/segments';
 import { readMosaic } from './sources/radar/mosaic';
 
 export { cutCloseUps } from './satellite/paint';
+export { readListing } from './sources/himawari/listing';
 
 export const paintSegments = async (files: SegmentFile[]): Promise<SlotPictures> => {
   const scans = await Promise.all(files.map(readSegment));

@@ -1,13 +1,25 @@
 import { type CheerioAPI, load } from 'cheerio';
+import { adapter } from 'parse5-htmlparser2-tree-adapter';
 
 /** PAGASA's largest page has about 6,000. */
 const MAX_TAGS = 50_000;
+/** The time taken grows with the square of a page's depth. */
+const MAX_DEPTH = 1000;
 
-/** Parses HTML or XML. The time taken grows with the square of its depth, so its tags are counted first. */
+/** Parses HTML or XML. While serving, only a worker's task may call it. */
 export const loadMarkup = (markup: string | Uint8Array, options?: { xml: boolean }): CheerioAPI => {
   const text = typeof markup === 'string' ? markup : new TextDecoder().decode(markup);
   if (text.split('<', MAX_TAGS + 1).length > MAX_TAGS) {
     throw new Error('the document has too many tags');
   }
-  return load(text, options);
+  let depth = 0;
+  const treeAdapter: typeof adapter = {
+    ...adapter,
+    onItemPush: () => {
+      depth += 1;
+      if (depth > MAX_DEPTH) throw new Error('the document has too many unclosed tags');
+    },
+    onItemPop: () => void (depth -= 1),
+  };
+  return load(text, { ...options, treeAdapter });
 };

@@ -1,4 +1,4 @@
-import { CLOCK_SLACK_MS } from '@tfm/core/freshness';
+import { CLOCK_SLACK_MS, isAhead } from '@tfm/core/freshness';
 import type { Position } from '@tfm/core/geo/position';
 import { MAX_READING_HOURS, type Thresholds } from '@tfm/core/schemas/sensors';
 import {
@@ -11,8 +11,7 @@ import {
 } from '@tfm/core/sensors/kinds';
 import { DAY_MS, HOUR_MS } from '@tfm/core/time';
 
-import type { Clock } from '../clock';
-import type { Database } from '../db/database';
+import type { Services } from '../services';
 
 const KEEP_READINGS_MS = MAX_READING_HOURS * HOUR_MS;
 const KEEP_UNLISTED_MS = 30 * DAY_MS;
@@ -52,15 +51,15 @@ export interface SensorStore {
   samples(id: string, field: ReadingField, afterMs: number): Sample[];
 }
 
-/** A misdated value would stay "latest" for ever, and keep a dead sensor looking alive. */
-export const isMisdated = (timeMs: number, nowMs: number): boolean =>
-  timeMs > nowMs + CLOCK_SLACK_MS;
-
 /** The latest of some times; null if there is none. */
 export const newestMs = (times: readonly (number | null | undefined)[]): number | null =>
   times.reduce<number | null>((max, ms) => (ms && ms > (max ?? 0) ? ms : max), null);
 
-export const openSensorStore = ({ db, clock }: { db: Database; clock: Clock }): SensorStore => {
+export const openSensorStore = ({
+  db,
+  clock,
+  settledClock,
+}: Pick<Services, 'db' | 'clock' | 'settledClock'>): SensorStore => {
   const upsertSensor = db.prepare(
     `INSERT INTO sensors VALUES (?, ?, ?)
      ON CONFLICT DO UPDATE SET listed_ms = excluded.listed_ms, json = excluded.json`,
@@ -77,9 +76,9 @@ export const openSensorStore = ({ db, clock }: { db: Database; clock: Clock }): 
   );
   const removeUnlisted = db.prepare('DELETE FROM sensors WHERE listed_ms < ?');
   const selectSensors = db.prepare<[], string>('SELECT json FROM sensors ORDER BY id').pluck();
-  const selectSamples = db.prepare<[string, string, number], Sample>(
+  const selectSamples = db.prepare<[string, string, number, number], Sample>(
     `SELECT time_ms AS timeMs, value FROM readings
-     WHERE sensor_id = ? AND field = ? AND time_ms > ? ORDER BY time_ms`,
+     WHERE sensor_id = ? AND field = ? AND time_ms > ? AND time_ms <= ? ORDER BY time_ms`,
   );
 
   const load = (): Map<string, StoredSensor> =>
@@ -91,20 +90,24 @@ export const openSensorStore = ({ db, clock }: { db: Database; clock: Clock }): 
     );
   let held = load();
 
-  const write = ({ sensor, samples, replaces }: SensorReport, nowMs: number): void => {
+  const write = (
+    { sensor, samples, replaces }: SensorReport,
+    nowMs: number,
+    keepFromMs: number,
+  ): void => {
     const id = sensorId(sensor);
     const before = held.get(id);
     const fields = SENSOR_FIELDS[sensor.type];
+    // A misdated value would stay "latest" for ever, and keep a dead sensor looking alive.
     const dated = (field: ReadingField): Sample[] =>
-      (samples[field] ?? []).filter(({ timeMs }) => !isMisdated(timeMs, nowMs));
+      (samples[field] ?? []).filter(({ timeMs }) => !isAhead(timeMs, nowMs));
     const latest = dated(fields[0]).reduce<Sample | null>(
       (newest, sample) => (newest && newest.timeMs > sample.timeMs ? newest : sample),
-      before?.latest ?? null,
+      before?.latest && !isAhead(before.latest.timeMs, nowMs) ? before.latest : null,
     );
     const position = sensor.position ?? before?.position ?? null;
     upsertSensor.run(id, nowMs, JSON.stringify({ id, ...sensor, position, latest }));
 
-    const keepFromMs = nowMs - KEEP_READINGS_MS;
     for (const field of fields) {
       removeReadings.run(id, field, replaces ? Infinity : keepFromMs);
       for (const { timeMs, value } of dated(field)) {
@@ -114,9 +117,10 @@ export const openSensorStore = ({ db, clock }: { db: Database; clock: Clock }): 
   };
 
   const writeAll = db.transaction((reports: readonly SensorReport[], nowMs: number) => {
-    reports.forEach((report) => write(report, nowMs));
-    removeAbandoned.run(nowMs - KEEP_READINGS_MS);
-    removeUnlisted.run(nowMs - KEEP_UNLISTED_MS);
+    const settledMs = settledClock.nowMs();
+    reports.forEach((report) => write(report, nowMs, settledMs - KEEP_READINGS_MS));
+    removeAbandoned.run(settledMs - KEEP_READINGS_MS);
+    removeUnlisted.run(settledMs - KEEP_UNLISTED_MS);
   });
 
   return {
@@ -126,6 +130,7 @@ export const openSensorStore = ({ db, clock }: { db: Database; clock: Clock }): 
     },
     get: (id) => held.get(id),
     all: () => [...held.values()],
-    samples: (id, field, afterMs) => selectSamples.all(id, field, afterMs),
+    samples: (id, field, afterMs) =>
+      selectSamples.all(id, field, afterMs, clock.nowMs() + CLOCK_SLACK_MS),
   };
 };

@@ -1,5 +1,5 @@
 import type { GeostationaryView } from '@tfm/core/geo/geostationary';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 
 import type { Calibration } from './calibration';
 
@@ -28,6 +28,7 @@ const LONG_BLOCK = 10;
 const FIRST_INFRARED_BAND = 7;
 /** Times are in days since 1858-11-17. */
 const UNIX_EPOCH_DAYS = 40_587;
+const SLOT_MS = 10 * MINUTE_MS;
 const YEAR_2100_MS = Date.UTC(2100, 0);
 
 /** Blocks vary in length, so each is found from the one before. Block `n` is at index `n - 1`. */
@@ -56,6 +57,10 @@ const timesOf = (basic: Buffer): Pick<ScanHeader, 'slotMs' | 'scanStartMs'> => {
     throw new Error('the Himawari header has no usable scan time');
   }
   const hhmm = basic.readUInt16LE(44);
+  // An unset field holds 65535.
+  if (hhmm >= 2400 || hhmm % 100 >= 60) {
+    return { scanStartMs, slotMs: floorTo(scanStartMs, SLOT_MS) };
+  }
   const ofDayMs = Math.floor(hhmm / 100) * HOUR_MS + (hhmm % 100) * MINUTE_MS;
   return { scanStartMs, slotMs: Math.round((scanStartMs - ofDayMs) / DAY_MS) * DAY_MS + ofDayMs };
 };

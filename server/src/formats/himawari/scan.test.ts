@@ -55,6 +55,11 @@ test('a scan that starts after midnight keeps the slot of the day before', () =>
   expect(readUnpackedScan(late).slotMs).toBe(SCAN_SLOT_MS);
 });
 
+test('a header with no slot has that of its start', () => {
+  const unset = changed((file) => file.writeUInt16LE(65_535, 44));
+  expect(readUnpackedScan(unset).slotMs).toBe(SCAN_SLOT_MS);
+});
+
 test('header blocks are found by their lengths', () => {
   const file = tiny();
   const longer = Buffer.concat([file.subarray(0, 332), Buffer.alloc(7), file.subarray(332)]);

@@ -16,10 +16,10 @@ export interface SatelliteStore {
   slotsMs(): number[];
   put(slotMs: number, pictures: SlotPictures): void;
   /** Keeps the newest slot however old, which is then served as stale. */
-  prune(nowMs: number): void;
+  prune(): void;
 }
 
-export const satelliteStore = ({ frames, db }: Services): SatelliteStore => {
+export const satelliteStore = ({ frames, db, settledClock }: Services): SatelliteStore => {
   const slotsMs = (): number[] => frames.list(OVERVIEW_PRODUCT).map(({ timeMs }) => timeMs);
   return {
     slotsMs,
@@ -28,8 +28,11 @@ export const satelliteStore = ({ frames, db }: Services): SatelliteStore => {
       frames.put(RAIN_RATE_PRODUCT, { timeMs, bounds: OVERVIEW_GRID.bounds, png: rainRate });
       frames.put(DETAIL_PRODUCT, { timeMs, bounds: DETAIL_GRID.bounds, png: detail });
     }),
-    prune: (nowMs) => {
-      const beforeMs = Math.min(nowMs - SATELLITE_KEPT_MS, slotsMs().at(-1) ?? Infinity);
+    prune: () => {
+      const beforeMs = Math.min(
+        settledClock.nowMs() - SATELLITE_KEPT_MS,
+        slotsMs().at(-1) ?? Infinity,
+      );
       const products = [OVERVIEW_PRODUCT, RAIN_RATE_PRODUCT, DETAIL_PRODUCT, closeUpLayerId('*')];
       for (const product of products) frames.prune(product, beforeMs);
     },

@@ -1,7 +1,7 @@
 import { loadMarkup } from '../../../pagasa/markup';
 
 /** The keys in an S3 listing. */
-export const readListing = (bytes: Buffer): string[] => {
+export const readListing = (bytes: Uint8Array): string[] => {
   const $ = loadMarkup(bytes, { xml: true });
   const keyCount = $('ListBucketResult > KeyCount').text();
   if (!keyCount) throw new Error('the reply is not an S3 listing');

@@ -46,7 +46,7 @@ const download = async (
 export const himawariSource = (services: Services, onSlots: () => Promise<void>): Source => {
   const { clock, workers } = services;
   const store = satelliteStore(services);
-  const findSlot = createSlotFinder();
+  const findSlot = createSlotFinder(workers);
   const retries = new Map<number, Retry>();
 
   const unfilledSlots = (nowMs: number): number[] => {
@@ -120,7 +120,7 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     if (newestMs === null && wantedSlots(nowMs).length === 0) {
       throw new Error('neither satellite has a scan from the last 24 hours');
     }
-    store.prune(nowMs);
+    store.prune();
     await onSlots();
     return {
       dataTimeMs: newestMs,

@@ -1,4 +1,4 @@
-import { CLOCK_SLACK_MS, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 
 import { causeOf } from '../../../cause';
@@ -14,14 +14,12 @@ const MAX_INDEX_BYTES = 200_000;
 const MAX_PER_POLL = 8;
 const KEPT_MS = DAY_MS;
 
-export const radarSource = ({ frames, workers, clock, db }: Services): Source => {
+export const radarSource = ({ frames, workers, clock, settledClock, db }: Services): Source => {
   const heldMs = (): number[] => frames.list(RADAR_STATIONS[0].id).map(({ timeMs }) => timeMs);
 
   const listMosaics = async (feed: FeedClient): Promise<MosaicLink[]> => {
     const index = await feed.get({ url: INDEX_URL, form: {}, maxBytes: MAX_INDEX_BYTES });
-    const links = readTimeline(index).filter(
-      ({ timeMs }) => timeMs < clock.nowMs() + CLOCK_SLACK_MS,
-    );
+    const links = readTimeline(index).filter(({ timeMs }) => !isAhead(timeMs, clock.nowMs()));
     if (links.length === 0) throw new Error('the radar index lists no mosaic up to the present');
     return links;
   };
@@ -35,7 +33,7 @@ export const radarSource = ({ frames, workers, clock, db }: Services): Source =>
     const links = await listMosaics(feed);
     const newestMs = links[0].timeMs;
     // The newest is kept however old, and is then served as stale.
-    const keptFromMs = Math.min(clock.nowMs() - KEPT_MS, newestMs);
+    const keptFromMs = Math.min(settledClock.nowMs() - KEPT_MS, newestMs);
     const held = heldMs();
     const wanted = links
       .filter(({ timeMs }) => timeMs >= keptFromMs && !held.includes(timeMs))

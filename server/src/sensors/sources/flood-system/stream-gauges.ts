@@ -1,4 +1,4 @@
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { MINUTE_MS, toIso } from '@tfm/core/time';
 
@@ -6,7 +6,7 @@ import type { FeedClient } from '../../../feeds/client';
 import { openDocument } from '../../../feeds/documents';
 import type { Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { isMisdated, newestMs, type SensorReport, type SensorStore } from '../../store';
+import { newestMs, type SensorReport, type SensorStore } from '../../store';
 import { readEachGauge } from '../each-gauge';
 import { type ListedStreamGauge, readStreamHistory, readStreamList } from './read';
 import { askHistory, askStreamList, FLOOD_SYSTEM_HOST, GAUGES_AT_ONCE, STEP_MIN } from './requests';
@@ -42,7 +42,7 @@ export const streamGaugesSource = (services: Services, store: SensorStore): Sour
     feed: FeedClient,
   ): Promise<{ gauges: ListedStreamGauge[]; dataTimeMs: number }> => {
     const listed = readStreamList(await askStreamList(feed));
-    const gauges = listed.filter(({ stampMs }) => !isMisdated(stampMs, clock.nowMs()));
+    const gauges = listed.filter(({ stampMs }) => !isAhead(stampMs, clock.nowMs()));
     const dataTimeMs = newestMs(gauges.map(({ stampMs }) => stampMs));
     if (dataTimeMs === null) {
       throw new Error(`the list is dated in the future, ${toIso(listed[0].stampMs)}`);

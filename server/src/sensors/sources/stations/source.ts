@@ -1,4 +1,4 @@
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { MINUTE_MS } from '@tfm/core/time';
 
@@ -6,7 +6,7 @@ import type { FeedClient } from '../../../feeds/client';
 import type { Document } from '../../../feeds/documents';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { isMisdated, newestMs, type SensorReport, type SensorStore } from '../../store';
+import { newestMs, type SensorReport, type SensorStore } from '../../store';
 import type { StationRow } from './read';
 
 const ID = 'stations';
@@ -51,7 +51,7 @@ export const stationsSource = (
   const read = async (feed: FeedClient): Promise<PollResult> => {
     const bytes = await feed.get({ url: `https://${HOST}/automated-weather-station/` });
     const rows = (await workers.run('sensors', 'readStationTable', bytes)).map((row) =>
-      row.timeMs !== null && isMisdated(row.timeMs, clock.nowMs()) ? { ...row, timeMs: null } : row,
+      row.timeMs !== null && isAhead(row.timeMs, clock.nowMs()) ? { ...row, timeMs: null } : row,
     );
     const dataTimeMs = newestMs(rows.map(({ timeMs }) => timeMs));
     if (dataTimeMs === null) throw new Error('every row of the table is dated in the future');

@@ -31,6 +31,12 @@ it('chooses one level instrument that is still reporting', () => {
   expect(readTideRecord(record(['bat', '06:00', 12]))).toEqual({ instrument: null, levels: [] });
 });
 
+it('reads a primary water level, and names an instrument that it does not know', () => {
+  const { levels } = readTideRecord(record(['pwl', '01:00', 1.21], ['pwl', '01:01', 1.23]));
+  expect(levels.map(({ value }) => value)).toEqual([1.22]);
+  expect(() => readTideRecord(record(['xyz', '01:00', 1.2]))).toThrow('"xyz" is not known');
+});
+
 it('is not led to an instrument by a misdated row', () => {
   const bytes = record(['rad', '06:00', 2], ['prs', '23:00', 5]);
   expect(readTideRecord(bytes, Date.parse('2026-11-15T06:05Z')).instrument).toBe('rad');

@@ -7,8 +7,10 @@ import { jsonRows, possibleValue, textOf } from '../sensor-values';
 
 export const STEP_MIN = 10;
 
-/** The instruments that measure a level, most trusted first. The rest are batteries and switches. */
-const LEVEL_INSTRUMENTS = ['rad', 'ra2', 'prs', 'enc', 'flt', 'bub', 'wls'];
+/** The instruments that measure a level, most trusted first. */
+const LEVEL_INSTRUMENTS = 'rad ra2 prs enc flt bub wls pwl bwl ra3 ras pr1 pr2 aqu ecs'.split(' ');
+/** Batteries, barometers and switches. */
+const NO_LEVEL = /^(bat|atm|sw\d)$/;
 
 export interface TideRecord {
   instrument: string | null;
@@ -57,6 +59,12 @@ export const readTideRecord = (bytes: Uint8Array, untilMs = Infinity): TideRecor
   const records = [...raw]
     .filter(([, byTime]) => byTime.size > 0)
     .map(([instrument, byTime]) => ({ instrument, levels: stepMedians(byTime) }));
+  const strange = rows
+    .map((row) => textOf(row.sensor))
+    .find((name) => !raw.has(name) && !NO_LEVEL.test(name));
+  if (records.length === 0 && strange !== undefined) {
+    throw new Error(`the instrument ${JSON.stringify(strange.slice(0, 20))} is not known`);
+  }
   const endOf = ({ levels }: TideRecord): number => levels[levels.length - 1].timeMs;
   const aliveFromMs = Math.max(...records.map(endOf)) - OVERDUE_AFTER_MS.gauge / 2;
   return records.find((record) => endOf(record) >= aliveFromMs) ?? { instrument: null, levels: [] };

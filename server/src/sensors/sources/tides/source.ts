@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import { CLOCK_SLACK_MS, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { sensorId } from '@tfm/core/sensors/kinds';
 import { MINUTE_MS } from '@tfm/core/time';
 
@@ -50,7 +50,7 @@ export const tidesSource = ({ clock }: Services, store: SensorStore): Source => 
           url: `https://${HOST}/service.php?query=data&code=${gauge.code}&format=json&period=1`,
           once: true,
         });
-        const { levels } = readTideRecord(bytes, clock.nowMs() + MINUTE_MS);
+        const { levels } = readTideRecord(bytes, clock.nowMs() + CLOCK_SLACK_MS);
         // Replaced whole, since this day's record may be of another instrument, with another zero.
         const replaces = (levels.at(-1)?.timeMs ?? -1) >= (heldMs(gauge) ?? 0);
         store.put([{ sensor: gauge, samples: { level: replaces ? levels : [] }, replaces }]);
