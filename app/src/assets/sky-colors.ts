@@ -20,15 +20,17 @@ const MOODS: Record<SkyKind, Mood> = {
 };
 
 /** From top to bottom. White text keeps a contrast of 4.5 on every one of them. */
-export const BACKDROPS: Record<Mood, Record<'day' | 'night', string[]>> = {
+export const BACKDROPS: Record<Mood | 'danger', Record<'day' | 'night', string[]>> = {
   fair: { day: ['#1553C6', '#1678C8'], night: ['#0A1038', '#2A3282'] },
   grey: { day: ['#44597C', '#5F7593'], night: ['#151A2B', '#363F5A'] },
   wet: { day: ['#24497A', '#3A7396'], night: ['#0C182E', '#1F4263'] },
   storm: { day: ['#1F2550', '#504689'], night: ['#0D0D24', '#342B66'] },
+  /** Under a severe warning, whatever the sky is doing. */
+  danger: { day: ['#2B0B14', '#5C1A26'], night: ['#1A060C', '#42121C'] },
 };
 
-export const backdropOf = ({ kind, night }: Sky): string[] =>
-  BACKDROPS[MOODS[kind]][night ? 'night' : 'day'];
+export const backdropOf = ({ kind, night }: Sky, inDanger = false): string[] =>
+  BACKDROPS[inDanger ? 'danger' : MOODS[kind]][night ? 'night' : 'day'];
 
 /** Laid over a backdrop. */
 export const ON_BACKDROP = {

@@ -8,6 +8,8 @@ export const TEXT_VARIANTS = {
   caption: { size: 14, line: 19, weight: '400', color: 'secondary' },
   body: { size: 16, line: 22, weight: '400', color: 'text' },
   title: { size: 18, line: 24, weight: '700', color: 'ink' },
+  /** The name of a warning. */
+  alarm: { size: 22, line: 27, weight: '700', color: 'text' },
   figure: { size: 32, line: 38, weight: '300', color: 'ink' },
   hero: { size: 72, line: 80, weight: '300', color: 'text' },
 } as const;

@@ -1,16 +1,19 @@
 import { RAIN_COLORS } from '@tfm/core/raster/scale';
+import { SEVERITY_COLORS } from '@tfm/core/warnings/colors';
 
 import { useSetting } from '@/store/settings';
 
 const IN_BOTH = {
+  /** Behind the heading of what is shared. */
+  brand: '#303193',
   urgentInk: '#940214',
   urgentFill: '#F8D7DA',
   noticeInk: '#0B5B71',
   noticeFill: '#CBF1F5',
   green: '#76C81D',
-  yellow: '#F8F800',
-  orange: '#FFB700',
-  red: '#D0021B',
+  yellow: SEVERITY_COLORS.moderate.fill,
+  orange: SEVERITY_COLORS.severe.fill,
+  red: SEVERITY_COLORS.extreme.fill,
   /** A value or status that is not known. */
   unknown: '#898D9B',
   white: '#FFFFFF',

@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Capture } from './capture.types';
@@ -8,9 +9,19 @@ const THUMBNAIL = { format: 'png', result: 'base64', width: 96, height: 96 } as 
 /** A PNG of one colour packs to almost nothing; a thumbnail of any screen is several times this. */
 const BLANK_UNDER_BYTES_PER_PIXEL = 0.06;
 
+/** The library takes a size in pixels on Android, and in points on iOS. */
+const sizeFor = (view: View, widthPx: number): Promise<{ width: number; height: number }> =>
+  new Promise((resolve) =>
+    view.measure((_x, _y, shownWidth, shownHeight) => {
+      const width = Platform.OS === 'ios' ? widthPx / PixelRatio.get() : widthPx;
+      resolve({ width, height: Math.round((width * shownHeight) / shownWidth) });
+    }),
+  );
+
 export const capture: Capture = {
-  picture: async (view) => {
-    const path = await captureRef(view, { format: 'png', result: 'tmpfile' });
+  picture: async (view, widthPx) => {
+    const size = widthPx === undefined ? {} : await sizeFor(view, widthPx);
+    const path = await captureRef(view, { format: 'png', result: 'tmpfile', ...size });
     return path.startsWith('file://') ? path : `file://${path}`;
   },
   isBlank: async (_uri, shownIn) => {

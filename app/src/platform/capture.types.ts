@@ -1,8 +1,8 @@
 import type { View } from 'react-native';
 
 export interface Capture {
-  /** Resolves to the URI of a PNG of the view. */
-  picture(view: View): Promise<string>;
+  /** Resolves to the URI of a PNG of the view, `widthPx` wide or as wide as it is on screen. */
+  picture(view: View, widthPx?: number): Promise<string>;
   /** Whether a picture, which the view is showing, is all one colour. */
   isBlank(uri: string, shownIn: View): Promise<boolean>;
 }

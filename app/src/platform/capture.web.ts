@@ -1,9 +1,14 @@
-import { captureRef } from 'react-native-view-shot';
-
 import type { Capture } from './capture.types';
 
 export const capture: Capture = {
-  picture: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+  // Drawn at the size that is asked for: react-native-view-shot would stretch a smaller picture.
+  picture: async (view, widthPx) => {
+    const { default: html2canvas } = await import('html2canvas-pro');
+    const element = view as unknown as HTMLElement;
+    // The half keeps a rounding error from costing the last column.
+    const scale = widthPx ? (widthPx + 0.5) / element.offsetWidth : window.devicePixelRatio;
+    return (await html2canvas(element, { useCORS: true, scale })).toDataURL('image/png');
+  },
   isBlank: async (uri) => {
     const image = await createImageBitmap(await (await fetch(uri)).blob());
     const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d')!;

@@ -16,7 +16,7 @@ const ENGLISH = {
   doubt: (town: string): string =>
     `PAGASA’s text names a place that may be ${town}. Read the text to be sure.`,
   island: (town: string): string => `This names only a part of ${town}.`,
-  nearby: (what: string): string => `Your position is approximate. Close by: ${what}.`,
+  nearby: 'Your position is approximate, so you may be there.',
 
   winds: (from: string, to: string, hours: number): string =>
     `Winds of ${from} to ${to}, within ${hours} hours of when it was first raised.`,
@@ -41,6 +41,12 @@ const ENGLISH = {
     expected: 'PAGASA expects this rain soon.',
     occurring: 'PAGASA says that this rain is falling.',
   },
+  phaseUntil: {
+    expected: (time: string): string => `PAGASA expects it by ${time}.`,
+    occurring: (time: string): string =>
+      `PAGASA says that it has begun, and may last until ${time}.`,
+  },
+  coasts: 'For low-lying and exposed coasts',
   gauge: 'A river gauge close to the town is high.',
 
   raised: 'Raised in this bulletin',
@@ -111,7 +117,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
     doubt: (town) =>
       `May lugar sa teksto ng PAGASA na maaaring ang ${town}. Basahin ang teksto para makasiguro.`,
     island: (town) => `Isang bahagi lang ng ${town} ang binanggit dito.`,
-    nearby: (what) => `Tantiya lang ang lokasyon mo. Sa malapit: ${what}.`,
+    nearby: 'Tantiya lang ang lokasyon mo, kaya maaaring naroon ka.',
 
     winds: (from, to, hours) =>
       `Hanging ${from} hanggang ${to}, sa loob ng ${hours} oras mula nang unang itaas.`,
@@ -136,6 +142,11 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
       expected: 'Inaasahan ng PAGASA ang ulang ito sa lalong madaling panahon.',
       occurring: 'Ayon sa PAGASA, bumubuhos na ang ulang ito.',
     },
+    phaseUntil: {
+      expected: (time) => `Inaasahan ito ng PAGASA bago mag-${time}.`,
+      occurring: (time) => `Ayon sa PAGASA, nagsimula na ito at maaaring tumagal hanggang ${time}.`,
+    },
+    coasts: 'Para sa mabababa at lantad na baybayin',
     gauge: 'Mataas ang tubig sa isang panukat ng ilog malapit sa bayan.',
 
     raised: 'Itinaas sa bulletin na ito',

@@ -52,6 +52,7 @@ describe('what is in force in a town', () => {
     expect(said(found)).toEqual([
       {
         headline: 'Signal No. 3 in Dingalan',
+        alone: 'Signal No. 3 in Dingalan',
         brief: 'Signal No. 3',
         meaning: [
           'Moderate to significant threat to life and property.',

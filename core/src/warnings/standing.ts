@@ -127,3 +127,18 @@ export const worseNearby = (
     .sort((a, b) => worstFirst(a.entry.warning, b.entry.warning));
   return worse.at(0) ?? null;
 };
+
+/** For one line each: a product's later periods and lesser doubts go under its first entry. */
+export const groupEntries = (entries: readonly TownWarning[]): TownWarning[][] => {
+  const groups = new Map<string, TownWarning[]>();
+  for (const entry of entries) {
+    const { product, typhoonId } = entry.warning;
+    const key = `${product} ${typhoonId} ${entry.reach}`;
+    if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
+  }
+  return [...groups.values()];
+};
+
+/** Whether the town is under something that no screen may look calm about. */
+export const isInDanger = ({ inForce }: TownStanding): boolean =>
+  inForce.some(({ warning }) => rankOf(warning.severity) >= rankOf('severe'));

@@ -90,6 +90,8 @@ export const caveatOf = (
 export interface WarningWords {
   /** `Signal No. 3 in Dingalan` */
   headline: string;
+  /** The headline, where no caveat or time is shown with it: `Signal No. 3 in Dingalan (expired)` */
+  alone: string;
   /** For one line under the town's name: `Signal No. 3 (expired)` */
   brief: string;
   meaning: string[];
@@ -120,12 +122,34 @@ export const wordWarning = (entry: TownWarning, town: Town, speaker: Speaker): W
   const isRaised = status === 'in-force' && warning.raisedTownIds?.includes(town.id);
   return {
     headline,
+    alone: tag ? `${headline} (${tag})` : headline,
     brief: tag ? `${brief} (${tag})` : brief,
     meaning: [...lead, ...meaningOf(warning, speaker)],
     raised: isRaised ? words.raised : null,
     times: timesOf(warning, status, speaker),
     caveat: caveatOf(warning, status, speaker),
   };
+};
+
+/** A warning that is not the town's worst: its name, and the one thing that the name lacks. */
+export const lineOf = (
+  entry: TownWarning,
+  town: Town,
+  speaker: Speaker,
+): { text: string; detail?: string } => {
+  const { warning, status, reach } = entry;
+  const words = PHRASES[speaker.language];
+  const nameAs = (shown: WarningStatus): string =>
+    wordWarning({ ...entry, status: shown }, town, speaker).brief;
+  if (status === 'upcoming' || (status === 'in-force' && warning.product === 'rain-outlook')) {
+    return { text: nameAs('in-force'), detail: windowOf(warning, speaker) };
+  }
+  const text = nameAs(status);
+  if (reach !== 'town') return { text };
+  if (warning.product === 'storm-surge') return { text, detail: words.coasts };
+  return warning.phase && status === 'in-force' && !warning.timeInDoubt
+    ? { text, detail: words.phaseUntil[warning.phase](timeOf(warning.validTo, speaker)) }
+    : { text };
 };
 
 /** `wind signals, storm surge` */

@@ -16,6 +16,7 @@ import { places } from './places';
 import { sensors } from './sensors';
 import { settings } from './settings';
 import { share } from './share';
+import { town } from './town';
 
 const AREAS = {
   alerts,
@@ -28,6 +29,7 @@ const AREAS = {
   sensors,
   settings,
   share,
+  town,
   cyclones,
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { TEXT_VARIANTS, textStyleOf, type TextVariant } from '@/assets/text-styles';
@@ -13,26 +13,32 @@ interface Props extends TextProps {
   maxScale?: number;
 }
 
+/** The most that the user's text size may enlarge anything inside it, such as a picture to share. */
+export const TextScaleLimit = createContext(2);
+
 /** All text goes through this. A title is a heading to screen readers. */
 export const ThemedText = ({
   variant = 'body',
   color = TEXT_VARIANTS[variant].color,
   bold,
   center,
-  maxScale = 2,
+  maxScale: ownLimit = 2,
   style,
   ...props
-}: Props): ReactElement => (
-  <Text
-    role={variant === 'title' ? 'heading' : undefined}
-    maxFontSizeMultiplier={maxScale}
-    {...props}
-    style={[
-      textStyleOf(variant, maxScale),
-      { color: useTheme().colors[color] },
-      bold && { fontWeight: '700' },
-      center && { textAlign: 'center' },
-      style,
-    ]}
-  />
-);
+}: Props): ReactElement => {
+  const maxScale = Math.min(ownLimit, use(TextScaleLimit));
+  return (
+    <Text
+      role={variant === 'title' ? 'heading' : undefined}
+      maxFontSizeMultiplier={maxScale}
+      {...props}
+      style={[
+        textStyleOf(variant, maxScale),
+        { color: useTheme().colors[color] },
+        bold && { fontWeight: '700' },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+};

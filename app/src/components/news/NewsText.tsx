@@ -1,4 +1,5 @@
 import type { NewsItem } from '@tfm/core/schemas/news';
+import { captionText } from '@tfm/core/share/caption';
 import ShareIcon from 'lucide-static/icons/share-2.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ThemedText } from '@/components/common/ThemedText';
 import { reportShare } from '@/components/share/report-share';
-import { captionText, useCaption } from '@/hooks/share/use-caption';
+import { useCaption } from '@/hooks/share/use-caption';
 import { sharing } from '@/platform/share';
 import { useNowMs } from '@/store/clock';
 

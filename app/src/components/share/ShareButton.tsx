@@ -1,3 +1,4 @@
+import { type Caption, captionText } from '@tfm/core/share/caption';
 import ShareIcon from 'lucide-static/icons/share-2.svg';
 import { type ComponentProps, type ReactElement, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,12 +6,12 @@ import { Image, type View } from 'react-native';
 
 import { GlyphButton } from '@/components/common/GlyphButton';
 import type { MapSnapshot, ShareSubject } from '@/hooks/share/subject';
-import { type Caption, captionText, useCaption } from '@/hooks/share/use-caption';
+import { useCaption } from '@/hooks/share/use-caption';
 import { capture } from '@/platform/capture';
 import { sharing } from '@/platform/share';
 
 import { reportShare } from './report-share';
-import type { ViewPicture } from './ShareCard';
+import { ShareCard, type ViewPicture } from './ShareCard';
 import { ShareSheet } from './ShareSheet';
 
 interface Props {
@@ -58,7 +59,22 @@ export const ShareButton = ({ subject, view, snapshot, look }: Props): ReactElem
   return (
     <>
       <GlyphButton icon={ShareIcon} label={t('share')} look={look} onPress={share} />
-      {shared && <ShareSheet {...shared} onClose={() => setShared(null)} />}
+      {shared && (
+        <ShareSheet
+          text={captionText(shared.caption)}
+          card={
+            shared.picture &&
+            ((onCaptured) => (
+              <ShareCard
+                picture={shared.picture!}
+                caption={shared.caption}
+                onCaptured={onCaptured}
+              />
+            ))
+          }
+          onClose={() => setShared(null)}
+        />
+      )}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import type { Caption } from '@tfm/core/share/caption';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Legend } from '@/components/map/Legend';
 import type { MapSnapshot } from '@/hooks/share/subject';
-import type { Caption } from '@/hooks/share/use-caption';
+import { useCaptureOnce } from '@/hooks/share/use-capture-once';
 import { capture } from '@/platform/capture';
 
 export interface ViewPicture extends MapSnapshot {
@@ -27,20 +28,11 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
   const { colors } = useTheme();
   const card = useRef<View>(null);
   const frame = useRef<View>(null);
-  const started = useRef(false);
-
-  const captureCard = async (): Promise<string | null> => {
-    // The image reports its load just before it is painted.
-    await new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted)));
+  const onLoad = useCaptureOnce(async () => {
     if (!card.current || !frame.current || (await capture.isBlank(picture.uri, frame.current)))
       return null;
     return capture.picture(card.current);
-  };
-  const onLoad = (): void => {
-    if (started.current) return;
-    started.current = true;
-    captureCard().then(onCaptured, () => onCaptured(null));
-  };
+  }, onCaptured);
 
   return (
     <View

@@ -7,24 +7,22 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
-import { type Caption, captionText } from '@/hooks/share/use-caption';
 import { sharing } from '@/platform/share';
 
 import { reportShare } from './report-share';
-import { ShareCard, type ViewPicture } from './ShareCard';
 
 interface Props {
-  /** Null where the view could not be captured. */
-  picture: ViewPicture | null;
-  caption: Caption;
+  /** Goes with the picture, or in its place. */
+  text: string;
+  /** Draws a card that captures itself. Null where the view could not be captured. */
+  card: ((onCaptured: (uri: string | null) => void) => ReactElement) | null;
   onClose(): void;
 }
 
 /** Shows what is being shared, and hands it to the system as soon as it is ready. */
-export const ShareSheet = ({ picture, caption, onClose }: Props): ReactElement => {
+export const ShareSheet = ({ text, card, onClose }: Props): ReactElement => {
   const { t } = useTranslation(['share', 'common']);
   const [cardUri, setCardUri] = useState<string | null>();
-  const text = captionText(caption);
   const shareText = (): void => void reportShare(sharing.text(text)).then(onClose);
 
   const onCaptured = (uri: string | null): void => {
@@ -35,7 +33,7 @@ export const ShareSheet = ({ picture, caption, onClose }: Props): ReactElement =
 
   return (
     <Sheet title={t('common:share')} share={0.85} onClose={onClose}>
-      {picture === null || cardUri === null ? (
+      {card === null || cardUri === null ? (
         <Notice
           icon={FailedIcon}
           title={t('captureFailed')}
@@ -55,7 +53,7 @@ export const ShareSheet = ({ picture, caption, onClose }: Props): ReactElement =
             />
             <ActionButton label={t('text')} onPress={shareText} />
           </View>
-          <ShareCard picture={picture} caption={caption} onCaptured={onCaptured} />
+          {card(onCaptured)}
         </View>
       )}
     </Sheet>

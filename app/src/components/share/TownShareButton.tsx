@@ -1,0 +1,61 @@
+import type { Position } from '@tfm/core/geo/position';
+import { reportInText, townPagePath } from '@tfm/core/share/town-report';
+import type { TownStanding } from '@tfm/core/warnings/standing';
+import ShareIcon from 'lucide-static/icons/share-2.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { GlyphButton } from '@/components/common/GlyphButton';
+import { config } from '@/config';
+import { useTownReport } from '@/hooks/share/use-town-report';
+
+import { ShareSheet } from './ShareSheet';
+import { TownCard } from './TownCard';
+
+interface SheetProps {
+  standing: TownStanding;
+  position: Position;
+  onClose(): void;
+}
+
+const TownShareSheet = ({ standing, position, onClose }: SheetProps): ReactElement => {
+  const speaker = useCoreSpeaker();
+  const report = useTownReport(standing, position);
+  const { town } = standing;
+  const link = config.serverUrl + townPagePath(town.id, speaker.language);
+  return (
+    <ShareSheet
+      text={`${reportInText(report, town, speaker)}\n${link}`}
+      card={(onCaptured) => (
+        <TownCard report={report} town={town} link={link} onCaptured={onCaptured} />
+      )}
+      onClose={onClose}
+    />
+  );
+};
+
+interface Props {
+  /** Null until it is known. */
+  standing: TownStanding | null;
+  position: Position;
+}
+
+export const TownShareButton = ({ standing, position }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <GlyphButton
+        icon={ShareIcon}
+        label={t('share')}
+        look="translucent"
+        disabled={!standing}
+        onPress={() => setOpen(true)}
+      />
+      {open && standing && (
+        <TownShareSheet standing={standing} position={position} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+};

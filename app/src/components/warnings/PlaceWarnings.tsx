@@ -1,0 +1,123 @@
+import { PHRASES } from '@tfm/core/warnings/phrases';
+import {
+  entriesOf,
+  groupEntries,
+  standingIn,
+  type Town,
+  type TownStanding,
+  type TownWarning,
+  worseNearby,
+} from '@tfm/core/warnings/standing';
+import { clearIn, lineOf, unknownIn, wordWarning } from '@tfm/core/warnings/words';
+import ClearIcon from 'lucide-static/icons/circle-check.svg';
+import UnknownIcon from 'lucide-static/icons/circle-help.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { ON_BACKDROP } from '@/assets/sky-colors';
+import { MARGIN, RADIUS } from '@/assets/theme';
+import { type Drawing, Glyph } from '@/components/common/Glyph';
+import { Strip } from '@/components/common/Strip';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useHeldWarnings } from '@/hooks/warnings/use-town-standing';
+import { useCycloneList } from '@/network/cyclones';
+
+import { WarningCard } from './WarningCard';
+import { WarningRow } from './WarningRow';
+import { WarningSheet } from './WarningSheet';
+
+const QuietLine = ({ icon, text }: { icon?: Drawing; text: string }): ReactElement => (
+  <View style={styles.quiet}>
+    {icon && <Glyph icon={icon} size={16} color="white" />}
+    <ThemedText variant="caption" color="white" center style={styles.shrink}>
+      {text}
+    </ThemedText>
+  </View>
+);
+
+interface Props {
+  /** Null until it is known. */
+  standing: TownStanding | null;
+  /** Other towns in which a rough fix may really lie. */
+  neighbours: readonly Town[];
+}
+
+/** The top of a town's page: the worst thing in force, then the others, then what is not known. */
+export const PlaceWarnings = ({ standing, neighbours }: Props): ReactElement => {
+  const { t } = useTranslation('town');
+  const speaker = useCoreSpeaker();
+  const held = useHeldWarnings();
+  const cycloneActive = Boolean(useCycloneList().data?.length);
+  const [opened, setOpened] = useState<{ town: Town; entries: TownWarning[] } | null>(null);
+  if (!standing || !held) {
+    return (
+      <View style={styles.block}>
+        <QuietLine text={t('checking')} />
+      </View>
+    );
+  }
+
+  const { town } = standing;
+  const [worst, ...rest] = groupEntries(entriesOf(standing));
+  // An advisory has its own line, beside the rain sentence.
+  const others = rest.filter(([{ warning }]) => warning.product !== 'rain-advisory');
+  const nearby = worseNearby(
+    standing,
+    neighbours.map((neighbour) => standingIn(held, neighbour, speaker.nowMs)),
+  );
+  const unknown = unknownIn(standing, held.asOfMs, speaker);
+  const clear = clearIn(standing, { asOfMs: held.asOfMs, cycloneActive }, speaker);
+
+  return (
+    <View role="region" aria-label={t('warnings', { name: town.name })} style={styles.block}>
+      {(worst || nearby) && (
+        <View style={[styles.rounded, styles.list]}>
+          {worst && (
+            <WarningCard
+              entry={worst[0]}
+              town={town}
+              onPress={() => setOpened({ town, entries: worst })}
+            />
+          )}
+          {nearby && (
+            <WarningRow
+              warning={nearby.entry.warning}
+              inDoubt
+              text={wordWarning(nearby.entry, nearby.town, speaker).headline}
+              detail={PHRASES[speaker.language].nearby}
+              onPress={() => setOpened({ town: nearby.town, entries: [nearby.entry] })}
+            />
+          )}
+          {others.map((entries) => (
+            <WarningRow
+              key={entries[0].warning.id}
+              warning={entries[0].warning}
+              inDoubt={entries[0].reach === 'doubt'}
+              {...lineOf(entries[0], town, speaker)}
+              onPress={() => setOpened({ town, entries })}
+            />
+          ))}
+        </View>
+      )}
+      {unknown && (
+        <View style={styles.rounded}>
+          <Strip tone="notice" icon={UnknownIcon} text={unknown} />
+        </View>
+      )}
+      {clear && (
+        <QuietLine icon={worst || nearby || unknown ? undefined : ClearIcon} text={clear} />
+      )}
+      {opened && <WarningSheet {...opened} onClose={() => setOpened(null)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: { gap: 6, paddingHorizontal: MARGIN.page, paddingTop: 10 },
+  rounded: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  list: { backgroundColor: ON_BACKDROP.band },
+  quiet: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import type { Position } from '@tfm/core/geo/position';
+import { reportOn, type TownReport } from '@tfm/core/share/town-report';
+import type { TownStanding } from '@tfm/core/warnings/standing';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { useFreshness } from '@/hooks/common/use-freshness';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import { useHeldWarnings } from '@/hooks/warnings/use-town-standing';
+import { useForecast } from '@/network/forecast';
+import { useIsDemo } from '@/store/clock';
+
+export const useTownReport = (standing: TownStanding, position: Position): TownReport => {
+  const held = useHeldWarnings();
+  const { cyclones, isStale } = useCyclones();
+  const { data: forecast, dating } = useForecast(position);
+  const forecastStale = useFreshness(dating)?.state === 'stale';
+  return reportOn(
+    {
+      standing,
+      position,
+      warnings: held?.asOfMs ? { asOfMs: held.asOfMs, stale: !held.isFresh } : null,
+      cyclones: cyclones.map((cyclone) => ({ cyclone, stale: isStale(cyclone) })),
+      forecast: forecast ? { forecast, stale: forecastStale } : null,
+      demo: useIsDemo(),
+    },
+    useCoreSpeaker(),
+  );
+};

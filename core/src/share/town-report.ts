@@ -1,0 +1,156 @@
+import { approachTo } from '../cyclones/approach';
+import { closestInWords } from '../cyclones/approach-words';
+import { cycloneTitle } from '../cyclones/names';
+import { glanceAt } from '../forecast/glance';
+import { inOneLine } from '../forecast/rain-sentence';
+import { type Speaker, unbroken } from '../format';
+import type { Position } from '../geo/position';
+import { HAZARD_CREDIT } from '../hazards/sources';
+import type { Cyclone } from '../schemas/cyclones';
+import type { Forecast } from '../schemas/forecast';
+import type { Language } from '../settings';
+import {
+  entriesOf,
+  groupEntries,
+  type Town,
+  type TownStanding,
+  type TownWarning,
+} from '../warnings/standing';
+import { clearIn, unknownIn, wordWarning } from '../warnings/words';
+import { type Caption, captionOf, captionText } from './caption';
+
+export interface TownFacts {
+  standing: TownStanding;
+  position: Position;
+  /** Null where no list of warnings could be had. */
+  warnings: { asOfMs: number; stale: boolean } | null;
+  cyclones: { cyclone: Cyclone; stale: boolean }[];
+  forecast: { forecast: Forecast; stale: boolean } | null;
+  demo: boolean;
+}
+
+/** What is told of a town to someone who has not opened the app: on its share card and its web page. */
+export interface TownReport {
+  /** Its lines say only that it is stale, if it is. */
+  caption: Caption;
+  /** The full date, which the bare times and "today" in the rest rely on. */
+  seenAt: string;
+  /** The one thing to know: the worst warning, that there is none, or that it is not known. */
+  summary: string;
+  /** Worst first, grouped as on the town's page. */
+  warnings: TownWarning[][];
+  unknown: string | null;
+  clear: string | null;
+  /** Each cyclone, then the rain. */
+  sections: { heading: string; text: string; note: string | null }[];
+}
+
+const ENGLISH = {
+  seenAt: (time: string): string => `As seen on ${time}`,
+  next: (time: string): string => `PAGASA’s next update is due ${time}.`,
+  late: (time: string): string => `PAGASA’s next update was due ${time}.`,
+  unplaced: 'The bulletin gives no position for the centre.',
+  rain: 'Rain',
+  noForecast: 'No forecast could be had.',
+  guidance: (model: string): string =>
+    `Model guidance from NOAA ${model}, not an official forecast.`,
+  oldRun: (time: string): string => `It is out of date, and is from ${time}.`,
+};
+
+const WORDS: Record<Language, typeof ENGLISH> = {
+  en: ENGLISH,
+  fil: {
+    seenAt: (time) => `Ayon sa app noong ${time}`,
+    next: (time) => `Nakatakda ang susunod na update ng PAGASA sa ${time}.`,
+    late: (time) => `Nakatakda sana ang susunod na update ng PAGASA noong ${time}.`,
+    unplaced: 'Walang ibinigay na posisyon ng sentro ang bulletin.',
+    rain: 'Ulan',
+    noForecast: 'Walang makuhang taya ng panahon.',
+    guidance: (model) => `Gabay mula sa modelong NOAA ${model}, hindi opisyal na taya.`,
+    oldRun: (time) => `Luma na ito, at mula pa noong ${time}.`,
+  },
+};
+
+type Section = TownReport['sections'][number];
+
+const cycloneSection = (
+  { cyclone, stale }: TownFacts['cyclones'][number],
+  position: Position,
+  speaker: Speaker,
+): Section => {
+  const { language, format, nowMs } = speaker;
+  const words = WORDS[language];
+  const approach = approachTo(cyclone, position, nowMs);
+  const nextMs = cyclone.nextIssueAt === null ? null : Date.parse(cyclone.nextIssueAt);
+  return {
+    heading: cycloneTitle(cyclone),
+    text: approach ? closestInWords(approach, stale, speaker) : words.unplaced,
+    note:
+      nextMs === null
+        ? null
+        : (nextMs > nowMs ? words.next : words.late)(unbroken(format.dayTime(nextMs))),
+  };
+};
+
+const rainSection = (held: TownFacts['forecast'], speaker: Speaker): Section => {
+  const words = WORDS[speaker.language];
+  if (!held) return { heading: words.rain, text: words.noForecast, note: null };
+  const { forecast, stale } = held;
+  const age = stale ? ` ${words.oldRun(speaker.format.full(Date.parse(forecast.issuedAt)))}` : '';
+  return {
+    heading: words.rain,
+    text: inOneLine(glanceAt(forecast, speaker).sentence),
+    note: words.guidance(forecast.model.name) + age,
+  };
+};
+
+export const reportOn = (facts: TownFacts, speaker: Speaker): TownReport => {
+  const { standing, position, cyclones, forecast, demo } = facts;
+  const { town } = standing;
+  const asOfMs = facts.warnings?.asOfMs ?? null;
+  const warnings = groupEntries(entriesOf(standing));
+  const unknown = unknownIn(standing, asOfMs, speaker);
+  const clear = clearIn(standing, { asOfMs, cycloneActive: cyclones.length > 0 }, speaker);
+  const worst = warnings.at(0)?.[0];
+  return {
+    caption: captionOf(
+      {
+        title: `${town.name}, ${town.province}`,
+        lines: [],
+        dataTimeMs: asOfMs,
+        credit: [HAZARD_CREDIT, ...(forecast?.forecast.credits ?? [])]
+          .filter((credit, index) => index === 0 || !HAZARD_CREDIT.startsWith(credit))
+          .join(' · '),
+      },
+      { demo, stale: facts.warnings?.stale ?? false },
+      speaker,
+    ),
+    seenAt: WORDS[speaker.language].seenAt(speaker.format.full(speaker.nowMs)),
+    summary: (worst ? wordWarning(worst, town, speaker).alone : (unknown ?? clear)) ?? town.name,
+    warnings,
+    unknown,
+    clear,
+    sections: [
+      ...cyclones.map((cyclone) => cycloneSection(cyclone, position, speaker)),
+      rainSection(forecast, speaker),
+    ],
+  };
+};
+
+/** The report as a message. */
+export const reportInText = (report: TownReport, town: Town, speaker: Speaker): string => {
+  const { caption, seenAt, warnings, unknown, clear, sections } = report;
+  const lines = [
+    ...caption.lines,
+    seenAt,
+    ...warnings.map(([first]) => wordWarning(first, town, speaker).alone),
+    unknown,
+    clear,
+    ...sections.map(({ heading, text, note }) => `${heading}: ${text} ${note ?? ''}`.trim()),
+  ];
+  return captionText({ ...caption, lines: lines.filter((line) => line !== null) });
+};
+
+/** The address of a town's web page on the server. */
+export const townPagePath = (townId: string, language: Language): string =>
+  `/town/${townId}${language === 'en' ? '' : `?lang=${language}`}`;
