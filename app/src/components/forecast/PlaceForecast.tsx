@@ -12,14 +12,11 @@ import { PageScroll } from '@/components/common/PageScroll';
 import { Strip } from '@/components/common/Strip';
 import { ThemedText } from '@/components/common/ThemedText';
 import { CycloneApproach } from '@/components/cyclones/CycloneApproach';
-import { PlaceWarnings } from '@/components/hazards/PlaceWarnings';
 import { useFreshness } from '@/hooks/common/use-freshness';
-import { usePlaceTitle } from '@/hooks/forecast/use-place-title';
 import type { PlaceTown } from '@/hooks/places/use-place-town';
 import { refreshShown } from '@/network/query-client';
 import type { Resource } from '@/network/resource';
 
-import { BareHeader } from './BareHeader';
 import { DaysPanel } from './DaysPanel';
 import { OfficialOutlook } from './OfficialOutlook';
 import { SkyHeader } from './SkyHeader';
@@ -36,7 +33,6 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
   const format = useFormat();
   const { data, dating, loading, failure } = resource;
   const unavailable = !data && failure !== null;
-  const title = usePlaceTitle(position, town);
   // The server sees only the rounded position, which may lie in the next town.
   const inTown = useMemo(() => (data && town ? { ...data, place: town } : data), [data, town]);
   const freshness = useFreshness(dating);
@@ -52,27 +48,22 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
           text={t('stale', { age: format.age(freshness.ageMs) })}
         />
       )}
-      {!data && <BareHeader position={position} title={title} loading={loading} />}
+      <SkyHeader position={position} town={town} forecast={inTown} loading={loading} />
       <Loaded resource={{ ...resource, data: inTown }} unavailable={t('unavailable')}>
-        {(forecast) => (
-          <>
-            <SkyHeader forecast={forecast} dating={dating} position={position} title={title} />
-            {headerDrawn && (
-              <>
-                <CycloneApproach place={position} />
-                <PlaceWarnings city={forecast.place} />
-                <DaysPanel forecast={forecast} dating={dating} />
-                <OfficialOutlook outlook={forecast.outlook} />
-                <ThemedText variant="small" style={styles.credits}>
-                  {forecast.credits.join(' · ')}
-                </ThemedText>
-              </>
-            )}
-          </>
-        )}
+        {(forecast) =>
+          headerDrawn && (
+            <>
+              <CycloneApproach place={position} />
+              <DaysPanel forecast={forecast} dating={dating} />
+              <OfficialOutlook outlook={forecast.outlook} />
+              <ThemedText variant="small" style={styles.credits}>
+                {forecast.credits.join(' · ')}
+              </ThemedText>
+            </>
+          )
+        }
       </Loaded>
       {unavailable && <CycloneApproach place={position} />}
-      {unavailable && town && <PlaceWarnings city={town} />}
     </PageScroll>
   );
 };

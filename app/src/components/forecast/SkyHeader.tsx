@@ -1,102 +1,111 @@
 import { glanceAt } from '@tfm/core/forecast/glance';
-import { inOneLine } from '@tfm/core/forecast/rain-sentence';
-import type { Dating } from '@tfm/core/freshness';
+import { isNight } from '@tfm/core/forecast/sun';
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
-import { type ReactElement, useRef } from 'react';
+import { isInDanger } from '@tfm/core/warnings/standing';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { backdropOf, ON_BACKDROP } from '@/assets/sky-colors';
 import { MARGIN } from '@/assets/theme';
 import { SaveButton } from '@/components/common/SaveButton';
 import { ThemedText } from '@/components/common/ThemedText';
-import { ShareButton } from '@/components/share/ShareButton';
+import { TownShareButton } from '@/components/share/TownShareButton';
+import { NextTwoHours } from '@/components/warnings/NextTwoHours';
+import { PlaceWarnings } from '@/components/warnings/PlaceWarnings';
 import { useIsCramped } from '@/hooks/common/use-is-cramped';
-import type { PlaceTitle } from '@/hooks/forecast/use-place-title';
+import { usePlaceTitle } from '@/hooks/forecast/use-place-title';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
+import type { PlaceTown } from '@/hooks/places/use-place-town';
+import { useTownStanding } from '@/hooks/warnings/use-town-standing';
 import { Gradient } from '@/platform/Gradient';
 
 import { ComingHours } from './ComingHours';
+import { FigureSkeleton, HoursSkeleton } from './HeaderSkeleton';
 import { NowFigures } from './NowFigures';
 import { PlaceBar } from './PlaceBar';
 import { SkySymbol } from './SkySymbol';
 
 interface Props {
-  forecast: Forecast;
-  dating: Dating | null;
   position: Position;
-  title: PlaceTitle | null;
+  /** Undefined until it is known. */
+  town: PlaceTown | undefined;
+  forecast: Forecast | undefined;
+  loading: boolean;
 }
 
-/** The whole answer in one glance, on a backdrop that follows the weather and the sun. */
-export const SkyHeader = ({ forecast, dating, position, title }: Props): ReactElement => {
+/**
+ * The whole answer in one glance: what is in force in the town, which needs no forecast, and then
+ * its weather. The backdrop follows the sky and the sun, unless a severe warning overrules them.
+ */
+export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactElement => {
   const speaker = useSpeaker();
-  const { t, format, nowMs } = speaker;
   const cramped = useIsCramped();
-  const view = useRef<View>(null);
-  const { conditions, sky, skyText, sentence } = glanceAt(forecast, speaker);
-  const { name, province } = forecast.place;
-  const backdrop = backdropOf(sky);
-  const subject = {
-    title: `${name}, ${province}`,
-    // The sentence says "today", and the model's run may be yesterday's.
-    lines: [
-      t('seenAt', { time: format.full(nowMs) }),
-      inOneLine(sentence),
-      t('guidance', { model: forecast.model.name }),
-    ],
-    dataTimeMs: dating?.dataTimeMs ?? Date.parse(forecast.issuedAt),
-    dating,
-    credit: forecast.credits.join(' · '),
-  };
+  const title = usePlaceTitle(position, town);
+  const standing = useTownStanding(town);
+  const glance = forecast && glanceAt(forecast, speaker);
+  const sky = glance?.sky ?? { kind: 'unknown', night: isNight(position, speaker.nowMs) };
 
   return (
-    <View ref={view} collapsable={false} style={{ backgroundColor: backdrop[0] }}>
-      <Gradient colors={backdrop}>
-        <PlaceBar title={title} />
-        <View style={styles.now}>
-          <ShareButton subject={subject} view={view} look="translucent" />
-          <View accessible style={styles.weather}>
+    <Gradient colors={backdropOf(sky, standing !== null && isInDanger(standing))}>
+      <PlaceBar title={title} />
+      <PlaceWarnings standing={standing} neighbours={town?.neighbours ?? []} />
+      <View style={styles.now}>
+        {town && <TownShareButton standing={standing} position={position} />}
+        <View accessible={glance !== undefined} style={styles.weather}>
+          {loading ? (
+            <FigureSkeleton />
+          ) : (
             <View style={styles.figure}>
               <SkySymbol {...sky} size={cramped ? 56 : 72} onBackdrop />
-              <ThemedText variant="hero" color="white" maxScale={1}>
-                {format.temperature(conditions?.tempC)}
-              </ThemedText>
+              {glance && (
+                <ThemedText variant="hero" color="white" maxScale={1}>
+                  {speaker.format.temperature(glance.conditions?.tempC)}
+                </ThemedText>
+              )}
             </View>
+          )}
+          {glance && (
             <ThemedText color="white" center maxScale={1.5}>
-              {skyText}
+              {glance.skyText}
             </ThemedText>
-          </View>
+          )}
+        </View>
+        {town && (
           <SaveButton
             look="translucent"
             place={{
               kind: 'city',
-              name,
-              province,
+              name: town.name,
+              province: town.province,
               lat: position.lat,
               lon: position.lon,
               stationId: null,
             }}
           />
-        </View>
+        )}
+      </View>
+      {glance && (
         <View accessible style={styles.answer}>
           <ThemedText variant="title" role={undefined} color="white" center>
-            {sentence.main}
+            {glance.sentence.main}
           </ThemedText>
-          {sentence.later && (
+          {glance.sentence.later && (
             <ThemedText color="white" center>
-              {sentence.later}
+              {glance.sentence.later}
             </ThemedText>
           )}
         </View>
-        {conditions && (
-          <View style={styles.band}>
-            <ComingHours forecast={forecast} measured={conditions.station !== null} />
-            <NowFigures conditions={conditions} />
-          </View>
-        )}
-      </Gradient>
-    </View>
+      )}
+      <NextTwoHours position={position} standing={standing} />
+      {loading && <HoursSkeleton />}
+      {forecast && glance?.conditions && (
+        <View style={styles.band}>
+          <ComingHours forecast={forecast} measured={glance.conditions.station !== null} />
+          <NowFigures conditions={glance.conditions} />
+        </View>
+      )}
+    </Gradient>
   );
 };
 
@@ -104,6 +113,6 @@ const styles = StyleSheet.create({
   now: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: MARGIN.page, marginTop: 4 },
   weather: { flex: 1, alignItems: 'center' },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  answer: { gap: 2, paddingHorizontal: MARGIN.page + 4, paddingTop: 12, paddingBottom: 16 },
+  answer: { gap: 2, paddingHorizontal: MARGIN.page + 4, paddingTop: 12 },
   band: { backgroundColor: ON_BACKDROP.band },
 });
