@@ -97,7 +97,17 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
   fil: {
     names: {
       'storm-surge': 'Babala sa storm surge',
-      'flood-advisory': 'Abiso sa baha',
+      'flood-advisory': {
+        minor: 'Abiso sa baha',
+        moderate: 'Abiso sa katamtamang baha',
+        severe: 'Abiso sa malubhang baha',
+        extreme: 'Abiso sa napakalubhang baha',
+      },
+      river: {
+        moderate: 'Ilog sa alert level',
+        severe: 'Ilog sa alarm level',
+        extreme: 'Ilog sa critical level',
+      },
       'rainfall-warning': {
         moderate: 'Dilaw na babala sa ulan',
         severe: 'Kahel na babala sa ulan',

@@ -2,7 +2,7 @@ import { CYCLONE_SOURCE } from '../cyclones/state';
 import type { City } from '../schemas/cities';
 import type { Warning } from '../schemas/warnings';
 import { worstFirst } from './order';
-import { FLOOD_ADVISORIES, sourcesFor, WARNING_SOURCE_IDS } from './products';
+import { sourcesFor, WARNING_SOURCE_IDS } from './products';
 import { rankOf } from './severity';
 import { statusOf, type WarningStatus } from './status';
 import { townIndexOf } from './town-index';
@@ -54,10 +54,8 @@ const looseReach = (
   town: Town,
   sources: readonly string[],
 ): Pick<TownWarning, 'reach' | 'names'> => {
-  // A flood advisory lists its provinces, so a stray name of its own is a river or a basin.
-  const anyTown = sourceId !== FLOOD_ADVISORIES && speaksFor(sourceId, sources);
   const strays = unmatched.filter(({ province }) =>
-    province === null ? anyTown : province === town.province,
+    province === null ? speaksFor(sourceId, sources) : province === town.province,
   );
   const loose = strays.length > 0 ? strays : townParts.filter(({ townId }) => townId === town.id);
   return { reach: strays.length > 0 ? 'doubt' : 'island', names: loose.map(({ name }) => name) };
