@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CATEGORIES } from '../cyclones/category';
 import { isoTime, latitude, longitude, measure } from './common';
+import { namedPlacesSchema, warningSchema } from './warnings';
 
 const category = z
   .enum(CATEGORIES)
@@ -40,8 +41,15 @@ const windSignalSchema = z.object({
       text: z.string().describe('As issued'),
     }),
   ),
+  ...namedPlacesSchema.partial().shape,
+  raisedTownIds: warningSchema.shape.raisedTownIds,
 });
 export type WindSignal = z.infer<typeof windSignalSchema>;
+
+const stormSurgeSchema = warningSchema
+  .pick({ text: true, severity: true })
+  .extend(namedPlacesSchema.shape);
+export type StormSurge = z.infer<typeof stormSurgeSchema>;
 
 export const cycloneSchema = z.object({
   id: z.string().describe('Stays the same when the storm is named'),
@@ -87,6 +95,16 @@ export const cycloneSchema = z.object({
     .enum(['in-force', 'unconfirmed'])
     .optional()
     .describe("`unconfirmed`: PAGASA's page dropped it early, with no final bulletin"),
+  landfall: z.string().nullable().optional().describe("The bulletin's sentences on landfall"),
+  stormSurge: z
+    .array(stormSurgeSchema)
+    .optional()
+    .describe('Each sentence that names coasts at risk, with the towns of their provinces'),
+  galeWarning: z.string().nullable().optional().describe('The sentence that says where it holds'),
+  seas: z
+    .array(z.object({ heightM: z.number(), text: z.string().describe('As issued') }))
+    .optional()
+    .describe('Wave heights, highest first'),
   newsId: z.string().describe("The bulletin's text in /news"),
 });
 export type Cyclone = z.infer<typeof cycloneSchema>;

@@ -9,6 +9,7 @@ export const newsItemSchema = z.object({
   publishedAt: isoTime,
   kind: z.enum(['bulletin', 'advisory', 'weather-advisory']),
   headline: z.string().nullable(),
+  url: z.string().optional().describe("PAGASA's file, where it is a picture with no text to give"),
   credit: z.string(),
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;

@@ -39,6 +39,10 @@ export const warningSchema = z.object({
     .optional()
     .describe('Wind signals: towns that had a lower signal, or none, in the bulletin before'),
   typhoonId: z.string().optional().describe('Wind signals and surge: the id in /typhoons'),
+  rainMm: z
+    .object({ from: z.number(), to: z.number().nullable() })
+    .optional()
+    .describe('Rain outlooks: the band. The highest has no upper end'),
   phase: z.enum(['expected', 'occurring']).optional().describe('Rain advisories'),
   hazards: z
     .array(z.enum(['flood', 'landslide']))

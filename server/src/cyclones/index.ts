@@ -19,6 +19,7 @@ import type { Workers } from '../workers/pool';
 import type { Bulletin, TrackFix } from './bulletin';
 import { newCycloneId } from './identity';
 import { openCycloneLedger } from './ledger';
+import { withLocalFacts } from './local-facts';
 import { weatherAdvisoryNews } from './news';
 import { openNewsStore } from './news-store';
 import type { Origin } from './record';
@@ -28,13 +29,24 @@ import { bulletinSource } from './sources/bulletins/bulletin-source';
 import { readBulletinPage } from './sources/bulletins/read-bulletin-page';
 import { readTrackFile } from './sources/tracks/read-track-file';
 import { trackSource } from './sources/tracks/track-source';
+import { openRainOutlook, outlookOf, type RainOutlook } from './sources/weather-advisories/outlook';
 import { weatherAdvisorySource } from './sources/weather-advisories/source';
 import { toCyclone } from './to-cyclone';
+
+export type { RainOutlook };
 
 /** What imagery needs from cyclones. */
 export interface CycloneFinder {
   /** Each active storm, with its centre at a time; null where its track does not reach. */
   activeCyclones(): { id: string; name: string; centreAt(timeMs: number): Position | null }[];
+}
+
+/** What warnings need from cyclones. */
+export interface CycloneNotices {
+  /** As in `/typhoons`. */
+  cyclones(): Cyclone[];
+  /** The newest Weather Advisory's table that could be read. */
+  rainOutlook(): RainOutlook | null;
 }
 
 const CYCLONE_LAYER = vectorLayer({
@@ -49,18 +61,21 @@ const CYCLONE_LAYER = vectorLayer({
   })),
 });
 
-export const cyclonesSubject = (services: Services): Subject & CycloneFinder => {
+export const cyclonesSubject = (services: Services): Subject & CycloneFinder & CycloneNotices => {
   const news = openNewsStore(services.db);
   const ledger = openCycloneLedger(services, news);
+  const outlooks = openRainOutlook(services);
   return {
     sources: [
       bulletinSource(services, ledger),
       advisorySource(services, ledger),
       trackSource(ledger),
-      weatherAdvisorySource(services, news),
+      weatherAdvisorySource(services, news, outlooks),
     ],
     routes: (app) => cycloneRoutes(app, services, ledger, news),
     layers: () => [CYCLONE_LAYER],
+    cyclones: ledger.active,
+    rainOutlook: () => outlooks.get()?.value.outlook ?? null,
     activeCyclones: () =>
       ledger.active().map((cyclone) => ({
         id: cyclone.id,
@@ -73,8 +88,10 @@ export const cyclonesSubject = (services: Services): Subject & CycloneFinder => 
   };
 };
 
-const asCyclone = (origin: Origin, bulletin: Bulletin): Cyclone =>
-  toCyclone({ id: newCycloneId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} });
+const asCyclone = (origin: Origin, bulletin: Bulletin): Cyclone => {
+  const record = { id: newCycloneId(bulletin), issues: [{ [origin]: bulletin }], delistedMs: {} };
+  return withLocalFacts(toCyclone(record), record, () => bulletin.prose.join('\n\n'));
+};
 
 /** A saved PDF is read within the same limits of time and memory as a fetched one. */
 const inWorker = async <Result>(run: (workers: Workers) => Promise<Result>): Promise<Result> => {
@@ -104,6 +121,7 @@ export const cycloneReaders: Record<string, FileReader> = {
       workers.run('cyclones', 'weatherAdvisoryPdf', bytes),
     );
     if (!advisory) throw new Error('not a weather advisory: it has no such title');
-    return weatherAdvisoryNews(advisory);
+    if (advisory === 'picture') throw new Error('the file has no text: it may be a picture');
+    return { ...weatherAdvisoryNews(advisory), outlook: outlookOf(advisory) };
   },
 };

@@ -11,6 +11,7 @@ import { openCycloneStore } from './cyclone-store';
 import { fileBulletin } from './filing';
 import { isSameCyclone } from './identity';
 import { afterListing, stateOf } from './life';
+import { withLocalFacts } from './local-facts';
 import type { NewsStore } from './news-store';
 import { type CycloneRecord, type Issue, type Origin, stampOfIssue } from './record';
 import { toCyclone } from './to-cyclone';
@@ -64,6 +65,8 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
     ...dating.get()?.value,
   });
 
+  const textOf = (newsId: string): string | undefined => news.get(newsId)?.body;
+
   const active = (): Cyclone[] =>
     store
       .all()
@@ -71,7 +74,8 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
         const state = stateOf(record, readings().pageReadMs, clock.nowMs());
         if (!state) return [];
         if (built.get(record)?.state !== state) {
-          built.set(record, { ...toCyclone(record, tracks.get()?.value), state });
+          const cyclone = withLocalFacts(toCyclone(record, tracks.get()?.value), record, textOf);
+          built.set(record, { ...cyclone, state });
         }
         return built.get(record)!;
       })

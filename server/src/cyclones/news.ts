@@ -67,7 +67,9 @@ export const bulletinNews = (cycloneId: string, bulletin: Bulletin): NewsItem =>
   };
 };
 
-export const weatherAdvisoryNews = (advisory: WeatherAdvisory): NewsItem => ({
+export const weatherAdvisoryNews = (
+  advisory: Pick<WeatherAdvisory, 'number' | 'subject' | 'issuedMs' | 'paragraphs'>,
+): NewsItem => ({
   id: `weather-advisory-${stampOf(advisory.issuedMs)}`,
   title: `Weather Advisory No. ${advisory.number}${advisory.subject ? `: ${advisory.subject}` : ''}`,
   body: advisory.paragraphs.join('\n\n'),
@@ -76,3 +78,14 @@ export const weatherAdvisoryNews = (advisory: WeatherAdvisory): NewsItem => ({
   headline: advisory.paragraphs[0]?.slice(0, 200) ?? null,
   credit: CYCLONE_CREDIT,
 });
+
+/** A scan gives no text, so its number is its file's, and its time is when that was listed. */
+export const pictureAdvisoryNews = (url: string, listedMs: number): NewsItem => {
+  const number = /(\d+[a-z]?)\.pdf$/i.exec(url.replaceAll(/%\w\w/g, ' '))?.[1];
+  const paragraphs = ['PAGASA issued this advisory as a picture. Open its file to read it.', url];
+  return {
+    ...weatherAdvisoryNews({ number: number ?? '', subject: null, issuedMs: listedMs, paragraphs }),
+    ...(!number && { title: 'Weather Advisory' }),
+    url,
+  };
+};

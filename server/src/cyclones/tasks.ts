@@ -16,8 +16,9 @@ const textOf = async (bytes: Uint8Array): Promise<PdfText> =>
 export const bulletinPdf = async (bytes: Uint8Array): Promise<Bulletin> =>
   readBulletinPdf(await textOf(bytes));
 
-export const weatherAdvisoryPdf = async (bytes: Uint8Array): Promise<WeatherAdvisory | null> =>
-  readWeatherAdvisory(await textOf(bytes));
+export const weatherAdvisoryPdf = async (
+  bytes: Uint8Array,
+): Promise<WeatherAdvisory | 'picture' | null> => readWeatherAdvisory(await textOf(bytes));
 
 declare module '../workers/pool' {
   interface TaskGroups {

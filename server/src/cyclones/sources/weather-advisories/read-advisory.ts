@@ -1,76 +1,100 @@
-import {
-  groupWhile,
-  isDirectlyBelow,
-  joinLines,
-  linesOf,
-  middleOf,
-  type PdfText,
-} from '../../../formats/pdf/lines';
-import { readDateTimeMs } from '../../../pagasa/printed-times';
-import { isBlankArea } from '../bulletins/facts';
+import { linesOf, paragraphsOf, type PdfRun, type PdfText } from '../../../formats/pdf/lines';
+import { nextIssueAfter, readDateTimeMs } from '../../../pagasa/printed-times';
 import { trueIssueMs } from '../bulletins/mend-times';
 import { readNumber } from '../bulletins/name-line';
+import { type Period, readPeriods } from './read-periods';
+import { type PrintedTable, splitAtTable } from './read-table';
+
+/** The places where one band of rain is expected in one period. */
+export interface RainCell extends Period {
+  fromMm: number;
+  /** Null for the highest band. */
+  toMm: number | null;
+  areas: string;
+  /** The band, the period, the places and the impacts, as issued. */
+  text: string;
+}
 
 export interface WeatherAdvisory {
   number: string;
   /** What the rain is due to: `Tropical Cyclone NIKA`. */
   subject: string | null;
   issuedMs: number;
+  nextIssueMs: number | null;
   paragraphs: string[];
-}
-
-interface Block {
-  text: string;
-  x: number;
-  right: number;
+  /** Null where the table could not be made out. */
+  cells: RainCell[] | null;
 }
 
 const TITLE = /^WEATHER\s*ADVISORY\s*(N[OR]|#|\d)/i;
 const SUBJECT = /^For\s*:\s*/i;
 const ISSUED = /^Issued\s*(at|on|:|\d)/i;
 const FOOTER = /^Prepared\s*by/i;
-const TABLE_CORNER = /^Forecast\s*Rainfall$/i;
-const RAIN_CLASS = /^[^.]{0,40}\d\s*mm\)?$/;
-/** In type sizes: wider than a justified space, and no wider than two cells' padding. */
-const CELL_GAP = 1.1;
-/** In points: no cell of the table is this wide. */
-const PARAGRAPH_WIDTH = 280;
+const IMPACTS = /impact/i;
+const BAND = /(\d+)(?:\s*(?:\p{Pd}|to)\s*(\d+))?\s*\+?\s*mm/u;
+const SAYS_FINAL = /\b(?:final|last)\s+(?:weather\s+)?advisory\b/i;
+const SAYS_NEXT = /\bnext\s+(?:weather\s+)?advisory\b.{0,50}/i;
+/** A scanned page may still carry its footer as text. */
+const MOST_CHARS_IN_PICTURE = 300;
 
-/** Writes each row of the rainfall table as a paragraph, with each cell under its column's name. */
-const paragraphsOf = (blocks: Block[]): string[] => {
-  const paragraphs: string[] = [];
-  let headings: Block[] = [];
-  let inRows = false;
-  for (const block of blocks) {
-    if (TABLE_CORNER.test(block.text)) {
-      [headings, inRows] = [[block], false];
-    } else if (headings.length === 0 || block.right - block.x > PARAGRAPH_WIDTH) {
-      headings = [];
-      paragraphs.push(block.text);
-    } else if (RAIN_CLASS.test(block.text) && middleOf(block) < headings[0].right) {
-      inRows = true;
-      paragraphs.push(block.text);
-    } else if (!inRows) {
-      headings.push(block);
-    } else if (!isBlankArea(block.text)) {
-      const offset = (heading: Block): number => Math.abs(middleOf(heading) - middleOf(block));
-      const [heading] = headings.toSorted((a, b) => offset(a) - offset(b));
-      paragraphs[paragraphs.length - 1] += `\n• ${heading.text}: ${block.text}`;
-    }
+/** Each row that names a place, with each cell under its column's name. */
+const rowParagraphs = ({ headings, rows }: PrintedTable): string[] =>
+  rows
+    .filter((row) => row.some((cell, at) => at > 0 && cell && !IMPACTS.test(headings[at])))
+    .map((row) =>
+      row.flatMap((cell, at) => (at === 0 ? cell : cell ? `• ${headings[at]}: ${cell}` : [])),
+    )
+    .map((lines) => lines.join('\n'));
+
+/** Null unless every period and band is understood, and every row has all its cells. */
+const cellsOf = ({ headings, rows }: PrintedTable, issuedMs: number): RainCell[] | null => {
+  const columns = [...headings.keys()].filter((at) => at > 0 && !IMPACTS.test(headings[at]));
+  const periods = readPeriods(
+    columns.map((at) => headings[at]),
+    issuedMs,
+  );
+  if (!periods?.length) return null;
+  const cells: RainCell[] = [];
+  for (const row of rows) {
+    const [, fromMm, toMm] = BAND.exec(row[0] ?? '') ?? [];
+    const impacts = row.find((_, at) => IMPACTS.test(headings[at]));
+    const bands = row[0]?.match(/mm/g)?.length;
+    if (!fromMm || bands !== 1 || impacts === null) return null;
+    columns.forEach((at, index) => {
+      const areas = row[at];
+      if (!areas) return;
+      cells.push({
+        ...periods[index],
+        fromMm: Number(fromMm),
+        toMm: toMm ? Number(toMm) : null,
+        areas,
+        text: [row[0], `${headings[at]}: ${areas}`, impacts].filter(Boolean).join('\n'),
+      });
+    });
   }
-  // What looked like a table had no rows: its text is still part of the advisory.
-  return inRows ? paragraphs : blocks.map(({ text }) => text);
+  return cells;
 };
 
-/** Reads a heavy rainfall advisory. Null for the other documents that are filed with them. */
-export const readWeatherAdvisory = ({ runs, createdMs }: PdfText): WeatherAdvisory | null => {
+const proseOf = (runs: readonly PdfRun[]): string[] => paragraphsOf(linesOf(runs));
+
+/**
+ * Reads a heavy rainfall advisory. Null for the other documents that are filed with them, and
+ * `picture` for a scan, of which nothing can be read.
+ */
+export const readWeatherAdvisory = ({
+  runs,
+  createdMs,
+}: PdfText): WeatherAdvisory | 'picture' | null => {
   const lines = linesOf(runs);
   const find = (pattern: RegExp): string =>
     lines.find(({ text }) => pattern.test(text))?.text ?? '';
   const number = readNumber(find(TITLE));
-  if (number === null) return null;
+  if (number === null) {
+    return lines.map(({ text }) => text).join('').length < MOST_CHARS_IN_PICTURE ? 'picture' : null;
+  }
   const printedMs = readDateTimeMs(find(ISSUED));
   if (printedMs === null) throw new Error('the advisory has no time of issue that can be read');
+  const issuedMs = trueIssueMs(printedMs, [], createdMs);
 
   const headers = lines.filter(({ text }) => ISSUED.test(text));
   const footers = lines.filter(({ text }) => FOOTER.test(text));
@@ -79,15 +103,19 @@ export const readWeatherAdvisory = ({ runs, createdMs }: PdfText): WeatherAdviso
       y < (headers.find((line) => line.page === page)?.y ?? Infinity) - size / 2 &&
       y > (footers.find((line) => line.page === page)?.y ?? 0) + size / 2,
   );
-  const blocks = groupWhile(linesOf(body, CELL_GAP), isDirectlyBelow).map((cell) => ({
-    text: joinLines(cell),
-    x: Math.min(...cell.map(({ x }) => x)),
-    right: Math.max(...cell.map(({ right }) => right)),
-  }));
+  const { before, table, after } = splitAtTable(body);
+  const [opening, closing] = [proseOf(before), proseOf(after)];
+  const prose = [...opening, ...closing].join(' ');
+  const isFinal = number.endsWith('F') || SAYS_FINAL.test(prose);
+  // A band outside the table shows a row, or a whole outlook, that was missed.
+  const missedBand = BAND.test(table ? closing.join(' ') : prose);
+
   return {
     number,
     subject: find(SUBJECT).replace(SUBJECT, '') || null,
-    issuedMs: trueIssueMs(printedMs, [], createdMs),
-    paragraphs: paragraphsOf(blocks),
+    issuedMs,
+    nextIssueMs: isFinal ? null : nextIssueAfter(issuedMs, SAYS_NEXT.exec(prose)?.[0] ?? ''),
+    paragraphs: [...opening, ...(table ? rowParagraphs(table) : []), ...closing],
+    cells: missedBand ? null : table ? cellsOf(table, issuedMs) : isFinal ? [] : null,
   };
 };

@@ -1,0 +1,49 @@
+import type { Cyclone, WindSignal } from '@tfm/core/schemas/cyclones';
+
+import { matchLevels, namedPlacesOf, TOWNS } from '../places';
+import type { Bulletin } from './bulletin';
+
+/** Each signal with its towns, highest first. */
+export const matchSignals = (signals: readonly WindSignal[]): WindSignal[] => {
+  const highestFirst = signals.toSorted((a, b) => b.level - a.level);
+  const matches = matchLevels(highestFirst.map(({ areas }) => areas.map(({ text }) => text)));
+  return highestFirst.map((signal, at) => ({ ...signal, ...namedPlacesOf(matches[at]) }));
+};
+
+const serialOf = ({ number }: Bulletin): number => Number.parseInt(number, 10);
+
+/** The signals of the issue just before the one of this time. Null where that was not read. */
+const signalsBefore = (bulletins: readonly Bulletin[], issuedMs: number): WindSignal[] | null => {
+  const issues = bulletins.filter(({ kind }) => kind === 'bulletin');
+  const at = issues.findIndex((bulletin) => bulletin.issuedMs === issuedMs);
+  if (at < 0) return null;
+  if (at === 0) return serialOf(issues[0]) === 1 ? [] : null;
+  return serialOf(issues[at]) - serialOf(issues[at - 1]) <= 1 ? issues[at - 1].signals : null;
+};
+
+/** The towns that had, or for a stray name may have had, this level or a higher one. */
+const townsReaching = (signals: readonly WindSignal[], level: number): Set<string> => {
+  const reaching = signals.filter((signal) => signal.level >= level);
+  const doubted = new Set(
+    reaching.flatMap(({ unmatched = [] }) => unmatched.map((u) => u.province)),
+  );
+  return new Set([
+    ...reaching.flatMap(({ townIds = [] }) => townIds),
+    ...TOWNS.filter(({ province }) => doubted.has(province)).map(({ id }) => id),
+  ]);
+};
+
+/** A storm's signals with their towns, and those that went up. `bulletins` are all its issues. */
+export const signalTownsOf = (
+  { signals, signalsIssuedAt, issuedAt }: Cyclone,
+  bulletins: readonly Bulletin[],
+): Cyclone['signals'] => {
+  if (!signals) return null;
+  const printed = signalsBefore(bulletins, Date.parse(signalsIssuedAt ?? issuedAt));
+  const before = printed && matchSignals(printed);
+  return matchSignals(signals).map((signal) => {
+    if (!before) return signal;
+    const already = townsReaching(before, signal.level);
+    return { ...signal, raisedTownIds: signal.townIds?.filter((id) => !already.has(id)) };
+  });
+};

@@ -1,0 +1,98 @@
+import type { Cyclone, StormSurge } from '@tfm/core/schemas/cyclones';
+
+import { matchPlaces, namedPlacesOf } from '../places';
+
+export type Statements = Pick<Cyclone, 'landfall' | 'stormSurge' | 'galeWarning' | 'seas'>;
+
+/** A full stop after one of these, or after an initial, ends no sentence. */
+const SENTENCE_END =
+  /(?<!\b(?:No|Nos|Sta|Sto|Is|Mt|Gen|Pres|Brgy|i\.e|e\.g|[A-Z]))\.\s+(?=[\p{Lu}“"•]|o \p{Lu})|\s+(?=For more information)/u;
+
+const sentencesOf = (paragraph: string): string[] => {
+  const text = paragraph.replace(/^(?:•|o)\s+/, '');
+  const sentences: string[] = [];
+  let start = 0;
+  for (const { index, 0: gap } of text.matchAll(new RegExp(SENTENCE_END, 'gu'))) {
+    sentences.push(text.slice(start, index + gap.length).trim());
+    start = index + gap.length;
+  }
+  return [...sentences, text.slice(start)];
+};
+
+/** It says where or whether: not "may intensify prior to landfall", nor "outside the landfall point". */
+const LANDFALL =
+  /\b(?:mak(?:e|es|ing)|made)\s+(?:\w+\s+){0,2}landfall\b(?!\s*[.,])|(?<!(?:before|prior to|after|until|during the)\s|-)\blandfall(?:\s+scenario|\s+or\s+close\s+approach(?:\s+scenario)?)?(?:\s+(?:over|in|along|on)\b|:)|\b(?:a|another|the)\s+(?:\w+\s+)?landfall\b.*\b(?:ruled out|likely)\b/i;
+const MOST_LANDFALL_SENTENCES = 3;
+
+const SURGE = /\bstorm\s+surges?\b/i;
+/** Where a surge sentence's list of places begins. */
+const COASTS_OF =
+  /\b(?:areas|localities|communities|municipalities|coasts?|coastlines?)\s+(?:(?:(?:of|in|over|along)\s+)+|(?=[A-Z]))/;
+/** A second height, for the places after it: "; up to 2.0 m over the coastal areas of". */
+const FURTHER_HEIGHT =
+  /(?:up to |more than |around )?(?:[\d.]+ ?(?:to|-) ?)?[\d.]+ ?m\b[^,;]{0,60}?\b(?:over|in|along) (?:the [^,;A-Z]{0,40}?(?:areas|localities|communities) of )?/g;
+const OVER =
+  /\b(?:over|in|along|affect)\s+(?=(?:the\s+|\w+ern\s+|mainland\s+|\w+\s+of\s+)*\p{Lu})/u;
+const AFTER_PLACES =
+  /,?\s+(?:although|but|which|due to|because|while|during|where|as\s+(?!well)|(?:with)?in the next|over the next|today|tonight|tomorrow|(?:may|will|can|is|are)\s)\b.*/;
+/** No surge is forecast: it is over, a warning may follow, or this is the general caution. */
+const NO_SURGE =
+  /\b(?:lifted|ceased|terminated|no longer|no (?:\w+ )?(?:threat|risk)|not related|too early|outside the landfall|may be (?:raised|issued|hoisted))\b|^(?:For more|Refer)/i;
+const SURGE_HEIGHT = /\bsurge heights?\b.*\d\s*m\b/i;
+const MILD = /\b(?:minimal|low(?![\s-]*lying))\b/i;
+
+const listAfter = ({ input, index, 0: lead }: RegExpExecArray): string =>
+  input
+    .slice(index + lead.length)
+    .replace(FURTHER_HEIGHT, ', ')
+    .replace(AFTER_PLACES, '');
+
+const surgePlacesIn = (sentence: string): string | null => {
+  const at = sentence.search(SURGE);
+  if (at < 0 || NO_SURGE.test(sentence)) return null;
+  const after = sentence.slice(at);
+  const lead = COASTS_OF.exec(after) ?? OVER.exec(after);
+  if (lead) return listAfter(lead);
+  // "The coastal areas of Aurora may see a storm surge."
+  const before = COASTS_OF.exec(sentence);
+  return before && listAfter(before);
+};
+
+/** Each sentence that names coasts, with any after it that gives the height. */
+const surgesOf = (sentences: readonly string[]): StormSurge[] =>
+  sentences.flatMap((sentence, at) => {
+    const places = surgePlacesIn(sentence);
+    if (places === null) return [];
+    const next = sentences[at + 1] ?? '';
+    const givesHeight = SURGE_HEIGHT.test(next) && surgePlacesIn(next) === null;
+    return {
+      text: givesHeight ? `${sentence} ${next}` : sentence,
+      severity: MILD.test(sentence) ? 'moderate' : 'severe',
+      ...namedPlacesOf(matchPlaces(places)),
+    };
+  });
+
+const GALE = /\bgale\s+warning\b.*\b(?:in\s+effect|hoisted|raised|issued\s+over)\b/i;
+const NO_GALE = /\b(?:no|any)\b.{0,30}\bgale\s+warning|^(?:For more|Refer)/i;
+const SEAS = /^Up to\b|\bseas\b/i;
+const METRES = /(\d+(?:\.\d+)?)\s*m(?:eters)?\b/g;
+
+/** What a bulletin's prose says of landfall, surge and the sea, in its own sentences. */
+export const statementsOf = (prose: readonly string[]): Statements => {
+  // Headings and the headline are in capitals.
+  const sentences = prose.filter((paragraph) => /\p{Ll}/u.test(paragraph)).flatMap(sentencesOf);
+  const seas = sentences.flatMap((text) => {
+    const heightsM = [...text.matchAll(METRES)].map(([, metres]) => Number(metres));
+    return SEAS.test(text) && !SURGE.test(text) && heightsM.length > 0
+      ? { heightM: Math.max(...heightsM), text }
+      : [];
+  });
+  const landfall = sentences.filter((text) => LANDFALL.test(text) && !SURGE.test(text));
+  return {
+    landfall: landfall.slice(0, MOST_LANDFALL_SENTENCES).join(' ') || null,
+    stormSurge: surgesOf(sentences),
+    galeWarning:
+      sentences.filter((text) => GALE.test(text) && !NO_GALE.test(text)).join(' ') || null,
+    seas: seas.sort((a, b) => b.heightM - a.heightM),
+  };
+};

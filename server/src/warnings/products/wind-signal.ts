@@ -1,0 +1,22 @@
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import { SEVERITIES } from '@tfm/core/warnings/severity';
+
+import { issuedIn } from './bulletin';
+
+/** One for each level that a storm has raised, highest first. */
+export const windSignalWarnings = (cyclone: Cyclone): Warning[] =>
+  (cyclone.signals ?? []).map(({ level, areas, townIds = [], unmatched = [], ...others }) => ({
+    id: `${cyclone.newsId}-signal-${level}`,
+    product: 'wind-signal',
+    label: `Signal No. ${level}`,
+    severity: SEVERITIES[Math.min(level, SEVERITIES.length) - 1],
+    ...issuedIn(cyclone, cyclone.signalsIssuedAt),
+    townIds,
+    unmatched,
+    ...others,
+    text: areas
+      .map(({ islandGroup, text }) => (islandGroup ? `${islandGroup}: ${text}` : text))
+      .join('\n'),
+    signal: level,
+  }));
