@@ -90,7 +90,7 @@ describe('with two storms', () => {
     }
     expect(news[0].title).toBe('Typhoon HALIMBAWA (SAMPLE): Bulletin No. 9');
     expect(news.find(({ kind }) => kind === 'weather-advisory')?.body).toMatch(
-      /\(>200 mm\)\n• Today to tomorrow: .*Catanduanes/,
+      /\(>200 mm\)\n• Today to tomorrow noon \(November 16\): .*Catanduanes/,
     );
   });
 

@@ -7,6 +7,7 @@ import {
 } from './sources/weather-advisories/read-advisory';
 
 export { readAdvisoryPage as advisoryPage } from './sources/bulletins/read-advisory-page';
+export { readAdvisoryListing as advisoryListing } from './sources/weather-advisories/read-listing';
 export { readBulletinPage as bulletinPage } from './sources/bulletins/read-bulletin-page';
 
 /** pdf.js is large, and for most of the year there is no PDF to read. */

@@ -2,7 +2,8 @@ import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { phTime } from '@tfm/core/time';
 
 import type { Issue } from './issues';
-import { ISLAND_GROUPS, type Signal } from './places';
+import type { Signal } from './signals';
+import { ISLAND_GROUPS } from './towns';
 import { headlineOf, nextIssueOf, proseOf } from './wording';
 
 export const FILES = 'https://pubfiles.pagasa.dost.gov.ph/tamss/weather';

@@ -5,13 +5,14 @@ import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { roundTo } from '@tfm/core/units';
 
 import { type Cyclone, cycloneAt, type World } from '../../world';
-import { compassWords, describePlace, type Signal, signalsFor } from './places';
+import { compassWords, describePlace } from './places';
+import { type Signal, SIGNAL_HOURS, signalsFor } from './signals';
 
 export const ISSUE_GAP_MS = 6 * HOUR_MS;
 /** Issues come at 05, 11, 17 and 23 h Philippine time. */
 const ISSUE_OFFSET_MS = 3 * HOUR_MS;
 const LEADS_H = [12, 24, 36, 48, 60, 72, 96, 120];
-const SIGNAL_HOURS = [0, 5, 10, 15, 20, 25, 30];
+const HOURS_AHEAD = Array.from({ length: 36 }, (_, step) => 2 * step);
 
 export interface Fix extends Position {
   timeMs: number;
@@ -35,6 +36,8 @@ export interface Issue {
   movement: string;
   forecast: (Fix & { leadH: number })[];
   signals: Signal[];
+  /** The centre every two hours, for three days from the issue. */
+  ahead: (Position & { timeMs: number })[];
 }
 
 const toFive = (value: number): number => Math.round(value / 5) * 5;
@@ -74,9 +77,12 @@ export const issuesOf = (world: World, cyclone: Cyclone): Issue[] => {
       const fix = fixAt(world, cyclone, issuedMs + (leadH - 3) * HOUR_MS);
       return fix ? [{ ...fix, leadH }] : [];
     });
-    const ahead = SIGNAL_HOURS.flatMap(
-      (hour) => cycloneAt(world, cyclone, issuedMs + hour * HOUR_MS) ?? [],
-    );
+    const fromMs = issuedMs;
+    const after = (hours: number) => cycloneAt(world, cyclone, fromMs + hours * HOUR_MS);
+    const ahead = HOURS_AHEAD.flatMap((hours) => {
+      const state = after(hours);
+      return state ? { ...state, timeMs: fromMs + hours * HOUR_MS } : [];
+    });
     counts[kind] += 1;
     issues.push({
       kind,
@@ -91,7 +97,8 @@ export const issuesOf = (world: World, cyclone: Cyclone): Issue[] => {
       windRadiusKm: 10 * Math.round(18 + centre.windKph / 5),
       movement: movementOf(centre, forecast[0]),
       forecast,
-      signals: kind === 'bulletin' && !final ? signalsFor(ahead) : [],
+      signals: kind === 'bulletin' && !final ? signalsFor(SIGNAL_HOURS.map(after)) : [],
+      ahead,
     });
   }
   return issues;

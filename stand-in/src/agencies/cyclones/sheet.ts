@@ -18,6 +18,8 @@ export interface Sheet {
   newPage(): void;
   /** Wraps text in a box from a baseline down, and gives the baseline below it. */
   write(text: string, y: number, box?: Box): number;
+  /** The lines that a text takes in a box. */
+  wrap(text: string, box?: Box): string[];
   save(): Promise<Uint8Array>;
 }
 
@@ -26,8 +28,13 @@ export const openSheet = async (createdMs: number): Promise<Sheet> => {
   pdf.setCreationDate(new Date(createdMs));
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   // pdf-lib measures with kerning but draws without it.
+  const widths: Record<string, number> = {};
   const widthOf = (text: string, size: number): number =>
-    [...text].reduce((sum, letter) => sum + font.widthOfTextAtSize(letter, size), 0);
+    size *
+    [...text].reduce(
+      (sum, letter) => sum + (widths[letter] ??= font.widthOfTextAtSize(letter, 1)),
+      0,
+    );
 
   const wrap = (text: string, width: number, size: number): string[] =>
     text.split('\n').flatMap((part) =>
@@ -49,6 +56,7 @@ export const openSheet = async (createdMs: number): Promise<Sheet> => {
       });
       return y - lines.length * LINE;
     },
+    wrap: (text, { width, size = SIZE } = FULL_WIDTH) => wrap(text, width, size),
     save: () => pdf.save({ useObjectStreams: false }),
   };
 };

@@ -58,7 +58,7 @@ export const splitAtTable = (
     if (isAtMargin(line) && !BAND_WORDS.test(line.text)) break;
     const column = isAtMargin(line) ? 0 : columnOf(line, middles);
     if (rows.length === 0 || (column === 0 && reached > 0)) rows.push(headings.map(() => []));
-    rows[rows.length - 1][column].push(line);
+    rows[rows.length - 1][column]?.push(line);
     reached = column;
   }
 

@@ -13,7 +13,7 @@ import { MAX_PDF_BYTES } from '../../bulletin';
 import { pictureAdvisoryNews, weatherAdvisoryNews } from '../../news';
 import type { NewsStore } from '../../news-store';
 import { type HeldOutlook, outlookOf, type RainOutlook } from './outlook';
-import { type ListedFile, LISTING_URL, readAdvisoryListing } from './read-listing';
+import { type ListedFile, LISTING_URL } from './read-listing';
 
 /** A day of advisories. */
 const NEWEST_FILES = 4;
@@ -65,7 +65,8 @@ export const weatherAdvisorySource = (
     everyMs: 15 * MINUTE_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
     poll: async (feed) => {
-      const files = readAdvisoryListing(await feed.get({ url: LISTING_URL }))
+      const listing = await feed.get({ url: LISTING_URL });
+      const files = (await workers.run('cyclones', 'advisoryListing', listing))
         .filter(({ listedMs }) => listedMs > clock.nowMs() - OLDEST_FILE_MS)
         .slice(0, NEWEST_FILES);
       // Files that were taken for News alone are read again for their tables.
