@@ -41,13 +41,29 @@ test('saved places keep their labels, order and alert switches', async ({ page }
   await open(page, 'menu/places');
   await expectTexts(page, /Virac.*Bahay ni Lola 🏠.*Tulay.*Tindahan ni Niño/s);
   await screenshot(page, 'released-places');
-  // The last is in Caloocan, and 0.1.0 filed it under San Jose del Monte, so its town may change.
-  expect(await stored(page, 'places')).toMatchObject([
-    { name: 'Virac', customLabel: null, lat: 13.5848, lon: 124.2374, alertsOn: true },
-    { name: 'Marikina', customLabel: 'Bahay ni Lola 🏠', alertsOn: false },
-    { kind: 'station', stationId: 'stream-90000201', customLabel: 'Tulay', alertsOn: false },
-    { customLabel: 'Tindahan ni Niño', lat: 14.78, lon: 121.04, alertsOn: true },
-  ]);
+  // The last is in Caloocan, and 0.1.0 filed it under San Jose del Monte, so its town changes.
+  await expectTexts(page, 'Caloocan, Metro Manila');
+  await expect
+    .poll(() => stored(page, 'places'))
+    .toMatchObject([
+      {
+        name: 'Virac',
+        townId: '0502011000',
+        customLabel: null,
+        lat: 13.5848,
+        lon: 124.2374,
+        alertsOn: true,
+      },
+      { name: 'Marikina', customLabel: 'Bahay ni Lola 🏠', alertsOn: false },
+      { townId: '1380700000', stationId: 'stream-90000201', customLabel: 'Tulay', alertsOn: false },
+      {
+        townId: '1380100000',
+        customLabel: 'Tindahan ni Niño',
+        lat: 14.78,
+        lon: 121.04,
+        alertsOn: true,
+      },
+    ]);
 });
 
 test('settings are as they were chosen', async ({ page }) => {

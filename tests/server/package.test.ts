@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 
@@ -16,6 +16,8 @@ test('the packed files, with only the declared dependencies, serve the whole dem
   const env = { ...process.env, TFM_INSTALLING: '1' };
   execFileSync('npm', ['pack', '--silent', '--pack-destination', dir], { env });
   execFileSync('tar', ['xzf', `${manifest.name}-${manifest.version}.tgz`], { cwd: dir });
+  const licence = join(dir, 'package/core/src/places/boundaries/LICENSE-boundaries.txt');
+  expect(readFileSync(licence, 'utf8')).toContain('Permission is hereby granted');
   for (const name of Object.keys(manifest.dependencies)) {
     const link = join(dir, 'node_modules', name);
     mkdirSync(dirname(link), { recursive: true });

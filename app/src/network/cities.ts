@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { createPlaceSearch } from '@tfm/core/places/search';
-import type { City } from '@tfm/core/schemas/cities';
+import type { City, CityMatch } from '@tfm/core/schemas/cities';
 import { DAY_MS } from '@tfm/core/time';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -16,9 +16,12 @@ export const citiesEndpoint: Endpoint<City[]> = {
   freshForMs: DAY_MS,
 };
 
-interface CityMatches extends Resource<City[]> {
-  /** Null while `data` still belongs to what was typed before. */
-  best: City | null;
+export interface CityMatches extends Resource<CityMatch[]> {
+  /** Never a guess. Null while `data` still belongs to what was typed before. */
+  best: CityMatch | null;
+  /** Towns found by a barangay, which only the server can do. */
+  barangays: CityMatch[];
+  barangayState: 'known' | 'asking' | 'unknown';
 }
 
 const useSettled = (text: string): string => {
@@ -32,7 +35,7 @@ const useSettled = (text: string): string => {
 
 /**
  * The towns that match what is typed, best first. The kept list is searched on the device. Until
- * that list has arrived, which takes long on a weak signal, the server is asked for the matches.
+ * that list has arrived, which takes long on a weak signal, the server's matches are used.
  */
 export const useCityMatches = (query: string): CityMatches => {
   const list = useResource(citiesEndpoint);
@@ -43,8 +46,11 @@ export const useCityMatches = (query: string): CityMatches => {
   const remote = useQuery({
     queryKey: ['city-matches', asked],
     queryFn: () =>
-      request(`/cities?q=${encodeURIComponent(asked)}`, (reply) => reply.json() as Promise<City[]>),
-    enabled: !search && asked !== '',
+      request(
+        `/cities?q=${encodeURIComponent(asked)}`,
+        (reply) => reply.json() as Promise<CityMatch[]>,
+      ),
+    enabled: asked !== '',
     staleTime: DAY_MS,
     placeholderData: keepPreviousData,
   });
@@ -52,12 +58,16 @@ export const useCityMatches = (query: string): CityMatches => {
   const isBehind = remote.isPlaceholderData || asked !== query;
   const fetched = isBehind && !remote.data?.length ? undefined : remote.data;
 
-  const data = kept ?? fetched?.slice(0, MOST_MATCHES);
+  const data = kept ?? fetched?.filter(({ barangay }) => !barangay);
+  const current = isBehind ? undefined : fetched;
+  const unanswered = remote.isError && asked === query ? 'unknown' : 'asking';
   const failure = !data && remote.isError ? list.failure : null;
   return {
     ...list,
     data,
-    best: (query !== '' && (kept ?? (isBehind ? undefined : fetched))?.[0]) || null,
+    best: [...(kept ?? []), ...(current ?? [])].find(({ guess }) => !guess) ?? null,
+    barangays: current?.filter(({ barangay }) => barangay) ?? [],
+    barangayState: current ? 'known' : unanswered,
     failure,
     loading: !data && !failure,
     refresh: async () => void (await Promise.all([list.refresh(), remote.refetch()])),

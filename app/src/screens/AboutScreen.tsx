@@ -7,6 +7,7 @@ import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
+import { OutlinesLicence } from '@/components/places/OutlinesLicence';
 
 const SOURCES = [
   ['pagasa', 'DOST-PAGASA'],
@@ -19,7 +20,6 @@ const SOURCES = [
 const LICENCES = [
   ['app', 'Typhoon Flood Monitor'],
   ['geonames', 'GeoNames'],
-  ['boundaries', 'faeldon/philippines-json-maps'],
   ['naturalEarth', 'Natural Earth'],
   ['lucide', 'Lucide'],
   ['roboto', 'Roboto'],
@@ -49,6 +49,7 @@ export const AboutScreen = (): ReactElement => {
         {LICENCES.map(([key, name]) => (
           <ListRow key={key} title={name} detail={t(`licence.${key}`)} />
         ))}
+        <OutlinesLicence />
       </PageScroll>
     </Page>
   );

@@ -1,6 +1,5 @@
 import { squeeze } from '@tfm/core/text';
 import SearchIcon from 'lucide-static/icons/search.svg';
-import NoMatchIcon from 'lucide-static/icons/search-x.svg';
 import ClearIcon from 'lucide-static/icons/x.svg';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,13 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { GlyphButton } from '@/components/common/GlyphButton';
-import { Loaded } from '@/components/common/Loaded';
-import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
 import { TextField } from '@/components/common/TextField';
-import { CityRow, openCity } from '@/components/places/CityRow';
+import { openCity } from '@/components/places/CityRow';
+import { SearchResults } from '@/components/places/SearchResults';
 import { SearchShortcuts } from '@/components/places/SearchShortcuts';
+import { useSensorMatches } from '@/hooks/places/use-sensor-matches';
 import { useCityMatches } from '@/network/cities';
 
 const LONGEST_QUERY = 80;
@@ -26,6 +25,7 @@ export const SearchScreen = (): ReactElement => {
   const [typed, setTyped] = useState('');
   const query = squeeze(typed);
   const matches = useCityMatches(query);
+  const sensors = useSensorMatches(query);
 
   const clear = (): void => {
     setTyped('');
@@ -57,23 +57,7 @@ export const SearchScreen = (): ReactElement => {
         {query === '' ? (
           <SearchShortcuts />
         ) : (
-          <Loaded resource={matches} unavailable={t('search.unavailable')}>
-            {(cities) =>
-              cities.length > 0 ? (
-                <View role="group" aria-label={t('search.results')}>
-                  {cities.map((city) => (
-                    <CityRow key={city.id} city={city} />
-                  ))}
-                </View>
-              ) : (
-                <Notice
-                  icon={NoMatchIcon}
-                  title={t('search.none', { query })}
-                  detail={t('search.noneDetail')}
-                />
-              )
-            }
-          </Loaded>
+          <SearchResults query={query} matches={matches} sensors={sensors} />
         )}
       </PageScroll>
     </Page>

@@ -1,4 +1,4 @@
-import type { City } from '../schemas/cities';
+import type { City, CityMatch } from '../schemas/cities';
 import { nameWords, plainWords, spellOut, withoutTitles } from './names';
 import { OTHER_PROVINCE_NAMES } from './provinces';
 import { letterBits, matchWithTypo } from './typos';
@@ -96,7 +96,7 @@ const readingsOf = (query: string): string[][] => {
  */
 export const createPlaceSearch = <T extends City>(
   cities: readonly T[],
-): ((query: string, limit?: number) => T[]) => {
+): ((query: string, limit?: number) => (T & Pick<CityMatch, 'guess'>)[]) => {
   const townTerms: Term[] = [];
   const provinceTerms: Term[] = [];
   const provinces: { towns: number[]; terms: Term[] }[] = [];
@@ -152,6 +152,9 @@ export const createPlaceSearch = <T extends City>(
     return ranks
       .sort((a, b) => a - b)
       .slice(0, limit)
-      .map((rank) => cities[rank % cities.length]);
+      .map((rank) => {
+        const city = cities[rank % cities.length];
+        return rank < COST.typo * cities.length ? city : { ...city, guess: true };
+      });
   };
 };

@@ -11,3 +11,9 @@ export const citySchema = z.object({
   otherNames: z.array(z.string()).optional().describe('Old names, spellings and nicknames'),
 });
 export type City = z.infer<typeof citySchema>;
+
+export const cityMatchSchema = citySchema.extend({
+  guess: z.literal(true).optional().describe('It matches only if a letter was mistyped'),
+  barangay: z.string().optional().describe('The barangay of this town that matches'),
+});
+export type CityMatch = z.infer<typeof cityMatchSchema>;

@@ -1,10 +1,11 @@
 import { createPlaceSearch } from '@tfm/core/places/search';
-import { type City, citySchema } from '@tfm/core/schemas/cities';
+import { type City, type CityMatch, cityMatchSchema } from '@tfm/core/schemas/cities';
 import { queryNumber } from '@tfm/core/schemas/common';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { productRoute } from '../http/product-route';
+import { createBarangaySearch } from './barangays';
 import { TOWNS } from './towns';
 
 const CITIES = TOWNS.map(({ id, name, province, lat, lon, otherNames }): City => ({
@@ -17,19 +18,27 @@ const CITIES = TOWNS.map(({ id, name, province, lat, lon, otherNames }): City =>
 }));
 
 const query = z.object({
-  q: z.string().max(200).optional().describe('A town, with or without its province'),
+  q: z.string().max(200).optional().describe('A town or a barangay, with or without its province'),
   limit: queryNumber(z.int().min(1).max(200))
     .optional()
     .describe('The most matches; 20 by default'),
 });
 
 export const cityRoutes = (app: FastifyInstance): void => {
-  const search = createPlaceSearch(CITIES);
+  const searchTowns = createPlaceSearch(CITIES);
+  const searchBarangays = createBarangaySearch(CITIES, searchTowns);
+  /** Each town is listed once, and those found by a barangay come last. */
+  const search = (text: string, limit = 20): CityMatch[] => {
+    const towns = searchTowns(text, limit);
+    if (towns.length === limit) return towns;
+    const others = searchBarangays(text).filter(({ id }) => !towns.some((town) => town.id === id));
+    return [...towns, ...others].slice(0, limit);
+  };
   productRoute(app, {
     url: '/cities',
     summary: 'Every city and municipality, larger places first; with q, the best matches first',
     query,
-    response: z.array(citySchema),
+    response: z.array(cityMatchSchema),
     maxAgeS: 86_400,
     load: ({ query: { q = '', limit } }) => ({
       body: q.trim() ? search(q, limit) : CITIES,

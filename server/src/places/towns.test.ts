@@ -122,6 +122,11 @@ describe('search', () => {
     ['Island Garden City of Samal', 'Samal City, Davao del Norte'],
   ])('"%s" finds %s first', (query, first) => expect(labels(query)[0]).toBe(first));
 
+  test('a guess at a typo is marked as one, and a clean match is not', () => {
+    expect(search('cubao')[0]).toMatchObject({ name: 'Lubao', guess: true });
+    expect(search('lubao')[0]).toBe(named('Lubao'));
+  });
+
   test('a shared name lists each of its towns before any other', () => {
     const towns = TOWNS.filter(({ name }) => name === 'San Miguel');
     expect(towns.length).toBeGreaterThan(5);
@@ -136,7 +141,7 @@ describe('search', () => {
   ])('the town stays listed at each keystroke of "%s"', (text) => {
     const [town] = search(text);
     for (let length = 4; length <= text.length; length += 1) {
-      expect(search(text.slice(0, length), 200), text.slice(0, length)).toContain(town);
+      expect(labels(text.slice(0, length), 200), text.slice(0, length)).toContain(label(town));
     }
   });
 
@@ -153,7 +158,7 @@ describe('search', () => {
         `${head}x${letter}${tail}`,
         head + tail,
         head + tail[0] + letter + tail.slice(1),
-      ].filter((typed) => !search(typed, 200).includes(town));
+      ].filter((typed) => !search(typed, 200).some(({ id }) => id === town.id));
     });
     expect(lost).toEqual([]);
   });

@@ -45,17 +45,17 @@ export const settings = wording(
     },
     source: {
       pagasa:
-        'Cyclone bulletins, warnings, flood advisories (CC BY 4.0), outlooks, radar, weather stations and gauges, some of them run by MMDA.',
+        'Cyclone bulletins, warnings, flood advisories (CC BY 4.0), outlooks, radar, weather stations and their positions, and gauges, some of them run by MMDA.',
       noaa: 'GEFS and GFS model runs, processed by us. These figures are model guidance, not a PAGASA forecast. NOAA does not endorse this app.',
       jma: 'Himawari infrared data, distributed by NOAA and processed by us.',
       namria:
         'Tide gauges, through the IOC Sea Level Station Monitoring Facility. Not for commercial use.',
-      psa: 'Names and codes of cities and municipalities (PSGC).',
+      psa: 'Names and codes of cities, municipalities and barangays (PSGC).',
     },
     licence: {
       app: 'This app and the open-source libraries that it is built on: MIT and similar licences.',
       geonames: 'Positions and heights of towns. CC BY 4.0.',
-      boundaries: 'Positions of some towns, worked out from its boundaries. MIT.',
+      boundaries: 'Outlines of cities and municipalities. MIT.',
       naturalEarth: 'Coastlines. Public domain.',
       lucide: 'Icons. ISC.',
       roboto: 'Typeface. SIL Open Font License.',
@@ -106,17 +106,17 @@ export const settings = wording(
     },
     source: {
       pagasa:
-        'Mga bulletin ng bagyo, babala, abiso sa baha (CC BY 4.0), taya ng panahon, radar, istasyon ng panahon at panukat, na ang ilan ay sa MMDA.',
+        'Mga bulletin ng bagyo, babala, abiso sa baha (CC BY 4.0), taya ng panahon, radar, istasyon ng panahon at posisyon ng mga ito, at panukat, na ang ilan ay sa MMDA.',
       noaa: 'Mga model run ng GEFS at GFS na pinroseso namin. Gabay ng modelo ang mga ito, hindi taya ng PAGASA. Hindi ineendorso ng NOAA ang app na ito.',
       jma: 'Infrared na datos ng Himawari, ipinamamahagi ng NOAA at pinroseso namin.',
       namria:
         'Mga panukat ng taas ng dagat, sa pamamagitan ng IOC Sea Level Station Monitoring Facility. Hindi para sa komersiyal na gamit.',
-      psa: 'Mga pangalan at code ng mga lungsod at bayan (PSGC).',
+      psa: 'Mga pangalan at code ng mga lungsod, bayan at barangay (PSGC).',
     },
     licence: {
       app: 'Ang app na ito at ang mga open-source na library nito: MIT at mga katulad na lisensiya.',
       geonames: 'Posisyon at taas ng mga bayan. CC BY 4.0.',
-      boundaries: 'Posisyon ng ilang bayan, batay sa mga hangganan nito. MIT.',
+      boundaries: 'Mga hangganan ng mga lungsod at bayan. MIT.',
       naturalEarth: 'Mga baybayin. Public domain.',
       lucide: 'Mga icon. ISC.',
       roboto: 'Tipo ng letra. SIL Open Font License.',

@@ -10,7 +10,7 @@ import { useStoreFailures } from '@/store/record';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
-const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+export const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 const ABOVE_TAB_BAR = 68;
 
 interface Snack {

@@ -1,4 +1,4 @@
-import type { City } from '@tfm/core/schemas/cities';
+import type { CityMatch } from '@tfm/core/schemas/cities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,20 +8,22 @@ import { SaveButton } from '@/components/common/SaveButton';
 import { showForecast } from '@/navigators/navigation';
 import { rememberSearch } from '@/store/recent-searches';
 
-export const openCity = (city: City): void => {
+export const openCity = ({ id, name, province, lat, lon }: CityMatch): void => {
+  const city = { id, name, province, lat, lon };
   Keyboard.dismiss();
   void rememberSearch(city);
   showForecast(city);
 };
 
-/** A town with its province, and a star to save it. */
-export const CityRow = ({ city }: { city: City }): ReactElement => {
+/** A town with its province or the barangay that it was found by, and a star to save it. */
+export const CityRow = ({ city }: { city: CityMatch }): ReactElement => {
   const { t } = useTranslation('places');
-  const { name, province, lat, lon } = city;
+  const { name, province, barangay, lat, lon } = city;
   const fullName = t('fullName', { name, province });
   return (
     <ListRow
-      title={fullName}
+      title={barangay ? `${barangay}, ${name}` : fullName}
+      detail={barangay && t('search.opensTown', { name: fullName })}
       trailing={null}
       onPress={() => openCity(city)}
       actions={

@@ -9,11 +9,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/common/Glyph';
 import { GlyphButton } from '@/components/common/GlyphButton';
-import { refusalText } from '@/components/common/SaveButton';
-import { showSnack } from '@/components/common/Snack';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
-import { deletePlace, insertPlace, movePlace } from '@/store/places';
+import { movePlace } from '@/store/places';
+
+import { deleteWithUndo } from './delete-with-undo';
 
 interface Props {
   place: SavedPlace;
@@ -31,14 +31,6 @@ export const PlaceActions = ({ place, index, isLast, onRename }: Props): ReactEl
     void movePlace(place, toIndex);
     AccessibilityInfo.announceForAccessibility(t('saved.moved', { name, position: toIndex + 1 }));
   };
-  const undo = (): void => {
-    const refusal = insertPlace({ ...place, sortOrder: index });
-    if (refusal) showSnack(refusalText(refusal));
-  };
-  const remove = (): void => {
-    void deletePlace(place.id);
-    showSnack(t('saved.deleted', { name }), { label: t('saved.undo'), onPress: undo });
-  };
 
   return (
     <View style={styles.actions}>
@@ -54,7 +46,7 @@ export const PlaceActions = ({ place, index, isLast, onRename }: Props): ReactEl
       </Tappable>
       <Tappable
         aria-label={t('saved.deleteNamed', { name })}
-        onPress={remove}
+        onPress={() => deleteWithUndo(place, index)}
         style={styles.worded}
       >
         <Glyph icon={DeleteIcon} size={18} color="error" />

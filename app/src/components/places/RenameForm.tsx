@@ -4,7 +4,7 @@ import {
   readLabel,
   type SavedPlace,
 } from '@tfm/core/places/saved-place';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,11 +15,13 @@ import { changePlace } from '@/store/places';
 
 interface Props {
   place: SavedPlace;
+  /** Turns false at the list's own Done, which saves what is typed. */
+  editing: boolean;
   onClose(): void;
 }
 
 /** Renames a place in its own row, where no stray tap can dismiss what is typed. */
-export const RenameForm = ({ place, onClose }: Props): ReactElement => {
+export const RenameForm = ({ place, editing, onClose }: Props): ReactElement => {
   const { t } = useTranslation(['places', 'common']);
   const [typed, setTyped] = useState(placeLabel(place));
   const [submitted, setSubmitted] = useState(false);
@@ -33,6 +35,10 @@ export const RenameForm = ({ place, onClose }: Props): ReactElement => {
     void changePlace(place.id, { customLabel: read.label === place.name ? null : read.label });
     onClose();
   };
+  const onDone = useEffectEvent(submit);
+  useEffect(() => {
+    if (!editing) onDone();
+  }, [editing]);
 
   return (
     <View style={styles.form}>

@@ -12,6 +12,7 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { SkySymbol } from '@/components/forecast/SkySymbol';
 import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useNextRain } from '@/hooks/forecast/use-next-rain';
+import { useLocatedNote } from '@/hooks/places/use-located-note';
 import { showForecast, useStack } from '@/navigators/navigation';
 
 import { PlaceActions } from './PlaceActions';
@@ -24,7 +25,9 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
   const cramped = useIsCramped();
   const { sky, tempC, text } = useNextRain(place);
   const { name, province, customLabel, stationId } = place;
-  const cityDetail = customLabel ? t('fullName', { name, province }) : province;
+  const townDetail = customLabel ? t('fullName', { name, province }) : province;
+  const cityDetail = place.townId === null ? t('saved.outside') : townDetail;
+  const locatedNote = useLocatedNote()(place);
   const stationDetail = customLabel ? t('saved.stationNamed', { name }) : t('saved.station');
   const open = (): void =>
     stationId === null ? showForecast(place) : stack.navigate('Sensor', { id: stationId });
@@ -39,6 +42,7 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
           <ThemedText variant="caption">
             {place.kind === 'station' ? stationDetail : cityDetail}
           </ThemedText>
+          {locatedNote && <ThemedText variant="caption">{locatedNote}</ThemedText>}
         </View>
         {sky && <SkySymbol {...sky} size={40} />}
         {tempC !== null && (
@@ -67,7 +71,7 @@ export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement =>
   return (
     <Card role="group" aria-label={placeLabel(place)} style={styles.card}>
       {renaming ? (
-        <RenameForm place={place} onClose={() => setRenaming(false)} />
+        <RenameForm place={place} editing={editing} onClose={() => setRenaming(false)} />
       ) : (
         <>
           <Summary place={place} />

@@ -11,6 +11,7 @@ import { SectionBand } from '@/components/common/SectionBand';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useLocate } from '@/hooks/places/use-locate';
+import { useLocatedNote } from '@/hooks/places/use-located-note';
 import { showForecast } from '@/navigators/navigation';
 import { useSavedPlaces } from '@/store/places';
 import { forgetSearches, useRecentSearches } from '@/store/recent-searches';
@@ -22,6 +23,7 @@ export const SearchShortcuts = (): ReactElement => {
   const { t } = useTranslation('places');
   const { locating, locate } = useLocate();
   const saved = useSavedPlaces().filter(({ kind }) => kind === 'city');
+  const locatedNote = useLocatedNote();
   const recent = useRecentSearches();
   return (
     <>
@@ -39,7 +41,7 @@ export const SearchShortcuts = (): ReactElement => {
             <ListRow
               key={place.id}
               title={place.customLabel ? placeLabel(place) : t('fullName', { ...place })}
-              detail={place.customLabel ? t('fullName', { ...place }) : undefined}
+              detail={place.customLabel ? t('fullName', { ...place }) : locatedNote(place)}
               onPress={() => {
                 Keyboard.dismiss();
                 showForecast(place);
