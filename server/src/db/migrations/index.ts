@@ -3,6 +3,7 @@ import modelRuns from './002-model-runs';
 import cyclones from './003-cyclones';
 import sensors from './004-sensors';
 import devices from './005-devices';
+import modelLand from './006-model-land';
 
 /** In order. A released migration is never edited: add another. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   cyclones,
   sensors,
   devices,
+  modelLand,
 ];

@@ -1,0 +1,3 @@
+export default `
+  ALTER TABLE model_runs ADD COLUMN land BLOB;
+`;
