@@ -1,6 +1,8 @@
 import { forecastReaders } from '@tfm/server/forecast/index';
+import { cellAt } from '@tfm/server/forecast/model-grid';
 import { townsCoveredBy } from '@tfm/server/forecast/sources/city-outlook/coverage';
 import { readCityOutlook } from '@tfm/server/forecast/sources/city-outlook/read';
+import { readField } from '@tfm/server/forecast/sources/noaa/read-fields';
 import { inventoryNameOf, type Variable } from '@tfm/server/forecast/sources/noaa/variables';
 import { readInventory } from '@tfm/server/formats/grib2/inventory';
 import { readGrib } from '@tfm/server/formats/grib2/read';
@@ -62,6 +64,17 @@ describe('GRIB files', () => {
     );
   });
 
+  it("takes NOAA's soil water as the field that was asked for, missing over the sea", () => {
+    const soilWater = readField({
+      bytes: grib('gefs/20250101-00z-gec00-f003-soilw-0p50'),
+      wanted: { variable: 'soilWater', runMs: Date.parse('2025-01-01T00:00Z'), hour: 3 },
+    });
+    expect([121, 125].map((lon) => soilWater[cellAt({ lat: 15, lon })])).toEqual([
+      expect.closeTo(0.288, 3),
+      NaN,
+    ]);
+  });
+
   it('reads runs and windows', () => {
     expect([
       ...readGrib(grib('gfs/20200325-18z-f018-apcp')),
@@ -82,6 +95,7 @@ describe('indexes', () => {
     ['gefs/20250801-geavg.t00z.pgrb2s.0p25.f009', 'cloudPct', 9, 11398914, 11911278],
     ['gefs/20250801-geavg.t00z.pgrb2s.0p25.f009', 'gustKph', 9, 451185, 914330],
     ['gefs/20250801-geavg.t00z.pgrb2s.0p25.f000', 'groundM', 0, 2768859, 3246432],
+    ['gefs/20250801-geavg.t00z.pgrb2s.0p25.f000', 'soilWater', 0, 3620872, 3986477],
     ['gfs/20250801-gfs.t00z.pgrb2.0p25.f007', 'rainMm', 7, 428200066, 428448702],
   ])('%s has %s', (file, variable, hour, first, last) => {
     const name = inventoryNameOf({ variable, runMs: 0, hour });

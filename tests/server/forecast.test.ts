@@ -58,12 +58,14 @@ const shownAt = async (id: string, nth: number, place: typeof MARIKINA) => {
     : legendStops.find((stop: { color: string }) => stop.color === color).value;
 };
 
-it.each(['/forecast?lat=14&lon=121', '/outlook', '/layers/temperature/frames'])(
-  '%s is 503 before it has been read',
-  async (path) => {
-    expect((await stack.get(path)).status).toBe(503);
-  },
-);
+it.each([
+  '/forecast?lat=14&lon=121',
+  '/outlook',
+  '/outlook/local?lat=14&lon=121',
+  '/layers/temperature/frames',
+])('%s is 503 before it has been read', async (path) => {
+  expect((await stack.get(path)).status).toBe(503);
+});
 
 it.each([
   ['lat=35.7&lon=121', 'lat'],
@@ -73,6 +75,15 @@ it.each([
 ])('refuses %s', async (query, field) => {
   const response = await stack.get(`/forecast?${query}`);
   expect([response.status, await response.json()]).toMatchObject([400, { field }]);
+});
+
+it("gives a place PAGASA's outlook and synopsis while there is no model run", async () => {
+  await stack.poll('city-outlook', 'synopsis');
+  expect((await stack.get('/forecast?lat=14.65&lon=121.11')).status).toBe(503);
+  expect(await stack.json('/outlook/local?lat=14.65&lon=121.11')).toMatchObject({
+    city: { name: 'Metro Manila' },
+    synopsis: { text: expect.stringContaining('HALIMBAWA') },
+  });
 });
 
 describe('with a whole run', () => {
@@ -103,7 +114,7 @@ describe('with a whole run', () => {
     ]);
     expect(days.slice(0, 2)).toMatchObject([
       { date: '2026-11-15', partial: true, rainMm: 2.2, chancePct: 71 },
-      { date: '2026-11-16', partial: false, rainMm: 4.4, chancePct: 0 },
+      { date: '2026-11-16', partial: false, rainMm: 4.4, chancePct: 71 },
     ]);
     expect((await forecastAt(town('Cebu City'))).days[0].rainMm).toBe(0);
   });
@@ -120,6 +131,15 @@ describe('with a whole run', () => {
       0.0065 * (high.heightM! - low.heightM!),
       0,
     );
+  });
+
+  it('takes humidity from land nearby, by where the model has soil', async () => {
+    const humidities = async (lon: number) =>
+      (await forecastAt({ lat: 16.25, lon })).slots.map(({ humidityPct }) => humidityPct);
+    // The stand-in's Luzon ends at the grid point 122.25°E.
+    const [land, shore, sea] = await Promise.all([122.25, 122.4, 122.6].map(humidities));
+    expect(shore).toEqual(land);
+    expect(sea).not.toEqual(land);
   });
 
   it('gives the wind by where it blows from: the north, west of the typhoon', async () => {

@@ -14,19 +14,21 @@ const dayOf = (slots: readonly SlotFigures[], startMs: number): Day => {
   const endMs = startMs + DAY_MS;
   let coveredMs = 0;
   let rainMm = 0;
-  for (const slot of slots) {
+  const within = slots.filter((slot) => slot.endMs > startMs && slot.startMs < endMs);
+  for (const slot of within) {
+    if (slot.rainMm === null) continue;
     const sharedMs = Math.min(slot.endMs, endMs) - Math.max(slot.startMs, startMs);
-    if (sharedMs <= 0 || slot.rainMm === null) continue;
     coveredMs += sharedMs;
     rainMm += (slot.rainMm * sharedMs) / (slot.endMs - slot.startMs);
   }
-  const starting = slots.filter((slot) => slot.startMs >= startMs && slot.startMs < endMs);
+  const starting = within.filter((slot) => slot.startMs >= startMs);
   const tempsC = starting.map(({ tempC }) => tempC).filter((tempC) => tempC !== null);
   return {
     date: phDate(startMs),
     partial: coveredMs < DAY_MS,
     rainMm: coveredMs > 0 ? roundTo(rainMm, 1) : null,
-    chancePct: chanceOfAnyPct(starting),
+    chancePct: chanceOfAnyPct(within),
+    chanceLeftPct: within.map((_, past) => chanceOfAnyPct(within.slice(past))),
     minTempC: tempsC.length > 0 ? Math.min(...tempsC) : null,
     maxTempC: tempsC.length > 0 ? Math.max(...tempsC) : null,
   };
@@ -34,7 +36,7 @@ const dayOf = (slots: readonly SlotFigures[], startMs: number): Day => {
 
 /**
  * The Philippine days that the slots reach, from today on. The slot across midnight shares its
- * rain by the hour; its chance and temperature belong to the day in which it starts.
+ * rain by the hour; its chance counts in both days, and its temperature in the first.
  */
 export const daysOf = (slots: readonly SlotFigures[], nowMs: number): Day[] => {
   const reachMs = Math.max(...slots.map(({ endMs }) => endMs));

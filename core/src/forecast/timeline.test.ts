@@ -7,8 +7,10 @@ import {
   readingAt,
   slotsFrom,
 } from '../../../tests/support/made-up-forecast';
+import { toIso } from '../time';
 import { conditionsAt } from './conditions';
-import { daysAhead, outlookDaysAhead, slotsAhead, slotsByPlace } from './timeline';
+import { daysAhead, dayStretches } from './days-ahead';
+import { outlookDaysAhead, slotsAhead } from './timeline';
 
 const READING = readingAt(nov(15, '08:00'), 0);
 const keptAt8 = forecastOf(slotsFrom(nov(15, '08:00'), dryFor(40)), { current: READING });
@@ -27,11 +29,9 @@ describe.each([
     const [today, tomorrow] = daysAhead(keptAt8, nowMs);
     expect([today.date, tomorrow.date]).toEqual(['2026-11-16', '2026-11-17']);
     expect(today.slots[0].start).toBe('2026-11-15T23:00:00+08:00');
-    expect(
-      slotsByPlace(today)
-        .map((slot) => slot?.start.slice(11, 13))
-        .join(' '),
-    ).toBe('02 05 08 11 14 17 20 23');
+    expect(today.parts.map(({ fromMs }) => toIso(fromMs).slice(11, 13)).join(' ')).toBe(
+      '00 02 05 08 11 14 17 20 23',
+    );
   });
 
   it('a copy kept at 08:00 and opened at 14:20 leads with the 14:00 slot, as a forecast', () => {
@@ -42,8 +42,8 @@ describe.each([
       timeMs: nov(15, '14:00'),
       tempC: keptAt8.slots[2].tempC,
     });
-    expect(slotsByPlace(daysAhead(keptAt8, opened)[0]).map(Boolean)).toEqual([
-      ...Array(4).fill(false),
+    expect(dayStretches(daysAhead(keptAt8, opened)[0]).map(({ slot }) => slot !== null)).toEqual([
+      ...Array(5).fill(false),
       ...Array(4).fill(true),
     ]);
   });

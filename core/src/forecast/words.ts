@@ -51,6 +51,20 @@ const ENGLISH = {
   raining: 'It is raining nearby.',
   alreadyRaining: 'It is already raining nearby.',
   wasRaining: (time: string): string => `It was raining nearby at ${time}.`,
+
+  wind: {
+    signalBetween: (signal: number, from: string, to: string): string =>
+      `Signal No.\u00A0${signal} warns of winds of ${from} to ${to}.`,
+    signalFrom: (signal: number, from: string): string =>
+      `Signal No.\u00A0${signal} warns of winds of ${from} or more.`,
+    around: (time: string): string => `around ${time}`,
+    gusts: (start: string): string => `Strong gusts ${start}`,
+    gustsAtTimes: (start: string): string => `Strong gusts on and off ${start}`,
+    peak: (when: string): string => `peaking ${when}`,
+    peakAt: (when: string, speed: string): string => `peaking ${when} at ${speed} or more`,
+    ease: (time: string): string => `easing by ${time}`,
+    windiest: (when: string): string => `Windiest ${when}.`,
+  },
 };
 
 /** What the app and the server's own pages say of a forecast. */
@@ -102,5 +116,19 @@ export const FORECAST_WORDS: Record<Language, typeof ENGLISH> = {
     raining: 'Umuulan sa malapit.',
     alreadyRaining: 'Umuulan na sa malapit.',
     wasRaining: (time) => `Umuulan sa malapit noong ${time}.`,
+
+    wind: {
+      signalBetween: (signal, from, to) =>
+        `Babala ng Signal No.\u00A0${signal} ang hanging ${from} hanggang ${to}.`,
+      signalFrom: (signal, from) =>
+        `Babala ng Signal No.\u00A0${signal} ang hanging ${from} o higit pa.`,
+      around: (time) => `bandang ${time}`,
+      gusts: (start) => `Malalakas na bugso ng hangin ${start}`,
+      gustsAtTimes: (start) => `Patigil-tigil na malalakas na bugso ng hangin ${start}`,
+      peak: (when) => `pinakamalakas ${when}`,
+      peakAt: (when, speed) => `pinakamalakas ${when} sa ${speed} o higit pa`,
+      ease: (time) => `at hihina pagsapit ng ${time}`,
+      windiest: (when) => `Pinakamahangin ${when}.`,
+    },
   },
 };

@@ -34,7 +34,11 @@ const daySchema = z.object({
   date: z.iso.date().describe('The Philippine calendar day'),
   partial: z.boolean().describe('The slots cover only part of this day'),
   rainMm: measure,
-  chancePct: measure,
+  chancePct: measure.describe('Share of members that are wet in a slot that overlaps the day'),
+  chanceLeftPct: z
+    .array(measure)
+    .optional()
+    .describe('That chance from each of those slots on, for a copy that is read later'),
   minTempC: measure,
   maxTempC: measure,
 });
@@ -82,6 +86,12 @@ const synopsisSchema = z.object({
 });
 export type Synopsis = z.infer<typeof synopsisSchema>;
 
+export const localOutlookSchema = z.object({
+  city: cityOutlookSchema.nullable(),
+  synopsis: synopsisSchema.nullable(),
+});
+export type LocalOutlook = z.infer<typeof localOutlookSchema>;
+
 export const forecastSchema = z.object({
   place: citySchema.describe('The nearest town'),
   issuedAt: isoTime.describe("The model's run time"),
@@ -89,7 +99,7 @@ export const forecastSchema = z.object({
   current: currentSchema.nullable(),
   slots: z.array(slotSchema),
   days: z.array(daySchema),
-  outlook: z.object({ city: cityOutlookSchema.nullable(), synopsis: synopsisSchema.nullable() }),
+  outlook: localOutlookSchema,
   credits: z.array(z.string()),
 });
 export type Forecast = z.infer<typeof forecastSchema>;

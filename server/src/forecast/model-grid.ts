@@ -1,4 +1,4 @@
-import type { Bounds, Position } from '@tfm/core/geo/position';
+import { type Bounds, distanceKm, type Position } from '@tfm/core/geo/position';
 
 /** What is kept of each field: the forecast area and the PAR. */
 export const MODEL_BOUNDS: Bounds = { north: 25, south: 4, east: 135, west: 114 };
@@ -16,3 +16,25 @@ export const MODEL_POINTS = MODEL_LATS.length * MODEL_LONS.length;
 export const cellAt = ({ lat, lon }: Position): number =>
   Math.round((lat - MODEL_BOUNDS.south) / MODEL_STEP_DEG) * MODEL_LONS.length +
   Math.round((lon - MODEL_BOUNDS.west) / MODEL_STEP_DEG);
+
+/** About one step of the grid: further land has a weather of its own. */
+const LAND_WITHIN_KM = 30;
+const AROUND = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * MODEL_LONS.length + column),
+);
+
+const positionOf = (cell: number): Position => ({
+  lat: MODEL_LATS[Math.floor(cell / MODEL_LONS.length)],
+  lon: MODEL_LONS[cell % MODEL_LONS.length],
+});
+
+/** The nearest grid point that the model takes for land; null with none close. */
+export const nearestLandCell = (land: Uint8Array, position: Position): number | null => {
+  const own = cellAt(position);
+  if (land[own]) return own;
+  const [nearest] = AROUND.map((offset) => own + offset)
+    .filter((cell) => land[cell])
+    .map((cell) => ({ cell, km: distanceKm(position, positionOf(cell)) }))
+    .sort((a, b) => a.km - b.km);
+  return nearest && nearest.km <= LAND_WITHIN_KM ? nearest.cell : null;
+};

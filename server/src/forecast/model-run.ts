@@ -27,9 +27,15 @@ export interface ModelSlot {
   air: Partial<Record<AirField, Float32Array>>;
 }
 
-export interface ModelRun extends RunId {
+/** What does not change from run to run. Either is null until it has been read. */
+export interface Terrain {
   /** The height of the model's ground. */
   groundM: Float32Array | null;
+  /** 1 where the model has land, and 0 where it has sea. */
+  land: Uint8Array | null;
+}
+
+export interface ModelRun extends RunId, Terrain {
   /** By start time. */
   slots: ReadonlyMap<number, ModelSlot>;
   /** The end of the last slot that has rain. */

@@ -1,6 +1,10 @@
 import { outlookDaysAhead } from '@tfm/core/forecast/timeline';
-import type { CityOutlook, Synopsis } from '@tfm/core/schemas/forecast';
+import type { Position } from '@tfm/core/geo/position';
+import type { CityOutlook, LocalOutlook, Synopsis } from '@tfm/core/schemas/forecast';
 import { DAY_MS } from '@tfm/core/time';
+
+import type { Town } from '../places';
+import { isInTown } from './spot';
 
 const SYNOPSIS_SHOWN_FOR_MS = 2 * DAY_MS;
 
@@ -16,5 +20,24 @@ export const comingOutlook = (outlook: CityOutlook, nowMs: number): CityOutlook 
   return days.length > 0 ? { ...outlook, days } : null;
 };
 
-export const recentSynopsis = (synopsis: Synopsis | undefined, nowMs: number): Synopsis | null =>
+const recentSynopsis = (synopsis: Synopsis | undefined, nowMs: number): Synopsis | null =>
   synopsis && nowMs - Date.parse(synopsis.issuedAt) < SYNOPSIS_SHOWN_FOR_MS ? synopsis : null;
+
+/** PAGASA's pages, as last read. */
+export interface Official {
+  outlooks: readonly CoveringOutlook[];
+  synopsis: Synopsis | undefined;
+}
+
+export const outlookAt = (
+  position: Position,
+  town: Town,
+  { outlooks, synopsis }: Official,
+  nowMs: number,
+): LocalOutlook => {
+  const covering = outlooks.find(({ townIds }) => townIds.includes(town.id));
+  return {
+    city: covering && isInTown(position, town) ? comingOutlook(covering.outlook, nowMs) : null,
+    synopsis: recentSynopsis(synopsis, nowMs),
+  };
+};

@@ -3,6 +3,7 @@ import {
   cityOutlookSchema,
   forecastQuerySchema,
   forecastSchema,
+  localOutlookSchema,
   type Synopsis,
 } from '@tfm/core/schemas/forecast';
 import { toIso } from '@tfm/core/time';
@@ -12,10 +13,11 @@ import { z } from 'zod';
 import type { Document } from '../feeds/documents';
 import { HttpProblem, neverRead } from '../http/problems';
 import { productRoute } from '../http/product-route';
+import { nearestTown } from '../places';
 import type { StationFinder } from '../sensors';
 import type { Services } from '../services';
 import { forecastAt } from './forecast';
-import { comingOutlook, type CoveringOutlook } from './outlook';
+import { comingOutlook, type CoveringOutlook, type Official, outlookAt } from './outlook';
 import type { ModelRuns } from './store';
 
 /** Slots and days turn on the hour. This is for a station's reading, which ages at any moment. */
@@ -33,6 +35,11 @@ export const forecastRoutes = (
   { clock, health }: Services,
   { runs, stations, outlooks, synopsis }: ForecastStores,
 ): void => {
+  const official = (): Official => ({
+    outlooks: outlooks.get()?.value ?? [],
+    synopsis: synopsis.get()?.value,
+  });
+
   productRoute(app, {
     url: '/forecast',
     summary: 'Five days in 3-hour slots for a place, with the official outlook',
@@ -45,16 +52,28 @@ export const forecastRoutes = (
       if (run.reachMs <= nowMs) {
         throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
       }
-      const ingredients = {
-        run,
-        station: stations.currentNear(query),
-        outlooks: outlooks.get()?.value ?? [],
-        synopsis: synopsis.get()?.value,
-      };
+      const ingredients = { run, station: stations.currentNear(query), ...official() };
       return {
         body: forecastAt(query, ingredients, nowMs),
         dataTimeMs: run.runMs,
         staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
+      };
+    },
+  });
+
+  productRoute(app, {
+    url: '/outlook/local',
+    summary: "A forecast's `outlook` by itself, which needs no model run",
+    query: forecastQuerySchema,
+    response: localOutlookSchema,
+    load: ({ query }) => {
+      const body = outlookAt(query, nearestTown(query), official(), clock.nowMs());
+      const { issuedAt } = body.synopsis ?? body.city ?? {};
+      if (!issuedAt) throw new HttpProblem(503, 'no current outlook is held for this place');
+      return {
+        body,
+        dataTimeMs: Date.parse(issuedAt),
+        staleAfterMs: health.overdueAtMs(body.synopsis ? 'synopsis' : 'city-outlook'),
       };
     },
   });

@@ -8,18 +8,12 @@ import { roundTo } from '@tfm/core/units';
 import { LRUCache } from 'lru-cache';
 
 import { type AirField, type ModelRun, SLOT_HOURS } from './model-run';
+import type { Spot } from './spot';
 
 const SLOTS_SERVED = 40;
 
 /** Every reply names the same few times, and writing them was a fifth of its cost. */
 const slotEdges = new LRUCache<number, string>({ max: 64, memoMethod: toIso });
-
-/** A grid point of a run, and what its temperatures need added for the town's height. */
-export interface Spot {
-  run: ModelRun;
-  cell: number;
-  correctionC: number;
-}
 
 type RainFigures = Pick<Slot, 'start' | 'end' | 'rainMm' | 'rainUpToMm' | 'chancePct'>;
 type AirFigures = Pick<Slot, 'tempC' | 'heatIndexC' | 'humidityPct' | 'windKph' | 'windFromDeg'>;
@@ -52,8 +46,10 @@ export const rainAt = (run: ModelRun, cell: number, startMs: number): RainFigure
   };
 };
 
-const airValue = ({ run, cell }: Spot, field: AirField, timeMs: number): number =>
-  run.slots.get(timeMs)?.air[field]?.[cell] ?? NaN;
+const airValue = ({ run, cell, landCell }: Spot, field: AirField, timeMs: number): number => {
+  const overLand = field === 'tempC' || field === 'humidityPct';
+  return run.slots.get(timeMs)?.air[field]?.[overLand ? landCell : cell] ?? NaN;
+};
 
 const airFigures = (valueOf: (field: AirField) => number, correctionC: number): AirFigures => {
   const tempC = valueOf('tempC') + correctionC;

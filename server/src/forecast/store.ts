@@ -3,7 +3,7 @@ import { deserialize, serialize } from 'node:v8';
 import { SLOT_MS } from '@tfm/core/forecast/timeline';
 
 import type { Database } from '../db/database';
-import { isSameRun, type ModelRun, type ModelSlot, type RunId } from './model-run';
+import { isSameRun, type ModelRun, type ModelSlot, type RunId, type Terrain } from './model-run';
 
 export interface BlockRecord {
   /** Hours from the run time to the block's start. */
@@ -23,8 +23,8 @@ export interface ModelRuns {
   begin(run: RunId): void;
   blocksOf(run: RunId): BlockRecord[];
   putBlock(run: RunId, record: BlockRecord, slots: ModelSlot[]): void;
-  hasGround(run: RunId): boolean;
-  putGround(run: RunId, groundM: Float32Array): void;
+  terrainOf(run: RunId): Terrain;
+  putTerrain(run: RunId, terrain: Terrain): void;
   /** Serves a run in place of the present one, and drops that and all that are older. */
   serve(run: RunId): void;
 }
@@ -43,15 +43,18 @@ export const openModelRuns = (db: Database): ModelRuns => {
   const change = (sql: string, { model, runMs }: RunId, values = {}): void =>
     void db.prepare(sql).run({ model, runMs, ...values });
 
-  const groundOf = (run: RunId): Buffer | null =>
-    query<{ ground: Buffer | null }>(`SELECT ground FROM model_runs WHERE ${THIS_RUN}`, run)[0]
-      ?.ground ?? null;
+  const terrainOf = (run: RunId): Terrain => {
+    const [{ ground = null, land = null } = {}] = query<Record<string, Buffer | null>>(
+      `SELECT ground, land FROM model_runs WHERE ${THIS_RUN}`,
+      run,
+    );
+    return { groundM: ground && deserialize(ground), land };
+  };
 
   const load = ({ model, runMs }: RunId): ModelRun => {
     const id = { model, runMs };
-    const ground = groundOf(id);
     return withSlots(
-      { ...id, groundM: ground && deserialize(ground), slots: new Map(), reachMs: 0 },
+      { ...id, ...terrainOf(id), slots: new Map(), reachMs: 0 },
       query<{ slots: Buffer }>(`SELECT slots FROM model_blocks WHERE ${THIS_RUN}`, id).flatMap(
         ({ slots }) => deserialize(slots),
       ),
@@ -96,12 +99,13 @@ export const openModelRuns = (db: Database): ModelRuns => {
       );
       if (served && isSameRun(run, served)) show(withSlots(served, slots));
     },
-    hasGround: (run) => groundOf(run) !== null,
-    putGround: (run, groundM) => {
-      change(`UPDATE model_runs SET ground = @ground WHERE ${THIS_RUN}`, run, {
-        ground: serialize(groundM),
+    terrainOf,
+    putTerrain: (run, { groundM, land }) => {
+      change(`UPDATE model_runs SET ground = @ground, land = @land WHERE ${THIS_RUN}`, run, {
+        ground: groundM && serialize(groundM),
+        land,
       });
-      if (served && isSameRun(run, served)) show({ ...served, groundM });
+      if (served && isSameRun(run, served)) show({ ...served, groundM, land });
     },
     serve: (run) => {
       db.transaction(() => {

@@ -63,11 +63,24 @@ export const forecast = wording(
       sheet: 'Every 3 hours',
       chartHint: 'Tap a day for its hours. Gaps and grey are not known.',
       chartRain: 'Rain in 3 hours',
+      chartOf: 'What to chart',
+      rainAndTemperature: 'Rain and temperature',
+      share: 'This day has {{hours}} of the 3 hours from {{from}} to {{until}} ({{rain}} in all).',
+    },
+    wind: {
+      flag: 'Gusts of {{speed}} or more',
+      strong: 'Strong gusts',
+      strongFrom: 'Strong gusts, from {{speed}}',
+      steady: 'Steady wind',
+      gusts: 'Gusts',
+      arrows: 'Arrows fly with the wind.',
+      understated: 'The model understates a cyclone, so use this chart only for the timing.',
     },
     spoken: {
       slot: '{{time}}: {{sky}}, temperature {{temperature}}, chance of rain {{chance}}, rain {{rain}}.',
       day: '{{day}}: {{sky}}, low {{low}}, high {{high}}, chance of rain {{chance}}, rain {{rain}}.',
       official: '{{day}}: {{wording}}, low {{low}}, high {{high}}, chance of rain {{chance}}.',
+      carried: '{{time}}: {{sky}}, chance of rain {{chance}}, rain {{rain}}.',
       upTo: 'Up to {{amount}}.',
       details: 'Wind {{wind}}, humidity {{humidity}}, heat index {{heatIndex}}.',
       peak: '{{figure}}: highest {{value}}, {{time}}.',
@@ -80,6 +93,9 @@ export const forecast = wording(
       title: 'PAGASA outlook',
       city: 'Official outlook for {{name}}',
       cityNote: 'Each day runs from 8 AM to 8 AM, so its chance can differ from the model’s.',
+      today: 'Today, {{date}}',
+      until8: 'Until 8 AM today',
+      from8: 'From 8 AM today, {{date}}',
       synopsis: 'National synopsis',
       issued: 'DOST-PAGASA, issued {{time}}',
       overdue: 'Stale · a newer one is due',
@@ -101,17 +117,18 @@ export const forecast = wording(
       chance:
         'The model is run 31 times, each from a slightly different start. The chance is the share of those runs that give {{amount}} or more here in 3 hours. At 70%, about 7 runs in 10 are wet. It does not say how long or how hard it will rain.',
       dayChance:
-        'A day’s chance is the share of runs with at least one such wet spell that day. “Likely” is {{likely}}% or more, and “possible” is {{possible}}% or more, or a small amount.',
+        'A day’s chance is the share of runs with at least one such wet spell that day, counting those across midnight. “Likely” is {{likely}}% or more, and “possible” is {{possible}}% or more, or a small amount.',
       amountTitle: 'Amount',
       amount:
         'The amount is the average of the runs. “Up to” is a wet case: 1 run in 10 gives more. The model works on squares about 28 km wide, so a local downpour can be much heavier.',
       strengthTitle: 'How hard',
-      below: 'under {{rate}} mm an hour',
-      from: 'from {{rate}} mm an hour',
+      below: 'under {{rate}} an hour',
+      from: 'from {{rate}} an hour',
       strip:
         'Each day’s strip has one bar for every 3 hours. A taller bar is heavier rain, a flat one is dry, and a grey one is not known. Dots are hours that are past or beyond the forecast.',
       totals:
         'A day with {{amount}} or more is marked in red, because steady rain adds up to floods.',
+      wind: 'Gusts are called strong from {{speed}}. The speeds are the average of the runs, which makes a cyclone look weaker than it is. Where PAGASA has raised a wind signal, go by the signal’s range.',
       missingTitle: 'Dashes and times',
       missing:
         'A dash is a value that is not known. It never means zero. Times are Philippine time, and each names the start of its 3 hours.',
@@ -180,12 +197,27 @@ export const forecast = wording(
       chartHint:
         'I-tap ang isang araw para sa mga oras nito. Hindi alam ang mga patlang at kulay-abo.',
       chartRain: 'Ulan sa 3 oras',
+      chartOf: 'Ano ang ipapakita sa tsart',
+      rainAndTemperature: 'Ulan at temperatura',
+      share:
+        'Sakop ng araw na ito ang {{hours}} sa 3 oras mula {{from}} hanggang {{until}} ({{rain}} lahat).',
+    },
+    wind: {
+      flag: 'Bugsong {{speed}} o higit pa',
+      strong: 'Malalakas na bugso ng hangin',
+      strongFrom: 'Malalakas na bugso, mula {{speed}}',
+      steady: 'Tuloy-tuloy na hangin',
+      gusts: 'Bugso',
+      arrows: 'Nakaturo ang mga palaso sa tinutungo ng hangin.',
+      understated:
+        'Mas mahina ang bagyo sa modelo kaysa sa totoo, kaya oras lang ang sundan sa tsart na ito.',
     },
     spoken: {
       slot: '{{time}}: {{sky}}, temperatura {{temperature}}, tsansa ng ulan {{chance}}, ulan {{rain}}.',
       day: '{{day}}: {{sky}}, pinakamababa {{low}}, pinakamataas {{high}}, tsansa ng ulan {{chance}}, ulan {{rain}}.',
       official:
         '{{day}}: {{wording}}, pinakamababa {{low}}, pinakamataas {{high}}, tsansa ng ulan {{chance}}.',
+      carried: '{{time}}: {{sky}}, tsansa ng ulan {{chance}}, ulan {{rain}}.',
       upTo: 'Maaaring umabot sa {{amount}}.',
       details: 'Hangin {{wind}}, halumigmig {{humidity}}, heat index {{heatIndex}}.',
       peak: '{{figure}}: pinakamataas ang {{value}}, {{time}}.',
@@ -198,6 +230,9 @@ export const forecast = wording(
       title: 'Taya ng PAGASA',
       city: 'Opisyal na taya para sa {{name}}',
       cityNote: 'Mula 8 AM hanggang 8 AM ang bawat araw, kaya maaaring iba ang tsansa sa modelo.',
+      today: 'Ngayon, {{date}}',
+      until8: 'Hanggang 8 AM ngayong araw',
+      from8: 'Mula 8 AM ngayon, {{date}}',
       synopsis: 'Pangkalahatang lagay ng panahon',
       issued: 'DOST-PAGASA, inilabas {{time}}',
       overdue: 'Luma na · dapat ay may mas bago na',
@@ -219,17 +254,18 @@ export const forecast = wording(
       chance:
         'Pinatatakbo ang modelo nang 31 beses, at bahagyang iba ang simula ng bawat isa. Ang tsansa ay ang bahagi ng mga takbong nagbibigay ng {{amount}} o higit pa rito sa loob ng 3 oras. Sa 70%, mga 7 sa 10 takbo ang may ulan. Hindi nito sinasabi kung gaano katagal o kalakas ang ulan.',
       dayChance:
-        'Ang tsansa ng isang araw ay ang bahagi ng mga takbong may kahit isang ganitong pag-ulan sa araw na iyon. Ang “inaasahan” ay {{likely}}% pataas, at ang “posible” ay {{possible}}% pataas, o kaunting ulan.',
+        'Ang tsansa ng isang araw ay ang bahagi ng mga takbong may kahit isang ganitong pag-ulan sa araw na iyon, kasama ang tumatawid ng hatinggabi. Ang “inaasahan” ay {{likely}}% pataas, at ang “posible” ay {{possible}}% pataas, o kaunting ulan.',
       amountTitle: 'Dami',
       amount:
         'Ang dami ay ang average ng mga takbo. Ang “hanggang” ay maulang kaso: 1 sa 10 takbo ang lumalampas dito. Mga 28 km ang lapad ng bawat parisukat ng modelo, kaya maaaring mas malakas ang buhos sa isang lugar.',
       strengthTitle: 'Gaano kalakas',
-      below: 'kulang sa {{rate}} mm bawat oras',
-      from: 'mula {{rate}} mm bawat oras',
+      below: 'kulang sa {{rate}} bawat oras',
+      from: 'mula {{rate}} bawat oras',
       strip:
         'May isang bar ang bawat 3 oras ng araw. Mas mataas ang bar, mas malakas ang ulan. Tuyo ang patag, at hindi alam ang kulay-abo. Ang mga tuldok ay oras na lumipas na o lampas sa taya.',
       totals:
         'Pula ang marka ng araw na may {{amount}} o higit pa, dahil nakapagpapabaha ang tuloy-tuloy na ulan.',
+      wind: 'Malakas ang tawag sa bugso mula {{speed}}. Average ng mga takbo ang bilis ng hangin, kaya lumalabas na mas mahina ang bagyo kaysa sa totoo. Kung may wind signal ang PAGASA, iyon ang sundin.',
       missingTitle: 'Mga gitling at oras',
       missing:
         'Ang gitling ay bilang na hindi alam. Hindi ito kailanman sero. Oras sa Pilipinas ang gamit, at simula ng 3 oras ang nakasulat.',

@@ -5,7 +5,9 @@ import {
   POSSIBLE_FROM_PCT,
   RAIN_CLASS_FROM_MM_PER_HOUR,
   RAIN_CLASSES,
+  type RainClass,
 } from '@tfm/core/forecast/rain-class';
+import { STRONG_GUST_KPH } from '@tfm/core/forecast/wind';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +28,7 @@ const Heading = ({ text }: { text: string }): ReactElement => (
 export const AboutForecast = (): ReactElement => {
   const { t, format } = useSpeaker();
   const theme = useTheme();
+  const rateOf = (name: RainClass): string => format.rain(RAIN_CLASS_FROM_MM_PER_HOUR[name]);
   return (
     <>
       <Heading text={t('about.chanceTitle')} />
@@ -43,8 +46,8 @@ export const AboutForecast = (): ReactElement => {
             <ThemedText>{t(`sky.${name}`)}</ThemedText>
             <ThemedText variant="caption">
               {name === 'light'
-                ? t('about.below', { rate: RAIN_CLASS_FROM_MM_PER_HOUR.moderate })
-                : t('about.from', { rate: RAIN_CLASS_FROM_MM_PER_HOUR[name] })}
+                ? t('about.below', { rate: rateOf('moderate') })
+                : t('about.from', { rate: rateOf(name) })}
             </ThemedText>
           </View>
           <View style={[styles.swatch, { backgroundColor: rainColorOf(theme, name) }]} />
@@ -54,6 +57,8 @@ export const AboutForecast = (): ReactElement => {
       <ThemedText>
         {t('about.totals', { amount: format.rain(DAY_RAIN_CLASSES[0].fromMm) })}
       </ThemedText>
+      <Heading text={t('figure.wind')} />
+      <ThemedText>{t('about.wind', { speed: format.wind(STRONG_GUST_KPH) })}</ThemedText>
       <Heading text={t('about.missingTitle')} />
       <ThemedText>{t('about.missing')}</ThemedText>
       <ThemedText bold>{t('about.official')}</ThemedText>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,13 +14,16 @@ interface Props extends PlotProps {
   title: string;
   /** What a screen reader says in place of the picture. */
   label: string;
+  /** Another plot, drawn behind. */
+  children?: ReactNode;
 }
 
 /** One series under its title, with three ruled levels. */
-export const ChartPanel = ({ title, label, ...plot }: Props): ReactElement => {
+export const ChartPanel = ({ title, label, children, ...plot }: Props): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { min, max } = plot.range;
+  const { height = PLOT_HEIGHT } = plot;
   // With nothing known, the library would draw a line along zero.
   const known = plot.values.some((value) => value !== null);
   return (
@@ -29,15 +32,16 @@ export const ChartPanel = ({ title, label, ...plot }: Props): ReactElement => {
         {title}
       </ThemedText>
       {known ? (
-        <View style={styles.plot}>
+        <View style={[styles.plot, { height }]}>
           {[max, (min + max) / 2, min].map((level, row) => (
-            <View key={row} style={[styles.level, { top: (row * PLOT_HEIGHT - TICK_HEIGHT) / 2 }]}>
+            <View key={row} style={[styles.level, { top: (row * height - TICK_HEIGHT) / 2 }]}>
               <ThemedText variant="small" maxScale={1.2} style={styles.tick}>
                 {level}
               </ThemedText>
               <View style={[styles.rule, { backgroundColor: colors.hairline }]} />
             </View>
           ))}
+          {children}
           <Plot {...plot} />
         </View>
       ) : (
@@ -51,7 +55,7 @@ export const ChartPanel = ({ title, label, ...plot }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   panel: { gap: 14, paddingVertical: 10 },
-  plot: { height: PLOT_HEIGHT, marginLeft: AXIS_WIDTH },
+  plot: { marginLeft: AXIS_WIDTH },
   level: {
     position: 'absolute',
     left: -AXIS_WIDTH,

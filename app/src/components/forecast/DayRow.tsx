@@ -1,6 +1,6 @@
+import type { DayAhead } from '@tfm/core/forecast/days-ahead';
 import { dayRainClass } from '@tfm/core/forecast/rain-class';
 import { daySky } from '@tfm/core/forecast/sky';
-import { type DayAhead, slotsByPlace } from '@tfm/core/forecast/timeline';
 import type { Position } from '@tfm/core/geo/position';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactElement } from 'react';
@@ -13,8 +13,9 @@ import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
+import { GustFlag } from './GustFlag';
 import { RainStrip } from './RainStrip';
-import { chanceText, daySentence, shortDayName } from './row-words';
+import { chanceText, daySentence, gustFlag, shortDayName } from './row-words';
 import { SentenceButton } from './SentenceButton';
 import { SkySymbol } from './SkySymbol';
 
@@ -23,19 +24,21 @@ const CHEVRON_NEEDS_WIDTH = 350;
 interface Props {
   day: DayAhead;
   place: Position;
+  signal: number | null;
   onPress(): void;
 }
 
-export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
+export const DayRow = ({ day, place, signal, onPress }: Props): ReactElement => {
   const speaker = useSpeaker();
   const { t, format } = speaker;
   const { colors } = useTheme();
   const cramped = useIsCramped();
   const chevron = !useIsCramped(CHEVRON_NEEDS_WIDTH);
   const rainClass = dayRainClass(day.rainMm);
+  const gusts = gustFlag(day, signal, speaker);
   return (
     <SentenceButton
-      sentence={daySentence(day, place, speaker)}
+      sentence={daySentence(day, place, signal, speaker)}
       onPress={onPress}
       style={[styles.row, { borderColor: colors.hairline }]}
     >
@@ -62,7 +65,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
               {format.rain(day.rainMm)}
             </ThemedText>
           </View>
-          <RainStrip slots={slotsByPlace(day)} />
+          <RainStrip day={day} />
         </View>
         {chevron && <Glyph icon={ChevronIcon} size={16} />}
       </View>
@@ -85,6 +88,7 @@ export const DayRow = ({ day, place, onPress }: Props): ReactElement => {
           )}
         </View>
       )}
+      {gusts && <GustFlag text={gusts} />}
     </SentenceButton>
   );
 };

@@ -1,4 +1,4 @@
-import type { DayAhead } from '@tfm/core/forecast/timeline';
+import type { DayAhead } from '@tfm/core/forecast/days-ahead';
 import type { Position } from '@tfm/core/geo/position';
 import PreviousIcon from 'lucide-static/icons/chevron-left.svg';
 import NextIcon from 'lucide-static/icons/chevron-right.svg';
@@ -53,8 +53,8 @@ export const DaySheet = ({ days, index, place, onOpen }: Props): ReactElement =>
         />
       </View>
       <View role="list">
-        {day.slots.map((slot) => (
-          <SlotRow key={slot.start} slot={slot} place={place} />
+        {day.parts.map((part) => (
+          <SlotRow key={part.fromMs} part={part} place={place} />
         ))}
       </View>
     </Sheet>

@@ -1,4 +1,4 @@
-import { daysAhead } from '@tfm/core/forecast/timeline';
+import { daysAhead } from '@tfm/core/forecast/days-ahead';
 import type { Dating } from '@tfm/core/freshness';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import { type ReactElement, useState } from 'react';
@@ -11,6 +11,7 @@ import { ExplainButton } from '@/components/common/ExplainButton';
 import { lazyChart } from '@/components/common/lazy-chart';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
+import { useSignal } from '@/hooks/forecast/use-signal';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { AboutForecast } from './AboutForecast';
@@ -23,7 +24,7 @@ type DaysView = (typeof VIEWS)[number];
 /** Forty slots reach into a sixth day. That stub is left to the chart and the day sheet. */
 const DAY_ROWS = 5;
 
-const ForecastChart = lazyChart(async () => (await import('./ForecastChart')).ForecastChart, 330);
+const ForecastChart = lazyChart(async () => (await import('./ForecastChart')).ForecastChart, 380);
 
 interface Props {
   forecast: Forecast;
@@ -36,6 +37,7 @@ export const DaysPanel = ({ forecast, dating }: Props): ReactElement => {
   const [view, setView] = useState<DaysView>('table');
   const [openDate, setOpenDate] = useState<string | null>(null);
   const { place, model } = forecast;
+  const signal = useSignal(place);
   const days = daysAhead(forecast, nowMs);
   const openIndex = days.findIndex(({ date }) => date === openDate);
   const hasNoChance = forecast.slots.every(({ chancePct }) => chancePct === null);
@@ -57,12 +59,18 @@ export const DaysPanel = ({ forecast, dating }: Props): ReactElement => {
         </SectionBand>
       )}
       {view === 'chart' && days.length > 0 ? (
-        <ForecastChart days={days} place={place} onOpenDay={setOpenDate} />
+        <ForecastChart days={days} place={place} signal={signal} onOpenDay={setOpenDate} />
       ) : (
         days
           .slice(0, DAY_ROWS)
           .map((day) => (
-            <DayRow key={day.date} day={day} place={place} onPress={() => setOpenDate(day.date)} />
+            <DayRow
+              key={day.date}
+              day={day}
+              place={place}
+              signal={signal}
+              onPress={() => setOpenDate(day.date)}
+            />
           ))
       )}
       <View style={styles.source}>

@@ -1,10 +1,13 @@
+import type { DayAhead } from '@tfm/core/forecast/days-ahead';
 import { daySky } from '@tfm/core/forecast/sky';
-import type { DayAhead } from '@tfm/core/forecast/timeline';
+import { SLOT_MS, startMsOf } from '@tfm/core/forecast/timeline';
+import { signalWindsSentence } from '@tfm/core/forecast/wind';
 import type { Position } from '@tfm/core/geo/position';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
+import { ChoicePills } from '@/components/common/ChoicePills';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
@@ -12,8 +15,13 @@ import { useSetting } from '@/store/settings';
 
 import { chartSeries } from './chart-series';
 import { AXIS_WIDTH, ChartPanel } from './ChartPanel';
+import { GustFlag } from './GustFlag';
 import { daySentence } from './row-words';
 import { SkySymbol } from './SkySymbol';
+import { WindKey, WindPanel } from './WindPanel';
+
+const SUBJECTS = ['rain', 'wind'] as const;
+type Subject = (typeof SUBJECTS)[number];
 
 const HEADING_HEIGHT = 56;
 /** A stub of a day that is narrower than this has no room for its name. */
@@ -22,22 +30,40 @@ const NAMED_FROM_WIDTH = 22;
 interface Props {
   days: DayAhead[];
   place: Position;
+  signal: number | null;
   onOpenDay(date: string): void;
 }
 
-/** All the days at once, with no scrolling: three series over one time axis, a column a day. */
-export const ForecastChart = ({ days, place, onOpenDay }: Props): ReactElement => {
+/** All the days at once, with no scrolling: series over one time axis, a column a day. */
+export const ForecastChart = ({ days, place, signal, onOpenDay }: Props): ReactElement => {
   const speaker = useSpeaker();
   const { t, format } = speaker;
   const theme = useTheme();
   const rainUnit = useSetting('rainUnit');
   const temperatureUnit = useSetting('temperatureUnit');
   const [width, setWidth] = useState(0);
-  const slots = days.flatMap((day) => day.slots);
+  const [subject, setSubject] = useState<Subject>('rain');
+  // The slot across midnight is drawn once, over the line between its two days.
+  const slots = [...new Set(days.flatMap((day) => day.slots))];
   const slotWidth = width / slots.length;
+  const slotsWide = ({ parts }: DayAhead, index: number): number => {
+    const fromMs = index === 0 ? startMsOf(slots[0]) : parts[0].fromMs;
+    return (parts[parts.length - 1].untilMs - fromMs) / SLOT_MS;
+  };
+  const signalWinds = signalWindsSentence(signal, speaker);
 
   return (
     <View style={styles.chart}>
+      <ChoicePills<Subject>
+        label={t('days.chartOf')}
+        choices={SUBJECTS}
+        value={subject}
+        labelOf={(choice) => t(choice === 'wind' ? 'figure.wind' : 'days.rainAndTemperature')}
+        onChange={setSubject}
+      />
+      {subject === 'wind' && signalWinds && (
+        <GustFlag text={`${signalWinds} ${t('wind.understated')}`} />
+      )}
       <View>
         <View
           style={styles.columns}
@@ -47,15 +73,15 @@ export const ForecastChart = ({ days, place, onOpenDay }: Props): ReactElement =
           {days.map((day, index) => (
             <Tappable
               key={day.date}
-              aria-label={daySentence(day, place, speaker)}
+              aria-label={daySentence(day, place, signal, speaker)}
               onPress={() => onOpenDay(day.date)}
               style={[
                 styles.column,
-                { flex: day.slots.length },
+                { flex: slotsWide(day, index) },
                 index % 2 === 1 && { backgroundColor: theme.colors.tint },
               ]}
             >
-              {day.slots.length * slotWidth >= NAMED_FROM_WIDTH && (
+              {slotsWide(day, index) * slotWidth >= NAMED_FROM_WIDTH && (
                 <>
                   <ThemedText variant="small" color="ink" bold maxScale={1.1}>
                     {format.shortWeekday(day.midnightMs)}
@@ -67,13 +93,19 @@ export const ForecastChart = ({ days, place, onOpenDay }: Props): ReactElement =
           ))}
         </View>
         <View style={styles.panels}>
+          {width > 0 && subject === 'wind' && <WindPanel slots={slots} slotWidth={slotWidth} />}
           {width > 0 &&
+            subject === 'rain' &&
             chartSeries(slots, { rainUnit, temperatureUnit, theme }, speaker).map((series) => (
               <ChartPanel key={series.title} {...series} slotWidth={slotWidth} />
             ))}
         </View>
       </View>
-      <ThemedText variant="small">{t('days.chartHint')}</ThemedText>
+      {subject === 'wind' && <WindKey />}
+      <ThemedText variant="small">
+        {subject === 'wind' && `${t('wind.arrows')} `}
+        {t('days.chartHint')}
+      </ThemedText>
     </View>
   );
 };

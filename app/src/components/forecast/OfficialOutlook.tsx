@@ -1,4 +1,5 @@
-import { midnightMsOf, outlookDaysAhead } from '@tfm/core/forecast/timeline';
+import { outlookName } from '@tfm/core/forecast/outlook-name';
+import { outlookDaysAhead } from '@tfm/core/forecast/timeline';
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { CityOutlook, Forecast, Synopsis } from '@tfm/core/schemas/forecast';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
-import { officialDaySentence, shortDayName } from './row-words';
+import { officialDayName, officialDaySentence } from './row-words';
 
 interface HeadingProps {
   title: string;
@@ -51,7 +52,7 @@ const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
   return (
     <Card>
       <Heading
-        title={t('official.city', { name: outlook.name })}
+        title={t('official.city', { name: outlookName(outlook.name) })}
         issuedAt={outlook.issuedAt}
         overdueAfterMs={OVERDUE_AFTER_MS.cityOutlook}
       />
@@ -66,7 +67,7 @@ const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
           >
             <View style={styles.figures}>
               <ThemedText variant="caption" color="text" bold style={styles.day}>
-                {shortDayName(midnightMsOf(day.date), speaker)}
+                {officialDayName(day.date, speaker)}
               </ThemedText>
               <ThemedText variant="caption" color="text">
                 {format.temperature(day.minTempC)} / {format.temperature(day.maxTempC)}

@@ -22,13 +22,20 @@ export interface PlotProps {
   /** One colour draws a line. One for each value draws bars. */
   color: string | string[];
   slotWidth: number;
+  height?: number;
 }
 
 /** The marks of one series and nothing else: its axes are drawn around it, in the app's own text. */
-export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactElement => {
+export const Plot = ({
+  values,
+  range,
+  color,
+  slotWidth,
+  height = PLOT_HEIGHT,
+}: PlotProps): ReactElement => {
   const { colors } = useTheme();
   const span = range.max - range.min;
-  const foot = (span * FOOTROOM) / PLOT_HEIGHT;
+  const foot = (span * FOOTROOM) / height;
   const bare = {
     yAxisExtraHeight: HEADROOM,
     width: slotWidth * values.length,
@@ -45,7 +52,7 @@ export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactEleme
       {typeof color === 'string' ? (
         <LineChart
           {...bare}
-          height={PLOT_HEIGHT + FOOTROOM}
+          height={height + FOOTROOM}
           maxValue={span + foot}
           data={values.map((value) => ({
             value: value === null ? undefined : value - range.min + foot,
@@ -61,7 +68,7 @@ export const Plot = ({ values, range, color, slotWidth }: PlotProps): ReactEleme
       ) : (
         <BarChart
           {...bare}
-          height={PLOT_HEIGHT}
+          height={height}
           maxValue={span}
           // An empty place reads as dry, so a missing amount is a grey column instead.
           data={values.map((value, slot) =>

@@ -1,5 +1,7 @@
+import { type DayAhead, dayStretches } from '@tfm/core/forecast/days-ahead';
 import { isWet, rainProspect, rainRank, slotRainClass } from '@tfm/core/forecast/rain-class';
 import type { Slot } from '@tfm/core/schemas/forecast';
+import { HOUR_MS } from '@tfm/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -22,12 +24,15 @@ const cellOf = (slot: Slot, theme: Theme): ViewStyle => {
 };
 
 /** A day's rain, a cell for each slot: taller and deeper when heavier, a dot when not covered. */
-export const RainStrip = ({ slots }: { slots: (Slot | null)[] }): ReactElement => {
+export const RainStrip = ({ day }: { day: DayAhead }): ReactElement => {
   const theme = useTheme();
   return (
     <View aria-hidden style={styles.strip}>
-      {slots.map((slot, place) => (
-        <View key={place} style={[styles.cell, slot && cellOf(slot, theme)]}>
+      {dayStretches(day).map(({ lengthMs, slot }, place) => (
+        <View
+          key={place}
+          style={[styles.cell, { flex: lengthMs / HOUR_MS }, slot && cellOf(slot, theme)]}
+        >
           {!slot && <View style={[styles.dot, { backgroundColor: theme.colors.hairline }]} />}
         </View>
       ))}
@@ -37,6 +42,6 @@ export const RainStrip = ({ slots }: { slots: (Slot | null)[] }): ReactElement =
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT.full },
-  cell: { flex: 1, alignItems: 'center', borderRadius: 2 },
+  cell: { alignItems: 'center', borderRadius: 2 },
   dot: { width: HEIGHT.flat, height: HEIGHT.flat, borderRadius: 2 },
 });

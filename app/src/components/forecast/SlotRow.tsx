@@ -1,8 +1,8 @@
+import { type DayPart, startsInDay } from '@tfm/core/forecast/days-ahead';
 import { heatClass } from '@tfm/core/forecast/heat-index';
 import { slotSky } from '@tfm/core/forecast/sky';
-import { startMsOf } from '@tfm/core/forecast/timeline';
+import { hasStrongGusts } from '@tfm/core/forecast/wind';
 import type { Position } from '@tfm/core/geo/position';
-import type { Slot } from '@tfm/core/schemas/forecast';
 import HumidityIcon from 'lucide-static/icons/droplets.svg';
 import HeatIcon from 'lucide-static/icons/thermometer-sun.svg';
 import WindIcon from 'lucide-static/icons/wind.svg';
@@ -16,7 +16,8 @@ import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
 import { Chance } from './Chance';
-import { chanceText, wholeSlotSentence } from './row-words';
+import { GustFlag } from './GustFlag';
+import { chanceText, partSentence, shareNote } from './row-words';
 import { SkySymbol } from './SkySymbol';
 
 /** Gusts below this are not worth the room. */
@@ -31,28 +32,31 @@ const Detail = ({ icon, parts }: { icon: Drawing; parts: (string | false)[] }): 
   </View>
 );
 
-/** Everything that is known of three hours. */
-export const SlotRow = ({ slot, place }: { slot: Slot; place: Position }): ReactElement => {
+/** Everything that is known of three hours, or of a day's share of them. */
+export const SlotRow = ({ part, place }: { part: DayPart; place: Position }): ReactElement => {
+  const { slot } = part;
   const speaker = useSpeaker();
   const { t, format } = speaker;
   const { colors } = useTheme();
   const cramped = useIsCramped();
   const sky = slotSky(slot, place);
   const heat = slot.heatIndexC === null ? null : heatClass(slot.heatIndexC);
-  const gusty = (slot.gustKph ?? 0) >= NOTABLE_GUST_KPH;
+  const strong = hasStrongGusts(slot);
+  const gusty = !strong && (slot.gustKph ?? 0) >= NOTABLE_GUST_KPH;
+  const share = shareNote(part, speaker);
   return (
     <View
       accessible
       role="listitem"
-      aria-label={wholeSlotSentence(slot, speaker)}
+      aria-label={partSentence(part, speaker)}
       style={[styles.row, { borderColor: colors.hairline }]}
     >
       <View style={styles.line}>
         <View style={cramped ? styles.wideTime : styles.time}>
           <ThemedText bold color="ink">
-            {format.hour(startMsOf(slot))}
+            {format.hour(part.fromMs)}
           </ThemedText>
-          <ThemedText>{format.temperature(slot.tempC)}</ThemedText>
+          {startsInDay(part) && <ThemedText>{format.temperature(slot.tempC)}</ThemedText>}
         </View>
         <SkySymbol {...sky} size={40} />
         <View style={cramped ? styles.wideRain : styles.rain}>
@@ -60,30 +64,34 @@ export const SlotRow = ({ slot, place }: { slot: Slot; place: Position }): React
           <View style={styles.details}>
             <Chance text={chanceText(slot.chancePct, speaker)} />
             <ThemedText variant="caption" color="text" bold>
-              {format.rain(slot.rainMm)}
+              {format.rain(part.rainMm)}
             </ThemedText>
-            {slot.rainUpToMm !== null && (
+            {part.rainUpToMm !== null && (
               <ThemedText variant="caption">
-                {t('figure.upTo', { amount: format.rain(slot.rainUpToMm) })}
+                {t('figure.upTo', { amount: format.rain(part.rainUpToMm) })}
               </ThemedText>
             )}
           </View>
         </View>
       </View>
-      <View style={styles.details}>
-        <Detail
-          icon={HeatIcon}
-          parts={[format.temperature(slot.heatIndexC), heat !== null && t(`heat.${heat}`)]}
-        />
-        <Detail
-          icon={WindIcon}
-          parts={[
-            format.wind(slot.windKph),
-            gusty && t('figure.gusts', { speed: format.wind(slot.gustKph) }),
-          ]}
-        />
-        <Detail icon={HumidityIcon} parts={[format.percent(slot.humidityPct)]} />
-      </View>
+      {strong && <GustFlag text={t('wind.flag', { speed: format.wind(slot.gustKph) })} />}
+      {share && <ThemedText variant="small">{share}</ThemedText>}
+      {startsInDay(part) && (
+        <View style={styles.details}>
+          <Detail
+            icon={HeatIcon}
+            parts={[format.temperature(slot.heatIndexC), heat !== null && t(`heat.${heat}`)]}
+          />
+          <Detail
+            icon={WindIcon}
+            parts={[
+              format.wind(slot.windKph),
+              gusty && t('figure.gusts', { speed: format.wind(slot.gustKph) }),
+            ]}
+          />
+          <Detail icon={HumidityIcon} parts={[format.percent(slot.humidityPct)]} />
+        </View>
+      )}
     </View>
   );
 };

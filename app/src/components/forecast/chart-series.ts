@@ -23,7 +23,29 @@ interface Series extends Omit<PlotProps, 'slotWidth'> {
 
 type Look = Pick<Settings, 'rainUnit' | 'temperatureUnit'> & { theme: Theme };
 
-const known = (values: Series['values']): number[] => values.filter((value) => value !== null);
+export const known = (values: Series['values']): number[] =>
+  values.filter((value) => value !== null);
+
+/** A series' title, and its peak in words. */
+export const namedSeries = (
+  { figure, unit, values }: { figure: string; unit: string; values: Series['values'] },
+  slots: Slot[],
+  speaker: Speaker,
+): Pick<Series, 'values' | 'title' | 'label'> => {
+  const peak = Math.max(...known(values));
+  const slot = slots[values.indexOf(peak)];
+  return {
+    values,
+    title: `${figure} (${unit})`,
+    label: slot
+      ? speaker.t('spoken.peak', {
+          figure,
+          value: `${peak} ${unit}`,
+          time: hourAndDay(startMsOf(slot), speaker),
+        })
+      : speaker.t('spoken.noPeak', { figure }),
+  };
+};
 
 /** Rain, its chance and the temperature of each slot, in the user's units. */
 export const chartSeries = (
@@ -34,21 +56,8 @@ export const chartSeries = (
   const { t } = speaker;
   const valuesOf = (key: 'rainMm' | 'chancePct' | 'tempC', show: (value: number) => number) =>
     slots.map(({ [key]: value }) => (value === null ? null : show(value)));
-  const named = (figure: string, unit: string, values: Series['values']) => {
-    const peak = Math.max(...known(values));
-    const slot = slots[values.indexOf(peak)];
-    return {
-      values,
-      title: `${figure} (${unit})`,
-      label: slot
-        ? t('spoken.peak', {
-            figure,
-            value: `${peak} ${unit}`,
-            time: hourAndDay(startMsOf(slot), speaker),
-          })
-        : t('spoken.noPeak', { figure }),
-    };
-  };
+  const named = (figure: string, unit: string, values: Series['values']) =>
+    namedSeries({ figure, unit, values }, slots, speaker);
 
   const rain = valuesOf('rainMm', (mm) => rainIn(rainUnit, mm));
   const temperature = valuesOf('tempC', (tempC) => temperatureIn(temperatureUnit, tempC));

@@ -1,4 +1,5 @@
 import { withRoomForBadge } from '@tfm/core/forecast/outlook-markers';
+import { outlookName } from '@tfm/core/forecast/outlook-name';
 import { LIKELY_FROM_PCT, POSSIBLE_FROM_PCT } from '@tfm/core/forecast/rain-class';
 import { outlookDaysAhead } from '@tfm/core/forecast/timeline';
 import { VECTOR_LAYER } from '@tfm/core/layers';
@@ -53,7 +54,7 @@ export const useOutlookShapes = (viewport?: MapViewport | null): MapShapes => {
         lat,
         lon,
         color: chancePct === null ? colors.unknown : chanceColor(chancePct),
-        label: t('map.marker', { name, wording, chance: aloud(chance) }),
+        label: t('map.marker', { name: outlookName(name), wording, chance: aloud(chance) }),
         onPress: () => showForecast(city),
         ...(badged.includes(city)
           ? { form: 'badge', size: BADGE_SIZE, text: chance }

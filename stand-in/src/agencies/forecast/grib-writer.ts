@@ -2,7 +2,9 @@ import { HOUR_MS } from '@tfm/core/time';
 
 /** What sections 1 and 4 say of a field. */
 export interface GribHeader {
-  /** Category and number, in the discipline of meteorology. */
+  /** Left out for meteorology. */
+  discipline?: number;
+  /** Category and number. */
   parameter: readonly [number, number];
   /** The kind of surface, and its height. */
   level: readonly [number, number];
@@ -115,8 +117,17 @@ export const floatOctets = (value: number): Buffer =>
 
 export const NO_BITMAP = section(6, octets(255));
 
-/** Sections 5 to 7 in simple packing: 16 bits a value, counted up from `least`. */
-export const simplePacking = (values: Float32Array, least: number, decimals: number): Buffer => {
+const bitmapSection = (values: Float32Array): Buffer => {
+  const bits = Buffer.alloc(Math.ceil(values.length / 8));
+  values.forEach((value, point) => {
+    if (!Number.isNaN(value)) bits[point >> 3] |= 0x80 >> (point & 7);
+  });
+  return section(6, octets(0), bits);
+};
+
+/** Sections 5 to 7 in simple packing: 16 bits a value, counted up from `least`. NaN is missing. */
+export const simplePacking = (all: Float32Array, least: number, decimals: number): Buffer => {
+  const values = all.includes(NaN) ? all.filter((value) => !Number.isNaN(value)) : all;
   const scale = 10 ** decimals;
   const packed = new Uint16Array(values.length);
   for (let point = 0; point < values.length; point += 1) {
@@ -129,7 +140,7 @@ export const simplePacking = (values: Float32Array, least: number, decimals: num
       floatOctets(least * scale),
       octets([0, 2], [decimals, 2], 16, 0),
     ),
-    NO_BITMAP,
+    values === all ? NO_BITMAP : bitmapSection(all),
     section(7, Buffer.from(packed.buffer).swap16()),
   ]);
 };
@@ -138,7 +149,7 @@ export const simplePacking = (values: Float32Array, least: number, decimals: num
 export const gribMessage = (header: GribHeader, grid: Uint8Array, packed: Uint8Array): Buffer => {
   const message = Buffer.concat([
     Buffer.from('GRIB'),
-    octets([0, 3], 2, [0, 8]),
+    octets([0, 2], header.discipline ?? 0, 2, [0, 8]),
     section(1, octets([7, 2], [0, 2], 2, 1, 1), dateOctets(header.runMs), octets(0, 1)),
     grid,
     productSection(header),

@@ -3,9 +3,9 @@ import { HOUR_MS } from '@tfm/core/time';
 import type { Agency } from '../../agency';
 import { isPublished, type ListedMessage, modelBucket, type ModelFile } from './buckets';
 import { type GribHeader, gribMessage, gridSection, simplePacking } from './grib-writer';
-import { type Air, GRID, GROUND_M, type ModelWeather, SLOT_MS } from './weather';
+import { type Air, GRID, GROUND_M, type ModelWeather, SLOT_MS, SOIL_WATER } from './weather';
 
-interface PlayedVariable extends Pick<GribHeader, 'parameter' | 'level'> {
+interface PlayedVariable extends Pick<GribHeader, 'discipline' | 'parameter' | 'level'> {
   name: string;
   statistic?: 'acc' | 'ave';
   least: number;
@@ -39,6 +39,7 @@ const air =
 const VARIABLES: PlayedVariable[] = [
   { name: 'GUST:surface', parameter: [2, 22], level: [1, 0], least: 0, decimals: 2, values: air('gustMps') },
   { name: 'HGT:surface', parameter: [3, 5], level: [1, 0], least: 0, decimals: 1, values: () => GROUND_M },
+  { name: 'SOILW:0-0.1 m below ground', discipline: 2, parameter: [0, 192], level: [106, 0], least: 0, decimals: 3, values: () => SOIL_WATER },
   { name: 'TMP:2 m above ground', parameter: [0, 0], level: [103, 2], least: 200, decimals: 2, values: air('tempK') },
   { name: 'RH:2 m above ground', parameter: [1, 1], level: [103, 2], least: 0, decimals: 1, values: air('humidityPct') },
   { name: 'UGRD:10 m above ground', parameter: [2, 2], level: [103, 10], least: -200, decimals: 2, values: air('eastMps') },
@@ -68,9 +69,9 @@ export const listMessages = (file: ModelFile, pack: Packer): ListedMessage[] =>
   VARIABLES.filter(({ name, statistic }) =>
     file.hour === 0 ? !statistic : name !== 'HGT:surface',
   ).map((variable) => {
-    const { name, parameter, level, statistic } = variable;
+    const { name, discipline, parameter, level, statistic } = variable;
     const window = statistic && { startHour: windowStartHour(file.hour), statistic };
-    const header: GribHeader = { ...file, parameter, level, window };
+    const header: GribHeader = { ...file, discipline, parameter, level, window };
     const time = window
       ? `${window.startHour}-${file.hour} hour ${statistic} fcst`
       : file.hour === 0
@@ -89,16 +90,18 @@ export const listMessages = (file: ModelFile, pack: Packer): ListedMessage[] =>
   });
 
 const GRID_SECTION = gridSection(GRID);
-const PACKED_BYTES = simplePacking(GROUND_M, 0, 0).length;
+const [PACKED_BYTES, SOIL_BYTES] = [GROUND_M, SOIL_WATER].map(
+  (values) => simplePacking(values, 0, 0).length,
+);
 
 /** GEFS and GFS, in NOAA's formats. `isThere` can hold files back. */
 export const modelAgencies = (
   weather: ModelWeather,
   isThere: typeof isPublished = isPublished,
 ): Agency[] => {
-  const pack: Packer = ({ values, least, decimals }, file) => ({
+  const pack: Packer = ({ name, values, least, decimals }, file) => ({
     grid: GRID_SECTION,
-    packedBytes: PACKED_BYTES,
+    packedBytes: name.startsWith('SOILW') ? SOIL_BYTES : PACKED_BYTES,
     packed: () => simplePacking(values(weather, file), least, decimals),
   });
   return (['GEFS', 'GFS'] as const).map((model) =>

@@ -62,6 +62,9 @@ const LAND = humps([
   [9.8, 118.6, 0.9, 0.7, 0.7],
 ]).map((share) => Math.min(1, share));
 
+/** Missing over the sea, which is how the model's land is known. */
+export const SOIL_WATER = LAND.map((share) => (share >= 0.4 ? 0.3 : NaN));
+
 /** Blocks are asked for in order, so only the last few times need keeping. */
 const remembered = <Value>(make: (timeMs: number) => Value): ((timeMs: number) => Value) => {
   const kept = new Map<number, Value>();

@@ -6,9 +6,14 @@ import type { ModelRuns } from '../../store';
 import { fetchBlock } from './fetch-block';
 import type { NoaaModel, RunFiles } from './run-files';
 import { isInLine, shouldTakeOver, unsoundHours } from './succession';
+import type { Variable } from './variables';
 
 /** A block is some 25 MB, so one that stays incomplete is not fetched for ever. */
 const MOST_TRIES = 3;
+
+/** The sea has no soil, so the model gives it no soil water. */
+const landOf = (soilWater: Float32Array): Uint8Array =>
+  Uint8Array.from(soilWater, (share) => Number(!Number.isNaN(share)));
 
 export interface Intake extends Pick<Services, 'clock' | 'workers'> {
   model: NoaaModel;
@@ -42,20 +47,26 @@ export const takeInRun = async (
   };
   runs.begin(offer);
 
-  const takeGround = async (): Promise<void> => {
-    if (runs.hasGround(offer)) return;
-    const groundM = await openFiles()
-      .field(model.meanMember, 'groundM', 0)
-      .catch((error: unknown) => {
-        problems.push(`the model's ground: ${causeOf(error)}`);
+  const takeTerrain = async (): Promise<void> => {
+    const [held, files] = [runs.terrainOf(offer), openFiles()];
+    const field = (variable: Variable, what: string): Promise<Float32Array | null> =>
+      files.field(model.meanMember, variable, 0).catch((error: unknown) => {
+        problems.push(`the model's ${what}: ${causeOf(error)}`);
+        return null;
       });
+    const [newGroundM, newLand] = await Promise.all([
+      held.groundM ?? field('groundM', 'ground'),
+      held.land ?? field('soilWater', 'land').then((soilWater) => soilWater && landOf(soilWater)),
+    ]);
     signal.throwIfAborted();
-    // The ground does not change from run to run, so the last one's will do.
+    // The terrain does not change from run to run, so the last one's will do.
     const served = runs.served();
-    const knownM = groundM ?? (served?.model === offer.model ? served.groundM : null);
-    if (knownM) runs.putGround(offer, knownM);
+    const last = served?.model === offer.model ? served : held;
+    const [groundM, land] = [newGroundM ?? last.groundM, newLand ?? last.land];
+    if ((groundM && !held.groundM) || (land && !held.land))
+      runs.putTerrain(offer, { groundM, land });
   };
-  const grounding = takeGround();
+  const grounding = takeTerrain();
 
   let failure: unknown;
   let failuresInRow = 0;

@@ -2,7 +2,7 @@ import { kelvinToC } from '@tfm/core/units';
 
 import type { AirField } from '../../model-run';
 
-export type Variable = AirField | 'rainMm' | 'cloudPct' | 'groundM';
+export type Variable = AirField | 'rainMm' | 'cloudPct' | 'groundM' | 'soilWater';
 
 interface Definition {
   /** Variable and level, as the index names them. */
@@ -25,6 +25,7 @@ export const VARIABLES: Record<Variable, Definition> = {
   gustKph: { name: 'GUST:surface', parameter: '0.2.22', convert: toKph },
   pressureHpa: { name: 'PRMSL:mean sea level', parameter: '0.3.1', convert: (pa) => pa / 100 },
   groundM: { name: 'HGT:surface', parameter: '0.3.5' },
+  soilWater: { name: 'SOILW:0-0.1 m below ground', parameter: '2.0.192' },
 };
 
 /** One field of a run. `hour` is the step whose file holds it. */

@@ -1,0 +1,80 @@
+import { CATEGORY_FROM_KPH, SIGNAL_WINDS_KPH } from '../cyclones/category';
+import { type Speaker, unbroken } from '../format';
+import type { Slot } from '../schemas/forecast';
+import { hourAndDay } from './span-words';
+import { endMsOf, slotsAhead, startMsOf } from './timeline';
+import { FORECAST_WORDS } from './words';
+
+/** Gale force, where a tropical storm and Signal No. 2 begin. */
+export const STRONG_GUST_KPH = CATEGORY_FROM_KPH.TS;
+
+/** A signal looks at most 36 hours ahead. */
+const SIGNAL_REACH_SLOTS = 13;
+
+export const hasStrongGusts = ({ gustKph }: Slot): boolean => (gustKph ?? 0) >= STRONG_GUST_KPH;
+
+/** Null unless some slot has strong gusts. */
+export const strongestGustKph = (slots: readonly Slot[]): number | null =>
+  slots.some(hasStrongGusts) ? Math.max(...slots.map(({ gustKph }) => gustKph ?? 0)) : null;
+
+/** A slot's gust is the stronger of its two ends, so two slots that share the top share that end. */
+const peakMsOf = (slots: readonly Slot[]): number => {
+  const gusts = slots.map(({ gustKph }) => gustKph ?? 0);
+  const at = gusts.indexOf(Math.max(...gusts));
+  return gusts[at + 1] === gusts[at] ? endMsOf(slots[at]) : startMsOf(slots[at]);
+};
+
+/** The winds that PAGASA's signal warns of. Null with no signal, or one that is not known. */
+export const signalWindsSentence = (signal: number | null, speaker: Speaker): string | null => {
+  const winds = signal ? SIGNAL_WINDS_KPH[signal] : undefined;
+  if (!signal || !winds) return null;
+  const words = FORECAST_WORDS[speaker.language].wind;
+  const speed = (kph: number): string => unbroken(speaker.format.wind(kph));
+  return winds.to === null
+    ? words.signalFrom(signal, speed(winds.from))
+    : words.signalBetween(signal, speed(winds.from), speed(winds.to));
+};
+
+/** One spell runs from the first strong gusts to the last, so that an eye is not told as the end. */
+const gustSentence = (slots: Slot[], withSpeed: boolean, speaker: Speaker): string | null => {
+  const { language, format, nowMs } = speaker;
+  const words = FORECAST_WORDS[language];
+  const strong = slots.filter(hasStrongGusts);
+  if (strong.length === 0) return null;
+  const [first, last] = [strong[0], strong[strong.length - 1]];
+  const [fromMs, peakMs] = [startMsOf(first), peakMsOf(slots)];
+  const next = slots.at(slots.indexOf(last) + 1);
+  const broken = slots.indexOf(last) - slots.indexOf(first) >= strong.length;
+  const start = fromMs <= nowMs ? words.now : words.from(hourAndDay(fromMs, speaker));
+  const peak = peakMs <= nowMs ? words.now : words.wind.around(hourAndDay(peakMs, speaker));
+  const clauses = [
+    broken ? words.wind.gustsAtTimes(start) : words.wind.gusts(start),
+    withSpeed
+      ? words.wind.peakAt(peak, unbroken(format.wind(strongestGustKph(strong))))
+      : words.wind.peak(peak),
+    ...(next && next.gustKph !== null ? [words.wind.ease(hourAndDay(endMsOf(last), speaker))] : []),
+  ];
+  return `${clauses.join(', ')}.`;
+};
+
+/**
+ * When strong gusts start, peak and ease; null when there is nothing to say. The members' mean
+ * understates a cyclone, so under a wind signal its range leads and the model gives only times.
+ */
+export const windSentence = (
+  allSlots: readonly Slot[],
+  signal: number | null,
+  speaker: Speaker,
+): string | null => {
+  const slots = slotsAhead(allSlots, speaker.nowMs);
+  const official = signalWindsSentence(signal, speaker);
+  const gusts = gustSentence(slots, official === null, speaker);
+  if (official === null) return gusts;
+  if (gusts !== null) return `${official} ${gusts}`;
+
+  const soon = slots.slice(0, SIGNAL_REACH_SLOTS);
+  const peakMs = soon.some(({ gustKph }) => gustKph !== null) ? peakMsOf(soon) : null;
+  if (peakMs === null || peakMs <= speaker.nowMs) return official;
+  const { wind } = FORECAST_WORDS[speaker.language];
+  return `${official} ${wind.windiest(wind.around(hourAndDay(peakMs, speaker)))}`;
+};
