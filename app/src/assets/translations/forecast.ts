@@ -86,7 +86,6 @@ export const forecast = wording(
       peak: '{{figure}}: highest {{value}}, {{time}}.',
       noPeak: '{{figure}}: not known.',
     },
-    seenAt: 'As seen on {{time}}:',
     guidance: 'Model guidance from NOAA {{model}}, not an official forecast.',
     noChance: 'The chance of rain is not known, because too few of the model’s runs are in.',
     official: {
@@ -223,7 +222,6 @@ export const forecast = wording(
       peak: '{{figure}}: pinakamataas ang {{value}}, {{time}}.',
       noPeak: '{{figure}}: hindi alam.',
     },
-    seenAt: 'Ayon sa app noong {{time}}:',
     guidance: 'Gabay mula sa modelong NOAA {{model}}, hindi opisyal na taya.',
     noChance: 'Hindi makuwenta ang tsansa ng ulan dahil kulang ang takbo ng modelo.',
     official: {

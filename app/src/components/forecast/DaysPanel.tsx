@@ -1,6 +1,7 @@
 import { daysAhead } from '@tfm/core/forecast/days-ahead';
 import type { Dating } from '@tfm/core/freshness';
 import type { Forecast } from '@tfm/core/schemas/forecast';
+import { signalIn } from '@tfm/core/warnings/standing';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +12,8 @@ import { ExplainButton } from '@/components/common/ExplainButton';
 import { lazyChart } from '@/components/common/lazy-chart';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useSignal } from '@/hooks/forecast/use-signal';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
+import { useTownStanding } from '@/hooks/warnings/use-town-standing';
 
 import { AboutForecast } from './AboutForecast';
 import { DayRow } from './DayRow';
@@ -37,7 +38,8 @@ export const DaysPanel = ({ forecast, dating }: Props): ReactElement => {
   const [view, setView] = useState<DaysView>('table');
   const [openDate, setOpenDate] = useState<string | null>(null);
   const { place, model } = forecast;
-  const signal = useSignal(place);
+  const standing = useTownStanding(place);
+  const signal = standing && signalIn(standing);
   const days = daysAhead(forecast, nowMs);
   const openIndex = days.findIndex(({ date }) => date === openDate);
   const hasNoChance = forecast.slots.every(({ chancePct }) => chancePct === null);

@@ -18,7 +18,7 @@ import { refreshShown } from '@/network/query-client';
 import type { Resource } from '@/network/resource';
 
 import { DaysPanel } from './DaysPanel';
-import { OfficialOutlook } from './OfficialOutlook';
+import { PlaceOutlook } from './PlaceOutlook';
 import { SkyHeader } from './SkyHeader';
 
 interface Props {
@@ -55,7 +55,7 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
             <>
               <CycloneApproach place={position} />
               <DaysPanel forecast={forecast} dating={dating} />
-              <OfficialOutlook outlook={forecast.outlook} />
+              <PlaceOutlook position={position} resource={resource} />
               <ThemedText variant="small" style={styles.credits}>
                 {forecast.credits.join(' · ')}
               </ThemedText>
@@ -64,6 +64,7 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
         }
       </Loaded>
       {unavailable && <CycloneApproach place={position} />}
+      {unavailable && <PlaceOutlook position={position} resource={resource} />}
     </PageScroll>
   );
 };

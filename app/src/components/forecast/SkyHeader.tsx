@@ -2,7 +2,7 @@ import { glanceAt } from '@tfm/core/forecast/glance';
 import { isNight } from '@tfm/core/forecast/sun';
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
-import { isInDanger } from '@tfm/core/warnings/standing';
+import { isInDanger, signalIn } from '@tfm/core/warnings/standing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,7 @@ import { FigureSkeleton, HoursSkeleton } from './HeaderSkeleton';
 import { NowFigures } from './NowFigures';
 import { PlaceBar } from './PlaceBar';
 import { SkySymbol } from './SkySymbol';
+import { WindLine } from './WindLine';
 
 interface Props {
   position: Position;
@@ -97,6 +98,7 @@ export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactEl
           )}
         </View>
       )}
+      {forecast && <WindLine slots={forecast.slots} signal={standing && signalIn(standing)} />}
       <NextTwoHours position={position} standing={standing} />
       {loading && <HoursSkeleton />}
       {forecast && glance?.conditions && (

@@ -1,5 +1,5 @@
 import { windSentence } from '@tfm/core/forecast/wind';
-import type { Forecast } from '@tfm/core/schemas/forecast';
+import type { Slot } from '@tfm/core/schemas/forecast';
 import WindIcon from 'lucide-static/icons/wind.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +8,17 @@ import { ON_BACKDROP } from '@/assets/sky-colors';
 import { MARGIN, RADIUS } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useSignal } from '@/hooks/forecast/use-signal';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
+interface Props {
+  slots: Slot[];
+  /** In force in the town: 0 for none, and null when that is not known. */
+  signal: number | null;
+}
+
 /** The header's second sentence, for strong wind only. */
-export const WindLine = ({ forecast }: { forecast: Forecast }): ReactElement | null => {
-  const sentence = windSentence(forecast.slots, useSignal(forecast.place), useSpeaker());
+export const WindLine = ({ slots, signal }: Props): ReactElement | null => {
+  const sentence = windSentence(slots, signal, useSpeaker());
   if (sentence === null) return null;
   return (
     <View accessible style={styles.line}>
@@ -32,7 +37,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 10,
     marginHorizontal: MARGIN.page,
-    marginBottom: 14,
+    marginTop: 10,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS.control,
