@@ -18,9 +18,10 @@ export interface Document<Value> {
   get(): Dated<Value> | null;
   /**
    * Throws, and keeps what it holds, if a newer one has been read. With no time, it is just stored.
-   * Gives the time that its age counts from, which is never after it was first seen.
+   * Gives the time that its age counts from. If its date is ahead, that is when it was first seen,
+   * and the value is stored as `doubted` marks it.
    */
-  put(value: Value, dataTimeMs: number | null): number | null;
+  put(value: Value, dataTimeMs: number | null, doubted?: (value: Value) => Value): number | null;
 }
 
 interface Parts {
@@ -78,10 +79,11 @@ export const openDocument = <Value>(parts: Parts, key: string): Document<Value> 
 
   return {
     get: row.get,
-    put: (value, dataTimeMs) => {
+    put: (value, dataTimeMs, doubted) => {
       const readMs = parts.clock.nowMs();
       const asOfMs = dataTimeMs === null ? null : judge(value, dataTimeMs, readMs);
-      row.set({ value, dataTimeMs, readMs });
+      const shown = doubted && asOfMs !== dataTimeMs ? doubted(value) : value;
+      row.set({ value: shown, dataTimeMs, readMs });
       return asOfMs;
     },
   };

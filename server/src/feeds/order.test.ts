@@ -79,6 +79,17 @@ test('a feed is asked when a successor is promised, and every minute for a quart
   expect(waits).toEqual([10, 4, 1, 10]);
 });
 
+test('a document dated ahead is marked and ages from when it came, until it is corrected', () => {
+  let nowMs = at('11:05');
+  const clock = { offsetMs: 0, nowMs: () => nowMs };
+  const held = openDocument<string>({ db: openDatabase(':memory:'), clock }, 'a');
+  const put = (time: string) => [held.put(time, at(time), (text) => `${text}?`), held.get()?.value];
+  put('23:00');
+  nowMs = at('23:05');
+  expect(put('23:00')).toEqual([at('11:05'), '23:00?']);
+  expect(put('11:00')).toEqual([at('11:00'), '11:00']);
+});
+
 test('whatever a document was offered before, across restarts, a new issue is taken and no old one after it', () => {
   const offer = fc.record({
     offsetHours: fc.constantFrom(0, -1, -3, -12, -744, 0.5, 12, 744),

@@ -8,6 +8,9 @@ import type { Workers } from '../../../workers/pool';
 import type { CoveringOutlook } from '../../outlook';
 import { townsCoveredBy } from './coverage';
 
+const doubted = (placed: CoveringOutlook[]): CoveringOutlook[] =>
+  placed.map((one) => ({ ...one, outlook: { ...one.outlook, timeInDoubt: true } }));
+
 export const cityOutlookSource = (
   stored: Document<CoveringOutlook[]>,
   workers: Workers,
@@ -35,6 +38,6 @@ export const cityOutlookSource = (
     }
     const problem = unplaced.length > 0 ? `no town is known for ${unplaced.join(', ')}` : undefined;
     if (placed.length === 0) throw new Error(problem);
-    return { dataTimeMs: stored.put(placed, Date.parse(listed[0].issuedAt)), problem };
+    return { dataTimeMs: stored.put(placed, Date.parse(listed[0].issuedAt), doubted), problem };
   },
 });

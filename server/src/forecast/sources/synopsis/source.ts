@@ -17,6 +17,7 @@ export const synopsisSource = (stored: Document<Synopsis>, workers: Workers): So
   poll: async (feed) => {
     const page = await feed.get({ url: `${SITE}/weather` });
     const synopsis = await workers.run('forecast', 'readSynopsis', page);
-    return { dataTimeMs: stored.put(synopsis, Date.parse(synopsis.issuedAt)) };
+    const doubted = (value: Synopsis) => ({ ...value, timeInDoubt: true });
+    return { dataTimeMs: stored.put(synopsis, Date.parse(synopsis.issuedAt), doubted) };
   },
 });
