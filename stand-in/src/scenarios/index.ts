@@ -9,7 +9,9 @@ import regionDown from './region-down';
 import replayGfs from './replay-gfs';
 import replayNepartak from './replay-nepartak';
 import replayTwoStorms from './replay-two-storms';
+import riverRising from './river-rising';
 import satelliteGap from './satellite-gap';
+import thunderstorms from './thunderstorms';
 import twoStorms from './two-storms';
 import typhoon from './typhoon';
 
@@ -24,7 +26,9 @@ export const SCENARIOS = new Map<string, Scenario>([
   ['replay-gfs', replayGfs],
   ['replay-nepartak', replayNepartak],
   ['replay-two-storms', replayTwoStorms],
+  ['river-rising', riverRising],
   ['satellite-gap', satelliteGap],
+  ['thunderstorms', thunderstorms],
   ['two-storms', twoStorms],
   ['typhoon', typhoon],
 ]);

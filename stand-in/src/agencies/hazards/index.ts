@@ -6,7 +6,7 @@ import type { Agency } from '../../agency';
 import { rainFieldAt, type World } from '../../world';
 import { capAgency, type CapDocument, capDocument } from './cap';
 import PROVINCES from './provinces.generated.json' with { type: 'json' };
-import { NO_WARNING, warningMessage, warningsAgency, type WarningText } from './warnings-page';
+import { advisoryMessage, NO_WARNING, warningMessage, warningsAgency, type WarningText } from './warnings-page';
 
 const WARNING_EVERY_MS = 3 * HOUR_MS;
 const ADVISORY_EVERY_MS = 12 * HOUR_MS;
@@ -19,6 +19,12 @@ const COLOURS = [
   { colour: 'Orange', from: 7 },
   { colour: 'Yellow', from: 3.5 },
 ] as const;
+
+/** From and to a rate in mm/h. */
+const RAIN_ADVISORIES = {
+  Thunderstorm: { everyMs: 2 * HOUR_MS, from: 0.5, to: 1 },
+  Rainfall: { everyMs: WARNING_EVERY_MS, from: 1, to: COLOURS[2].from },
+};
 
 /** The highest rain rate at a place over the coming hours. */
 const peakRain = (world: World, fromMs: number, hours: number): ((place: Position) => number) => {
@@ -60,45 +66,74 @@ const advisoriesAt = (world: World, nowMs: number): CapDocument[] => {
   );
 };
 
-const levelsAt = (world: World, office: Office, issuedMs: number): WarningText['levels'] => {
-  const rain = peakRain(world, issuedMs, 3);
+/** The towns of an office that pass a test, in that office's spelling; empty if there is none. */
+const placesWhere = (office: Office, passes: (town: Position) => boolean): string => {
   const isCapital = office === 'ncrprsd';
   const spell = (name: string): string =>
     isCapital
       ? name.replace('ñ', 'n')
       : name.replace(/[ -](.)/g, (_, first: string) => first.toUpperCase());
+  return PROVINCES.filter(({ name }) => officeOf(name) === office)
+    .flatMap(({ name, towns }) => {
+      const named = towns.filter(passes);
+      const list =
+        named.length < towns.length ? `(${named.map((town) => spell(town.name)).join(', ')})` : '';
+      return named.length > 0 ? `${isCapital ? '' : '#'}${spell(name)}${list}` : [];
+    })
+    .join(', ');
+};
+
+const levelsAt = (world: World, office: Office, issuedMs: number): WarningText['levels'] => {
+  const rain = peakRain(world, issuedMs, 3);
   return COLOURS.flatMap((level) => {
-    const places = PROVINCES.filter(({ name }) => officeOf(name) === office).flatMap(
-      ({ name, towns }) => {
-        const warned = towns.filter(
-          (town) => COLOURS.find(({ from }) => rain(town) >= from) === level,
-        );
-        const list =
-          warned.length < towns.length
-            ? `(${warned.map((town) => spell(town.name)).join(', ')})`
-            : '';
-        return warned.length > 0 ? `${isCapital ? '' : '#'}${spell(name)}${list}` : [];
-      },
+    const places = placesWhere(
+      office,
+      (town) => COLOURS.find(({ from }) => rain(town) >= from) === level,
     );
-    return places.length > 0
-      ? { colour: level.colour, places: places.join(', '), landslides: !isCapital }
-      : [];
+    return places ? { colour: level.colour, places, landslides: office !== 'ncrprsd' } : [];
   });
 };
 
-const messageAt = (world: World, office: Office, nowMs: number): string => {
+const numberAt = (world: World, issuedMs: number, everyMs: number): number =>
+  Math.max(1, 4 + Math.floor((issuedMs - world.startMs) / everyMs));
+
+/** For a storm's outer bands. A shower gets none, so that fine weather stays clear. */
+const rainAdvisoryAt = (
+  world: World,
+  office: Office,
+  nowMs: number,
+  kind: keyof typeof RAIN_ADVISORIES,
+): string[] => {
+  const { everyMs, from, to } = RAIN_ADVISORIES[kind];
+  const issuedMs = floorTo(nowMs, everyMs);
+  const stormRain = (hours: number): ((town: Position) => number) => {
+    const all = peakRain(world, issuedMs, hours);
+    const showers = peakRain({ ...world, cyclones: [] }, issuedMs, hours);
+    return (town) => all(town) - showers(town);
+  };
+  const [now, soon] = [stormRain(0), stormRain(everyMs / HOUR_MS)];
+  const isAdvised = (town: Position): boolean => soon(town) >= from && soon(town) < to;
+  const expected = placesWhere(office, (town) => isAdvised(town) && now(town) < from);
+  const occurring = placesWhere(office, (town) => isAdvised(town) && now(town) >= from);
+  const number = String(numberAt(world, issuedMs, everyMs));
+  return expected || occurring
+    ? [advisoryMessage({ kind, office, number, issuedMs, expected, occurring })]
+    : [];
+};
+
+const rainfallsAt = (world: World, office: Office, nowMs: number): string => {
   const issuedMs = floorTo(nowMs, WARNING_EVERY_MS);
-  const number = Math.max(1, 4 + Math.floor((issuedMs - world.startMs) / WARNING_EVERY_MS));
+  const number = numberAt(world, issuedMs, WARNING_EVERY_MS);
   const levels = levelsAt(world, office, issuedMs);
   if (levels.length > 0)
     return warningMessage({ office, number: String(number), issuedMs, levels });
   return levelsAt(world, office, issuedMs - WARNING_EVERY_MS).length > 0
     ? warningMessage({ office, number: `${number} FINAL`, issuedMs, levels })
-    : NO_WARNING;
+    : (rainAdvisoryAt(world, office, nowMs, 'Rainfall')[0] ?? NO_WARNING);
 };
 
-/** Flood advisories and heavy rainfall warnings for wherever the world's storms rain. */
+/** Flood advisories, rainfall warnings and rain advisories for wherever the world's storms rain. */
 export const hazardAgencies = (world: World): Agency[] => [
   capAgency((nowMs) => advisoriesAt(world, nowMs)),
-  warningsAgency((office, nowMs) => [messageAt(world, office, nowMs)]),
+  warningsAgency((office, nowMs) => [rainfallsAt(world, office, nowMs), ...rainAdvisoryAt(world, office, nowMs, 'Thunderstorm')]),
 ];

@@ -13,33 +13,79 @@ export interface WarningText {
   levels: { colour: 'Red' | 'Orange' | 'Yellow'; places: string; landslides: boolean }[];
 }
 
-/** One message, in the capital's wording or in that of the other offices. */
-export const warningMessage = ({ office, number, issuedMs, levels }: WarningText): string => {
-  const isCapital = office === 'ncrprsd';
+export interface RainAdvisoryText extends Omit<WarningText, 'levels'> {
+  kind: 'Thunderstorm' | 'Rainfall';
+  expected?: string;
+  occurring?: string;
+}
+
+const issuedLine = (office: Office, issuedMs: number): string =>
+  phTime(issuedMs).format(
+    office === 'ncrprsd'
+      ? '[Issued at:] h:mm A, D MMMM YYYY(dddd)'
+      : '[Issued at] hh:mm A DD MMMM YYYY',
+  );
+
+const promiseLine = (issuedMs: number): string => {
   const nextMs = issuedMs + 3 * HOUR_MS;
-  return [
+  return `Watch for the next warning to be issued at ${phTime(nextMs).format('hh:mm A')} ${
+    phDate(nextMs) === phDate(issuedMs) ? 'Today' : 'Tomorrow'
+  }.`;
+};
+
+/** One message, in the capital's wording or in that of the other offices. */
+export const warningMessage = ({ office, number, issuedMs, levels }: WarningText): string =>
+  [
     `Heavy Rainfall Warning No. ${number} #${office.toUpperCase()}`,
     'Weather System: A made-up storm',
-    phTime(issuedMs).format(
-      isCapital ? '[Issued at:] h:mm A, D MMMM YYYY(dddd)' : '[Issued at] hh:mm A DD MMMM YYYY',
-    ),
+    issuedLine(office, issuedMs),
     '',
     ...levels.flatMap(({ colour, places, landslides }) => [
-      isCapital
+      office === 'ncrprsd'
         ? `${colour.toUpperCase()} WARNING LEVEL: ${places}.`
         : `${colour} Warning: ${places}`,
       `Associated Hazard: FLOODING${landslides ? ' and LANDSLIDES' : ''}.`,
       '',
     ]),
-    `Watch for the next warning to be issued at ${phTime(nextMs).format('hh:mm A')} ${
-      phDate(nextMs) === phDate(issuedMs) ? 'Today' : 'Tomorrow'
-    }.`,
+    promiseLine(issuedMs),
   ].join('<br />\n');
+
+/** A thunderstorm advisory lasts two hours, and a rainfall advisory until the next is due. */
+export const advisoryMessage = (text: RainAdvisoryText): string => {
+  const { kind, office, number, issuedMs, expected, occurring } = text;
+  const isThunder = kind === 'Thunderstorm';
+  const rain = isThunder
+    ? 'Moderate to heavy rainshowers with lightning and strong winds'
+    : 'Light to moderate rains';
+  const span = isThunder ? '1 to 2 hours' : '2 to 3 hours';
+  const heading = [
+    `${kind} Advisory No. ${number} #${office.toUpperCase()}`,
+    ...(isThunder ? [] : ['Weather System: A made-up storm']),
+    issuedLine(office, issuedMs),
+  ];
+  return [
+    heading.join('<br />\n'),
+    expected && `${rain} are expected over ${expected} within the next ${span}.`,
+    occurring &&
+      (office === 'ncrprsd' && !isThunder
+        ? `${rain} affecting ${occurring} and may affect nearby areas.`
+        : `${expected ? 'The above conditions' : rain} are being experienced in ${occurring} which may persist within ${span} and may affect nearby areas.`),
+    !expected && !occurring && `All ${kind} Advisories over forecast areas are now terminated.`,
+    isThunder ? 'Keep monitoring for updates.' : promiseLine(issuedMs),
+  ]
+    .filter(Boolean)
+    .join('<br />\n<br />\n');
 };
 
-// Real messages were captured but no whole page was, so the markup round them is made up.
-export const warningsPage = (messages: readonly string[]): string =>
-  `<!DOCTYPE html><html><body><div id="rainfalls">${messages.map((message) => `<div>${message}</div>`).join('')}</div></body></html>`;
+const pane = (id: string, messages: readonly string[]): string =>
+  `<div id="${id}">${messages.map((message) => `<div>${message}</div>`).join('')}</div>`;
+
+/** Real messages were captured but no whole page was, so the markup round them is made up. */
+export const warningsPage = (messages: readonly string[]): string => {
+  const thunder = messages.filter((message) => message.startsWith('Thunderstorm'));
+  const rain = messages.filter((message) => !thunder.includes(message));
+  return `<!DOCTYPE html><html><body>${pane('rainfalls', rain)}${pane('thunderstorms', thunder)}</body></html>`;
+};
 
 export const officeAsked = ({ host, pathname }: URL): Office | undefined =>
   OFFICES.find(

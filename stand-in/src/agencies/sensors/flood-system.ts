@@ -53,14 +53,16 @@ const stepsTo = (endMs: number): number[] =>
 
 /**
  * PAGASA's Pasig-Marikina-Tullahan flood system, with made-up gauges. The list of rain gauges has
- * no real capture: its shape is taken from other programs' requests.
+ * no real capture: its shape is taken from other programs' requests. `marikinaLevelM` takes over
+ * the Marikina gauge, whose thresholds are 10, 12 and 14 m.
  */
-export const floodSystem = (world: World): Agency => {
+export const floodSystem = (world: World, marikinaLevelM?: (ms: number) => number): Agency => {
   const hourOf = (ms: number): number => (ms - world.startMs) / HOUR_MS;
   const isSilent = ({ silent }: Gauge, ms: number): boolean =>
     !!silent && hourOf(ms) > silent[0] && hourOf(ms) < silent[1];
 
   const level = (gauge: StreamGauge, ms: number): string => {
+    if (marikinaLevelM && gauge === STREAM_GAUGES[0]) return marikinaLevelM(ms).toFixed(2);
     const hour = isSilent(gauge, ms) ? (gauge.silent?.[0] ?? 0) : hourOf(ms);
     const toRise = Math.sin((Math.PI / 2) * Math.min(1, Math.max(0, (-hour - 0.5) / 22))) ** 2;
     const value = (gauge.levelM - gauge.riseM * toRise).toFixed(2);
