@@ -17,7 +17,7 @@ export const createSubjects = (services: Services): Subject[] => {
   const cyclones = cyclonesSubject(services);
   const sensors = sensorsSubject(services);
   const forecast = forecastSubject(services, sensors);
-  const warnings = warningsSubject(services, sensors);
+  const warnings = warningsSubject(services, cyclones, sensors);
   const subjects = [
     placesSubject(),
     cyclones,

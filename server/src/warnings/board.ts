@@ -10,6 +10,8 @@ import { type Issued, RENEWAL_WAIT_MS } from './lifetime';
 
 /** An ended message is remembered, so that an old copy of its page is known for what it is. */
 const REMEMBERED_FOR_MS = 14 * DAY_MS;
+/** Numbers start again with each spell of rain, so one far ahead is an earlier spell's. */
+const MOST_NUMBERS_SKIPPED = 2;
 
 /** One warning of a message, before it is dated. */
 export interface Notice {
@@ -75,6 +77,22 @@ const ends = (later: Posted, earlier: Posted, isShown: boolean): boolean => {
   return lead ? lead > 0 : !isShown && later.stamp.seenMs > earlier.stamp.seenMs;
 };
 
+const isNextInSeries = (message: Message, other: Message): boolean => {
+  const lead = (message.serial ?? NaN) - (other.serial ?? NaN);
+  const replaces = message.series === other.series && message.ends.includes(other.series);
+  return replaces && other.notices.length > 0 && lead > 0 && lead <= MOST_NUMBERS_SKIPPED;
+};
+
+/** A message that follows a standing one by its number, yet is dated before it, is misdated. */
+const firstStampOf = (message: Message, board: Board, nowMs: number): Stamp => {
+  const stamp = stampOf(message.printedMs, nowMs, board.readMs);
+  const isBehind = board.posted.some(
+    (other) =>
+      !other.stamp.doubt && other.printedMs > message.printedMs && isNextInSeries(message, other),
+  );
+  return isBehind ? { ...stamp, doubt: 'behind' } : stamp;
+};
+
 /** The board after one more reading of its feed. */
 export const afterReading = (
   board: Board,
@@ -87,7 +105,7 @@ export const afterReading = (
       .map((one) => [one.key, one]),
   );
   for (const [key, message] of shown) {
-    const stamp = all.get(key)?.stamp ?? stampOf(message.printedMs, nowMs, board.readMs);
+    const stamp = all.get(key)?.stamp ?? firstStampOf(message, board, nowMs);
     all.set(key, { ...message, stamp, missedReads: 0, isOver: false });
   }
   const posted = [...all.values()].map((one) => ({

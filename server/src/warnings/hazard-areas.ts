@@ -12,6 +12,8 @@ import type { Ring } from './sources/flood-advisories/read';
 export interface Drawing {
   id: string;
   wholeProvinces: string[];
+  /** Where the warning repeats a name for each province that it may be in. */
+  unmatched?: PlaceMatch['unmatched'];
   /** By `placeKey`. */
   outlines?: Record<string, Ring[]>;
 }

@@ -5,11 +5,13 @@ import { warningSchema } from '@tfm/core/schemas/warnings';
 import { OFFICES } from '@tfm/core/warnings/offices';
 import { z } from 'zod';
 
+import type { CycloneNotices } from '../cyclones';
 import { productRoute } from '../http/product-route';
 import { vectorLayer } from '../raster/layer';
 import type { StreamGaugeFinder } from '../sensors';
 import type { Services } from '../services';
 import type { Subject } from '../subject';
+import { cycloneIssuers } from './cyclone-issuers';
 import { createWarningList, type WarningList } from './list';
 import { riverIssuer } from './products/river';
 import { floodAdvisories } from './sources/flood-advisories/source';
@@ -28,13 +30,18 @@ const MAX_AGE_S = 30;
 
 export const warningsSubject = (
   services: Services,
+  cyclones: CycloneNotices,
   sensors: StreamGaugeFinder,
 ): Subject & WarningList => {
   const feeds = [
     floodAdvisories(services),
     ...OFFICES.map((office) => regionalPage(services, office)),
   ];
-  const { hazardAreas, ...list } = createWarningList(services, [...feeds, riverIssuer(sensors)]);
+  const { hazardAreas, ...list } = createWarningList(services, [
+    ...cycloneIssuers(cyclones),
+    ...feeds,
+    riverIssuer(sensors),
+  ]);
   return {
     ...list,
     sources: feeds.map(({ source }) => source),

@@ -5,7 +5,7 @@ import type { HazardArea } from '@tfm/core/schemas/hazards';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import { toIso } from '@tfm/core/time';
 import { worstFirst } from '@tfm/core/warnings/order';
-import { FLOOD_ADVISORIES, WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
+import { WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
 
 import { neverRead } from '../http/problems';
 import type { Product } from '../http/product-route';
@@ -96,10 +96,7 @@ export const createWarningList = (
         .sort((a, b) => LEVEL_RANK[b.level] - LEVEL_RANK[a.level]);
       // This shape has no state, and its readers take an advisory's stray name to mean no town.
       const unsure = drawn.filter(
-        (one) =>
-          isLate(one) ||
-          (one.warning.sourceId === FLOOD_ADVISORIES &&
-            one.warning.unmatched.some(({ province }) => province === null)),
+        (one) => isLate(one) || one.drawing?.unmatched?.some(({ province }) => province === null),
       );
       const seen = new Set<string>();
       return dated(

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@tfm/core/time';
 import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import type { Severity } from '@tfm/core/warnings/severity';
 
-import { matchCodedArea } from '../../places';
+import { matchCodedArea, matchPlaces, type PlaceMatch } from '../../places';
 import type { Message, Notice } from '../board';
 import { placesIn } from '../hazard-areas';
 import type { FloodAdvisory, Ring } from '../sources/flood-advisories/read';
@@ -22,6 +22,19 @@ const distinct = <T>(items: T[]): T[] => [
   ...new Map(items.map((item) => [JSON.stringify(item), item])).values(),
 ];
 
+/** A name that fits no province may be any of the advisory's region: `Region 2 (Cagayan Valley)`. */
+const withinRegion = (
+  unmatched: PlaceMatch['unmatched'],
+  region: string | null,
+): PlaceMatch['unmatched'] =>
+  unmatched.flatMap((stray) => {
+    if (stray.province !== null || region === null) return stray;
+    const provinces = distinct(
+      region.split(/[()]/).flatMap((name) => matchPlaces(name).wholeProvinces),
+    );
+    return provinces.length > 0 ? provinces.map((province) => ({ ...stray, province })) : stray;
+  });
+
 const noticeOf = (advisory: FloodAdvisory, severity: Severity): Notice => {
   const { areas, namesInText, sentMs, expiresMs, namesLandslides, text } = advisory;
   const outlines: Record<string, Ring[]> = {};
@@ -33,6 +46,7 @@ const noticeOf = (advisory: FloodAdvisory, severity: Severity): Notice => {
   // An area that only its code could place is not a stray name in the text.
   const onlyInText = namesInText.filter((name) => !areas.some((area) => area.name === name));
   const matches = [...drawn, ...onlyInText.map((name) => matchCodedArea(name))];
+  const unmatched = distinct(matches.flatMap((match) => match.unmatched));
   const id = `gfa-${advisory.id}`;
   const lastsMs = expiresMs - sentMs;
   return {
@@ -43,7 +57,7 @@ const noticeOf = (advisory: FloodAdvisory, severity: Severity): Notice => {
       label: LABELS[severity],
       severity,
       townIds: distinct(matches.flatMap(({ townIds }) => townIds)),
-      unmatched: distinct(matches.flatMap(({ unmatched }) => unmatched)),
+      unmatched: withinRegion(unmatched, advisory.region),
       text,
       hazards: namesLandslides ? ['flood', 'landslide'] : ['flood'],
     },
@@ -51,6 +65,7 @@ const noticeOf = (advisory: FloodAdvisory, severity: Severity): Notice => {
     drawing: {
       id,
       wholeProvinces: distinct(matches.flatMap(({ wholeProvinces }) => wholeProvinces)),
+      unmatched,
       outlines,
     },
   };

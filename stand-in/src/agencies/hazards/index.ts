@@ -6,7 +6,13 @@ import type { Agency } from '../../agency';
 import { rainFieldAt, type World } from '../../world';
 import { capAgency, type CapDocument, capDocument } from './cap';
 import PROVINCES from './provinces.generated.json' with { type: 'json' };
-import { advisoryMessage, NO_WARNING, warningMessage, warningsAgency, type WarningText } from './warnings-page';
+import {
+  advisoryMessage,
+  NO_WARNING,
+  warningMessage,
+  warningsAgency,
+  type WarningText,
+} from './warnings-page';
 
 const WARNING_EVERY_MS = 3 * HOUR_MS;
 const ADVISORY_EVERY_MS = 12 * HOUR_MS;
@@ -135,5 +141,8 @@ const rainfallsAt = (world: World, office: Office, nowMs: number): string => {
 /** Flood advisories, rainfall warnings and rain advisories for wherever the world's storms rain. */
 export const hazardAgencies = (world: World): Agency[] => [
   capAgency((nowMs) => advisoriesAt(world, nowMs)),
-  warningsAgency((office, nowMs) => [rainfallsAt(world, office, nowMs), ...rainAdvisoryAt(world, office, nowMs, 'Thunderstorm')]),
+  warningsAgency((office, nowMs) => [
+    rainfallsAt(world, office, nowMs),
+    ...rainAdvisoryAt(world, office, nowMs, 'Thunderstorm'),
+  ]),
 ];

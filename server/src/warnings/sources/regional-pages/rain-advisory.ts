@@ -60,7 +60,7 @@ export const readRainAdvisory = (message: string): RainAdvisory => {
       if (at % 2 === 1) return [];
       const [places] = pieces[at + 1].split(LIST_END, 1);
       // The closing advice may speak of floods "expected in low-lying areas".
-      if (!/[#\p{Lu}]/u.test(places)) return [];
+      if (!/[#\p{Lu}]/u.test(places) || HAS_ENDED.test(places)) return [];
       const untilMs = isRenewed
         ? promisedTimeOf(message, heading.issuedMs)
         : heading.issuedMs + durationMsOf(pieces[at + 1].slice(places.length));

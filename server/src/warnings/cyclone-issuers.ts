@@ -1,0 +1,32 @@
+import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
+
+import type { CycloneNotices } from '../cyclones';
+import type { Issuer } from './lifetime';
+import { rainOutlookWarnings } from './products/rain-outlook';
+import { stormSurgeWarnings } from './products/storm-surge';
+import { windSignalWarnings } from './products/wind-signal';
+
+export const cycloneIssuers = ({ cyclones, rainOutlook }: CycloneNotices): Issuer[] => [
+  {
+    sourceId: CYCLONE_SOURCE.bulletins,
+    // A bulletin's warnings stay while its cyclone does, however late the next is.
+    issued: () =>
+      cyclones().flatMap((cyclone) =>
+        [...windSignalWarnings(cyclone), ...stormSurgeWarnings(cyclone)].map((warning) => ({
+          warning: { ...warning, ...(cyclone.timeInDoubt && { timeInDoubt: true }) },
+          awaitedForMs: Infinity,
+          missedReads: Number(cyclone.state === 'unconfirmed'),
+        })),
+      ),
+  },
+  {
+    sourceId: CYCLONE_SOURCE.weatherAdvisories,
+    // Each is for a period, and is over when that is.
+    issued: () =>
+      rainOutlookWarnings(rainOutlook()).map((warning) => ({
+        warning,
+        awaitedForMs: 0,
+        missedReads: 0,
+      })),
+  },
+];
