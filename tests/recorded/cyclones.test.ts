@@ -2,10 +2,12 @@ import { pastPoints } from '@tfm/core/cyclones/track';
 import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { cycloneReaders } from '@tfm/server/cyclones/index';
 import { readBulletinPage } from '@tfm/server/cyclones/sources/bulletins/read-bulletin-page';
+import { readBulletinPdf } from '@tfm/server/cyclones/sources/bulletins/read-bulletin-pdf';
 import { readTrackFile } from '@tfm/server/cyclones/sources/tracks/read-track-file';
 import { readAdvisoryListing } from '@tfm/server/cyclones/sources/weather-advisories/read-listing';
 import { bulletinPdf, weatherAdvisoryPdf } from '@tfm/server/cyclones/tasks';
 import { toCyclone } from '@tfm/server/cyclones/to-cyclone';
+import { extractPdfText } from '@tfm/server/formats/pdf/extract';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import replay from '@tfm/stand-in/scenarios/replay-two-storms';
 import { describe, expect, it } from 'vitest';
@@ -86,6 +88,36 @@ describe('bulletin PDFs', { timeout: 60_000 }, () => {
     expect([location, insidePar]).toEqual(['495 km East of Basco, Batanes', true]);
     expect(track.map(({ forecast }) => forecast)).toEqual(Array(8).fill(true));
   });
+
+  it('reads each cell between its own rules, however wide its column is on that page', async () => {
+    const cellsOf = async (name: string) =>
+      (await readPdf(name, 'bulletin-pdf-hard')).signals!.flatMap(({ level, areas }) =>
+        areas.map(({ islandGroup, text }) => `${level} ${islandGroup}: ${text}`),
+      );
+    expect(await cellsOf('2022-florita-tcb12')).toEqual([
+      expect.stringMatching(
+        /^3 Luzon: The northern portion of Ilocos Norte \(.*Bangui, Burgos\), Apayao.*Mariano\)$/,
+      ),
+      expect.stringMatching(
+        /^2 Luzon: The rest of Babuyan Islands.*the rest of Ilocos Norte.*Dipaculao\)$/,
+      ),
+      expect.stringMatching(
+        /^1 Luzon: Batanes, .* Mangaldan, .*Dagupan City\), .* Nueva Ecija, the rest of Aurora$/,
+      ),
+    ]);
+    expect((await cellsOf('2024-pepito-tcb14')).slice(-2)).toEqual([
+      expect.stringMatching(/^1 Luzon: The rest of Masbate.*the rest of Ilocos Norte$/),
+      expect.stringMatching(/^1 Visayas: Biliran, .*including Bantayan Islands.*Calubian\)$/),
+    ]);
+  });
+
+  it.each(['2022-florita-tcb12', '2024-pepito-tcb14'])(
+    'gives no scrambled table for %s without its rules',
+    async (name) => {
+      const text = await extractPdfText(file(`bulletin-pdf-hard/${name}.pdf`));
+      expect(readBulletinPdf(text).signals).toBeNull();
+    },
+  );
 
   it("keeps the signal table's columns apart", async () => {
     const areasOf = async (name: string) => (await readPdf(name)).signals![0].areas;

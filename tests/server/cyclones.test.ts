@@ -1,6 +1,6 @@
 import { type Cyclone, cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { newsItemSchema } from '@tfm/core/schemas/news';
-import { HOUR_MS } from '@tfm/core/time';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import type { CycloneFinder } from '@tfm/server/cyclones/index';
 import { BULLETIN_PAGE_URL } from '@tfm/stand-in/agencies/cyclones/index';
 import { agenciesFor } from '@tfm/stand-in/agencies/index';
@@ -10,7 +10,7 @@ import cycloneUnknown from '@tfm/stand-in/scenarios/cyclone-unknown';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
 import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
 
@@ -203,6 +203,72 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
     await stack.poll('cyclone-bulletins');
     expect(await cyclonesOf(stack)).toEqual(before);
     expect(Date.parse((await headerOf(stack, 'x-stale-after'))!)).toBeLessThan(stack.nowMs());
+  });
+
+  it('keeps the last track, dated, when the next PDF and the track file fail', async () => {
+    await start({ scenario: typhoon });
+    await stack.poll(...CYCLONE_SOURCES);
+    const [before] = await cyclonesOf(stack);
+    stack.standIn.fail('server-error', ({ url }) => /\.(pdf|dat)$/.test(url.pathname));
+    stack.skip(3 * HOUR_MS);
+    await stack.poll(...CYCLONE_SOURCES);
+    expect(await cyclonesOf(stack)).toMatchObject([
+      { bulletinNumber: '10', forecastIssuedAt: before.issuedAt, forecast: before.forecast },
+    ]);
+    expect(await headerOf(stack, 'x-unread-sources')).toMatch(/cyclone-bulletins.*cyclone-track/);
+  });
+
+  it('keeps the signals, and names the source, when the next table cannot be read', async () => {
+    await start({ scenario: typhoon });
+    await stack.poll('cyclone-bulletins');
+    const [{ signals, issuedAt }] = await cyclonesOf(stack);
+    stack.standIn.fail('server-error', isPdf);
+    stack.standIn.play({
+      about: 'A page whose table has changed',
+      agencies: (startMs) =>
+        typhoon.agencies(startMs).map((agency) => async (request) => {
+          const reply = await agency(request);
+          return reply && { ...reply, body: String(reply.body).replaceAll('signalno', 'level') };
+        }),
+    });
+    stack.skip(3 * HOUR_MS);
+    await stack.poll('cyclone-bulletins');
+    expect(await cyclonesOf(stack)).toMatchObject([
+      { bulletinNumber: '10', signals, signalsIssuedAt: issuedAt },
+    ]);
+    expect(await headerOf(stack, 'x-unread-sources')).toContain('cyclone-bulletins');
+  });
+
+  it('asks every 2 minutes in a storm, and every minute when a bulletin is late, for the page alone', async () => {
+    await start({ scenario: calm });
+    const waitMin = async () =>
+      (await stack.server.scheduler.poll('cyclone-bulletins')) / MINUTE_MS;
+    expect(await waitMin()).toBe(10);
+    // The agency stays at bulletin 9, which promises the next for 5 PM.
+    stack.standIn.play({
+      about: 'A bulletin that is late',
+      agencies: (startMs) =>
+        typhoon
+          .agencies(startMs)
+          .map((agency) => (request) => agency({ ...request, nowMs: startMs })),
+    });
+    await stack.poll('cyclone-bulletins', 'cyclone-bulletins', 'cyclone-bulletins');
+
+    const asked = stack.standIn.requests.length;
+    const run = vi.spyOn(stack.server.services.workers, 'run');
+    stack.skip(2 * MINUTE_MS);
+    expect(await waitMin()).toBe(2);
+    expect(
+      stack.standIn.requests
+        .slice(asked)
+        .map(({ url, headers }) => [url.href, 'if-none-match' in headers]),
+    ).toEqual([[BULLETIN_PAGE_URL, true]]);
+    expect(run).not.toHaveBeenCalled();
+
+    stack.skip(Date.parse('2026-11-15T17:05:00+08:00') - stack.nowMs());
+    expect(await waitMin()).toBe(1);
+    stack.skip(11 * MINUTE_MS);
+    expect(await waitMin()).toBe(2);
   });
 
   it('follows one storm from advisory to named bulletin, with no gap between', async () => {

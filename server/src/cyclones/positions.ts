@@ -2,7 +2,8 @@ import { between } from '@tfm/core/cyclones/track';
 import { bearingDeg, distanceKm, type Position, positionFrom } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-import { provincesNamed } from '../places/match';
+import { matchPlaces } from '../places/named-places';
+import { townById } from '../places/towns';
 import type { Bulletin } from './bulletin';
 
 type Fix = Position & { timeMs: number };
@@ -27,6 +28,8 @@ const DISTANCE_SLACK = { km: 60, share: 0.05 };
 const BEARING_SLACK_DEG = 35;
 /** No cyclone changes its velocity by this much from one leg of a forecast to the next. */
 const WORST_SWERVE_KPH = 35;
+/** How far a true centre lies from the line through its neighbours. */
+const ON_PATH_KM = 75;
 const FAST_KPH = 45;
 
 const readWords = (location: string | null): Worded | null => {
@@ -37,14 +40,13 @@ const readWords = (location: string | null): Worded | null => {
     province,
   } = (FROM_TOWN.exec(location ?? '') ?? AT_TOWN.exec(location ?? ''))?.groups ?? {};
   if (!name || !province) return null;
-  const towns = provincesNamed(province.split(/ or /)[0].trim()).flatMap((one) =>
-    one.townsNamed(name),
-  );
+  const { townIds } = matchPlaces(`${province.split(' or ')[0].trim()} (${name})`);
+  const town = townIds.length === 1 ? townById(townIds[0]) : undefined;
   const point = COMPASS.indexOf(
     direction.replace(/([nsew])(?:orth|outh|ast|est)|\W/gi, '$1').toUpperCase(),
   );
-  if (towns.length !== 1 || point < 0) return null;
-  return { town: towns[0], km: Number(km.replace(',', '')), degrees: point * 22.5 };
+  if (!town || point < 0) return null;
+  return { town, km: Number(km.replace(',', '')), degrees: point * 22.5 };
 };
 
 const agrees = (fix: Position, { town, km, degrees }: Worded): boolean => {
@@ -87,7 +89,10 @@ const misprintsOf = (fixes: (Fix & { words: Worded | null })[]): number[] => {
     if (!fix.words || agrees(fix, fix.words)) return false;
     // The words can be the misprint, and the path says which it is.
     const expected = expectedAt(fix.timeMs, without(fixes, fix));
-    return !expected || distanceKm(expected, placeOf(fix.words)) < distanceKm(expected, fix);
+    if (!expected) return true;
+    return (
+      distanceKm(expected, fix) > Math.max(ON_PATH_KM, distanceKm(expected, placeOf(fix.words)))
+    );
   });
   const rest = fixes.filter((fix) => !belied.includes(fix));
   const strays = (swerveKph(rest) > WORST_SWERVE_KPH ? rest : [])

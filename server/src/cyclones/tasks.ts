@@ -1,6 +1,7 @@
 import type { PdfText } from '../formats/pdf/lines';
 import type { Bulletin } from './bulletin';
 import { readBulletinPdf } from './sources/bulletins/read-bulletin-pdf';
+import { TABLE_PAGE } from './sources/bulletins/signal-table';
 import {
   readWeatherAdvisory,
   type WeatherAdvisory,
@@ -11,11 +12,11 @@ export { readAdvisoryListing as advisoryListing } from './sources/weather-adviso
 export { readBulletinPage as bulletinPage } from './sources/bulletins/read-bulletin-page';
 
 /** pdf.js is large, and for most of the year there is no PDF to read. */
-const textOf = async (bytes: Uint8Array): Promise<PdfText> =>
-  (await import('../formats/pdf/extract')).extractPdfText(bytes);
+const textOf = async (bytes: Uint8Array, ruledIf?: RegExp): Promise<PdfText> =>
+  (await import('../formats/pdf/extract')).extractPdfText(bytes, ruledIf);
 
 export const bulletinPdf = async (bytes: Uint8Array): Promise<Bulletin> =>
-  readBulletinPdf(await textOf(bytes));
+  readBulletinPdf(await textOf(bytes, TABLE_PAGE));
 
 export const weatherAdvisoryPdf = async (
   bytes: Uint8Array,

@@ -10,9 +10,19 @@ export interface PdfRun {
   size: number;
 }
 
+/** An upright line, such as the side of a table's cell. */
+export interface PdfRule {
+  page: number;
+  x: number;
+  bottom: number;
+  top: number;
+}
+
 export interface PdfText {
   /** In content order, which keeps a table cell's wrapped lines together. */
   runs: PdfRun[];
+  /** Of the pages that they were asked for. */
+  rules?: PdfRule[];
   createdMs: number | null;
 }
 
@@ -26,6 +36,17 @@ const BASELINE_SLACK = 0.5;
 const LINE_PITCH = 1.6;
 
 export const middleOf = ({ x, right }: Pick<PdfRun, 'x' | 'right'>): number => (x + right) / 2;
+
+/** In points: rules closer than this are one, drawn twice. */
+const NARROWEST_CELL = 5;
+
+/** Where rules cross a run's line of type, from left to right. */
+export const rulesBeside = (rules: readonly PdfRule[], { page, y, size }: PdfRun): number[] =>
+  rules
+    .filter((rule) => rule.page === page && rule.bottom <= y + size / 3 && rule.top >= y + size / 3)
+    .map(({ x }) => x)
+    .sort((a, b) => a - b)
+    .filter((x, index, all) => index === 0 || x - all[index - 1] > NARROWEST_CELL);
 
 /**
  * Joins runs that follow each other along a baseline. Word splits text in mid-word and mid-number,

@@ -118,7 +118,7 @@ const SAYS_FINAL =
 const SAYS_NEXT = /\bnext\s+(?:tropical\s+cyclone\s+)?(?:bulletin|advisory)\b.{0,50}/i;
 
 /** Reads a tropical cyclone bulletin or advisory, in the layouts used since 2022. */
-export const readBulletinPdf = ({ runs, createdMs }: PdfText): Bulletin => {
+export const readBulletinPdf = ({ runs, rules = [], createdMs }: PdfText): Bulletin => {
   const lines = linesOf(runs);
   const { kind, number, nameLine, printedMs } = readHeader(lines);
   const sections = sectionsOf(bodyOf(lines));
@@ -164,7 +164,7 @@ export const readBulletinPdf = ({ runs, createdMs }: PdfText): Bulletin => {
     movement: readMovement(joinLines(sections.movement.slice(0, 3)).replace(AROUND_MOVEMENT, '')),
     forecast: datedRows(issuedMs, rows),
     // Signals are raised by bulletins only.
-    signals: kind === 'advisory' ? [] : readSignalTable(sections.signals, pageMargin),
+    signals: kind === 'advisory' ? [] : readSignalTable(sections.signals, rules, pageMargin),
     prose,
   };
 };

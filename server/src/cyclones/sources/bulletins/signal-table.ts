@@ -5,9 +5,16 @@ import {
   linesOf,
   middleOf,
   type PdfLine,
+  type PdfRule,
   type PdfRun,
+  rulesBeside,
 } from '../../../formats/pdf/lines';
 import { isBlankArea } from './facts';
+import { isWholeCell } from './signal-checks';
+
+/** Any page that the table can be on, even as a few lines of a row that has run over. */
+export const TABLE_PAGE =
+  /TCWS\s*No|Wind\s*threat|Potential\s*impact|prevailing\s*or|lead\s*time|IN\s*EFFECT/;
 
 const ISLAND_GROUPS = ['Luzon', 'Visayas', 'Mindanao'];
 const HEADER_ROW = /^.{0,20}Luzon\s*Visayas\s*Mindanao$/i;
@@ -21,13 +28,17 @@ const USUAL_LABEL_WIDTH = 64;
 /** Headings in neighbouring columns are at least this many type sizes apart. */
 const HEADING_GAP = 1;
 
-/**
- * Where each island group's column begins. Widths change from page to page and no rule is read, but
- * headings are centred, so each edge mirrors the one before it.
- */
-const columnEdges = (header: PdfLine, below: PdfLine[], pageMargin: number): number[] | null => {
+interface Header {
+  /** The middle of each island group's heading. */
+  middles: number[];
+  /** Where each island group's column begins, for a table that is not ruled. */
+  edges: number[];
+}
+
+/** Headings are centred, so each edge mirrors the one before it. */
+const readHeader = (header: PdfLine, below: PdfLine[], pageMargin: number): Header | null => {
   const headings = linesOf(header.runs, HEADING_GAP);
-  const [luzon, visayas] = ISLAND_GROUPS.map((group) =>
+  const [luzon, visayas, mindanao] = ISLAND_GROUPS.map((group) =>
     headings.find(({ text }) => text.toLowerCase().startsWith(group.toLowerCase())),
   );
   if (!luzon || !visayas) return null;
@@ -38,7 +49,36 @@ const columnEdges = (header: PdfLine, below: PdfLine[], pageMargin: number): num
     footnote && footnote.x > pageMargin + USUAL_LABEL_WIDTH / 2 && footnote.x < luzon.x;
   const first = indented ? footnote.x - CELL_PADDING : mirrored;
   const second = 2 * middleOf(luzon) - first;
-  return [first, second, 2 * middleOf(visayas) - second];
+  return {
+    middles: [luzon, visayas, mindanao ?? visayas].map(middleOf),
+    edges: [first, second, 2 * middleOf(visayas) - second],
+  };
+};
+
+const LABELS = -1;
+const ACROSS = ISLAND_GROUPS.length;
+
+/** The sides of a run's row: a whole row's two, or from the label's cell on. None if they are not drawn. */
+const sidesOf = (run: PdfRun, rules: PdfRule[], pageMargin: number): number[] => {
+  const sides = rulesBeside(rules, run);
+  const hasLabel = sides[1] < pageMargin + 2 * USUAL_LABEL_WIDTH;
+  const isWholeRow = sides.length === 2 && sides[0] < pageMargin + USUAL_LABEL_WIDTH / 2;
+  return hasLabel || isWholeRow ? sides : [];
+};
+
+/**
+ * The column that a run is in. Widths change from row to row, so the rules beside it decide. Where
+ * cells are merged, one that holds a single heading is that island group's.
+ */
+const columnOf = (run: PdfRun, sides: number[], { middles, edges }: Header): number => {
+  if (sides.length === 0) return edges.findLastIndex((edge) => middleOf(run) >= edge);
+  const cell = sides.findLastIndex((side) => middleOf(run) >= side);
+  if (cell <= 0) return LABELS;
+  if (sides.length === ISLAND_GROUPS.length + 2) return cell - 1;
+  const headed = middles.filter(
+    (middle) => middle > sides[cell] && middle < (sides[cell + 1] ?? Infinity),
+  );
+  return headed.length === 1 ? middles.indexOf(headed[0]) : ACROSS;
 };
 
 interface Level {
@@ -61,20 +101,30 @@ const toSignal = ({ level, cells }: Level): WindSignal => ({
  * The signal table, from the lines under its heading. Only the table counts: the prose also names
  * signals that are not in force. Null where it cannot be made out.
  */
-export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSignal[] | null => {
+export const readSignalTable = (
+  lines: PdfLine[],
+  rules: PdfRule[],
+  pageMargin: number,
+): WindSignal[] | null => {
   const levels: Level[] = [];
-  let edges: number[] | null = null;
+  let header: Header | null = null;
   let inAreas = false;
+  let isRuled = true;
   let reached = { page: 0, column: 0 };
 
   for (const [index, line] of lines.entries()) {
     if (HEADER_ROW.test(line.text)) {
-      edges = columnEdges(line, lines.slice(index), pageMargin);
+      header = readHeader(line, lines.slice(index), pageMargin);
       continue;
     }
-    if (!edges) continue;
-    const [labelsEnd] = edges;
-    const label = linesOf(line.runs.filter((run) => middleOf(run) < labelsEnd))[0]?.text ?? '';
+    if (!header) continue;
+    const placed = line.runs.map((run) => {
+      const sides = sidesOf(run, rules, pageMargin);
+      return { run, column: columnOf(run, sides, header!), hasSides: sides.length > 0 };
+    });
+    const inCells = placed.filter(({ column }) => column !== LABELS);
+    const label =
+      linesOf(placed.flatMap(({ run, column }) => (column === LABELS ? run : [])))[0]?.text ?? '';
     const level = Number(/^(?:TCWS|Signal)?\s*(?:#|No\.?)?\s*([1-5])$/i.exec(label)?.[1]);
     if (level) {
       // A row that runs over a page repeats its number.
@@ -82,17 +132,17 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
       inAreas = true;
       reached = { page: line.page, column: 0 };
     }
-    const runs = line.runs.filter((run) => middleOf(run) >= labelsEnd);
+    const runs = inCells.map(({ run }) => run);
     // The highest signal comes first, so the rest must not be given without it.
     if (levels.length === 0 && runs.some(({ text }) => !isBlankArea(text))) break;
     if (FOOTNOTE.test(linesOf(runs)[0]?.text ?? '')) inAreas = false;
     if (!inAreas) continue;
-    for (const run of runs) {
-      if (run.page !== reached.page) reached = { page: run.page, column: 0 };
-      // Cells come from left to right, so text that goes back is in a row of its own.
-      const column = edges.findLastIndex((edge) => middleOf(run) >= edge);
-      reached.column = column < reached.column ? ISLAND_GROUPS.length : column;
-      levels[levels.length - 1].cells[reached.column].push(run);
+    for (const { run, column, hasSides } of inCells) {
+      // Cells come from left to right, so text that goes back shows that an edge was misjudged.
+      if (!hasSides && run.page === reached.page && column < reached.column) return null;
+      reached = { page: run.page, column };
+      isRuled &&= hasSides;
+      levels[levels.length - 1].cells[column].push(run);
     }
   }
 
@@ -100,7 +150,8 @@ export const readSignalTable = (lines: PdfLine[], pageMargin: number): WindSigna
   const notes = lines.filter(({ text }) => /Potential impact/i.test(text)).length;
   if (notes > levels.length || levels.some(({ cells }) => cells.flat().length === 0)) return null;
   const signals = levels.map(toSignal).filter(({ areas }) => areas.length > 0);
-  if (signals.length > 0) return signals;
+  const isSound = signals.every(({ areas }) => areas.every((area) => isWholeCell(area, isRuled)));
+  if (signals.length > 0) return isSound ? signals : null;
   const text = joinLines(lines);
   return levels.length === 0 && NO_SIGNAL.test(text) && !TABLE_REMAINS.test(text) ? [] : null;
 };
