@@ -1,6 +1,7 @@
 import { distanceKm } from '@tfm/core/geo/position';
 import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
 import { rainTotalMm } from '@tfm/core/sensors/rain-total';
+import { STATION_SITES } from '@tfm/core/sensors/station-sites';
 import { streamStatus } from '@tfm/core/sensors/status';
 import { toIso } from '@tfm/core/time';
 import {
@@ -9,7 +10,6 @@ import {
   readStreamList,
 } from '@tfm/server/sensors/sources/flood-system/read';
 import { readStationTable } from '@tfm/server/sensors/sources/stations/read';
-import { STATION_SITES } from '@tfm/server/sensors/sources/stations/sites';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import { parse } from 'csv-parse/sync';
 import { expect, it, onTestFinished } from 'vitest';

@@ -7,11 +7,9 @@ import {
   type SavedPlace,
   type SaveRefusal,
 } from '@tfm/core/places/saved-place';
-import { withTown } from '@tfm/core/places/saved-town';
 import uuid from 'react-native-uuid';
 
 import { fixAt } from './fix';
-import { loadOutlines } from './outlines';
 import { defineRecord, salvageList } from './record';
 
 /** In the user's order. */
@@ -29,10 +27,10 @@ const lacksTown = ({ townId }: SavedPlace): boolean => townId === undefined;
 export const findSavedTowns = async (): Promise<void> => {
   if (!placesRecord.get().some(lacksTown)) return;
   // In a browser they are a file of their own. The next change or launch tries again.
-  const outlines = await loadOutlines().catch(() => null);
-  if (!outlines || !placesRecord.get().some(lacksTown)) return;
+  const finder = await import('@tfm/core/places/saved-town').catch(() => null);
+  if (!finder || !placesRecord.get().some(lacksTown)) return;
   await placesRecord.update((places) =>
-    places.map((place) => (lacksTown(place) ? withTown(place, outlines) : place)),
+    places.map((place) => (lacksTown(place) ? finder.withTown(place) : place)),
   );
 };
 

@@ -9,10 +9,10 @@ import {
   type SensorType,
 } from '@tfm/core/sensors/kinds';
 import { rainTotalMm, withoutOverlaps } from '@tfm/core/sensors/rain-total';
+import { STATION_SITES } from '@tfm/core/sensors/station-sites';
 import { streamStatus } from '@tfm/core/sensors/status';
 import { HOUR_MS, toIso } from '@tfm/core/time';
 
-import { STATION_SITES } from './sources/stations/sites';
 import type { SensorStore, StoredSensor } from './store';
 
 export const CREDITS: Record<SensorSourceId, string> = {

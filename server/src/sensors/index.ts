@@ -1,6 +1,7 @@
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { townAt } from '@tfm/core/places/outlines';
 import type { Sample } from '@tfm/core/sensors/kinds';
+import { STATION_SITES } from '@tfm/core/sensors/station-sites';
 import { toIso } from '@tfm/core/time';
 
 import { openDocument } from '../feeds/documents';
@@ -20,7 +21,6 @@ import {
 import { streamGaugesSource } from './sources/flood-system/stream-gauges';
 import { loadPositions, readPositions } from './sources/stations/positions';
 import { readStationTable, type StationRow } from './sources/stations/read';
-import { STATION_SITES } from './sources/stations/sites';
 import { stationsSource } from './sources/stations/source';
 import { readTideRecord } from './sources/tides/read';
 import { tidesSource } from './sources/tides/source';

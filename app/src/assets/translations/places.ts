@@ -25,7 +25,8 @@ export const places = wording(
       recent: 'Recent searches',
       forget: 'Clear',
       forgetLabel: 'Clear recent searches',
-      coverage: 'Every city and municipality in the Philippines has a forecast.',
+      coverage:
+        'Every city and municipality in the Philippines has a forecast. You can also search for a barangay or a gauge.',
     },
     locate: {
       action: 'Use my location',
@@ -89,7 +90,8 @@ export const places = wording(
       recent: 'Mga huling hinanap',
       forget: 'Burahin',
       forgetLabel: 'Burahin ang mga huling hinanap',
-      coverage: 'May taya ng panahon ang bawat lungsod at bayan sa Pilipinas.',
+      coverage:
+        'May taya ng panahon ang bawat lungsod at bayan sa Pilipinas. Puwede ring maghanap ng barangay o panukat.',
     },
     locate: {
       action: 'Gamitin ang lokasyon ko',

@@ -79,6 +79,7 @@ export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactEl
               kind: 'city',
               name: town.name,
               province: town.province,
+              townId: town.id,
               lat: position.lat,
               lon: position.lon,
               stationId: null,

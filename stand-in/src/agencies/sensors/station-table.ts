@@ -4,7 +4,7 @@ import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 import { type Agency, html } from '../../agency';
 import { cyclonesAt, type World } from '../../world';
 import { rainMmAt, STEP_MS } from './rain';
-import { STATION_SITES } from './station-sites';
+import { STATIONS } from './station-sites';
 
 const HEADINGS = [
   'Site ID',
@@ -27,7 +27,7 @@ const BROKEN_BAROMETER = ['San Enrique'];
 const HEIGHTS_M: Record<string, number> = { 'La Trinidad': 1330, Atok: 2200, Indang: 300 };
 
 const cellsOf = (world: World, index: number, nowMs: number): string[] => {
-  const [id, name, lat, lon] = STATION_SITES[index];
+  const { id, name, lat, lon } = STATIONS[index];
   const [town] = name.split(',');
   const timeMs = floorTo(DEAD.includes(town) ? world.startMs - 2.3 * DAY_MS : nowMs, STEP_MS);
   const rainMm = rainMmAt(world, { lat, lon }, timeMs, 6);
@@ -49,7 +49,7 @@ const cellsOf = (world: World, index: number, nowMs: number): string[] => {
   const pressureHpa = 1010 - heightM / 9 - cycloneKph / 3;
   const blind = NO_THERMOMETER.includes(town);
   return [
-    String(id),
+    id,
     name,
     `${blind ? '--' : Math.round(tempC)} °C`,
     `${blind ? '--' : Math.round(humidityPct)} %`,
@@ -79,5 +79,5 @@ export const stationTable =
   (world: World): Agency =>
   ({ url, nowMs }) =>
     isStationTable(url)
-      ? html(stationPage(STATION_SITES.map((_, index) => cellsOf(world, index, nowMs))))
+      ? html(stationPage(STATIONS.map((_, index) => cellsOf(world, index, nowMs))))
       : undefined;

@@ -1,4 +1,4 @@
-import type { Position } from '@tfm/core/geo/position';
+import type { Position } from '../geo/position';
 
 /** Site ID, latitude and longitude, as DOST-PAGASA gave them in August 2026. */
 const SITES = [
