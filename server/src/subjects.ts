@@ -11,6 +11,7 @@ import { sensorReaders, sensorsSubject } from './sensors';
 import type { Services } from './services';
 import { SettingError } from './settings';
 import type { FileReader, Subject } from './subject';
+import { townPageSubject } from './town-page';
 import { warningReaders, warningsSubject } from './warnings';
 
 export const createSubjects = (services: Services): Subject[] => {
@@ -25,6 +26,7 @@ export const createSubjects = (services: Services): Subject[] => {
     sensors,
     forecast,
     warnings,
+    townPageSubject(services, warnings, cyclones, forecast),
     alertsSubject(services, forecast),
   ];
 

@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, type Language } from '@tfm/core/settings';
 export const iso = (time: string, day = 15) => `2026-11-${day}T${time}:00+08:00`;
 export const at = (time: string, day = 15) => Date.parse(iso(time, day));
 
-export const DINGALAN = { id: '0307704000', name: 'Dingalan', province: 'Aurora' };
+export const DINGALAN = { id: '0307705000', name: 'Dingalan', province: 'Aurora' };
 export const BALER = { id: '0307701000', name: 'Baler', province: 'Aurora' };
 export const MATI = { id: '1102509000', name: 'Mati', province: 'Davao Oriental' };
 

@@ -49,6 +49,7 @@ const ENGLISH = {
   coasts: 'For low-lying and exposed coasts',
   gauge: 'A river gauge close to the town is high.',
 
+  asIssued: 'As issued by PAGASA',
   raised: 'Raised in this bulletin',
   issued: (time: string): string => `Issued ${time}`,
   measured: (time: string): string => `Measured ${time}`,
@@ -159,6 +160,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
     coasts: 'Para sa mabababa at lantad na baybayin',
     gauge: 'Mataas ang tubig sa isang panukat ng ilog malapit sa bayan.',
 
+    asIssued: 'Ayon sa inilabas ng PAGASA',
     raised: 'Itinaas sa bulletin na ito',
     issued: (time) => `Inilabas ${time}`,
     measured: (time) => `Sinukat ${time}`,

@@ -1,9 +1,10 @@
 import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
-import type { Slot, Synopsis } from '@tfm/core/schemas/forecast';
+import type { Forecast, Slot, Synopsis } from '@tfm/core/schemas/forecast';
 
 import { openDocument } from '../feeds/documents';
 import { readGrib } from '../formats/grib2/read';
+import type { Product } from '../http/product-route';
 import { vectorLayer } from '../raster/layer';
 import type { StationFinder } from '../sensors';
 import type { Services } from '../services';
@@ -11,7 +12,7 @@ import type { FileReader, Subject } from '../subject';
 import { modelLayers } from './layers';
 import { cellAt } from './model-grid';
 import type { CoveringOutlook } from './outlook';
-import { forecastRoutes } from './routes';
+import { datedForecast, forecastRoutes } from './routes';
 import { rainAt, slotStarts } from './slots';
 import { readCityOutlook } from './sources/city-outlook/read';
 import { cityOutlookSource } from './sources/city-outlook/source';
@@ -33,6 +34,12 @@ export interface RainFinder {
   } | null;
 }
 
+/** What a town's page needs from forecasts. */
+export interface ForecastFinder {
+  /** As `GET /forecast` gives it, with its 503. */
+  forecastFor(position: Position): Product<Forecast>;
+}
+
 const OUTLOOK_LAYER = vectorLayer({
   id: VECTOR_LAYER.weatherOutlook,
   group: 'outlook',
@@ -43,11 +50,12 @@ const OUTLOOK_LAYER = vectorLayer({
 export const forecastSubject = (
   services: Services,
   stations: StationFinder,
-): Subject & RainFinder => {
+): Subject & RainFinder & ForecastFinder => {
   const { settings, clock, workers } = services;
   const runs = openModelRuns(services.db);
   const outlooks = openDocument<CoveringOutlook[]>(services, 'city-outlook');
   const synopsis = openDocument<Synopsis>(services, 'synopsis');
+  const stores = { runs, stations, outlooks, synopsis };
   const layers = modelLayers(services, runs);
   const intake = { runs, clock, workers, onServed: layers.paintFirstDay, onSettled: layers.paint };
   const gefs = gefsSource(settings.GEFS_URL, intake);
@@ -59,7 +67,8 @@ export const forecastSubject = (
       cityOutlookSource(outlooks, workers),
       synopsisSource(synopsis, workers),
     ],
-    routes: (app) => forecastRoutes(app, services, { runs, stations, outlooks, synopsis }),
+    routes: (app) => forecastRoutes(app, services, stores),
+    forecastFor: (position) => datedForecast(position, stores, clock.nowMs()),
     layers: () => [...layers.list(), OUTLOOK_LAYER],
     rainOutlook: () => {
       const run = runs.served();

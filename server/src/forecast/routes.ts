@@ -1,6 +1,8 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import type { Position } from '@tfm/core/geo/position';
 import {
   cityOutlookSchema,
+  type Forecast,
   forecastQuerySchema,
   forecastSchema,
   localOutlookSchema,
@@ -12,7 +14,7 @@ import { z } from 'zod';
 
 import type { Document } from '../feeds/documents';
 import { HttpProblem, neverRead } from '../http/problems';
-import { productRoute } from '../http/product-route';
+import { type Product, productRoute } from '../http/product-route';
 import { nearestTown } from '../places';
 import type { StationFinder } from '../sensors';
 import type { Services } from '../services';
@@ -30,35 +32,44 @@ interface ForecastStores {
   synopsis: Document<Synopsis>;
 }
 
+const officialOf = ({ outlooks, synopsis }: ForecastStores): Official => ({
+  outlooks: outlooks.get()?.value ?? [],
+  synopsis: synopsis.get()?.value,
+});
+
+/** Throws a 503 while no model run reaches the present. */
+export const datedForecast = (
+  position: Position,
+  stores: ForecastStores,
+  nowMs: number,
+): Product<Forecast> => {
+  const { runs, stations } = stores;
+  const run = runs.served();
+  if (!run) throw neverRead('The forecast');
+  if (run.reachMs <= nowMs) {
+    throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
+  }
+  const ingredients = { run, station: stations.currentNear(position), ...officialOf(stores) };
+  return {
+    body: forecastAt(position, ingredients, nowMs),
+    dataTimeMs: run.runMs,
+    staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
+  };
+};
+
 export const forecastRoutes = (
   app: FastifyInstance,
   { clock, health }: Services,
-  { runs, stations, outlooks, synopsis }: ForecastStores,
+  stores: ForecastStores,
 ): void => {
-  const official = (): Official => ({
-    outlooks: outlooks.get()?.value ?? [],
-    synopsis: synopsis.get()?.value,
-  });
-
+  const { outlooks } = stores;
   productRoute(app, {
     url: '/forecast',
     summary: 'Five days in 3-hour slots for a place, with the official outlook',
     query: forecastQuerySchema,
     response: forecastSchema,
     maxAgeS: MAX_AGE_S,
-    load: ({ query }) => {
-      const [run, nowMs] = [runs.served(), clock.nowMs()];
-      if (!run) throw neverRead('The forecast');
-      if (run.reachMs <= nowMs) {
-        throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
-      }
-      const ingredients = { run, station: stations.currentNear(query), ...official() };
-      return {
-        body: forecastAt(query, ingredients, nowMs),
-        dataTimeMs: run.runMs,
-        staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
-      };
-    },
+    load: ({ query }) => datedForecast(query, stores, clock.nowMs()),
   });
 
   productRoute(app, {
@@ -67,7 +78,7 @@ export const forecastRoutes = (
     query: forecastQuerySchema,
     response: localOutlookSchema,
     load: ({ query }) => {
-      const body = outlookAt(query, nearestTown(query), official(), clock.nowMs());
+      const body = outlookAt(query, nearestTown(query), officialOf(stores), clock.nowMs());
       const { issuedAt } = body.synopsis ?? body.city ?? {};
       if (!issuedAt) throw new HttpProblem(503, 'no current outlook is held for this place');
       return {

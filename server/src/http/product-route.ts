@@ -29,6 +29,8 @@ interface ProductRoute<Query, Params, Body> {
   params?: z.ZodType<Params>;
   /** Types the body and documents it. Replies are not validated at run time. */
   response: z.ZodType<Body>;
+  /** With this Content-Security-Policy, the body is a web page and not JSON. */
+  pagePolicy?: string;
   /** How long a cache in front may serve it. */
   maxAgeS?: number;
   /** Called again only once anything has been stored, or the second has ended. */
@@ -83,13 +85,13 @@ export const keepPreparedReplies = (
 const prepare = (
   { body, dataTimeMs, staleAfterMs, unreadSources }: Product<unknown>,
   encoding: Encoding,
-  maxAgeS: number,
+  { maxAgeS = 60, pagePolicy }: { maxAgeS?: number; pagePolicy?: string },
   earlier?: Prepared,
 ): Omit<Prepared, 'version'> => {
-  const json = Buffer.from(JSON.stringify(body));
-  const etag = `"${hash('sha1', json, 'base64url').slice(0, 16)}"`;
+  const text = Buffer.from(pagePolicy ? String(body) : JSON.stringify(body));
+  const etag = `"${hash('sha1', text, 'base64url').slice(0, 16)}"`;
   // Copied, since zlib returns a view that would pin its whole work buffer in the cache.
-  const bytes = earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](json));
+  const bytes = earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](text));
   const dating: OutgoingHttpHeaders = {
     'cache-control': `public, max-age=${maxAgeS}`,
     etag: `W/${etag}`,
@@ -101,7 +103,8 @@ const prepare = (
   const whole = {
     ...dating,
     ...(encoding !== 'identity' && { 'content-encoding': encoding }),
-    'content-type': 'application/json; charset=utf-8',
+    ...(pagePolicy && { 'content-security-policy': pagePolicy }),
+    'content-type': `${pagePolicy ? 'text/html' : 'application/json'}; charset=utf-8`,
   };
   return { etag, bytes, headers: { 200: whole, 304: dating } };
 };
@@ -111,7 +114,7 @@ export const productRoute = <Query, Params, Body>(
   app: FastifyInstance,
   route: ProductRoute<Query, Params, Body>,
 ): void => {
-  const { url, summary, query, params, response, maxAgeS = 60 } = route;
+  const { url, summary, query, params, response, pagePolicy } = route;
   const replies = app.preparedReplies;
   app.route({
     method: 'GET',
@@ -120,7 +123,10 @@ export const productRoute = <Query, Params, Body>(
       summary,
       ...(query && { querystring: query }),
       ...(params && { params }),
-      response: { 200: response, default: problemSchema },
+      response: {
+        200: pagePolicy ? { content: { 'text/html': { schema: response } } } : response,
+        default: problemSchema,
+      },
     },
     handler: (request, reply) => {
       const encoding = encodingOf(request);
@@ -131,7 +137,7 @@ export const productRoute = <Query, Params, Body>(
           query: request.query as Query,
           params: request.params as Params,
         });
-        prepared = { version, ...prepare(product, encoding, maxAgeS, prepared) };
+        prepared = { version, ...prepare(product, encoding, route, prepared) };
         replies.set(key, prepared);
       }
       const { etag, bytes, headers } = prepared;

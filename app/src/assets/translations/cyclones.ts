@@ -75,7 +75,6 @@ export const cyclones = wording(
       nowStale:
         'By the last forecast, the centre would now be about {{km}} km to the {{direction}}.',
       then: 'At {{time}} the centre was {{km}} km to the {{direction}}.',
-      checkSignal: '{{signals}}. Tap to check your area.',
       caution: 'Wind, rain and floods reach far from the centre, and the track can shift.',
     },
     forecast: {
@@ -177,7 +176,6 @@ export const cyclones = wording(
       now: 'Ang sentro ay nasa mga {{km}} km sa {{direction}} ngayon.',
       nowStale: 'Ayon sa huling taya, nasa mga {{km}} km sa {{direction}} na dapat ang sentro.',
       then: 'Noong {{time}}, ang sentro ay nasa {{km}} km sa {{direction}}.',
-      checkSignal: '{{signals}}. I-tap para tingnan ang lugar mo.',
       caution:
         'Umaabot nang malayo sa sentro ang hangin, ulan at baha, at maaaring magbago ang daan.',
     },

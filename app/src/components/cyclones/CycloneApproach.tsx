@@ -16,7 +16,7 @@ import { useCyclones } from '@/hooks/cyclones/use-cyclones';
 import { useStack } from '@/navigators/navigation';
 import { useNowMs } from '@/store/clock';
 
-import { CategoryBadge, Tag } from './Badges';
+import { CategoryBadge } from './Badges';
 
 /** On a town's forecast: how near each active cyclone is, and how near it comes. */
 export const CycloneApproach = ({ place }: { place: Position }): ReactElement | null => {
@@ -35,7 +35,6 @@ export const CycloneApproach = ({ place }: { place: Position }): ReactElement | 
     <CardGrid>
       {cyclones.map((cyclone) => {
         const { now, closest } = words.approach(cyclone, place, nowMs, isStale(cyclone));
-        const signals = words.signals(cyclone);
         return (
           <Tappable key={cyclone.id} onPress={() => stack.navigate('Cyclone', { id: cyclone.id })}>
             <Card>
@@ -46,7 +45,6 @@ export const CycloneApproach = ({ place }: { place: Position }): ReactElement | 
                 </ThemedText>
                 <Glyph icon={ChevronIcon} size={20} />
               </View>
-              {signals && <Tag urgent text={t('places.checkSignal', { signals })} />}
               <ThemedText>
                 {now} <ThemedText bold>{closest}</ThemedText>
               </ThemedText>

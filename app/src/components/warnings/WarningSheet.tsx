@@ -1,10 +1,12 @@
 import { cycloneTitle } from '@tfm/core/cyclones/names';
 import { markTown } from '@tfm/core/warnings/mark-town';
+import { PHRASES } from '@tfm/core/warnings/phrases';
 import type { Town, TownWarning } from '@tfm/core/warnings/standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '@/assets/format';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Sheet } from '@/components/common/Sheet';
@@ -17,6 +19,7 @@ import { WarningCard } from './WarningCard';
 const AsIssued = ({ entry, town }: { entry: TownWarning; town: Town }): ReactElement => {
   const { t } = useTranslation('town');
   const { colors } = useTheme();
+  const language = useLanguage();
   const stack = useStack();
   const { text, sensorId } = entry.warning;
   const cyclone = useCycloneOf(entry.warning);
@@ -25,7 +28,7 @@ const AsIssued = ({ entry, town }: { entry: TownWarning; town: Town }): ReactEle
       <WarningCard entry={entry} town={town} />
       {sensorId === undefined && (
         <ThemedText variant="caption" bold>
-          {t('asIssued')}
+          {PHRASES[language].asIssued}
         </ThemedText>
       )}
       <ThemedText selectable>

@@ -1,0 +1,85 @@
+import { overdueAtMs } from '@tfm/core/cyclones/state';
+import { createFormat } from '@tfm/core/format';
+import { DEFAULT_SETTINGS } from '@tfm/core/settings';
+import { reportOn, type TownFacts } from '@tfm/core/share/town-report';
+import { standingIn } from '@tfm/core/warnings/standing';
+import { z } from 'zod';
+
+import type { CycloneNotices } from '../cyclones';
+import type { ForecastFinder } from '../forecast';
+import { HttpProblem } from '../http/problems';
+import { type Product, productRoute } from '../http/product-route';
+import { type Town, townById } from '../places';
+import type { Services } from '../services';
+import { isDemo } from '../settings';
+import type { Subject } from '../subject';
+import type { WarningList } from '../warnings';
+import { townPage } from './page';
+import { PAGE_POLICY } from './style';
+
+/** As short as that of /warnings. */
+const MAX_AGE_S = 30;
+
+/** The page is served whatever is missing, and says what is. */
+const ifAvailable = <Body>(load: () => Product<Body>): Product<Body> | null => {
+  try {
+    return load();
+  } catch (error) {
+    if (error instanceof HttpProblem && error.statusCode === 503) return null;
+    throw error;
+  }
+};
+
+export const townPageSubject = (
+  { clock, settings }: Services,
+  { current }: WarningList,
+  { cyclones }: CycloneNotices,
+  { forecastFor }: ForecastFinder,
+): Subject => {
+  const factsOf = (town: Town, nowMs: number): TownFacts => {
+    const isStale = ({ staleAfterMs }: Product<unknown>): boolean =>
+      nowMs > (staleAfterMs ?? nowMs);
+    const warnings = ifAvailable(current);
+    const forecast = ifAvailable(() => forecastFor(town));
+    const held = {
+      warnings: warnings?.body ?? [],
+      unreadSources: warnings?.unreadSources ?? [],
+      isFresh: warnings !== null && !isStale(warnings),
+    };
+    return {
+      standing: standingIn(held, town, nowMs),
+      position: town,
+      warnings: warnings && { asOfMs: warnings.dataTimeMs ?? nowMs, stale: !held.isFresh },
+      cyclones: cyclones().map((cyclone) => ({ cyclone, stale: nowMs > overdueAtMs(cyclone) })),
+      forecast: forecast && { forecast: forecast.body, stale: isStale(forecast) },
+      demo: isDemo(settings),
+    };
+  };
+
+  return {
+    sources: [],
+    routes: (app) =>
+      productRoute(app, {
+        url: '/town/:id',
+        summary: "A town's warnings, cyclones and rain, as a small web page with no script",
+        params: z.object({ id: z.string().describe('An id in /cities') }),
+        query: z.object({ lang: z.enum(['en', 'fil']).default('en') }),
+        response: z.string(),
+        pagePolicy: PAGE_POLICY,
+        maxAgeS: MAX_AGE_S,
+        load: ({ params, query: { lang: language } }) => {
+          const town = townById(params.id);
+          if (!town) throw new HttpProblem(404, 'there is no such town', 'id');
+          const nowMs = clock.nowMs();
+          const speaker = { language, format: createFormat(language, DEFAULT_SETTINGS), nowMs };
+          const facts = factsOf(town, nowMs);
+          return {
+            body: townPage(reportOn(facts, speaker), town, speaker),
+            dataTimeMs: facts.warnings?.asOfMs ?? null,
+            staleAfterMs: null,
+            unreadSources: facts.standing.unknownSources,
+          };
+        },
+      }),
+  };
+};

@@ -1,0 +1,120 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+import { reportOn } from '@tfm/core/share/town-report';
+import { HOUR_MS } from '@tfm/core/time';
+import { PRODUCT_IDS, WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
+import { standingIn } from '@tfm/core/warnings/standing';
+import { townById } from '@tfm/server/places/towns';
+import { townPage } from '@tfm/server/town-page/page';
+import { load } from 'cheerio';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { DINGALAN, MATI, signal, speakerAt, warning } from '../support/made-up-warnings';
+import { type Stack, startStack } from '../support/stack';
+
+const VIRAC = '/town/0502011000';
+
+let stack: Stack;
+beforeAll(async () => {
+  stack = await startStack();
+});
+afterAll(() => stack.close());
+
+const pageAt = async (path: string) => load(await (await stack.get(path)).text());
+const tag = ($, name: string) => $(`meta[property="og:${name}"]`).attr('content');
+
+test('before any source is read, the page says that nothing is known', async () => {
+  const $ = await pageAt(VIRAC);
+  expect(tag($, 'title')).toMatch(/^Current warnings for Virac are not known/);
+  expect($('main').text()).toContain('No forecast could be had.');
+});
+
+describe('once the sources are read', () => {
+  beforeAll(() => stack.poll(...WARNING_SOURCE_IDS, 'gfs'));
+
+  test('the page and its preview lead with the worst warning', async () => {
+    const $ = await pageAt(`${VIRAC}?fbclid=added-by-a-messenger`);
+    expect(tag($, 'title')).toBe('Signal No. 4 in Virac · Demo data · Virac, Catanduanes');
+    expect(tag($, 'description')).toMatch(/^As seen on Sun 15 Nov 2026.*Red rainfall warning/);
+    expect($('h2').first().text()).toBe('Signal No. 4 in Virac');
+    expect($('main').text()).toMatch(/Typhoon Halimbawa.*Closest.*next update.*Rain.*\d\smm/s);
+    expect($('footer').text()).toMatch(/DOST-PAGASA.*NOAA.*not an official PAGASA app/s);
+    expect($('a.button').attr('href')).toBe('/app/forecast?lat=13.5848&lon=124.2374');
+  });
+
+  test('it comes in Filipino', async () => {
+    const $ = await pageAt((await pageAt(VIRAC))('a[hreflang=fil]').attr('href')!);
+    expect($('html').attr('lang')).toBe('fil');
+    expect(tag($, 'title')).toMatch(/^Signal No. 4 sa Virac/);
+  });
+
+  test('it is compressed, may be cached, and neither has nor allows a script', async () => {
+    const response = await stack.get(VIRAC, { headers: { 'accept-encoding': 'gzip' } });
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-type': 'text/html; charset=utf-8',
+      'content-encoding': 'gzip',
+      'cache-control': 'public, max-age=30',
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
+    });
+    expect(load(await response.text())('script, link, img')).toHaveLength(0);
+    const { paths } = await stack.json('/openapi.json');
+    expect(paths['/town/{id}'].get.responses[200].content).toHaveProperty(['text/html']);
+  });
+
+  test.each([
+    ['/town/9999999999', 404, 'id'],
+    ['/town/%3Cscript%3E', 404, 'id'],
+    [`${VIRAC}?lang=de`, 400, 'lang'],
+  ])('%s is %i, naming %s', async (path, status, field) => {
+    const response = await stack.get(path);
+    expect([response.status, (await response.json()).field]).toEqual([status, field]);
+  });
+
+  test('a clear town is said to be so only while its sources are being read', async () => {
+    const title = async () => tag(await pageAt(`/town/${MATI.id}`), 'title');
+    expect(await title()).toMatch(/^No wind signal or other PAGASA warning for Mati as of/);
+    stack.skip(2 * HOUR_MS);
+    expect(await title()).toMatch(/^Current warnings for Mati are not known/);
+  });
+});
+
+const pageWith = (warnings) => {
+  const [town, speaker] = [townById(DINGALAN.id)!, speakerAt('15:00', 'fil')];
+  const standing = standingIn({ warnings, unreadSources: [], isFresh: true }, town, speaker.nowMs);
+  const facts = {
+    standing,
+    position: town,
+    warnings: null,
+    cyclones: [],
+    forecast: null,
+    demo: false,
+  };
+  return townPage(reportOn(facts, speaker), town, speaker);
+};
+
+test("a feed's text stays text", () => {
+  const typed = '"><script>alert(1)</script> &amp; <img src=x>';
+  const $ = load(pageWith([warning({ product: 'new', label: typed, text: `${typed} Dingalan` })]));
+  expect($('script, img')).toHaveLength(0);
+  expect(tag($, 'title')).toContain(typed);
+  expect($('details p').text()).toBe(`${typed} Dingalan`);
+});
+
+test('on a day with every warning, each a page long, it is under 10 kB and still marks the town', () => {
+  let seed = 0;
+  const names = () =>
+    createHash('shake256', { outputLength: 3000 })
+      .update(`${(seed += 1)}`)
+      .digest()
+      .toString('base64')
+      .toLowerCase()
+      .replace(/[^a-z]+/g, ', ');
+  const text = () => `${names()}, Aurora (Dingalan), ${names()}`;
+  const page = pageWith([
+    signal(5, { text: text() }),
+    ...[...PRODUCT_IDS, ...PRODUCT_IDS].map((product) => warning({ product, text: text() })),
+  ]);
+  expect(gzipSync(page, { level: 4 }).length).toBeLessThan(10_000);
+  expect(load(page)('mark:contains(Dingalan)')).toHaveLength(15);
+});
