@@ -40,7 +40,7 @@ const VIEWS = {
   forecast: {
     path: () => 'forecast',
     ready: /\d mm/,
-    says: /Marikina[^]*As seen on Sun 15 Nov[^]*NOAA/,
+    says: /Marikina[^]*As seen on Sun 15 Nov[^]*Signal No. \d in Marikina[^]*Closest[^]*next update[^]*NOAA[^]*\/town\/1380700000/,
   },
   cyclone: { path: () => 'map/typhoon', ready: /km\/h/, says: /Halimbawa[^]*PAGASA/ },
   hazards: {
@@ -74,6 +74,7 @@ for (const [name, { path, ready, says }] of Object.entries(VIEWS)) {
     }
     const picture = Buffer.from(png, 'base64');
     expect((await sharp(picture).stats()).entropy).toBeGreaterThan(1);
+    if (name === 'forecast') expect((await sharp(picture).metadata()).width).toBe(1080);
     if (process.env.SCREENSHOTS)
       writeFileSync(`${process.env.SCREENSHOTS}/shared-${name}.png`, picture);
     await screenshot(page, `share-sheet-${name}`);
