@@ -18,7 +18,7 @@ import { BALER, DINGALAN, iso, signal, warning } from '../support/made-up-warnin
 import { mapOn } from '../support/map';
 import type { Stack } from '../support/stack';
 
-const VIRAC = 'lat=13.5848&lon=124.2374';
+const PANDAN = 'lat=14.0453&lon=124.1694';
 const MATI = 'lat=6.95508&lon=126.21655';
 const IN_DINGALAN = 'lat=15.3897&lon=121.3929';
 
@@ -32,7 +32,8 @@ test.beforeAll(async () => {
 test.afterAll(() => site.close());
 
 const open = (page: Page, place: string) => page.goto(`${site.url}/app/forecast?${place}`);
-const warnings = (page: Page) => screen(page).getByRole('region', { name: /PAGASA/ });
+const warnings = (page: Page) =>
+  screen(page).getByRole('region', { name: /PAGASA (warnings for|para sa)/ });
 const worst = (page: Page) => warnings(page).getByRole('button').first();
 
 /** For states that the stand-in's one typhoon does not reach. */
@@ -48,15 +49,15 @@ const serveWarnings = (page: Page, json: Warning[], unread?: string) =>
   });
 
 for (const [language, headline] of [
-  ['en', 'Signal No. 4 in Virac'],
-  ['fil', 'Signal No. 4 sa Virac'],
+  ['en', 'Signal No. 4 in Pandan'],
+  ['fil', 'Signal No. 4 sa Pandan'],
 ] as const) {
   for (const theme of ['light', 'dark'] as const) {
     test(`a warned town shows its warning without scrolling (${language}, ${theme})`, async ({
       page,
     }) => {
       await seedSettings(page, { language, theme });
-      await open(page, VIRAC);
+      await open(page, PANDAN);
       await expect(worst(page)).toContainText(headline);
       await expect(worst(page)).toContainText(/118.km\/h.*184.km\/h.*12/);
       const temperature = screen(page)
@@ -83,8 +84,8 @@ test('the headline is whole and in view at 200% text on a narrow screen', async 
   await page.setViewportSize({ width: 320, height: 640 });
   await enlargeText(page, 2);
   await seedSettings(page, { language: 'fil' });
-  await open(page, VIRAC);
-  await expect(page.getByText('Signal No. 4 sa Virac')).toBeInViewport({ ratio: 1 });
+  await open(page, PANDAN);
+  await expect(page.getByText('Signal No. 4 sa Pandan')).toBeInViewport({ ratio: 1 });
   for (const line of await warnings(page).getByRole('button').all()) {
     expect(await line.evaluate(({ scrollWidth, clientWidth }) => scrollWidth <= clientWidth)).toBe(
       true,
@@ -105,7 +106,9 @@ test('the warnings show while the forecast is on its way, and when it fails', as
     (route) => failing.then(() => route.fulfill({ status: 503 })),
   );
   await open(page, IN_DINGALAN);
-  await expect(worst(page)).toContainText(/Signal No. 3 in Dingalan.*Raised in this bulletin/);
+  await expect(worst(page)).toContainText(
+    /Signal No. 3 in Dingalan.*Gone up since the last bulletin/,
+  );
   await screenshot(page, 'town-loading');
   fail();
   await expect(screen(page)).toContainText('Forecast unavailable');
@@ -116,9 +119,7 @@ test('the warnings show while the forecast is on its way, and when it fails', as
 test('a town outside the signals says so, until its copy is too old to tell', async ({ page }) => {
   await page.clock.install();
   await open(page, MATI);
-  await expect(warnings(page)).toHaveText(
-    /^No wind signal or other PAGASA warning for Mati as of 2:\d\d.PM\.$/,
-  );
+  await expect(warnings(page)).toHaveText(/^No wind signal or warning in Mati as of 2:\d\d.PM\.$/);
   await expect(screen(page)).not.toContainText('Signal No.');
   await screenshot(page, 'town-clear');
 
@@ -130,11 +131,11 @@ test('a town outside the signals says so, until its copy is too old to tell', as
 
 test('offline, a warning stays past its time, marked as expired', async ({ page }) => {
   await page.clock.install();
-  await open(page, VIRAC);
-  await expect(worst(page)).toContainText('Signal No. 4 in Virac');
+  await open(page, PANDAN);
+  await expect(worst(page)).toContainText('Signal No. 4 in Pandan');
   await page.context().setOffline(true);
   await page.clock.fastForward(4 * HOUR_MS);
-  await expect(worst(page)).toContainText(/Signal No. 4 in Virac.*Expired at 5:00.PM/);
+  await expect(worst(page)).toContainText(/Signal No. 4 in Pandan.*Expired at 5:00.PM/);
   await expect(warnings(page)).toContainText('Red rainfall warning (expired)');
   await screenshot(page, 'town-expired');
 });
@@ -208,23 +209,30 @@ test('an advisory sits by the rain sentence, a tap from the radar over the town'
   await screenshot(page, 'town-radar');
 });
 
-test("a town's web page leads into the app, and is not taken over by it afterwards", async ({
-  page,
-}) => {
-  await page.goto(`${site.url}/town/0502011000`);
-  await expect(page.getByRole('heading', { name: 'Signal No. 4 in Virac' })).toBeInViewport();
-  await expect(page.getByRole('article').first()).toHaveCSS('background-color', 'rgb(208, 2, 27)');
-  await expectAccessible(page);
-  await screenshot(page, 'town-web-page');
-  await page.getByRole('link', { name: 'Open in the app' }).scrollIntoViewIfNeeded();
-  await screenshot(page, 'town-web-page-end');
-  await page.getByRole('link', { name: 'Open in the app' }).click();
-  await expect(worst(page)).toContainText('Signal No. 4 in Virac');
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await page.waitForFunction('navigator.serviceWorker.controller');
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.goto(`${site.url}/town/0502011000?lang=fil`);
-  await page.getByText('Ayon sa inilabas ng PAGASA').first().click();
-  await expect(page.locator('mark').first()).toBeVisible();
-  await screenshot(page, 'town-web-page-fil');
+  test("a town's web page leads into the app, and is not taken over by it afterwards", async ({
+    page,
+  }) => {
+    await page.goto(`${site.url}/town/0502006000`);
+    await expect(page.getByRole('heading', { name: 'Signal No. 4 in Pandan' })).toBeInViewport();
+    await expect(page.getByRole('article').first()).toHaveCSS(
+      'background-color',
+      'rgb(208, 2, 27)',
+    );
+    await expectAccessible(page);
+    await screenshot(page, 'town-web-page');
+    await page.getByRole('link', { name: 'Open in the app' }).scrollIntoViewIfNeeded();
+    await screenshot(page, 'town-web-page-end');
+    await page.getByRole('link', { name: 'Open in the app' }).click();
+    await expect(worst(page)).toContainText('Signal No. 4 in Pandan');
+
+    await page.waitForFunction('navigator.serviceWorker.controller');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.goto(`${site.url}/town/0502006000?lang=fil`);
+    await page.getByText('Ayon sa inilabas ng PAGASA').first().click();
+    await expect(page.locator('mark').first()).toBeVisible();
+    await screenshot(page, 'town-web-page-fil');
+  });
 });

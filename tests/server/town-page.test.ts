@@ -13,7 +13,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { DINGALAN, MATI, signal, speakerAt, warning } from '../support/made-up-warnings';
 import { type Stack, startStack } from '../support/stack';
 
-const VIRAC = '/town/0502011000';
+const PANDAN = '/town/0502006000';
 
 let stack: Stack;
 beforeAll(async () => {
@@ -25,8 +25,8 @@ const pageAt = async (path: string) => load(await (await stack.get(path)).text()
 const tag = ($, name: string) => $(`meta[property="og:${name}"]`).attr('content');
 
 test('before any source is read, the page says that nothing is known', async () => {
-  const $ = await pageAt(VIRAC);
-  expect(tag($, 'title')).toMatch(/^Current warnings for Virac are not known/);
+  const $ = await pageAt(PANDAN);
+  expect(tag($, 'title')).toMatch(/^Current warnings for Pandan are not known/);
   expect($('main').text()).toContain('No forecast could be had.');
 });
 
@@ -34,23 +34,23 @@ describe('once the sources are read', () => {
   beforeAll(() => stack.poll(...WARNING_SOURCE_IDS, 'gfs'));
 
   test('the page and its preview lead with the worst warning', async () => {
-    const $ = await pageAt(`${VIRAC}?fbclid=added-by-a-messenger`);
-    expect(tag($, 'title')).toBe('Signal No. 4 in Virac · Demo data · Virac, Catanduanes');
+    const $ = await pageAt(`${PANDAN}?fbclid=added-by-a-messenger`);
+    expect(tag($, 'title')).toBe('Signal No. 4 in Pandan · Demo data · Pandan, Catanduanes');
     expect(tag($, 'description')).toMatch(/^As seen on Sun 15 Nov 2026.*Red rainfall warning/);
-    expect($('h2').first().text()).toBe('Signal No. 4 in Virac');
+    expect($('h2').first().text()).toBe('Signal No. 4 in Pandan');
     expect($('main').text()).toMatch(/Typhoon Halimbawa.*Closest.*next update.*Rain.*\d\smm/s);
     expect($('footer').text()).toMatch(/DOST-PAGASA.*NOAA.*not an official PAGASA app/s);
-    expect($('a.button').attr('href')).toBe('/app/forecast?lat=13.5848&lon=124.2374');
+    expect($('a.button').attr('href')).toBe('/app/forecast?lat=14.0453&lon=124.1694');
   });
 
   test('it comes in Filipino', async () => {
-    const $ = await pageAt((await pageAt(VIRAC))('a[hreflang=fil]').attr('href')!);
+    const $ = await pageAt((await pageAt(PANDAN))('a[hreflang=fil]').attr('href')!);
     expect($('html').attr('lang')).toBe('fil');
-    expect(tag($, 'title')).toMatch(/^Signal No. 4 sa Virac/);
+    expect(tag($, 'title')).toMatch(/^Signal No. 4 sa Pandan/);
   });
 
   test('it is compressed, may be cached, and neither has nor allows a script', async () => {
-    const response = await stack.get(VIRAC, { headers: { 'accept-encoding': 'gzip' } });
+    const response = await stack.get(PANDAN, { headers: { 'accept-encoding': 'gzip' } });
     expect(Object.fromEntries(response.headers)).toMatchObject({
       'content-type': 'text/html; charset=utf-8',
       'content-encoding': 'gzip',
@@ -65,7 +65,7 @@ describe('once the sources are read', () => {
   test.each([
     ['/town/9999999999', 404, 'id'],
     ['/town/%3Cscript%3E', 404, 'id'],
-    [`${VIRAC}?lang=de`, 400, 'lang'],
+    [`${PANDAN}?lang=de`, 400, 'lang'],
   ])('%s is %i, naming %s', async (path, status, field) => {
     const response = await stack.get(path);
     expect([response.status, (await response.json()).field]).toEqual([status, field]);
@@ -73,7 +73,7 @@ describe('once the sources are read', () => {
 
   test('a clear town is said to be so only while its sources are being read', async () => {
     const title = async () => tag(await pageAt(`/town/${MATI.id}`), 'title');
-    expect(await title()).toMatch(/^No wind signal or other PAGASA warning for Mati as of/);
+    expect(await title()).toMatch(/^No wind signal or warning in Mati as of/);
     stack.skip(2 * HOUR_MS);
     expect(await title()).toMatch(/^Current warnings for Mati are not known/);
   });

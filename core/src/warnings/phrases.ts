@@ -50,7 +50,7 @@ const ENGLISH = {
   gauge: 'A river gauge close to the town is high.',
 
   asIssued: 'As issued by PAGASA',
-  raised: 'Raised in this bulletin',
+  raised: 'Gone up since the last bulletin',
   issued: (time: string): string => `Issued ${time}`,
   measured: (time: string): string => `Measured ${time}`,
   timeInDoubt: (time: string): string => `Dated ${time}, which may be a misprint`,
@@ -73,7 +73,7 @@ const ENGLISH = {
 
   clear: (town: string, time: string): string => `No PAGASA warning for ${town} as of ${time}.`,
   clearOfSignals: (town: string, time: string): string =>
-    `No wind signal or other PAGASA warning for ${town} as of ${time}.`,
+    `No wind signal or warning in ${town} as of ${time}.`,
   noSignal: (town: string, time: string): string => `No wind signal in ${town} as of ${time}.`,
   notKnown: 'Warnings not known',
   someNotKnown: 'Some warnings not known',
@@ -161,7 +161,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
     gauge: 'Mataas ang tubig sa isang panukat ng ilog malapit sa bayan.',
 
     asIssued: 'Ayon sa inilabas ng PAGASA',
-    raised: 'Itinaas sa bulletin na ito',
+    raised: 'Tumaas mula sa huling bulletin',
     issued: (time) => `Inilabas ${time}`,
     measured: (time) => `Sinukat ${time}`,
     timeInDoubt: (time) => `May petsang ${time}, na maaaring mali`,
@@ -183,8 +183,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
     },
 
     clear: (town, time) => `Walang babala ang PAGASA para sa ${town} noong ${time}.`,
-    clearOfSignals: (town, time) =>
-      `Walang wind signal o ibang babala ng PAGASA sa ${town} noong ${time}.`,
+    clearOfSignals: (town, time) => `Walang wind signal o babala sa ${town} noong ${time}.`,
     noSignal: (town, time) => `Walang wind signal sa ${town} noong ${time}.`,
     notKnown: 'Hindi alam ang mga babala',
     someNotKnown: 'May mga babalang hindi alam',

@@ -58,7 +58,7 @@ describe('what is in force in a town', () => {
           'Moderate to significant threat to life and property.',
           'Winds of 89 km/h to 117 km/h, within 18 hours of when it was first raised.',
         ],
-        raised: 'Raised in this bulletin',
+        raised: 'Gone up since the last bulletin',
         times: 'Issued 2:00 PM, next bulletin 5:00 PM',
         caveat: null,
       },

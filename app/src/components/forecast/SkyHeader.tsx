@@ -99,8 +99,8 @@ export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactEl
           )}
         </View>
       )}
-      {forecast && <WindLine slots={forecast.slots} signal={standing && signalIn(standing)} />}
       <NextTwoHours position={position} standing={standing} />
+      {forecast && <WindLine slots={forecast.slots} signal={standing && signalIn(standing)} />}
       {loading && <HoursSkeleton />}
       {forecast && glance?.conditions && (
         <View style={styles.band}>

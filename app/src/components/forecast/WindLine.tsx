@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 10,
     marginHorizontal: MARGIN.page,
-    marginTop: 10,
+    marginBottom: 12,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS.control,

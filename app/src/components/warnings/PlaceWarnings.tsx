@@ -117,7 +117,7 @@ export const PlaceWarnings = ({ standing, neighbours }: Props): ReactElement => 
 const styles = StyleSheet.create({
   block: { gap: 6, paddingHorizontal: MARGIN.page, paddingTop: 10 },
   rounded: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  list: { backgroundColor: ON_BACKDROP.band },
+  list: { backgroundColor: ON_BACKDROP.wetSlot },
   quiet: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
 });
