@@ -1,5 +1,5 @@
 import type { Language, Settings } from './settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS, phDate, phTime } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, phDate, phDayStartMs, phTime } from './time';
 import { rainIn, temperatureIn, windIn } from './units';
 
 export const DASH = '–';
@@ -24,7 +24,9 @@ export interface Format {
   date(ms: number): string;
   /** `6 January` */
   longDate(ms: number): string;
-  /** `Wed 2:10 PM` */
+  /** `Wed 2 PM`, and `Wed midnight` for the end of Wednesday */
+  dayHour(ms: number): string;
+  /** `Wed 2:10 PM`, with midnight likewise */
   dayTime(ms: number): string;
   /** `Wed 6 Jan 2027, 2:10 PM PHT` */
   full(ms: number): string;
@@ -54,6 +56,7 @@ export const UNIT_SYMBOLS = { kph: 'km/h', mps: 'm/s', kt: 'kt', mm: 'mm', in: '
 const ENGLISH = {
   weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
   months: 'January February March April May June July August September October November December',
+  midnight: 'midnight',
   justNow: 'just now',
   minutesAgo: (amount: number) => `${amount} min ago`,
   hoursAgo: (amount: number) => `${amount} h ago`,
@@ -66,6 +69,7 @@ const WORDS: Record<Language, typeof ENGLISH> = {
     weekdays: 'Linggo Lunes Martes Miyerkules Huwebes Biyernes Sabado',
     months:
       'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre',
+    midnight: 'hatinggabi',
     justNow: 'ngayon lang',
     minutesAgo: (amount) => `${amount} minuto na`,
     hoursAgo: (amount) => `${amount} oras na`,
@@ -90,14 +94,23 @@ export const createFormat = (
   const shortWeekday = (ms: number): string => weekday(ms).slice(0, 3);
   const month = (ms: number): string => months[phTime(ms).month()];
   const date = (ms: number): string => `${phTime(ms).date()} ${month(ms).slice(0, 3)}`;
+  const hour = (ms: number): string => phTime(ms).format('h A');
+  // "Thu 12 AM" is easily taken for Thursday night, a day late.
+  const withDay =
+    (clock: typeof time) =>
+    (ms: number): string =>
+      ms === phDayStartMs(ms)
+        ? `${shortWeekday(ms - 1)} ${words.midnight}`
+        : `${shortWeekday(ms)} ${clock(ms)}`;
   return {
     time,
     weekday,
     shortWeekday,
     date,
-    hour: (ms) => phTime(ms).format('h A'),
+    hour,
     longDate: (ms) => `${phTime(ms).date()} ${month(ms)}`,
-    dayTime: (ms) => `${shortWeekday(ms)} ${time(ms)}`,
+    dayHour: withDay(hour),
+    dayTime: withDay(time),
     full: (ms) => `${shortWeekday(ms)} ${date(ms)} ${phTime(ms).year()}, ${time(ms)} PHT`,
     when: (ms, nowMs) => (phDate(ms) === phDate(nowMs) ? time(ms) : `${date(ms)}, ${time(ms)}`),
     age: (ageMs) => {

@@ -28,3 +28,7 @@ export const parsePhTime = (text: string, formats: string[]): number | null => {
   const parsed = moment.utc(text, formats, 'en', true);
   return parsed.isValid() ? parsed.valueOf() - PH_OFFSET_MS : null;
 };
+
+/** Whether this device's own clock shows another time than the Philippines'. */
+export const isAbroad = (ms: number): boolean =>
+  -new Date(ms).getTimezoneOffset() * MINUTE_MS !== PH_OFFSET_MS;

@@ -23,8 +23,8 @@ const towns: Record<string, City> = {};
 test.beforeAll(async () => {
   test.setTimeout(240_000);
   site = await startSite();
-  await site.poll('gefs', 'city-outlook', 'synopsis', 'stations');
-  for (const name of ['Marikina', 'Virac', 'Bongao', 'Manila']) {
+  await site.poll('gefs', 'city-outlook', 'synopsis', 'stations', 'cyclone-bulletins');
+  for (const name of ['Marikina', 'Virac', 'Bongao', 'Manila', 'Olongapo']) {
     [towns[name]] = await site.json(`/cities?q=${name}`);
   }
 });
@@ -35,6 +35,8 @@ const open = (page: Page, town: City) => page.goto(`${site.url}/app${pathOf(town
 const hours = (page: Page) => page.getByRole('list', { name: /coming hours|susunod na oras/ });
 const dayRows = (page: Page) => screen(page).getByRole('button', { name: /, low .*, high / });
 const isForecast = (url: URL) => url.pathname === '/forecast';
+
+const isWarnings = (url: URL) => url.pathname === '/warnings';
 
 const DAY_SENTENCE =
   /^(Today, )?\w+day \d+ November: [A-Z][a-z ]+, low \d+°, high \d+°, chance of rain \d*0%, rain [\d.]+ mm\./;
@@ -95,8 +97,11 @@ test('a day opens its slots, with arrows to its neighbours', async ({ page }) =>
 
   await sheet.getByRole('button', { name: 'Next day' }).click();
   await expect(sheet.getByText('Monday 16 November')).toBeVisible();
-  await expect(sheet.getByRole('listitem')).toHaveCount(8);
+  await expect(sheet.getByRole('listitem')).toHaveCount(9);
   await expect(sheet.getByRole('listitem').first()).toHaveAccessibleName(
+    /^12 AM: .* This day has 2 of the 3 hours from 11 PM to 2 AM \([\d.]+ mm in all\)\./,
+  );
+  await expect(sheet.getByRole('listitem').nth(1)).toHaveAccessibleName(
     /^2 AM: .* Wind \d+ km\/h, humidity \d+%, heat index \d+°\.$/,
   );
   await screenshot(page, 'forecast-day');
@@ -148,7 +153,11 @@ test('units follow the settings', async ({ page }) => {
     new RegExp(`temperature ${Math.round(slots[0].tempC! * 1.8 + 32)}°, .* rain [\\d.]+ in\\.$`),
   );
   await expect(screen(page).getByText(/^Wind \d+ kt$/)).toBeVisible();
-  await expect(screen(page).getByText(/, about [\d.]+\sin\./)).toBeVisible();
+  await expect(screen(page).getByText(/likely now .*, about [\d.]+\sin\./)).toBeVisible();
+
+  await page.getByRole('button', { name: 'About this forecast' }).click();
+  await expect(page.getByRole('dialog')).toContainText('from 0.3 in an hour');
+  await expect(page.getByRole('dialog')).not.toContainText(/\d mm|km\/h/);
 });
 
 test('an old copy moves on with the clock, and says when it has run out', async ({ page }) => {
@@ -164,6 +173,13 @@ test('an old copy moves on with the clock, and says when it has run out', async 
   await expect(hours(page).getByRole('listitem').first()).toHaveAccessibleName(/^11 PM/);
   await expect(page.getByText('Model forecast for 11 PM, not a measurement')).toBeVisible();
   await expect(page.getByText(/^Stale forecast, made \d+ h ago/)).toBeVisible();
+  await expect(page.getByText(/^All times are Philippine time\. There it is Mon 1:/)).toBeVisible();
+  const official = page.getByRole('region', { name: 'PAGASA outlook' }).getByRole('listitem');
+  await expect(official).toContainText([
+    'Until 8 AM today',
+    'From 8 AM today, 16 Nov',
+    'Tue 17 Nov',
+  ]);
   await screenshot(page, 'forecast-stale');
 
   await page.clock.setFixedTime(Date.now() + 130 * HOUR_MS);
@@ -173,6 +189,85 @@ test('an old copy moves on with the clock, and says when it has run out', async 
   ).toBeVisible();
   await expect(dayRows(page)).toHaveCount(0);
   await screenshot(page, 'forecast-run-out');
+});
+
+test('a day’s row counts only what its sheet lists, from a copy 27 hours old', async ({ page }) => {
+  const { slots }: Forecast = await site.json(pathOf(towns.Virac));
+  await open(page, towns.Virac);
+  await expect(dayRows(page)).toHaveCount(5);
+  await page.route(isForecast, (route) => route.abort());
+  await page.clock.setFixedTime(Date.now() + 27 * HOUR_MS);
+  await page.reload();
+
+  // 5 PM, 8 PM and the first hour of 11 PM.
+  const leftMm = slots[9].rainMm! + slots[10].rainMm! + slots[11].rainMm! / 3;
+  const row = dayRows(page).first();
+  await expect(row).toHaveAccessibleName(/^Today, Monday 16 November/);
+  const shownMm = Number(/, rain ([\d.]+) mm/.exec((await row.getAttribute('aria-label'))!)![1]);
+  expect(shownMm).toBeCloseTo(leftMm, 0);
+  await row.click();
+  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveCount(3);
+});
+
+test('with no model run, PAGASA’s outlook shows and the place can be saved', async ({ page }) => {
+  await page.route(isForecast, (route) => route.fulfill({ status: 503 }));
+  await page.setViewportSize({ width: 360, height: 1500 });
+  await open(page, towns.Manila);
+  await expect(page.getByText('Forecast unavailable')).toBeVisible();
+  await expect(page.getByText('Official outlook for Metro Manila')).toBeVisible();
+  await expect(page.getByText('National synopsis')).toBeVisible();
+  await screenshot(page, 'forecast-no-run');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByText('Manila is saved.')).toBeVisible();
+});
+
+test('PAGASA’s place names are spelt as people write them', async ({ page }) => {
+  await open(page, towns.Olongapo);
+  await expect(
+    page.getByText('Official outlook for SBMA (Olongapo)', { exact: true }),
+  ).toBeVisible();
+});
+
+test('strong gusts get a sentence, a flag on their days and a chart', async ({ page }) => {
+  await page.route(isWarnings, (route) => route.abort());
+  await page.setViewportSize({ width: 360, height: 1500 });
+  await open(page, towns.Virac);
+  await expect(
+    page.getByText(/^Strong gusts now, peaking .* at \d+\skm\/h or more, easing by /),
+  ).toBeVisible();
+  await expect(dayRows(page).first()).toHaveAccessibleName(/Gusts of 1\d\d km\/h or more\./);
+  await expect(dayRows(page).last()).not.toHaveAccessibleName(/gusts/i);
+  await screenshot(page, 'forecast-gusts');
+
+  await page.getByRole('radio', { name: 'Chart' }).click();
+  await page.getByRole('radio', { name: 'Wind' }).click();
+  await expect(
+    page.getByRole('img', { name: /^Wind: highest \d+ km\/h.* Gusts: highest 1\d\d km\/h/ }),
+  ).toBeVisible();
+  await screenshot(page, 'forecast-wind');
+  await expectAccessible(page);
+});
+
+test('under a wind signal its range leads, and the model gives only the timing', async ({
+  page,
+}) => {
+  await seedSettings(page, { theme: 'dark', language: 'fil' });
+  await page.setViewportSize({ width: 360, height: 1700 });
+  await open(page, towns.Virac);
+  const line = page.getByText(/^Babala ng Signal No\.\s\d .*Malalakas na bugso/);
+  await expect(line).toHaveText(
+    /km\/h\. Malalakas na bugso ng hangin ngayon, pinakamalakas [^/]+, at hihina [^/]+$/,
+  );
+  await expect(page.getByRole('button', { name: /^Ngayon, Linggo/ })).toHaveAccessibleName(
+    /Malalakas na bugso ng hangin\./,
+  );
+  await screenshot(page, 'forecast-signal');
+
+  await page.getByRole('radio', { name: 'Tsart' }).click();
+  await page.getByRole('radio', { name: 'Hangin' }).click();
+  await expect(page.getByText(/kaya oras lang ang sundan sa tsart/)).toBeVisible();
+  await screenshot(page, 'forecast-signal-wind');
+  await expectAccessible(page);
 });
 
 test('missing figures are dashes and gaps, never zeros', async ({ page }) => {

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, phDayStartMs } from '@tfm/core/time';
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const TIME = String.raw`\d+ [AP]M(?: today| tomorrow| on \w+)?`;
 const SPELL = new RegExp(
-  String.raw`(likely|possible)(?: again)?( on and off| at other times)? (?:now|from (${TIME}))(?: (?:to|until) (${TIME}))?(?:, about ([\d.]+) mm)?`,
+  String.raw`(likely|possible)(?: again)?( on and off| at other times)?(?: now| from (${TIME}))?(?: (?:to|until) (${TIME}))?(?:, about ([\d.]+) mm)?`,
   'g',
 );
 

@@ -41,6 +41,6 @@ export const closestInWords = (
   const hourMs = floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS);
   return words[closest.kind](
     closest.fromKm < 10 ? words.within(toKm) : words.between(fromKm, toKm),
-    unbroken(`${format.shortWeekday(hourMs)} ${format.hour(hourMs)}`),
+    unbroken(format.dayHour(hourMs)),
   );
 };

@@ -66,7 +66,7 @@ it.each<[string, RainAndChance[]]>([
     [LIGHT, DRY, LIGHT, DRY, LIGHT],
   ],
   [
-    'Light rain likely from 2 PM to 5 PM, about 3 mm. Light rain possible at other times now until 8 PM today.',
+    'Light rain likely from 2 PM to 5 PM, about 3 mm. Light rain possible at other times until 8 PM today.',
     [MAYBE, LIGHT, MAYBE],
   ],
   ['Light rain possible from 11 AM tomorrow, 0.6 mm or more.', [...dryFor(8), MAYBE, LIGHT]],

@@ -26,12 +26,18 @@ const spellSentence = (
   const words = FORECAST_WORDS[speaker.language];
   const { prospect, untilMs, rainMm, rainClass, atTimes } = spell;
   const name = rainClass ? words.sky[rainClass] : words.rain;
+  const span =
+    manner === 'otherTimes' && spell.underWay
+      ? untilMs !== null && words.until(hourAndDay(untilMs, speaker))
+      : spanWords(spell, speaker, leads ? hourAndOtherDay : hourAndDay);
   const text = [
     atTimes && rainClass && rainClass !== 'light' ? words.atTimes[rainClass] : name,
     words.prospect[prospect],
-    ...(manner ? [words.manner[manner]] : []),
-    spanWords(spell, speaker, leads ? hourAndOtherDay : hourAndDay),
-  ].join(' ');
+    manner && words.manner[manner],
+    span,
+  ]
+    .filter(Boolean)
+    .join(' ');
   if (!withAmount || !rainMm) return `${text}.`;
   // "About 4.3 mm" would claim more than the model knows.
   const amount = unbroken(speaker.format.rain(rainMm < 1 ? rainMm : Math.round(rainMm)));

@@ -26,6 +26,7 @@ const ENGLISH = {
   onWeekday: (hour: string, weekday: string): string => `${hour} on ${weekday}`,
   now: 'now',
   nowUntil: (until: string): string => `now until ${until}`,
+  until: (until: string): string => `until ${until}`,
   from: (from: string): string => `from ${from}`,
   between: (from: string, until: string): string => `from ${from} to ${until}`,
 
@@ -92,6 +93,7 @@ export const FORECAST_WORDS: Record<Language, typeof ENGLISH> = {
     onWeekday: (hour, weekday) => `${hour} sa ${weekday}`,
     now: 'ngayon',
     nowUntil: (until) => `ngayon hanggang ${until}`,
+    until: (until) => `hanggang ${until}`,
     from: (from) => `mula ${from}`,
     between: (from, until) => `mula ${from} hanggang ${until}`,
 

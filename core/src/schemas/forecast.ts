@@ -59,12 +59,15 @@ const currentSchema = z.object({
 });
 export type Current = z.infer<typeof currentSchema>;
 
+const timeInDoubt = z.boolean().optional().describe('Its printed date cannot be right');
+
 /** PAGASA's own five days for one of the places that it covers. Its day runs from 8 AM to 8 AM. */
 export const cityOutlookSchema = z.object({
   name: z.string(),
   lat: latitude,
   lon: longitude,
   issuedAt: isoTime,
+  timeInDoubt,
   days: z.array(
     z.object({
       date: z.iso.date(),
@@ -79,6 +82,7 @@ export type CityOutlook = z.infer<typeof cityOutlookSchema>;
 
 const synopsisSchema = z.object({
   issuedAt: isoTime,
+  timeInDoubt,
   text: z.string(),
   conditions: z.array(
     z.object({ place: z.string(), condition: z.string(), cause: z.string(), impacts: z.string() }),

@@ -33,6 +33,7 @@ export const common = wording(
     crashed: 'This screen could not be shown.',
     chartUnavailable: 'The chart could not be loaded.',
     notKnown: 'not known',
+    philippineTime: 'Philippine time',
     dated: {
       fresh: '{{time}} · {{age}}',
       stale: 'Stale · {{age}} · {{time}}',
@@ -86,6 +87,7 @@ export const common = wording(
     crashed: 'Hindi maipakita ang screen na ito.',
     chartUnavailable: 'Hindi ma-load ang tsart.',
     notKnown: 'hindi alam',
+    philippineTime: 'oras sa Pilipinas',
     dated: {
       fresh: '{{time}} · {{age}}',
       stale: 'Luma na · {{age}} · {{time}}',

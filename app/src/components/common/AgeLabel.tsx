@@ -1,4 +1,5 @@
 import { dataTimeOf, type Dating } from '@tfm/core/freshness';
+import { isAbroad } from '@tfm/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,6 +30,7 @@ export const AgeLabel = ({ dating }: { dating: Dating | null }): ReactElement | 
         time: format.when(dataTimeOf(dating), nowMs),
         age: format.age(freshness.ageMs ?? 0),
       })}
+      {isAbroad(nowMs) && ` · ${t('philippineTime')}`}
     </ThemedText>
   );
 };

@@ -2,11 +2,12 @@ import { isWet, rainProspect } from '@tfm/core/forecast/rain-class';
 import { slotSky } from '@tfm/core/forecast/sky';
 import { SLOTS_A_DAY, slotsAhead, startMsOf } from '@tfm/core/forecast/timeline';
 import type { Forecast } from '@tfm/core/schemas/forecast';
+import { isAbroad } from '@tfm/core/time';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ON_BACKDROP } from '@/assets/sky-colors';
-import { RADIUS } from '@/assets/theme';
+import { MARGIN, RADIUS } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
@@ -26,42 +27,50 @@ export const ComingHours = ({ forecast, measured }: Props): ReactElement => {
   const { t, format, nowMs } = speaker;
   const slots = slotsAhead(forecast.slots, nowMs).slice(0, SLOTS_A_DAY + 1);
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.scroll}
-    >
-      <View role="list" aria-label={t('now.hours')} style={styles.hours}>
-        {slots.map((slot) => {
-          const likely = rainProspect(slot) === 'likely';
-          const isNow = !measured && startMsOf(slot) <= nowMs;
-          return (
-            <View
-              key={slot.start}
-              accessible
-              role="listitem"
-              aria-label={slotSentence(slot, speaker)}
-              style={[styles.slot, isWet(slot) && styles.wet]}
-            >
-              <ThemedText variant="caption" color="white">
-                {isNow ? t('now.label') : format.hour(startMsOf(slot))}
-              </ThemedText>
-              <SkySymbol {...slotSky(slot, forecast.place)} size={36} onBackdrop />
-              <ThemedText color="white">{format.temperature(slot.tempC)}</ThemedText>
-              <Chance text={chanceText(slot.chancePct, speaker)} color="white" bold={likely} />
-              <ThemedText variant="caption" color="white" bold={likely}>
-                {format.rain(slot.rainMm)}
-              </ThemedText>
-            </View>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <>
+      {isAbroad(nowMs) && (
+        <ThemedText variant="small" color="white" center style={styles.zone}>
+          {t('now.zone', { time: format.dayTime(nowMs) })}
+        </ThemedText>
+      )}
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scroll}
+      >
+        <View role="list" aria-label={t('now.hours')} style={styles.hours}>
+          {slots.map((slot) => {
+            const likely = rainProspect(slot) === 'likely';
+            const isNow = !measured && startMsOf(slot) <= nowMs;
+            return (
+              <View
+                key={slot.start}
+                accessible
+                role="listitem"
+                aria-label={slotSentence(slot, speaker)}
+                style={[styles.slot, isWet(slot) && styles.wet]}
+              >
+                <ThemedText variant="caption" color="white">
+                  {isNow ? t('now.label') : format.hour(startMsOf(slot))}
+                </ThemedText>
+                <SkySymbol {...slotSky(slot, forecast.place)} size={36} onBackdrop />
+                <ThemedText color="white">{format.temperature(slot.tempC)}</ThemedText>
+                <Chance text={chanceText(slot.chancePct, speaker)} color="white" bold={likely} />
+                <ThemedText variant="caption" color="white" bold={likely}>
+                  {format.rain(slot.rainMm)}
+                </ThemedText>
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  zone: { paddingTop: 8, paddingHorizontal: MARGIN.page },
   scroll: { flexGrow: 1 },
   hours: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: 2, padding: 8 },
   slot: {

@@ -16,21 +16,23 @@ import { officialDayName, officialDaySentence } from './row-words';
 
 interface HeadingProps {
   title: string;
-  issuedAt: string;
+  issue: Pick<Synopsis, 'issuedAt' | 'timeInDoubt'>;
   overdueAfterMs: number;
 }
 
-const Heading = ({ title, issuedAt, overdueAfterMs }: HeadingProps): ReactElement => {
+const Heading = ({ title, issue, overdueAfterMs }: HeadingProps): ReactElement => {
   const { t, format, nowMs } = useSpeaker();
   const { colors } = useTheme();
-  const issuedMs = Date.parse(issuedAt);
+  const issuedMs = Date.parse(issue.issuedAt);
   return (
     <View>
       <ThemedText role="heading" bold color="ink">
         {title}
       </ThemedText>
       <ThemedText variant="caption">
-        {t('official.issued', { time: `${format.date(issuedMs)}, ${format.time(issuedMs)}` })}
+        {t(issue.timeInDoubt ? 'official.doubted' : 'official.issued', {
+          time: `${format.date(issuedMs)}, ${format.time(issuedMs)}`,
+        })}
       </ThemedText>
       {nowMs > issuedMs + overdueAfterMs && (
         <ThemedText
@@ -53,7 +55,7 @@ const CityCard = ({ outlook }: { outlook: CityOutlook }): ReactElement => {
     <Card>
       <Heading
         title={t('official.city', { name: outlookName(outlook.name) })}
-        issuedAt={outlook.issuedAt}
+        issue={outlook}
         overdueAfterMs={OVERDUE_AFTER_MS.cityOutlook}
       />
       <View role="list">
@@ -92,7 +94,7 @@ const SynopsisCard = ({ synopsis }: { synopsis: Synopsis }): ReactElement => {
     <Card>
       <Heading
         title={t('official.synopsis')}
-        issuedAt={synopsis.issuedAt}
+        issue={synopsis}
         overdueAfterMs={OVERDUE_AFTER_MS.synopsis}
       />
       <ThemedText selectable>{synopsis.text}</ThemedText>

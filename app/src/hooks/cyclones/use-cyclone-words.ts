@@ -45,7 +45,7 @@ export const useCycloneWords = (): CycloneWords => {
   const language = useLanguage();
   const format = useFormat();
   return useMemo(() => {
-    const dayHour = (ms: number): string => `${format.shortWeekday(ms)} ${format.hour(ms)}`;
+    const { dayHour } = format;
     return {
       dayHour,
       title: cycloneTitle,
