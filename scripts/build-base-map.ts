@@ -74,7 +74,8 @@ const home = ringsOf('10m', (id) => id === PHILIPPINES);
 const abroad = ringsOf('50m', (id) => id !== PHILIPPINES);
 
 const FILES = {
-  'land-fine': [...outline(home, 0.002, 0), ...outline(abroad, 0.015, 0)],
+  'land-home': outline(home, 0.002, 0),
+  'land-abroad': outline(abroad, 0.015, 0),
   'land-coarse': [...outline(home, 0.02, 0.17), ...outline(abroad, 0.1, 0.7)],
 };
 

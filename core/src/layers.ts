@@ -33,6 +33,8 @@ export const VECTOR_LAYER = {
   cycloneUpdate: 'cyclone-update',
   floodAreas: 'flood-areas',
   landslideAreas: 'landslide-areas',
+  windSignals: 'wind-signals',
+  otherWarnings: 'other-warnings',
 } as const;
 
 export const SATELLITE_OPAQUE = 'satellite-opaque';
@@ -56,6 +58,13 @@ export const DEFAULT_LAYER_STATES: LayerState[] = [
   { layerId: SATELLITE_TRANSPARENT, group: 'overview', visible: true, opacity: 1 },
   { layerId: VECTOR_LAYER.cycloneUpdate, group: 'outlook', visible: true, opacity: 1 },
 ];
+
+/** The signal map is on until the user turns it off. It draws nothing while no signal is up. */
+export const isLayerOn = (states: readonly LayerState[], id: string): boolean =>
+  states.find(({ layerId }) => layerId === id)?.visible ?? id === VECTOR_LAYER.windSignals;
+
+export const isSatelliteId = (layerId: string | null): boolean =>
+  layerId === SATELLITE_OPAQUE || layerId === SATELLITE_TRANSPARENT;
 
 export const isRasterId = (layerId: string): boolean =>
   !Object.values<string>(VECTOR_LAYER).includes(layerId);

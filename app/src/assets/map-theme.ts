@@ -18,27 +18,40 @@ export interface MapColors {
   casing: string;
   text: string;
   textHalo: string;
+  /** The edge of an area where landslides are named. */
+  landslide: string;
+  cone: string;
+  /** The ring that strong winds reach. */
+  wind: string;
 }
 
-const ON_DARK = { casing: '#000000', text: '#FFFFFF', textHalo: '#0A0F1A' };
+const ON_DARK = {
+  casing: '#000000',
+  text: '#FFFFFF',
+  textHalo: '#0A0F1A',
+  landslide: '#F3D5B0',
+  cone: '#FFFFFF',
+  wind: '#FF9DA7',
+};
 
 /** The road map's sea is greyed, so that neither white cloud nor blue rain is lost on it. */
 const MAP_COLORS: Record<'road' | 'satellite', Record<'light' | 'dark', MapColors>> = {
   road: {
     light: {
       sea: '#BDD2E6',
-
       land: '#F7F4E6',
       coast: '#2F3A56',
       boundary: '#303193',
       casing: '#FFFFFF',
       text: '#14172B',
       textHalo: '#FFFFFF',
+      landslide: '#542B08',
+      cone: '#FFFFFF',
+      wind: '#B3123A',
     },
     dark: {
       ...ON_DARK,
       sea: '#0D1524',
-
       land: '#30353F',
       coast: '#DDE3F0',
       boundary: '#A9BFF7',
@@ -74,6 +87,8 @@ export const useMapColors = (): MapColors => {
   return useMemo(() => (covered ? { ...base, ...OVER_OPAQUE_CLOUD } : base), [base, covered]);
 };
 
+export const YOU_COLOR = '#1A66FF';
+
 export const CASING = { extraWidth: 2, opacity: 0.55 } as const;
 
 /** `#RRGGBBAA` */
@@ -82,3 +97,13 @@ export const translucent = (color: string, opacity: number): string =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
+
+/** Whichever reads better on a `#RRGGBB` colour. */
+export const inkOn = (color: string): 'black' | 'white' =>
+  [0.2126, 0.7152, 0.0722].reduce(
+    (sum, share, at) =>
+      sum + share * (parseInt(color.slice(1 + 2 * at, 3 + 2 * at), 16) / 255) ** 2.2,
+    0,
+  ) > 0.179
+    ? 'black'
+    : 'white';

@@ -4,7 +4,7 @@ import type { Bounds, Position } from '@tfm/core/geo/position';
 import type { Fix } from '@tfm/core/places/fix';
 
 import { fixAt, fixRecord } from '@/store/fix';
-import { useMapFocus } from '@/store/map-focus';
+import { askOfMap, type MapRequest, useMapFocus } from '@/store/map-focus';
 
 import type { StackParams, TabParams } from './routes';
 
@@ -47,7 +47,18 @@ export const showFix = (fix: Fix): void => {
   goToForecast(fix);
 };
 
-export const showOnMap = (bounds: Bounds): void => {
-  useMapFocus.setState({ bounds: { ...bounds } });
+const goToMap = (request: Partial<MapRequest>): void => {
+  askOfMap(request);
+  if (useMapFocus.getState().beside) return;
   whenReady(() => navigationRef.navigate('MapTab', { screen: 'Map', pop: true }));
 };
+
+export const showOnMap = (bounds: Bounds): void =>
+  goToMap({ bounds: { ...bounds }, spotlight: null });
+
+/** Shows one warning alone, and with a province, only its part there. No layer is changed. */
+export const showWarningOnMap = ({ id }: { id: string }, province?: string): void =>
+  goToMap({ spotlight: { warningId: id, province } });
+
+/** Shows every warning that is in force in a province. */
+export const showProvinceOnMap = (province: string): void => goToMap({ spotlight: { province } });

@@ -96,6 +96,18 @@ test('shapes keep their colour, dashes and taps', () => {
   expect(handed('native-marker').tracksViewChanges).toBe(false);
 });
 
+test("a polygon keeps its holes, and a tap on the ground gives its position, but a marker's does not", () => {
+  const onPress = jest.fn();
+  const area = { id: 'a', points: track, holes: [track], color: '#00FF00', fillOpacity: 0.4 };
+  show({ polygons: [{ ...area, edgeColor: '#000000', edgeWidth: 3 }], onPress });
+  expect(handed('native-polygon')).toMatchObject({ strokeColor: '#000000', strokeWidth: 3 });
+  expect(handed('native-polygon').holes[0][1]).toEqual({ latitude: 14, longitude: 125 });
+  const coordinate = { latitude: 14, longitude: 121 };
+  for (const action of ['marker-press', 'press', undefined])
+    handed('native-map').onPress({ nativeEvent: { action, coordinate } });
+  expect(onPress.mock.calls).toEqual(Array(2).fill([{ lat: 14, lon: 121 }]));
+});
+
 test('a new focus moves the map, and the map reports its zoom', () => {
   const onViewport = jest.fn();
   const update = show({ onViewport });
@@ -138,4 +150,15 @@ test('Android with no key mounts no map, and still shows the picture', () => {
   expect(screen.queryByTestId('native-map')).toBeNull();
   fireEvent(screen.getByTestId('flat-picture', { includeHiddenElements: true }), 'load');
   expect(BASE.onPictureShown).toHaveBeenLastCalledWith(BASE.picture);
+});
+
+test('the flat map gives the position of a tap, and asks for zoom buttons', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.replaceProperty(config, 'hasGoogleMapsKey', false);
+  const [onPress, onViewport] = [jest.fn(), jest.fn()];
+  show({ onPress, onViewport }, 'flat-map');
+  handed('flat-ground').onResponderRelease({ nativeEvent: { locationX: 90, locationY: 320 } });
+  expect(onPress.mock.lastCall[0].lon).toBeCloseTo(120);
+  expect(onPress.mock.lastCall[0].lat).toBeCloseTo(15.2, 1);
+  expect(onViewport.mock.lastCall[0].rigid).toBe(true);
 });

@@ -1,5 +1,6 @@
-import type { Bounds } from '@tfm/core/geo/position';
+import type { Bounds, Position } from '@tfm/core/geo/position';
 import type { Padding } from '@tfm/core/map/camera';
+import type { CoveredCorners } from '@tfm/core/map/captions';
 import type { DatedFrame } from '@tfm/core/map/loop';
 import type { Ref } from 'react';
 
@@ -12,7 +13,7 @@ export interface MapPicture extends DatedFrame {
 
 export interface MapHandle {
   zoomBy(levels: number): void;
-  /** A picture of the map, where capturing its view would miss it; null elsewhere. */
+  /** A picture of the map, where capturing its view would miss it or blur it; null elsewhere. */
   snapshot(): Promise<string | null>;
 }
 
@@ -24,6 +25,8 @@ export interface MapSurfaceProps {
   /** The bounds to frame. A new object is a new request. */
   focus: Bounds;
   padding: Padding;
+  /** Captions keep out from under these. */
+  covered?: CoveredCorners;
   /** It takes no gestures, and jumps to each focus. */
   fixed?: boolean;
   picture: MapPicture | null;
@@ -36,5 +39,7 @@ export interface MapSurfaceProps {
   onPictureShown(picture: MapPicture | null): void;
   /** Only a map that reports a picture it cannot decode calls this. */
   onPictureFailed(picture: MapPicture): void;
+  /** A tap that no marker or shape took. */
+  onPress?(position: Position): void;
   onViewport?(viewport: MapViewport): void;
 }

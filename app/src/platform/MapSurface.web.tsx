@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
+import { useLineFree } from '@/hooks/map/use-line-free';
 import { useIsOffline } from '@/network/request';
 
 import type { BrowserMap } from './map/BrowserMap.web';
@@ -7,7 +8,6 @@ import { FlatMap } from './map/FlatMap';
 import type { MapMarker } from './map/shapes';
 import type { MapSurfaceProps } from './MapSurface.types';
 
-const LONGEST_WAIT_FOR_PICTURE_MS = 10_000;
 const NO_MARKERS: MapMarker[] = [];
 
 type Stage = 'loading' | 'drawn' | 'failed';
@@ -19,30 +19,31 @@ export const MapSurface = (props: MapSurfaceProps): ReactElement => {
   const [library, setLibrary] = useState<{ BrowserMap: typeof BrowserMap } | null>(null);
   const [stage, setStage] = useState<Stage>('loading');
   const offline = useIsOffline();
-  const { awaitingPicture } = props;
+  const lineFree = useLineFree(props.awaitingPicture);
 
   useEffect(() => {
-    if (library) return;
-    const timer = setTimeout(
-      () =>
-        import('./map/BrowserMap.web').then(
-          (loaded) => {
-            setLibrary(loaded);
-            setStage('loading');
-          },
-          () => setStage('failed'),
-        ),
-      awaitingPicture ? LONGEST_WAIT_FOR_PICTURE_MS : 0,
+    if (library || !lineFree) return;
+    import('./map/BrowserMap.web').then(
+      (loaded) => {
+        setLibrary(loaded);
+        setStage('loading');
+      },
+      () => setStage('failed'),
     );
-    return () => clearTimeout(timer);
-  }, [library, awaitingPicture, offline]);
+  }, [library, lineFree, offline]);
 
   const onDrawn = useCallback(() => setStage('drawn'), []);
   const onFailed = useCallback(() => setStage('failed'), []);
   const drawn = stage === 'drawn';
   return (
     <>
-      {!drawn && <FlatMap {...props} markers={stage === 'failed' ? props.markers : NO_MARKERS} />}
+      {!drawn && (
+        <FlatMap
+          {...props}
+          standsIn={stage !== 'failed'}
+          markers={stage === 'failed' ? props.markers : NO_MARKERS}
+        />
+      )}
       {library && stage !== 'failed' && (
         <library.BrowserMap
           {...props}

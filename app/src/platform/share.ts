@@ -3,8 +3,8 @@ import Share, { type ShareOptions } from 'react-native-share';
 import type { ShareOutcome, Sharing } from './share.types';
 
 const open = async (options: ShareOptions): Promise<ShareOutcome> => {
-  await Share.open({ ...options, failOnCancel: false });
-  return 'handed-over';
+  const { dismissedAction } = await Share.open({ ...options, failOnCancel: false });
+  return dismissedAction ? 'dismissed' : 'handed-over';
 };
 
 export const sharing: Sharing = {

@@ -1,7 +1,7 @@
-/** `copied` is a browser with no share sheet, where text goes to the clipboard. */
-export type ShareOutcome = 'handed-over' | 'copied';
+/** A browser with no share sheet has text `copied` to the clipboard, and a picture `saved`. */
+export type ShareOutcome = 'handed-over' | 'dismissed' | 'copied' | 'saved';
 
-/** Each resolves also when the user dismisses the sheet, and rejects if it could not open. */
+/** Each rejects if it could not open. */
 export interface Sharing {
   picture(uri: string, text: string): Promise<ShareOutcome>;
   text(text: string): Promise<ShareOutcome>;

@@ -2,12 +2,14 @@ import type { ShareOutcome, Sharing } from './share.types';
 
 const FILE_NAME = 'typhoon-flood-monitor.png';
 
-const open = async (data: ShareData): Promise<ShareOutcome> => {
-  await navigator.share(data).catch((error: DOMException) => {
-    if (error.name !== 'AbortError') throw error;
-  });
-  return 'handed-over';
-};
+const open = (data: ShareData): Promise<ShareOutcome> =>
+  navigator.share(data).then(
+    () => 'handed-over',
+    (error: DOMException) => {
+      if (error.name !== 'AbortError') throw error;
+      return 'dismissed';
+    },
+  );
 
 /** Most desktop browsers have no share sheet: there a picture is downloaded, and text is copied. */
 export const sharing: Sharing = {
@@ -15,7 +17,7 @@ export const sharing: Sharing = {
     const files = [new File([await (await fetch(uri)).blob()], FILE_NAME, { type: 'image/png' })];
     if (navigator.canShare?.({ files })) return open({ files, text });
     Object.assign(document.createElement('a'), { href: uri, download: FILE_NAME }).click();
-    return 'handed-over';
+    return 'saved';
   },
   text: async (text) => {
     if (navigator.canShare?.({ text })) return open({ text });

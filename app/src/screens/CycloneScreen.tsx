@@ -1,5 +1,6 @@
+import { cycloneBounds } from '@tfm/core/cyclones/track';
 import EndedIcon from 'lucide-static/icons/info.svg';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { AboutCyclones } from '@/components/cyclones/AboutCyclones';
 import { CycloneDetail } from '@/components/cyclones/CycloneDetail';
 import { CycloneDoubts } from '@/components/cyclones/CycloneDoubts';
 import { NoCyclone } from '@/components/cyclones/NoCyclone';
+import { BesideMap, useHasRoomForMap } from '@/components/map/BesideMap';
 import type { CloseUpHandle } from '@/components/map/CycloneCloseUp';
 import { ShareButton } from '@/components/share/ShareButton';
 import { useCycloneSubject } from '@/hooks/cyclones/use-cyclone-subject';
@@ -20,6 +22,7 @@ import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
 import { useCyclones } from '@/hooks/cyclones/use-cyclones';
 import type { ScreenProps } from '@/navigators/routes';
 import { refreshShown } from '@/network/query-client';
+import { nowMs } from '@/store/clock';
 
 export const CycloneScreen = ({ route, navigation }: ScreenProps<'Cyclone'>): ReactElement => {
   const { t } = useTranslation(['cyclones', 'common']);
@@ -31,12 +34,14 @@ export const CycloneScreen = ({ route, navigation }: ScreenProps<'Cyclone'>): Re
   const askedId = route.params?.id;
   const cyclone = cyclones.find(({ id }) => id === askedId) ?? cyclones.at(0);
   const subject = useCycloneSubject(known, cyclone);
+  const bounds = useMemo(() => cyclone && cycloneBounds([cyclone], nowMs()), [cyclone]);
   const names = Object.fromEntries(cyclones.map((one) => [one.id, words.name(one)]));
 
   return (
     <Page
       title={t('common:screen.Cyclone')}
       dating={known.datingOf(cyclone)}
+      fullWidth={useHasRoomForMap()}
       actions={
         <>
           <AboutCyclones />
@@ -50,36 +55,38 @@ export const CycloneScreen = ({ route, navigation }: ScreenProps<'Cyclone'>): Re
         </>
       }
     >
-      <PageScroll onRefresh={refreshShown}>
-        <CycloneDoubts cyclones={known} cyclone={cyclone} />
-        {cyclone && askedId && cyclone.id !== askedId && (
-          <Strip tone="notice" icon={EndedIcon} text={t('ended')} />
-        )}
-        {cyclone && cyclones.length > 1 && (
-          <View style={styles.choice}>
-            <ChoicePills
-              label={t('choose')}
-              choices={Object.keys(names)}
-              value={cyclone.id}
-              labelOf={(id) => names[id]}
-              onChange={(id) => navigation.setParams({ id })}
+      <BesideMap about="cyclone" bounds={bounds}>
+        <PageScroll onRefresh={refreshShown}>
+          <CycloneDoubts cyclones={known} cyclone={cyclone} />
+          {cyclone && askedId && cyclone.id !== askedId && (
+            <Strip tone="notice" icon={EndedIcon} text={t('ended')} />
+          )}
+          {cyclone && cyclones.length > 1 && (
+            <View style={styles.choice}>
+              <ChoicePills
+                label={t('choose')}
+                choices={Object.keys(names)}
+                value={cyclone.id}
+                labelOf={(id) => names[id]}
+                onChange={(id) => navigation.setParams({ id })}
+              />
+            </View>
+          )}
+          {cyclone && (
+            <CycloneDetail
+              key={cyclone.id}
+              cyclone={cyclone}
+              dating={known.datingOf(cyclone)}
+              pictured={pictured}
+              closeUpMap={closeUpMap}
             />
-          </View>
-        )}
-        {cyclone && (
-          <CycloneDetail
-            key={cyclone.id}
-            cyclone={cyclone}
-            dating={known.datingOf(cyclone)}
-            pictured={pictured}
-            closeUpMap={closeUpMap}
-          />
-        )}
-        {state === 'loading' && <LoadingRows />}
-        {(state === 'none' || state === 'unknown') && (
-          <NoCyclone cyclones={known} pictured={pictured} />
-        )}
-      </PageScroll>
+          )}
+          {state === 'loading' && <LoadingRows />}
+          {(state === 'none' || state === 'unknown') && (
+            <NoCyclone cyclones={known} pictured={pictured} />
+          )}
+        </PageScroll>
+      </BesideMap>
     </Page>
   );
 };

@@ -10,6 +10,7 @@ import { usePullToRefresh } from '@/components/common/PageScroll';
 import { CycloneCards } from '@/components/cyclones/CycloneCards';
 import { HazardRow } from '@/components/hazards/HazardRow';
 import { HazardSummary } from '@/components/hazards/HazardSummary';
+import { BesideMap, useHasRoomForMap } from '@/components/map/BesideMap';
 import { ShareButton } from '@/components/share/ShareButton';
 import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
 import { useHazardSubject } from '@/hooks/hazards/use-hazard-subject';
@@ -36,29 +37,36 @@ export const HazardsScreen = (): ReactElement => {
     <Page
       title={t('screen.Hazards')}
       dating={resource.dating}
+      fullWidth={useHasRoomForMap()}
       actions={<ShareButton subject={subject} view={view} />}
     >
-      <View ref={view} collapsable={false} style={[styles.fill, { backgroundColor: colors.page }]}>
-        <FlatList
-          data={groups}
-          keyExtractor={({ id }) => id}
-          refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={
-            <>
-              <CycloneCards />
-              <HazardSummary resource={resource} standing={standing} />
-            </>
-          }
-          renderItem={({ item }) => (
-            <HazardRow
-              group={item}
-              title={item.province ?? t('hazards:otherPlaces')}
-              lines={[words.places(item), words.risk(item)]}
-            />
-          )}
-        />
-      </View>
+      <BesideMap about="warnings">
+        <View
+          ref={view}
+          collapsable={false}
+          style={[styles.fill, { backgroundColor: colors.page }]}
+        >
+          <FlatList
+            data={groups}
+            keyExtractor={({ id }) => id}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+              <>
+                <CycloneCards />
+                <HazardSummary resource={resource} standing={standing} />
+              </>
+            }
+            renderItem={({ item }) => (
+              <HazardRow
+                group={item}
+                title={item.province ?? t('hazards:otherPlaces')}
+                lines={[words.places(item), words.risk(item)]}
+              />
+            )}
+          />
+        </View>
+      </BesideMap>
     </Page>
   );
 };

@@ -1,11 +1,15 @@
 import {
   DEFAULT_LAYER_STATES,
+  isLayerOn,
   isLayerState,
   isRasterId,
   type LayerGroup,
   type LayerState,
+  SATELLITE_OPAQUE,
+  SATELLITE_TRANSPARENT,
   withLayer,
 } from '@tfm/core/layers';
+import { createContext, useContext } from 'react';
 
 import { defineRecord, salvageList } from './record';
 
@@ -15,13 +19,26 @@ export const layersRecord = defineRecord<LayerState[]>({
   salvage: salvageList(isLayerState),
 });
 
-export const useLayerOn = (id: string): boolean =>
-  layersRecord.use((states) => states.some(({ layerId, visible }) => visible && layerId === id));
+/** Layers that the map within shows in place of the user's own, which stay as they are. */
+export const ShownLayers = createContext<LayerState[] | null>(null);
 
-export const useActiveRaster = (): LayerState | undefined =>
-  layersRecord.use((states) =>
-    states.find(({ layerId, visible }) => visible && isRasterId(layerId)),
-  );
+export const useLayerOn = (id: string): boolean => {
+  const shown = useContext(ShownLayers);
+  return layersRecord.use((states) => isLayerOn(shown ?? states, id));
+};
+
+const rasterIn = (states: LayerState[]): LayerState | undefined =>
+  states.find(({ layerId, visible }) => visible && isRasterId(layerId));
+
+export const useActiveRaster = (): LayerState | undefined => {
+  const shown = useContext(ShownLayers);
+  return layersRecord.use((states) => rasterIn(shown ?? states));
+};
+
+/** Keeps the opaque satellite picture for someone who has it on. */
+export const switchToSatellite = async (): Promise<boolean> =>
+  isLayerOn(layersRecord.get(), SATELLITE_OPAQUE) ||
+  switchLayer({ id: SATELLITE_TRANSPARENT, group: 'overview' }, true);
 
 export const switchLayer = (
   layer: { id: string; group: LayerGroup },

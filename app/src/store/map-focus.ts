@@ -1,5 +1,30 @@
 import type { Bounds } from '@tfm/core/geo/position';
 import { create } from 'zustand';
 
-/** The bounds that the Map was last asked to frame. A new object is a new request. */
-export const useMapFocus = create<{ bounds: Bounds | null }>(() => ({ bounds: null }));
+/** Warnings that a map shows alone, in place of the user's layers: one, a province's, or both. */
+export interface Spotlight {
+  warningId?: string;
+  province?: string;
+}
+
+/** What a map was last asked to show. A new object, for either, is a new request. */
+export interface MapRequest {
+  bounds: Bounds | null;
+  spotlight: Spotlight | null;
+}
+
+export const NO_REQUEST: MapRequest = { bounds: null, spotlight: null };
+
+/** `beside` is there while the screen in front has a map at its side. */
+export const useMapFocus = create<{ home: MapRequest; beside: MapRequest | null }>(() => ({
+  home: NO_REQUEST,
+  beside: null,
+}));
+
+/** Asks the map that is beside the screen in front, or else the Map. */
+export const askOfMap = (change: Partial<MapRequest>): void =>
+  useMapFocus.setState(({ home, beside }) =>
+    beside ? { beside: { ...beside, ...change } } : { home: { ...home, ...change } },
+  );
+
+export const frameOnMap = (bounds: Bounds): void => askOfMap({ bounds: { ...bounds } });

@@ -35,10 +35,11 @@ export const SIGNAL_WINDS_KPH: Record<number, { from: number; to: number | null 
 
 const NO_LONGER_TROPICAL = '#898D9B';
 
+/** None is green, which on the same map is a gauge with nothing to report. */
 export const CATEGORY_COLORS: Record<Category, string> = {
   TD: '#3FA9D1',
-  TS: '#76C81D',
-  STS: '#FFB700',
+  TS: '#FFE14D',
+  STS: '#FF8A00',
   TY: '#D0021B',
   STY: '#9420D1',
   LPA: NO_LONGER_TROPICAL,

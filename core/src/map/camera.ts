@@ -76,3 +76,12 @@ export const pixelOf = (
     y: size.height / 2 - (mercatorY(lat) - mercatorY(camera.lat)) * scale,
   };
 };
+
+/** The position that is drawn at a point, from the map's top left corner. */
+export const positionAt = (camera: Camera, size: Size, x: number, y: number): Position => {
+  const scale = pointsPerDegree(camera.zoom);
+  return {
+    lon: camera.lon + (x - size.width / 2) / scale,
+    lat: mercatorLat(mercatorY(camera.lat) - (y - size.height / 2) / scale),
+  };
+};

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { placeCaptions } from './captions';
+import { placeCaptions, sidesClearOf } from './captions';
 
 const marker = (lon: number, optional = false) => ({
   lat: 14,
@@ -29,4 +29,19 @@ test("a town's name gives way to a marker's caption", () => {
 
 test('a caption is never cut off by the edge of the map', () => {
   expect(placeCaptions([marker(134), marker(140)], at(5))).toEqual(['left', null]);
+});
+
+test('a caption keeps out from under the controls', () => {
+  const covered = { bottomRight: { width: 310, height: 400 } };
+  expect(placeCaptions([marker(121)], at(5), covered)).toEqual(['left']);
+});
+
+test("a track's captions stand in the corners that it does not run through", () => {
+  const sides = sidesClearOf({ lat: 13, lon: 124 }, { lat: 15, lon: 120 });
+  const onTrack = { ...marker(121), sides };
+  expect(placeCaptions([onTrack], at(5))).toEqual(['above-right']);
+  expect(sidesClearOf({ lat: 13, lon: 120 }, { lat: 15, lon: 124 })).toEqual([
+    'above-left',
+    'below-right',
+  ]);
 });

@@ -10,6 +10,8 @@ export interface Legend {
   colors: string[];
   /** `at` is the share of the way along the bar: the lower edge of a colour. */
   marks: { at: number; value: number }[];
+  /** The first colour lies below the one, and the last from the other. Null with no figures. */
+  ends: [number, number] | null;
 }
 
 const conversionFor = (
@@ -40,5 +42,11 @@ export const legendOf = (
     .filter(
       (_, index) => unit !== '' && index > 0 && (index - Math.ceil(stride / 2)) % stride === 0,
     );
-  return { unit: conversion.unit, colors: legendStops.map(({ color }) => color), marks };
+  const valueAt = (index: number): number => conversion.convert(legendStops[index].value);
+  return {
+    unit: conversion.unit,
+    colors: legendStops.map(({ color }) => color),
+    marks,
+    ends: marks.length > 0 ? [valueAt(1), valueAt(count - 1)] : null,
+  };
 };

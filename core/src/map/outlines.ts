@@ -3,6 +3,18 @@ import { computeDestinationPoint } from 'geolib';
 import { PAR_CORNERS } from '../geo/par';
 import type { Bounds, Position } from '../geo/position';
 
+/** An outer ring, and the rings cut out of it. */
+export interface Outline {
+  points: Position[];
+  holes?: Position[][];
+}
+
+/** From a GeoJSON polygon's coordinates. */
+export const outlineOf = (rings: number[][][]): Outline => {
+  const [points, ...holes] = rings.map((ring) => ring.map(([lon, lat]) => ({ lat, lon })));
+  return { points, holes };
+};
+
 const SLANT_STEPS = 6;
 const RING_STEPS = 72;
 

@@ -4,7 +4,7 @@ import { feature, merge } from 'topojson-client';
 import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
 
 import { distanceToLinesKm, type Line, ringsHold } from '../geo/lines';
-import { boundsAround, type Position } from '../geo/position';
+import { type Bounds, boundsAround, type Position } from '../geo/position';
 import generated from './boundaries/outlines.generated.json' with { type: 'json' };
 import {
   arcIndex,
@@ -63,9 +63,8 @@ const shapeOf = (town: PackedTown): { rings: Line[]; coast: Line[] } => {
 
 const boxes = Float64Array.from(towns.flatMap(({ box }) => box));
 
-/** The towns whose boxes come within `radiusKm`. No other is decoded. */
-const candidates = (position: Position, radiusKm: number): PackedTown[] => {
-  const { west, south, east, north } = boundsAround(position, radiusKm);
+/** The towns whose boxes reach into the bounds. None is decoded. */
+export const townsIn = ({ west, south, east, north }: Bounds): PackedTown[] => {
   const found: PackedTown[] = [];
   for (let at = 0, end = boxes.length; at < end; at += 4) {
     if (boxes[at + 1] > north || boxes[at + 3] < south) continue;
@@ -73,6 +72,9 @@ const candidates = (position: Position, radiusKm: number): PackedTown[] => {
   }
   return found;
 };
+
+const candidates = (position: Position, radiusKm: number): PackedTown[] =>
+  townsIn(boundsAround(position, radiusKm));
 
 const holderOf = (position: Position): PackedTown | undefined =>
   candidates(position, 0).find((town) => ringsHold(shapeOf(town).rings, position));

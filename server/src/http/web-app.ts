@@ -10,7 +10,8 @@ const PAGE_HEADERS = {
     // react-native-web writes its styles into the page.
     "style-src 'self' 'unsafe-inline'",
     "object-src 'none'",
-    "base-uri 'none'",
+    // The picture for a share is drawn from a copy of the page, which names this one as its base.
+    "base-uri 'self'",
     "frame-ancestors 'none'",
   ].join('; '),
   'cross-origin-opener-policy': 'same-origin',

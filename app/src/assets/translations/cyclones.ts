@@ -4,7 +4,7 @@ export const cyclones = wording(
   {
     layerUnavailable: 'Layer unavailable: cyclone update',
     mapNote:
-      'A solid line is where a cyclone has been, coloured and lettered by category. A dashed line is PAGASA’s forecast for its centre.',
+      'A solid line is where a cyclone has been, coloured and named by category. A dashed line is PAGASA’s forecast for its centre.',
     none: 'No active tropical cyclone',
     noneAsOf: 'PAGASA listed none as of {{time}}.',
     noneInside: 'No tropical cyclone inside the PAR',
@@ -44,6 +44,7 @@ export const cyclones = wording(
     issue: { bulletin: 'Bulletin No. {{number}}', advisory: 'Advisory No. {{number}}' },
     next: { bulletin: 'Next bulletin', advisory: 'Next advisory' },
     notAnnounced: 'Not announced',
+    wasDue: 'It was due at {{time}}, and has not reached this app.',
     read: { bulletin: 'Read PAGASA’s bulletin', advisory: 'Read PAGASA’s advisory' },
     readNews: 'Earlier bulletins',
     showOnMap: 'Show on the map',
@@ -104,7 +105,7 @@ export const cyclones = wording(
   {
     layerUnavailable: 'Hindi makuha ang layer: ulat sa bagyo',
     mapNote:
-      'Ang buong linya ay ang dinaanan ng bagyo, may kulay at titik ayon sa kategorya. Ang putol-putol na linya ay ang taya ng PAGASA para sa sentro nito.',
+      'Ang buong linya ay ang dinaanan ng bagyo, may kulay at pangalan ayon sa kategorya. Ang putol-putol na linya ay ang taya ng PAGASA para sa sentro nito.',
     none: 'Walang aktibong bagyo',
     noneAsOf: 'Walang nakatala sa PAGASA noong {{time}}.',
     unknown: 'Hindi alam kung may bagyo',
@@ -146,6 +147,7 @@ export const cyclones = wording(
     issue: { bulletin: 'Bulletin No. {{number}}', advisory: 'Advisory No. {{number}}' },
     next: { bulletin: 'Susunod na bulletin', advisory: 'Susunod na advisory' },
     notAnnounced: 'Hindi inanunsiyo',
+    wasDue: 'Inaasahan ito noong {{time}}, pero hindi pa nakakarating sa app na ito.',
     read: { bulletin: 'Basahin ang bulletin', advisory: 'Basahin ang advisory' },
     readNews: 'Mga naunang bulletin',
     showOnMap: 'Ipakita sa mapa',

@@ -5,7 +5,40 @@ export const map = wording(
     label: 'Weather map',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    showAll: 'Show the whole PAR',
+    showAll: 'Show the whole country',
+    locate: 'Show where I am',
+    you: 'You are here',
+    awaitingGauges:
+      'No picture yet. It needs gauge readings for the whole period, and the server has not collected them.',
+    coneCaution:
+      'The cone is this app’s own estimate. The centre leaves it 3 times in 10, and harm reaches far outside it.',
+    quick: {
+      title: 'Quick choices',
+      satellite: 'Satellite',
+      radar: 'Radar',
+      warnings: 'Warnings',
+      rivers: 'Rivers',
+    },
+    key: { signals: 'Signal No.', doubt: 'May be included', slides: 'Landslides possible' },
+    strip: { clear: 'No warning in force', checking: 'Checking for warnings' },
+    town: {
+      open: 'Opens this town’s warnings and forecast',
+      close: 'Close this town',
+      unavailable: 'The map of towns could not be loaded. Try again when you are online.',
+      offMap: 'You are outside the area that this map covers.',
+    },
+    warnings: {
+      note: 'Each town has the colour of its worst warning, as PAGASA named it. Tap a town to see what is in force there.',
+      none: 'PAGASA has none of these warnings in force.',
+      landslides:
+        'A thick edge means that PAGASA’s text names landslides there. It is not a map of slopes.',
+      unavailable: 'Layer unavailable: warnings',
+      unread: 'Not known right now: {{products}}. Some may be missing.',
+      strays: 'Some named places could not be drawn.',
+      inProvince: 'Warnings in {{province}}',
+      replaced: 'That warning has ended or been replaced. These are in force.',
+      close: 'Back to the usual map',
+    },
     unavailable: 'Layer unavailable',
     loadingPicture: 'Loading picture',
     savedPlace: 'Saved place: {{name}}',
@@ -44,6 +77,8 @@ export const map = wording(
       'cyclone-update': 'Cyclone update',
       'flood-areas': 'Flood areas',
       'landslide-areas': 'Landslide areas',
+      'wind-signals': 'Wind signals',
+      'other-warnings': 'Storm surge and rain advisories',
     },
     scale: {
       cloud: {
@@ -92,6 +127,11 @@ export const map = wording(
     legend: {
       light: 'Light',
       heavy: 'Heavy',
+      caution: {
+        cloud: 'Cloud tops, not rain',
+        radar: 'Blank can mean no radar',
+        gauges: 'Blank can mean no gauge',
+      },
       spoken: 'Legend: {{title}}. From {{from}} to {{to}}. Source: {{credit}}.',
     },
     picker: {
@@ -111,7 +151,6 @@ export const map = wording(
       size: '{{megabytes}} MB',
       progress: '{{done}}/{{total}}',
       ruler: 'Time of the picture',
-      basis: { observed: 'Observed', estimate: 'Estimated', model: 'Forecast' },
       settings: 'Loop settings',
       speed: 'Speed',
       frameCount: 'Frames',
@@ -131,6 +170,9 @@ export const map = wording(
       title: 'About this map',
       shapes: 'Lines and markers',
       par: 'The large outline is the Philippine Area of Responsibility (PAR), in which PAGASA names and tracks cyclones.',
+      cone: 'The pale cone is where the centre is likely to go. It is this app’s own, worked out from the errors of PAGASA’s past forecasts. The centre leaves it 3 times in 10, and wind, rain and floods reach far outside it.',
+      winds: 'The red ring is how far strong winds reach from the centre, by PAGASA’s bulletin.',
+      faded: 'The picture fades at this zoom, where it has no more detail to show.',
       edge: 'The picture ends at the thin grey frame. Nothing is known beyond it.',
       range: 'The dashed ring is {{km}} km from the radar station.',
       model: "This is guidance from a global computer model, not PAGASA's forecast.",
@@ -144,7 +186,40 @@ export const map = wording(
     label: 'Mapa ng panahon',
     zoomIn: 'Ilapit',
     zoomOut: 'Ilayo',
-    showAll: 'Ipakita ang buong PAR',
+    showAll: 'Ipakita ang buong bansa',
+    locate: 'Ipakita kung nasaan ako',
+    you: 'Narito ka',
+    awaitingGauges:
+      'Wala pang larawan. Kailangan nito ng sukat ng ulan sa buong panahon, at hindi pa ito naiipon ng server.',
+    coneCaution:
+      'Sariling tantiya ng app ang cone. Lumalabas dito ang sentro nang 3 sa bawat 10 beses, at umaabot ang pinsala nang malayo sa labas nito.',
+    quick: {
+      title: 'Mabilisang pili',
+      satellite: 'Satellite',
+      radar: 'Radar',
+      warnings: 'Babala',
+      rivers: 'Mga ilog',
+    },
+    key: { signals: 'Signal No.', doubt: 'Maaaring kasama', slides: 'Posibleng gumuho ang lupa' },
+    strip: { clear: 'Walang babala', checking: 'Tinitingnan ang mga babala' },
+    town: {
+      open: 'Binubuksan ang mga babala at taya ng panahon ng bayang ito',
+      close: 'Isara ang bayang ito',
+      unavailable: 'Hindi makuha ang mapa ng mga bayan. Subukan ulit kapag online ka na.',
+      offMap: 'Nasa labas ka ng sakop ng mapang ito.',
+    },
+    warnings: {
+      note: 'Kulay ng pinakamatinding babala ng PAGASA ang bawat bayan. I-tap ang bayan para makita ang mga babala roon.',
+      none: 'Walang nakataas na ganitong babala ang PAGASA.',
+      landslides:
+        'Ang makapal na gilid ay nangangahulugang binanggit ng PAGASA ang pagguho ng lupa roon. Hindi ito mapa ng mga dalisdis.',
+      unavailable: 'Hindi makuha ang layer: mga babala',
+      unread: 'Hindi alam sa ngayon: {{products}}. Maaaring may kulang.',
+      strays: 'May mga binanggit na lugar na hindi maiguhit.',
+      inProvince: 'Mga babala sa {{province}}',
+      replaced: 'Tapos na o napalitan na ang babalang iyon. Ito ang mga nakataas.',
+      close: 'Bumalik sa karaniwang mapa',
+    },
     unavailable: 'Hindi makuha ang layer',
     loadingPicture: 'Kinukuha ang larawan',
     savedPlace: 'Naka-save na lugar: {{name}}',
@@ -183,6 +258,8 @@ export const map = wording(
       'cyclone-update': 'Ulat sa bagyo',
       'flood-areas': 'Mga lugar na maaaring bahain',
       'landslide-areas': 'Mga lugar na maaaring gumuho',
+      'wind-signals': 'Mga wind signal',
+      'other-warnings': 'Daluyong at mga abiso sa ulan',
     },
     scale: {
       cloud: {
@@ -233,6 +310,11 @@ export const map = wording(
     legend: {
       light: 'Mahina',
       heavy: 'Malakas',
+      caution: {
+        cloud: 'Ulap, hindi ulan',
+        radar: 'Blangko: baka walang radar',
+        gauges: 'Blangko: baka walang panukat',
+      },
       spoken: 'Gabay sa kulay: {{title}}. Mula {{from}} hanggang {{to}}. Pinagkunan: {{credit}}.',
     },
     picker: {
@@ -252,7 +334,6 @@ export const map = wording(
       size: '{{megabytes}} MB',
       progress: '{{done}}/{{total}}',
       ruler: 'Oras ng larawan',
-      basis: { observed: 'Namasdan', estimate: 'Tantiya', model: 'Taya' },
       settings: 'Mga setting ng animasyon',
       speed: 'Bilis',
       frameCount: 'Bilang ng larawan',
@@ -272,6 +353,10 @@ export const map = wording(
       title: 'Tungkol sa mapang ito',
       shapes: 'Mga linya at pananda',
       par: 'Ang malaking guhit ay ang Philippine Area of Responsibility (PAR), kung saan pinapangalanan at sinusubaybayan ng PAGASA ang mga bagyo.',
+      cone: 'Ang maputlang cone ang malamang na daanan ng sentro. Sariling tantiya ito ng app, batay sa mga sablay ng mga nakaraang taya ng PAGASA. Lumalabas dito ang sentro nang 3 sa bawat 10 beses, at umaabot ang hangin, ulan at baha nang malayo sa labas nito.',
+      winds:
+        'Ang pulang bilog ang abot ng malakas na hangin mula sa sentro, ayon sa bulletin ng PAGASA.',
+      faded: 'Pinapusyaw ang larawan sa ganitong lapit, dahil wala na itong mas pinong detalye.',
       edge: 'Hanggang sa manipis na abuhing guhit lang ang larawan. Walang datos sa labas nito.',
       range: 'Ang putol-putol na bilog ay {{km}} km mula sa istasyon ng radar.',
       model: 'Gabay ito mula sa pandaigdigang modelo ng kompyuter, hindi taya ng PAGASA.',

@@ -8,6 +8,7 @@ export const share = wording(
     captureFailed: "Couldn't capture view",
     captureFailedDetail: 'You can share the same facts as text.',
     notShared: 'That could not be shared. Try again.',
+    saved: 'The picture is in your downloads.',
     copied: 'The text is copied. Paste it where you like.',
   },
   {
@@ -17,6 +18,7 @@ export const share = wording(
     captureFailed: 'Hindi makunan ng larawan',
     captureFailedDetail: 'Puwede mong ibahagi ang parehong impormasyon bilang teksto.',
     notShared: 'Hindi ito naibahagi. Subukan muli.',
+    saved: 'Nasa iyong mga download na ang larawan.',
     copied: 'Nakopya ang teksto. I-paste ito kung saan mo gusto.',
   },
 );

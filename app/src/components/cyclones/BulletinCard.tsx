@@ -42,6 +42,10 @@ export const BulletinCard = ({
   const nowMs = useNowMs();
   const { bulletinKind, headline, location, movement, windRadiusKm, nextIssueAt, newsId } = cyclone;
   const fix = issuedFix(cyclone);
+  const nextIssue = (dueMs: number): string => {
+    const time = format.when(dueMs, nowMs);
+    return dueMs < nowMs ? t('wasDue', { time }) : time;
+  };
 
   return (
     <Card style={styles.card}>
@@ -62,7 +66,7 @@ export const BulletinCard = ({
       <Fact label={t('reach')} text={windRadiusKm ? t('reachKm', { km: windRadiusKm }) : null} />
       <Fact
         label={t(`next.${bulletinKind}`)}
-        text={nextIssueAt ? format.when(Date.parse(nextIssueAt), nowMs) : t('notAnnounced')}
+        text={nextIssueAt ? nextIssue(Date.parse(nextIssueAt)) : t('notAnnounced')}
       />
       <View style={styles.actions}>
         <ActionButton

@@ -2,6 +2,7 @@ import '@/assets/translations';
 
 import { render, renderHook, screen } from '@testing-library/react-native';
 import { CATEGORY_COLORS } from '@tfm/core/cyclones/category';
+import { boundsOf, distanceKm } from '@tfm/core/geo/position';
 
 import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
 
@@ -22,13 +23,14 @@ const cyclone = {
   forecast: [{ ...ahead, leadH: 24, location: 'Off Baler' }],
 };
 const CYCLONES = [cyclone];
+const WINDY = [{ ...cyclone, windRadiusKm: 400, issuedAt: '2026-11-15T11:00:00+08:00' }];
 
-const shapesAt = (time, onPress = jest.fn()) =>
-  renderHook(() => useCycloneShapes(CYCLONES, onPress)).result.current(
+const shapesAt = (time, onPress = jest.fn(), cyclones = CYCLONES) =>
+  renderHook(() => useCycloneShapes(cyclones, onPress)).result.current(
     Date.parse(`2026-11-${time}:00:00+08:00`),
   );
 
-test('the past is solid, coloured and lettered by category; the forecast is dashed and timed', () => {
+test('the past is solid, coloured and named by category; the forecast is dashed and timed', () => {
   const open = jest.fn();
   const { lines, markers } = shapesAt('15T10', open);
   expect(lines.map(({ dashed, points }) => [dashed, points.map(({ lon }) => lon)])).toEqual([
@@ -37,18 +39,42 @@ test('the past is solid, coloured and lettered by category; the forecast is dash
     [true, [126, 122]],
   ]);
   expect([lines[0].color, lines[1].color]).toEqual([CATEGORY_COLORS.STS, CATEGORY_COLORS.TY]);
-  expect(markers.map(({ text }) => text)).toEqual(['Isa · TY', 'Mon 8 AM · STY', 'STS', 'TY']);
+  expect(markers.map(({ text }) => text)).toEqual([
+    'Typhoon\nIsa',
+    'Mon 8 AM\nSuper Typhoon',
+    'Severe Tropical Storm',
+    'Typhoon',
+  ]);
   lines.forEach(({ onPress }) => onPress());
   expect(open.mock.calls).toEqual([[cyclone], [cyclone], [cyclone]]);
 });
 
 test('the marker moves with the frame, and is dated where the track does not reach', () => {
-  expect(shapesAt('15T01').markers[0]).toMatchObject({ lon: 127.5, text: 'Isa · STS' });
-  expect(shapesAt('15T21').markers[0]).toMatchObject({ lon: 124, text: 'Isa · TY' });
+  expect(shapesAt('15T01').markers[0]).toMatchObject({
+    lon: 127.5,
+    text: 'Severe Tropical Storm\nIsa',
+  });
+  expect(shapesAt('15T21').markers[0]).toMatchObject({ lon: 124, text: 'Typhoon\nIsa' });
   expect(shapesAt('19T08').markers[0]).toMatchObject({
     lon: 126,
     text: expect.stringMatching(/10:00 AM$/),
   });
+});
+
+test("the cone runs from the last fix to the last forecast's circle", () => {
+  const [cone, ...others] = shapesAt('15T10').polygons;
+  const { north, east } = boundsOf(cone.points);
+  expect(others).toEqual([]);
+  expect(east).toBeCloseTo(126, 0);
+  expect(distanceKm(ahead, { lat: north, lon: 122 })).toBeCloseTo(90, 0);
+});
+
+test('the ring of strong winds goes with the centre, but only near the time of its bulletin', () => {
+  const ringAt = (time) =>
+    shapesAt(time, jest.fn(), WINDY).lines.find(({ id }) => /winds/.test(id));
+  for (const point of ringAt('15T21').points)
+    expect(distanceKm({ lat: 14, lon: 124 }, point)).toBeCloseTo(400, -1);
+  expect(ringAt('16T08')).toBeUndefined();
 });
 
 test('what the bulletin does not give is never shown as zero or as none', () => {

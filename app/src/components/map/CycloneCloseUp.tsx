@@ -16,12 +16,12 @@ import { useParShapes, usePlaceShapes } from '@/hooks/map/use-guide-shapes';
 import { usePlayer } from '@/hooks/map/use-player';
 import type { MapSnapshot } from '@/hooks/share/subject';
 import { useLayerDefs } from '@/network/layers';
-import type { MapMarker, MapShapes } from '@/platform/map/shapes';
+import type { MapMarker, MapPolygon, MapShapes } from '@/platform/map/shapes';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
+import { MAP_GAP } from './Floating';
 import { Legend } from './Legend';
-import { MAP_GAP } from './MapButtons';
 import { PlayerBar } from './PlayerBar';
 import { ProblemChip } from './ProblemChip';
 import { TimeChip } from './TimeChip';
@@ -42,6 +42,8 @@ interface Props {
 /** At this scale the cyclone symbol would hide the eye, which is what the picture is for. */
 const offTheEye = (marker: MapMarker): MapMarker =>
   marker.form === 'cyclone' ? { ...marker, form: 'dot', size: 7, text: undefined } : marker;
+
+const unfilled = (polygon: MapPolygon): MapPolygon => ({ ...polygon, fillOpacity: 0 });
 
 const CloseUpLoop = ({
   def,
@@ -96,7 +98,7 @@ const CloseUpLoop = ({
             padding={NO_PADDING}
             picture={picture}
             awaitingPicture={player.awaitingPicture}
-            polygons={polygons}
+            polygons={polygons.map(unfilled)}
             lines={lines}
             markers={markers.map(offTheEye)}
             onPictureShown={player.onPictureShown}

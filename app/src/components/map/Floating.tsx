@@ -6,6 +6,8 @@ import { FLOATING_SHADOW, RADIUS, useTheme } from '@/assets/theme';
 /** Text over a map shares the screen with it, so it grows less than text on a page. */
 export const MAP_TEXT_SCALE = 1.35;
 
+export const MAP_GAP = 8;
+
 /** A card over the map. */
 export const Floating = ({ style, ...props }: ViewProps): ReactElement => {
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
 import { boundsAround } from '@tfm/core/geo/position';
-import { LAYER_GROUPS } from '@tfm/core/layers';
+import { LAYER_GROUPS, VECTOR_LAYER } from '@tfm/core/layers';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import { SETTING_CHOICES } from '@tfm/core/settings';
 import type { ReactElement } from 'react';
@@ -13,13 +13,22 @@ import { SliderRow } from '@/components/common/SliderRow';
 import { ThemedText } from '@/components/common/ThemedText';
 import { ToggleRow } from '@/components/common/ToggleRow';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
+import type { MapContent } from '@/hooks/map/use-map-content';
 import { useLayerDefs } from '@/network/layers';
 import { setLayerOpacity, switchLayer, useActiveRaster, useLayerOn } from '@/store/layers';
-import { useMapFocus } from '@/store/map-focus';
+import { frameOnMap } from '@/store/map-focus';
 
 import { basisLabel, layerName } from './layer-words';
+import { LoopChoices } from './PlayerBar';
+import { QuickChoices } from './QuickChoices';
 
 const RANGE_MARGIN = 1.1;
+
+/** The server does not list these, since version 0.1.0 would take them for pictures. */
+const OWN_LAYERS = [VECTOR_LAYER.windSignals, VECTOR_LAYER.otherWarnings].map((id): LayerDef => ({
+  ...{ id, name: id, group: 'hazards', kind: 'vector', animated: false },
+  ...{ legendStops: [], frameUrlTemplate: '', unit: '', credit: '' },
+}));
 
 const LayerRow = ({ def }: { def: LayerDef }): ReactElement => {
   const { t } = useTranslation('map');
@@ -32,8 +41,7 @@ const LayerRow = ({ def }: { def: LayerDef }): ReactElement => {
       on={useLayerOn(id)}
       onChange={(on) => {
         void switchLayer(def, on);
-        if (on && range)
-          useMapFocus.setState({ bounds: boundsAround(range, range.radiusKm * RANGE_MARGIN) });
+        if (on && range) frameOnMap(boundsAround(range, range.radiusKm * RANGE_MARGIN));
       }}
     />
   );
@@ -61,13 +69,20 @@ const Groups = ({ defs }: { defs: LayerDef[] }): ReactElement[] => {
   });
 };
 
-/** The base map, one raster with its opacity, and any number of vector layers. */
-export const LayerPicker = ({ onClose }: { onClose(): void }): ReactElement => {
+/** Quick choices, then the base map, one raster with its opacity, and any number of vector layers. */
+export const LayerPicker = ({
+  content,
+  onClose,
+}: {
+  content: MapContent;
+  onClose(): void;
+}): ReactElement => {
   const { t } = useTranslation(['map', 'settings']);
   const raster = useActiveRaster();
   const defs = useLayerDefs();
   return (
     <Sheet title={t('picker.title')} onClose={onClose}>
+      <QuickChoices content={content} onChosen={onClose} />
       <ChoiceSetting
         name="baseMap"
         title={t('settings:name.baseMap')}
@@ -85,8 +100,16 @@ export const LayerPicker = ({ onClose }: { onClose(): void }): ReactElement => {
         onChange={(pct) => void (raster && setLayerOpacity(raster.layerId, pct / 100))}
       />
       <Loaded resource={defs} unavailable={t('picker.unavailable')}>
-        {(data) => <Groups defs={data} />}
+        {(data) => <Groups defs={[...data, ...OWN_LAYERS]} />}
       </Loaded>
+      {content.def?.animated && (
+        <>
+          <ThemedText variant="title" style={styles.heading}>
+            {t('loop.settings')}
+          </ThemedText>
+          <LoopChoices player={content.player} />
+        </>
+      )}
     </Sheet>
   );
 };

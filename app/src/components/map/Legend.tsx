@@ -19,12 +19,12 @@ const figure = (value: number): string => String(value).replace('-', '−');
 
 interface Props {
   def: LayerDef;
-  /** Only the colours and their figures. */
-  bare?: boolean;
+  /** One line: the colours between their two ends. */
+  thin?: boolean;
 }
 
 /** A raster's colour scale in the user's units, with what it measures and whose data it is. */
-export const Legend = memo(({ def, bare }: Props): ReactElement => {
+export const Legend = memo(({ def, thin }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors: theme } = useTheme();
   const units = {
@@ -32,31 +32,45 @@ export const Legend = memo(({ def, bare }: Props): ReactElement => {
     rainUnit: useSetting('rainUnit'),
   };
   const textScale = Math.min(device.useTextScale(), MAP_TEXT_SCALE);
-  const { unit, colors, marks } = legendOf(def, units, textScale > 1.1 ? 4 : 6);
+  const { unit, colors, marks, ends: range } = legendOf(def, units, textScale > 1.1 ? 4 : 6);
   const scale = scaleOf(def);
   const title = scale ? t(`scale.${scale}.title`, { unit }) : unit;
-  const ends =
-    marks.length > 0
-      ? [marks[0], marks[marks.length - 1]].map(({ value }) => figure(value))
-      : [t('legend.light'), t('legend.heavy')];
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('legend.spoken', { title, from: ends[0], to: ends[1], credit: def.credit })}
-      testID="legend"
-      style={styles.legend}
-    >
-      {!bare && (
-        <ThemedText {...SMALL} color="text">
-          {title}
-        </ThemedText>
-      )}
-      <View style={[styles.bar, { borderColor: theme.hairline }]}>
-        {colors.map((backgroundColor, index) => (
-          <View key={index} style={[styles.swatch, { backgroundColor }]} />
-        ))}
+  const ends = range ? range.map(figure) : [t('legend.light'), t('legend.heavy')];
+  const spoken = {
+    accessible: true,
+    role: 'img',
+    'aria-label': t('legend.spoken', { title, from: ends[0], to: ends[1], credit: def.credit }),
+    testID: 'legend',
+  } as const;
+  const bar = (
+    <View style={[styles.bar, thin && styles.thinBar, { borderColor: theme.hairline }]}>
+      {colors.map((backgroundColor, index) => (
+        <View key={index} style={[styles.swatch, { backgroundColor }]} />
+      ))}
+    </View>
+  );
+  if (thin) {
+    const caution = scale === 'cloud' || scale === 'radar' || scale === 'gauges';
+    const word = { ...SMALL, maxScale: 1, numberOfLines: 1 };
+    return (
+      <View {...spoken} style={styles.thin}>
+        {caution && (
+          <ThemedText {...word} color="text" style={styles.caution}>
+            {t(`legend.caution.${scale}`)}
+          </ThemedText>
+        )}
+        <ThemedText {...word}>{range ? `<${ends[0]}` : ends[0]}</ThemedText>
+        {bar}
+        <ThemedText {...word}>{range ? `${ends[1]}+ ${unit}` : ends[1]}</ThemedText>
       </View>
+    );
+  }
+  return (
+    <View {...spoken} style={styles.legend}>
+      <ThemedText {...SMALL} color="text">
+        {title}
+      </ThemedText>
+      {bar}
       <View style={[styles.marks, { height: 16 * textScale }]}>
         {marks.length === 0 &&
           ends.map((word) => (
@@ -70,11 +84,9 @@ export const Legend = memo(({ def, bare }: Props): ReactElement => {
           </ThemedText>
         ))}
       </View>
-      {!bare && (
-        <ThemedText {...SMALL} maxScale={1} numberOfLines={1}>
-          {def.credit.split(';')[0]}
-        </ThemedText>
-      )}
+      <ThemedText {...SMALL} maxScale={1} numberOfLines={1}>
+        {def.credit.split(';')[0]}
+      </ThemedText>
     </View>
   );
 });
@@ -89,6 +101,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  thin: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8 },
+  caution: { flexShrink: 1, marginRight: 4 },
+  thinBar: { flex: 1, minWidth: 40, height: 8, marginTop: 0 },
   swatch: { flex: 1 },
   marks: { flexDirection: 'row', justifyContent: 'space-between' },
   mark: { position: 'absolute', width: MARK_WIDTH, marginLeft: -MARK_WIDTH / 2 },

@@ -8,20 +8,27 @@ import type { MergedShapes } from '@/hooks/map/merge-shapes';
 
 import { layerName, scaleOf } from './layer-words';
 import { Legend } from './Legend';
+import { MapKeyRow } from './MapKeyRow';
 
 interface Props {
   def: LayerDef | undefined;
   shapes: MergedShapes;
   credit: string;
+  look: 'plain' | 'floating';
 }
 
 /** What the layers that are on mean, where they have no coverage, and whose they are. */
-export const MapInfo = ({ def, shapes: { problems, notes }, credit }: Props): ReactElement => {
+export const MapInfo = ({
+  def,
+  shapes: { problems, notes, keys },
+  credit,
+  look,
+}: Props): ReactElement => {
   const { t } = useTranslation('map');
   const scale = def && scaleOf(def);
   const onMap = [...problems, ...notes];
   return (
-    <ExplainButton title={t('info.title')} look="floating">
+    <ExplainButton title={t('info.title')} look={look}>
       {def && (
         <>
           <ThemedText bold>{layerName(t, def)}</ThemedText>
@@ -32,6 +39,9 @@ export const MapInfo = ({ def, shapes: { problems, notes }, credit }: Props): Re
         </>
       )}
       {onMap.length > 0 && <ThemedText bold>{t('info.shapes')}</ThemedText>}
+      {keys.map((key, at) => (
+        <MapKeyRow key={at} {...key} />
+      ))}
       {onMap.map((sentence) => (
         <ThemedText key={sentence}>{sentence}</ThemedText>
       ))}

@@ -1,66 +1,77 @@
+import CloseIcon from 'lucide-static/icons/x.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { MARGIN, TOUCH_TARGET } from '@/assets/theme';
+import { GlyphButton } from '@/components/common/GlyphButton';
+import { ThemedText } from '@/components/common/ThemedText';
 import type { MapContent } from '@/hooks/map/use-map-content';
+import type { SpotlightWords } from '@/hooks/map/use-spotlight';
+import { askOfMap } from '@/store/map-focus';
 
-import { Floating } from './Floating';
-import { Legend } from './Legend';
-import { MAP_GAP } from './MapButtons';
+import { Floating, MAP_GAP, MAP_TEXT_SCALE } from './Floating';
+import { MapKeyRow } from './MapKeyRow';
 import { ProblemChip } from './ProblemChip';
 import { ShapesTimeChip, TimeChip } from './TimeChip';
 
-const WIDEST_LEGEND = 264;
+const WIDEST = 360;
 
-interface Props {
-  content: MapContent;
-  /** The room that the player takes at the foot. */
-  bottom: number;
-  /** The legend gives its words back to the map. They stay in the info sheet. */
-  cramped: boolean;
-}
-
-/** What the map says about itself, down its left side: times, troubles and the legend. */
-export const MapLabels = ({
-  content: { name, def, player, shapes },
-  bottom,
-  cramped,
-}: Props): ReactElement => {
+const SpotlightChip = ({ title, lines }: SpotlightWords): ReactElement => {
   const { t } = useTranslation('map');
-  const { frames, shown } = player;
   return (
-    <View style={[styles.labels, { marginBottom: bottom }]}>
-      {name && <TimeChip name={name} def={def} player={player} />}
-      <ScrollView
-        tabIndex={cramped ? 0 : -1}
-        style={styles.troubles}
-        contentContainerStyle={styles.list}
-      >
-        {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
-        <ShapesTimeChip datings={shapes.datings} onlyIfDoubtful={name !== undefined} />
-        {shapes.problems.map((text) => (
-          <ProblemChip key={text} text={text} />
+    <Floating testID="spotlight" style={styles.spotlight}>
+      <View accessible style={styles.words}>
+        <ThemedText variant="caption" bold color="ink" maxScale={MAP_TEXT_SCALE}>
+          {title}
+        </ThemedText>
+        {lines.map((line) => (
+          <ThemedText key={line} variant="small" color="text" maxScale={MAP_TEXT_SCALE}>
+            {line}
+          </ThemedText>
         ))}
-      </ScrollView>
-      {def && shown && (
-        <Floating style={styles.legend}>
-          <Legend def={def} bare={cramped} />
-        </Floating>
-      )}
-    </View>
+      </View>
+      <GlyphButton
+        icon={CloseIcon}
+        label={t('warnings.close')}
+        onPress={() => askOfMap({ spotlight: null })}
+      />
+    </Floating>
   );
 };
 
+/** What the map says about itself, at its top left: its time, its key and its troubles. */
+export const MapLabels = ({
+  content: { name, def, player, trouble, shapes, spotlit },
+  onLayout,
+}: { content: MapContent } & Pick<ViewProps, 'onLayout'>): ReactElement => (
+  <ScrollView
+    tabIndex={0}
+    onLayout={onLayout}
+    style={styles.labels}
+    contentContainerStyle={styles.list}
+  >
+    {spotlit && <SpotlightChip {...spotlit} />}
+    {name && <TimeChip name={name} def={def} player={player} />}
+    <ShapesTimeChip datings={shapes.datings} onlyIfDoubtful={Boolean(name ?? spotlit)} />
+    {shapes.keys
+      .filter(({ title }) => title)
+      .map((key, at) => (
+        <Floating key={at} style={styles.key}>
+          <MapKeyRow {...key} />
+        </Floating>
+      ))}
+    {trouble && <ProblemChip text={trouble} onRetry={player.frames.retry} />}
+    {shapes.problems.map((text) => (
+      <ProblemChip key={text} text={text} />
+    ))}
+  </ScrollView>
+);
+
 const styles = StyleSheet.create({
-  labels: {
-    flex: 1,
-    gap: MAP_GAP / 2,
-    padding: MARGIN.map,
-    paddingRight: MARGIN.map + TOUCH_TARGET + MAP_GAP,
-    pointerEvents: 'box-none',
-  },
-  troubles: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
-  list: { gap: MAP_GAP / 2 },
-  legend: { maxWidth: WIDEST_LEGEND, marginTop: 'auto', pointerEvents: 'none' },
+  // The margin gives the chips' shadows room inside what scrolls.
+  labels: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%', margin: -4 },
+  list: { alignItems: 'flex-start', gap: MAP_GAP / 2, padding: 4, maxWidth: WIDEST },
+  key: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2 },
+  spotlight: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingLeft: 10 },
+  words: { flexShrink: 1, paddingVertical: 4 },
 });

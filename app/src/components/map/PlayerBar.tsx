@@ -5,12 +5,12 @@ import { roundTo } from '@tfm/core/units';
 import PauseIcon from 'lucide-static/icons/pause.svg';
 import PlayIcon from 'lucide-static/icons/play.svg';
 import SettingsIcon from 'lucide-static/icons/sliders-horizontal.svg';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/assets/format';
-import { MARGIN, useTheme } from '@/assets/theme';
+import { MARGIN, TOUCH_TARGET, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Sheet } from '@/components/common/Sheet';
 import { Tappable } from '@/components/common/Tappable';
@@ -19,13 +19,14 @@ import type { Player } from '@/hooks/map/use-player';
 import { BYTES_PER_MB } from '@/store/cache';
 import { useSetting } from '@/store/settings';
 
-import { MAP_TEXT_SCALE } from './Floating';
 import { LoopSettings } from './LoopSettings';
 import { TimeRuler } from './TimeRuler';
 
 interface Props {
   player: Player;
   basis: NonNullable<LayerDef['basis']>;
+  /** At its right end, in place of the loop's settings. */
+  button?: ReactNode;
 }
 
 const downloadOf = ({
@@ -55,9 +56,9 @@ const PlayButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
       onPress={toggle}
       style={styles.play}
     >
-      <Glyph icon={playing ? PauseIcon : PlayIcon} size={30} filled />
+      <Glyph icon={playing ? PauseIcon : PlayIcon} size={24} filled />
       {pending && (
-        <ThemedText variant="small" center maxScale={MAP_TEXT_SCALE}>
+        <ThemedText variant="small" center maxScale={1.2}>
           {t(playing ? 'loop.progress' : 'loop.size', figures)}
         </ThemedText>
       )}
@@ -65,12 +66,32 @@ const PlayButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
   );
 };
 
-const SettingsButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
+/** The loop's settings, and what they come to for the layer that is on. */
+export const LoopChoices = ({ player }: Pick<Props, 'player'>): ReactElement => {
   const { t } = useTranslation('map');
   const format = useFormat();
-  const [open, setOpen] = useState(false);
   const { usable } = player.frames;
   const { total, megabytes } = downloadOf(player);
+  return (
+    <>
+      <LoopSettings />
+      {total > 1 && (
+        <ThemedText variant="caption" role="status" style={styles.summary}>
+          {t(megabytes ? 'loop.summary' : 'loop.summaryHeld', {
+            total,
+            megabytes,
+            from: format.dayTime(usable[0].timeMs),
+            to: format.dayTime(usable[total - 1].timeMs),
+          })}
+        </ThemedText>
+      )}
+    </>
+  );
+};
+
+const SettingsButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
+  const { t } = useTranslation('map');
+  const [open, setOpen] = useState(false);
   return (
     <>
       <Tappable
@@ -82,28 +103,16 @@ const SettingsButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
       </Tappable>
       {open && (
         <Sheet title={t('loop.settings')} share={0.55} onClose={() => setOpen(false)}>
-          <LoopSettings />
-          {total > 1 && (
-            <ThemedText variant="caption" role="status" style={styles.summary}>
-              {t(megabytes ? 'loop.summary' : 'loop.summaryHeld', {
-                total,
-                megabytes,
-                from: format.dayTime(usable[0].timeMs),
-                to: format.dayTime(usable[total - 1].timeMs),
-              })}
-            </ThemedText>
-          )}
+          <LoopChoices player={player} />
         </Sheet>
       )}
     </>
   );
 };
 
-/** Play, the ruler and the time of the picture on screen. */
-export const PlayerBar = ({ player, basis }: Props): ReactElement => {
-  const { t } = useTranslation('map');
+/** Play and the ruler. The time of the picture is on its chip. */
+export const PlayerBar = ({ player, basis, button }: Props): ReactElement => {
   const { colors } = useTheme();
-  const format = useFormat();
   const { shown, wanted, playing, seek } = player;
   const { all, usable, held } = player.frames;
   const isModel = basis === 'model';
@@ -125,7 +134,6 @@ export const PlayerBar = ({ player, basis }: Props): ReactElement => {
   }, [all, usable, held, isModel, stepMin]);
 
   const pointed = (playing && shown) || wanted;
-  const ink = isModel ? 'accent' : 'text';
   return (
     <View testID="player" style={styles.bar}>
       <PlayButton player={player} />
@@ -140,45 +148,17 @@ export const PlayerBar = ({ player, basis }: Props): ReactElement => {
         ) : (
           <View style={styles.noRuler} />
         )}
-        <View style={styles.words}>
-          <ThemedText
-            testID="frame-time"
-            variant="caption"
-            bold
-            color={ink}
-            maxScale={MAP_TEXT_SCALE}
-          >
-            {shown ? format.dayTime(shown.timeMs) : t('loadingPicture')}
-          </ThemedText>
-          {shown && (
-            <ThemedText
-              variant="caption"
-              color={isModel ? 'accent' : 'secondary'}
-              maxScale={MAP_TEXT_SCALE}
-            >
-              {t(`loop.basis.${basis}`)}
-            </ThemedText>
-          )}
-        </View>
       </View>
-      <SettingsButton player={player} />
+      {button ?? <SettingsButton player={player} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', minHeight: 74 },
-  play: { minWidth: 62, alignItems: 'center', paddingHorizontal: 4 },
+  bar: { flexDirection: 'row' },
+  play: { minWidth: 54, alignItems: 'center', paddingHorizontal: 4 },
   middle: { flex: 1, borderLeftWidth: 1, borderRightWidth: 1 },
-  noRuler: { height: 46 },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 6,
-    paddingHorizontal: 8,
-    paddingVertical: 4,
-  },
+  noRuler: { height: TOUCH_TARGET },
   settings: { alignItems: 'center' },
   summary: { padding: MARGIN.page },
 });

@@ -27,7 +27,7 @@ const Chip = ({
   children: ReactNode;
 }): ReactElement => (
   <Floating accessible testID={testID} style={styles.chip}>
-    <ThemedText {...CAPTION} bold color="ink">
+    <ThemedText {...CAPTION} variant="small" bold color="ink">
       {name}
     </ThemedText>
     {children}
@@ -123,7 +123,7 @@ export const ShapesTimeChip = ({ datings, onlyIfDoubtful }: ShapesProps): ReactE
 };
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3 },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 1 },
   marked: {
     alignSelf: 'flex-start',
     marginHorizontal: -4,

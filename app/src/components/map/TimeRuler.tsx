@@ -132,7 +132,7 @@ export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): Re
 const SIDEWAYS_DRAG = { touchAction: 'pan-y', userSelect: 'none', cursor: 'pointer' } as ViewStyle;
 
 const styles = StyleSheet.create({
-  ruler: { height: TOUCH_TARGET + 2, overflow: 'hidden' },
+  ruler: { height: TOUCH_TARGET, overflow: 'hidden' },
   marks: {
     position: 'absolute',
     left: '50%',

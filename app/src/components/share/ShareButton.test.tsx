@@ -1,7 +1,7 @@
 import '@/assets/translations';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, PixelRatio, View } from 'react-native';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import sharp from 'sharp';
@@ -33,8 +33,10 @@ const thumbnail = async (noise?) =>
       .toBuffer()
   ).toString('base64');
 
+const measure = (measured) => measured(0, 0, 360, 640);
+
 const share = async (props = {}) => {
-  render(<ShareButton subject={subject} view={{ current: {} }} {...props} />);
+  render(<ShareButton subject={subject} view={{ current: { measure } }} {...props} />);
   fireEvent.press(screen.getByRole('button', { name: 'Share' }));
 };
 const pictureLoads = async () =>
@@ -42,6 +44,7 @@ const pictureLoads = async () =>
 
 beforeEach(() => {
   jest.clearAllMocks();
+  View.prototype.measure = measure;
   Image.getSize = (_uri, measured) => measured(360, 640);
 });
 
@@ -65,6 +68,8 @@ test("the map's own snapshot goes into a dated card with its legend, and that ca
       expect.objectContaining({ url: 'file:///tmp/card.png', message: TEXT }),
     ),
   );
+  expect(captureRef.mock.lastCall[1].width * PixelRatio.get()).toBe(1080);
+  await waitFor(() => expect(screen.queryByText('Share as text')).toBeNull());
 });
 
 test('a capture that comes back blank offers a text share', async () => {

@@ -6,9 +6,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Legend } from '@/components/map/Legend';
+import { MapKeyRow } from '@/components/map/MapKeyRow';
 import type { MapSnapshot } from '@/hooks/share/subject';
 import { useCaptureOnce } from '@/hooks/share/use-capture-once';
 import { capture } from '@/platform/capture';
+import { SHARED_WIDTH_PX } from '@/platform/capture.types';
 
 export interface ViewPicture extends MapSnapshot {
   uri: string;
@@ -31,7 +33,7 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
   const onLoad = useCaptureOnce(async () => {
     if (!card.current || !frame.current || (await capture.isBlank(picture.uri, frame.current)))
       return null;
-    return capture.picture(card.current);
+    return capture.picture(card.current, SHARED_WIDTH_PX);
   }, onCaptured);
 
   return (
@@ -55,6 +57,11 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
           {picture.label}
         </ThemedText>
       )}
+      {picture.keys?.map((key, at) => (
+        <View key={at} style={styles.key}>
+          <MapKeyRow {...key} />
+        </View>
+      ))}
       {picture.legend && <Legend def={picture.legend} />}
       <View style={[styles.caption, { backgroundColor: colors.tint }]}>
         <ThemedText bold color="ink" maxScale={1}>
@@ -79,5 +86,6 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
 const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 480, alignSelf: 'center', borderWidth: 1 },
   label: { paddingHorizontal: 8, paddingTop: 4 },
+  key: { paddingHorizontal: 8, paddingVertical: 5 },
   caption: { gap: 2, padding: 10 },
 });

@@ -7,7 +7,9 @@ import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
+import { showSnack } from '@/components/common/Snack';
 import { sharing } from '@/platform/share';
+import type { ShareOutcome } from '@/platform/share.types';
 
 import { reportShare } from './report-share';
 
@@ -25,10 +27,18 @@ export const ShareSheet = ({ text, card, onClose }: Props): ReactElement => {
   const [cardUri, setCardUri] = useState<string | null>();
   const shareText = (): void => void reportShare(sharing.text(text)).then(onClose);
 
+  const done = (outcome: ShareOutcome): void => {
+    onClose();
+    if (outcome === 'saved') showSnack(t('saved'), { label: t('text'), onPress: shareText });
+  };
   const onCaptured = (uri: string | null): void => {
     setCardUri(uri);
     // A browser may refuse this, as coming too long after the tap. The button below then does it.
-    if (uri) sharing.picture(uri, text).catch(() => undefined);
+    if (!uri) return;
+    sharing.picture(uri, text).then(
+      (outcome) => outcome !== 'dismissed' && done(outcome),
+      () => undefined,
+    );
   };
 
   return (

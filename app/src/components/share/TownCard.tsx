@@ -12,9 +12,7 @@ import { WarningCard } from '@/components/warnings/WarningCard';
 import { WarningMark } from '@/components/warnings/WarningMark';
 import { useCaptureOnce } from '@/hooks/share/use-capture-once';
 import { capture } from '@/platform/capture';
-
-/** What messaging apps show without scaling. */
-const WIDTH_PX = 1080;
+import { SHARED_WIDTH_PX } from '@/platform/capture.types';
 
 interface Props {
   report: TownReport;
@@ -31,7 +29,7 @@ export const TownCard = ({ report, town, link, onCaptured }: Props): ReactElemen
   const speaker = useCoreSpeaker();
   const card = useRef<View>(null);
   const onDrawn = useCaptureOnce(async () => {
-    const uri = await capture.picture(card.current!, WIDTH_PX);
+    const uri = await capture.picture(card.current!, SHARED_WIDTH_PX);
     return (await capture.isBlank(uri, card.current!)) ? null : uri;
   }, onCaptured);
   const { caption, seenAt, unknown, clear, sections } = report;

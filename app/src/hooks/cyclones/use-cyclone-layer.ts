@@ -18,7 +18,7 @@ const NO_CYCLONES: Cyclone[] = [];
 
 /** The cyclone update layer. */
 export const useCycloneLayer = (frameTimeMs: number | null): MapShapes => {
-  const { t } = useTranslation('cyclones');
+  const { t } = useTranslation(['cyclones', 'map']);
   const words = useCycloneWords();
   const stack = useStack();
   const on = useLayerOn(VECTOR_LAYER.cycloneUpdate);
@@ -26,12 +26,22 @@ export const useCycloneLayer = (frameTimeMs: number | null): MapShapes => {
   const open = useCallback(({ id }: Cyclone) => stack.navigate('Cyclone', { id }), [stack]);
   const shapesAt = useCycloneShapes(cyclones, open);
   if (!on) return OFF;
+  const shapes = shapesAt(frameTimeMs);
+  const hasCone = Boolean(shapes.polygons?.length);
+  const hasRing = cyclones.some(({ windRadiusKm }) => windRadiusKm);
   return {
-    ...shapesAt(frameTimeMs),
+    ...shapes,
     // With no copy to fall back on, the strip over the map says that cyclones are unknown.
     problems: isLayerUnavailable(failure, true) ? [t('layerUnavailable')] : [],
-    notes: cyclones.length > 0 ? [t('mapNote')] : [],
-    captions: cyclones.map((cyclone) => `${words.title(cyclone)}, ${words.issue(cyclone)}`),
+    notes: [
+      cyclones.length > 0 && t('mapNote'),
+      hasCone && t('map:info.cone'),
+      hasRing && t('map:info.winds'),
+    ].flatMap((note) => note || []),
+    captions: [
+      ...cyclones.map((cyclone) => `${words.title(cyclone)}, ${words.issue(cyclone)}`),
+      ...(hasCone ? [t('map:coneCaution')] : []),
+    ],
     credit: CYCLONE_CREDIT,
     dating,
   };

@@ -1,23 +1,40 @@
 import { type Category, CATEGORY_COLORS, CATEGORY_NAMES } from '@tfm/core/cyclones/category';
+import { coneCircles } from '@tfm/core/cyclones/cone';
 import { centreAt, latestFix, stretchesOf, timeOf } from '@tfm/core/cyclones/track';
-import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { type CaptionSide, sidesClearOf } from '@tfm/core/map/captions';
+import { coneOutlines } from '@tfm/core/map/cone-outline';
+import { ringAround } from '@tfm/core/map/outlines';
+import type { Cyclone, TrackPoint } from '@tfm/core/schemas/cyclones';
+import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
 import { useMapColors } from '@/assets/map-theme';
-import type { MapLine, MapMarker, MapShapes } from '@/platform/map/shapes';
+import type { MapLine, MapMarker, MapPolygon, MapShapes } from '@/platform/map/shapes';
 import { useNowMs } from '@/store/clock';
 
 import { useCycloneWords } from './use-cyclone-words';
 
+const CONE_OPACITY = 0.22;
+
 const colorOf = (category: Category | null): string => CATEGORY_COLORS[category ?? 'LPA'];
 
-type ShapesAt = (frameTimeMs: number | null) => Pick<MapShapes, 'lines' | 'markers'>;
+/** The bulletin's reach of strong winds is not claimed for times further than this from its issue. */
+const RING_HOLDS_MS = 15 * HOUR_MS;
+
+type ShapesAt = (frameTimeMs: number | null) => Pick<MapShapes, 'polygons' | 'lines' | 'markers'>;
+
+/** The sides of a track's point through which the track does not run. */
+const sidesAt = (track: readonly TrackPoint[], point: TrackPoint): CaptionSide[] => {
+  const at = track.indexOf(point);
+  return sidesClearOf(track[at - 1] ?? point, track[at + 1] ?? point);
+};
 
 /**
- * Cyclones' tracks, with each centre at the time of the picture on screen, or with none, now.
- * Without `onPress` it is for a close-up, where the cyclone needs no name beside it.
+ * Cyclones' tracks, cones and rings of strong wind, with each centre at the time of the picture on
+ * screen, or with none, now. Without `onPress` it is for a close-up, where the cyclone needs no
+ * name beside it.
  */
 export const useCycloneShapes = (
   cyclones: readonly Cyclone[],
@@ -26,61 +43,67 @@ export const useCycloneShapes = (
   const { t } = useTranslation('cyclones');
   const format = useFormat();
   const words = useCycloneWords();
-  const forecastColor = useMapColors().text;
+  const { text: forecastColor, cone: coneColor, wind: windColor } = useMapColors();
   const nowMs = useNowMs();
 
-  // Only the centres change from frame to frame.
+  // Only the centres and their rings change from frame to frame.
   const tracks = useMemo(() => {
+    const cones: MapPolygon[] = [];
     const lines: MapLine[] = [];
     const dots: MapMarker[] = [];
     for (const cyclone of cyclones) {
       const { id, track } = cyclone;
       const open = onPress && (() => onPress(cyclone));
+      const dotAt = (point: TrackPoint, text: string, label: string): MapMarker => ({
+        ...{ id: `${id}-${point.forecast}-${point.time}`, form: 'dot', size: 9, text, label },
+        ...{ lat: point.lat, lon: point.lon, color: colorOf(point.category) },
+        sides: sidesAt(track, point),
+      });
+
+      cones.push(
+        ...coneOutlines(coneCircles(cyclone)).map((outline, at) => ({
+          ...{ id: `${id}-cone-${at}`, color: coneColor, edgeColor: forecastColor },
+          ...{ fillOpacity: CONE_OPACITY, edgeWidth: 1, ...outline },
+        })),
+      );
+      const fix = latestFix(track);
       const ahead = track.filter(({ forecast }) => forecast);
-      for (const point of ahead) {
+      ahead.forEach((point, at) => {
         const time = words.dayHour(timeOf(point));
+        const name = point.category && CATEGORY_NAMES[point.category];
+        // A category is named where it begins, which keeps it from being colour alone.
+        const isNew = point.category !== (ahead[at - 1] ?? fix)?.category;
+        const text = [time, isNew && name].filter(Boolean).join('\n');
+        const label = [t('forecast.point', { time }), name].filter(Boolean).join(': ');
         // In a close-up, the first point's caption would lie across the eyewall.
-        const captioned = onPress !== undefined || point !== ahead[0];
-        dots.push({
-          id: `${id}-forecast-${point.time}`,
-          form: 'dot',
-          size: 10,
-          lat: point.lat,
-          lon: point.lon,
-          color: colorOf(point.category),
-          text: captioned ? [time, point.category].filter(Boolean).join(' · ') : undefined,
-          label: [t('forecast.point', { time }), point.category && CATEGORY_NAMES[point.category]]
-            .filter(Boolean)
-            .join(': '),
-        });
-      }
+        dots.push(dotAt(point, onPress || at > 0 ? text : '', label));
+      });
       for (const { category, points } of stretchesOf(track)) {
-        const [{ time, lat, lon }] = points;
-        const color = colorOf(category);
         if (points.length < 2) continue;
-        lines.push({ id: `${id}-past-${time}`, points, color, width: 3, onPress: open });
+        const [first] = points;
+        const color = colorOf(category);
+        lines.push({ id: `${id}-past-${first.time}`, points, color, width: 3, onPress: open });
         if (!category) continue;
-        // The letters keep a category from being colour alone.
-        const label = `${CATEGORY_NAMES[category]}, ${words.dayHour(timeOf(points[0]))}`;
-        dots.push({
-          id: `${id}-from-${time}`,
-          form: 'dot',
-          size: 8,
-          lat,
-          lon,
-          color,
-          text: category,
-          label,
-        });
+        const name = CATEGORY_NAMES[category];
+        dots.push(dotAt(first, name, `${name}, ${words.dayHour(timeOf(first))}`));
       }
-      const points = [latestFix(track) ?? [], ahead].flat();
+      const points = [fix ?? [], ahead].flat();
       if (points.length > 1) {
-        const look = { color: forecastColor, width: 2, dashed: true };
+        const look = { color: forecastColor, width: 1.5, dashed: true };
         lines.push({ id: `${id}-forecast`, points, ...look, onPress: open });
       }
     }
-    return { lines, dots };
-  }, [cyclones, onPress, forecastColor, words, t]);
+    return { cones, lines, dots };
+  }, [cyclones, onPress, forecastColor, coneColor, words, t]);
+
+  // It moves by the hour, so that a loop seldom has a line to draw again.
+  const windRing = ({ id, track, windRadiusKm, issuedAt }: Cyclone, timeMs: number): MapLine[] => {
+    const centre = centreAt(track, floorTo(timeMs + HOUR_MS / 2, HOUR_MS));
+    if (!centre || !windRadiusKm || Math.abs(timeMs - Date.parse(issuedAt)) > RING_HOLDS_MS)
+      return [];
+    const points = ringAround(centre, windRadiusKm);
+    return [{ id: `${id}-winds`, points, color: windColor, width: 1 }];
+  };
 
   const centreMarker = (cyclone: Cyclone, timeMs: number): MapMarker[] => {
     const tracked = centreAt(cyclone.track, timeMs);
@@ -91,7 +114,10 @@ export const useCycloneShapes = (
     const time = format.when(tracked || !fix ? timeMs : timeOf(fix), nowMs);
     const category = centre.category ?? cyclone.category;
     const title = words.title({ ...cyclone, category });
-    const caption = [words.name(cyclone), category, ...(tracked ? [] : [time])].join(' · ');
+    const caption = [
+      ...new Set([CATEGORY_NAMES[category], words.name(cyclone)]),
+      ...(tracked ? [] : [time]),
+    ].join('\n');
     return [
       {
         id: `${cyclone.id}-centre`,
@@ -99,17 +125,30 @@ export const useCycloneShapes = (
         lat: centre.lat,
         lon: centre.lon,
         color: colorOf(category),
+        sides: fix && [...sidesAt(cyclone.track, fix), 'above', 'below', 'right', 'left'],
         label: t('marker', { cyclone: title, time }),
         ...(onPress && { text: caption, onPress: () => onPress(cyclone) }),
       },
     ];
   };
 
-  return (frameTimeMs) => ({
-    lines: tracks.lines,
-    markers: [
-      ...cyclones.flatMap((cyclone) => centreMarker(cyclone, frameTimeMs ?? nowMs)),
-      ...tracks.dots,
-    ],
+  // A ring is named at its northern tip.
+  const ringName = ({ id, points: [north] }: MapLine): MapMarker => ({
+    ...{ id: `${id}-name`, form: 'name', optional: true, label: '', ...north },
+    ...{ color: windColor, text: t('reach'), sides: ['above'] },
   });
+
+  return (frameTimeMs) => {
+    const timeMs = frameTimeMs ?? nowMs;
+    const rings = cyclones.flatMap((cyclone) => windRing(cyclone, timeMs));
+    return {
+      polygons: tracks.cones,
+      lines: [...rings, ...tracks.lines],
+      markers: [
+        ...cyclones.flatMap((cyclone) => centreMarker(cyclone, timeMs)),
+        ...tracks.dots,
+        ...rings.map(ringName),
+      ],
+    };
+  };
 };

@@ -1,79 +1,138 @@
-import { outlinesOf, pointOf } from '@tfm/core/hazards/geometry';
-import { groupHazards, worstOver } from '@tfm/core/hazards/groups';
+import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
+import type { Bounds } from '@tfm/core/geo/position';
 import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
-import { LEVEL_RANK } from '@tfm/core/hazards/standing';
 import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { Outline } from '@tfm/core/map/outlines';
+import { surroundsOf } from '@tfm/core/map/views';
+import { type Level, levelsOf } from '@tfm/core/map/warning-levels';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
+import { nameOf, productsInWords } from '@tfm/core/warnings/words';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LEVEL_COLORS } from '@/assets/level-colors';
+import { useLanguage } from '@/assets/format';
+import { useMapColors } from '@/assets/map-theme';
 import { useTheme } from '@/assets/theme';
-import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
-import { useHazardAreas } from '@/network/hazards';
-import type { MapMarker, MapPolygon, MapShapes } from '@/platform/map/shapes';
+import type { MapKey, MapMarker, MapPolygon, MapShapes, MapViewport } from '@/platform/map/shapes';
 import { useLayerOn } from '@/store/layers';
+import type { Spotlight } from '@/store/map-focus';
+import { useTownAreas } from '@/store/outlines';
 
-import { useHazardStanding } from './use-hazard-standing';
-import { useHazardWords } from './use-hazard-words';
+import { useDrawnWarnings } from './use-drawn-warnings';
+
+/** From here only the towns around the view are drawn, in their full detail. */
+const NEAR_FROM_ZOOM = 7;
+/** From here the fill is light, so that streets and names show through it. */
+const STREETS_FROM_ZOOM = 8.75;
+/** Radar and rain share the warnings' colours, so over them an area is little more than its edge. */
+const FILL_OPACITY = { far: 0.88, streets: 0.35, overRain: 0.1 };
 
 const NONE: MapShapes = {};
 
-export const useHazardShapes = (): MapShapes => {
-  const { t } = useTranslation('hazards');
-  const { colors } = useTheme();
-  const words = useHazardWords();
-  const floodOn = useLayerOn(VECTOR_LAYER.floodAreas);
-  const landslideOn = useLayerOn(VECTOR_LAYER.landslideAreas);
-  const resource = useHazardAreas(floodOn || landslideOn);
-  const standing = useHazardStanding(resource);
-  const { dating, failure } = resource;
+interface Options {
+  viewport: MapViewport | null;
+  spotlight: Spotlight | null;
+  /** A picture other than cloud is on. */
+  overRain: boolean;
+  /** The outlines may be downloaded now. */
+  mayLoad: boolean;
+}
 
-  return useMemo(() => {
-    if (!standing || !(floodOn || landslideOn)) return NONE;
-    const shown = standing.inForce.filter(({ hazard }) =>
-      hazard === 'flood' ? floodOn : landslideOn,
-    );
-    const polygons: MapPolygon[] = [];
-    const markers: MapMarker[] = [];
-    const groups = groupHazards(shown);
-    // The worst is drawn last, on top. Size and shade tell the level as well as colour does.
-    for (const group of [...groups].reverse()) {
-      const color = colors[LEVEL_COLORS[group.level].fill];
-      const rank = LEVEL_RANK[group.level];
-      const worst = worstOver(group, groups);
-      for (const { id, name, scope, geometry } of group.places) {
-        outlinesOf(geometry).forEach((points, index) =>
-          polygons.push({ id: `${id}-${index}`, color, points, fillOpacity: 0.15 + 0.08 * rank }),
-        );
-        const point = pointOf(geometry);
-        if (!point) continue;
-        const place = scope === 'province' ? t('allOf', { province: name }) : name;
-        markers.push({
-          id,
-          color: colors[LEVEL_COLORS[worst.level].fill],
-          ...point,
-          form: 'dot',
-          text: place,
-          size: (scope === 'province' ? 16 : 8) + 3 * LEVEL_RANK[worst.level],
-          label: `${place}. ${words.risk(worst)}.`,
-        });
-      }
-    }
-    const failed = isLayerUnavailable(failure, dating !== null);
-    const problem = failed ? t('layerUnavailable') : words.unknown(standing.unknownSources);
-    const isClear = !problem && standing.inForce.length === 0;
-    return {
-      polygons,
-      markers,
-      problems: problem ? [problem] : [],
-      notes: [
-        ...(isClear ? [t('noneDetail')] : []),
-        t('about.levels'),
-        t('about.outlines'),
-        ...(landslideOn ? [t('about.landslides')] : []),
+const isSignal = ({ signal }: Warning): boolean => signal !== undefined;
+
+/** A flood advisory's stray names are rivers, in provinces that it lists. */
+const hasStrays = ({ sourceId, unmatched }: Warning): boolean =>
+  unmatched.some(({ province }) => province !== null || sourceId !== FLOOD_ADVISORIES);
+
+const useSurrounds = (viewport: MapViewport | null): Bounds | undefined => {
+  const isNear = viewport !== null && viewport.zoom >= NEAR_FROM_ZOOM;
+  const text = isNear ? JSON.stringify(surroundsOf(viewport.bounds)) : null;
+  return useMemo(() => (text ? JSON.parse(text) : undefined), [text]);
+};
+
+/** The signal map and the other warnings' layers: each town in the colour of its worst. */
+export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Options): MapShapes => {
+  const { t } = useTranslation('map');
+  const language = useLanguage();
+  const { unknown } = useTheme().colors;
+  const { landslide } = useMapColors();
+  const landslidesOn = useLayerOn(VECTOR_LAYER.landslideAreas);
+  const { warnings, unreadSources, unavailable, dating, isSought } = useDrawnWarnings(spotlight);
+  const { areas, failed } = useTownAreas(mayLoad && warnings.length > 0);
+  const surrounds = useSurrounds(viewport);
+  const province = spotlight?.province;
+
+  const drawn = useMemo(() => {
+    if (!areas || warnings.length === 0) return null;
+    const towns = areas.TOWNS.filter((town) => !province || town.province === province);
+    const { levels, doubtedIds, landslideIds } = levelsOf(warnings, towns);
+    const sets = [doubtedIds, landslidesOn ? landslideIds : [], ...levels.map((l) => l.townIds)];
+    const [doubted, sliding, ...outlines] = areas.areasOf(sets, surrounds);
+    const spots = levels.map(({ townIds }) => areas.spotsIn(townIds, surrounds));
+    return { levels, doubted, sliding, outlines, spots };
+  }, [areas, warnings, province, landslidesOn, surrounds]);
+
+  const isClose = (viewport?.zoom ?? 0) >= STREETS_FROM_ZOOM;
+  const fillOpacity = FILL_OPACITY[overRain ? 'overRain' : isClose ? 'streets' : 'far'];
+
+  const shapes = useMemo((): MapShapes => {
+    if (!drawn) return NONE;
+    const { levels, doubted, sliding, outlines, spots } = drawn;
+    const paint = (name: string, area: Outline[], look: Partial<MapPolygon> & { color: string }) =>
+      area.map((outline, at): MapPolygon => ({
+        id: `${name}-${at}`,
+        fillOpacity,
+        ...outline,
+        ...look,
+      }));
+    const edgeWidth = fillOpacity === FILL_OPACITY.far ? 0.5 : 2;
+    const namesOf = (level: Level): string =>
+      [...new Set(level.warnings.map((warning) => nameOf(warning, language)))].join(', ');
+    const onlySignals = levels.every((level) => level.warnings.every(isSignal));
+    const markOf = (level: Level): string => String(level.warnings[0].signal);
+
+    const key: MapKey = {
+      title: onlySignals && levels.length > 0 ? t('key.signals') : undefined,
+      entries: [
+        ...(onlySignals
+          ? levels.map((level) => ({ color: level.color, mark: markOf(level) }))
+          : levels.map((level) => ({ color: level.color, text: namesOf(level) })).reverse()),
+        ...(doubted.length > 0 ? [{ color: unknown, mark: '?', text: t('key.doubt') }] : []),
+        ...(sliding.length > 0 ? [{ color: landslide, hollow: true, text: t('key.slides') }] : []),
       ],
-      credit: HAZARD_CREDIT,
-      dating,
     };
-  }, [standing, floodOn, landslideOn, failure, dating, colors, words, t]);
+    return {
+      polygons: [
+        ...paint('doubted', doubted, { color: unknown, edgeWidth }),
+        ...levels.flatMap(({ color }, at) => paint(color, outlines[at], { color, edgeWidth })),
+        ...paint('landslides', sliding, { color: landslide, fillOpacity: 0, edgeWidth: 3 }),
+      ],
+      // The numbers keep a signal from being colour alone.
+      markers: (onlySignals ? levels : []).flatMap((level, at) =>
+        spots[at].map(({ lat, lon, name }): MapMarker => ({
+          ...{ id: `signal-${lat}-${lon}`, form: 'badge', size: 18, optional: true, lat, lon },
+          ...{ color: level.color, text: markOf(level), label: `${namesOf(level)}: ${name}` },
+        })),
+      ),
+      keys: key.entries.length > 0 ? [key] : [],
+    };
+  }, [drawn, fillOpacity, unknown, landslide, language, t]);
+
+  if (!isSought) return NONE;
+  const unread = productsInWords(unreadSources, language);
+  return {
+    ...shapes,
+    problems: [
+      (unavailable || failed) && t('warnings.unavailable'),
+      !unavailable && unread && t('warnings.unread', { products: unread }),
+      warnings.some(hasStrays) && t('warnings.strays'),
+    ].flatMap((text) => text || []),
+    notes: [
+      t(warnings.length > 0 || unavailable || unread ? 'warnings.note' : 'warnings.none'),
+      ...(landslidesOn ? [t('warnings.landslides')] : []),
+    ],
+    credit: warnings.every(isSignal) ? CYCLONE_CREDIT : HAZARD_CREDIT,
+    dating,
+  };
 };

@@ -1,38 +1,52 @@
-import { PAR_CORNERS } from '@tfm/core/geo/par';
-import { type Bounds, boundsOf } from '@tfm/core/geo/position';
+import type { Bounds } from '@tfm/core/geo/position';
 import type { DatedFrame } from '@tfm/core/map/loop';
+import { COUNTRY_BOUNDS, holds, homeBounds } from '@tfm/core/map/views';
 import type { LayerDef } from '@tfm/core/schemas/layers';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
 import type { MapViewport } from '@/platform/map/shapes';
-import { useMapFocus } from '@/store/map-focus';
+import { nowMs } from '@/store/clock';
+import { frameOnMap } from '@/store/map-focus';
 
-const PAR_BOUNDS = boundsOf(PAR_CORNERS);
+export interface Focus {
+  focus: Bounds;
+  showsCountry: boolean;
+  goHome(): void;
+}
 
-const frame = (bounds: Bounds): void => useMapFocus.setState({ bounds: { ...bounds } });
+/** Takes in a cyclone that comes or goes, but never pulls back someone who has zoomed in. */
+const useHome = (showsCountry: boolean): Bounds => {
+  const { cyclones } = useCyclones();
+  const ids = cyclones.map(({ id }) => id).join();
+  const [home, setHome] = useState(() => ({ ids, bounds: homeBounds(cyclones, nowMs()) }));
+  if (home.ids !== ids) {
+    setHome({ ids, bounds: showsCountry ? homeBounds(cyclones, nowMs()) : home.bounds });
+  }
+  return home.bounds;
+};
 
-const showsAll = ({ north, south, east, west }: Bounds): boolean =>
-  north >= PAR_BOUNDS.north &&
-  south <= PAR_BOUNDS.south &&
-  east >= PAR_BOUNDS.east &&
-  west <= PAR_BOUNDS.west;
-
-/** The bounds to frame: the PAR, until a screen, a radar or a cyclone's close-up asks for others. */
+/** The bounds to frame: the country and its storms, until others are `asked` for, or a close-up is on. */
 export const useFocus = (
+  asked: Bounds | null,
   def: LayerDef | undefined,
   resting: DatedFrame | undefined,
   viewport: MapViewport | null,
-): { focus: Bounds; showAll?(): void } => {
+): Focus => {
+  const { cyclones } = useCyclones();
   const closeUpId = def?.typhoonId;
   const framedId = useRef<string | undefined>(undefined);
   useEffect(() => {
     if (framedId.current === closeUpId || (closeUpId && !resting)) return;
     framedId.current = closeUpId;
-    if (closeUpId && resting) frame(resting.bounds);
+    if (closeUpId && resting) frameOnMap(resting.bounds);
   }, [closeUpId, resting]);
 
+  const showsCountry = !viewport || holds(viewport.bounds, COUNTRY_BOUNDS);
+  const home = useHome(showsCountry);
   return {
-    focus: useMapFocus(({ bounds }) => bounds) ?? PAR_BOUNDS,
-    showAll: viewport && !showsAll(viewport.bounds) ? () => frame(PAR_BOUNDS) : undefined,
+    focus: asked ?? home,
+    showsCountry,
+    goHome: () => frameOnMap(homeBounds(cyclones, nowMs())),
   };
 };

@@ -1,11 +1,14 @@
 import { dataTimeOf, type Dating } from '@tfm/core/freshness';
+import { isSatelliteId } from '@tfm/core/layers';
 import { ZOOM_LIMITS } from '@tfm/core/map/camera';
 import { LAND_BOUNDS } from '@tfm/core/map/land';
+import { fadeAt } from '@tfm/core/map/views';
 import type { LayerDef } from '@tfm/core/schemas/layers';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
-import { basisLabel, layerName } from '@/components/map/layer-words';
+import { basisLabel, layerName, scaleOf } from '@/components/map/layer-words';
 import { useCycloneLayer } from '@/hooks/cyclones/use-cyclone-layer';
 import { useOutlookShapes } from '@/hooks/forecast/use-outlook-shapes';
 import { useHazardShapes } from '@/hooks/hazards/use-hazard-shapes';
@@ -13,59 +16,90 @@ import { useSensorShapes } from '@/hooks/sensors/use-sensor-shapes';
 import type { ShareSubject } from '@/hooks/share/subject';
 import { useLayerDefs } from '@/network/layers';
 import type { MapViewport } from '@/platform/map/shapes';
-import { useActiveRaster } from '@/store/layers';
+import { switchToSatellite, useActiveRaster } from '@/store/layers';
+import type { MapRequest } from '@/store/map-focus';
 
 import { type MergedShapes, mergeShapes } from './merge-shapes';
+import { type Choice, useChosenTown } from './use-chosen-town';
+import { type Focus, useFocus } from './use-focus';
 import { useParShapes, usePlaceShapes, useReachShapes } from './use-guide-shapes';
+import { useLineFree } from './use-line-free';
 import { type Player, usePlayer } from './use-player';
+import { type SpotlightWords, useSpotlight } from './use-spotlight';
 
 const BEFORE_LAYOUT: MapViewport = { bounds: LAND_BOUNDS, zoom: ZOOM_LIMITS.min };
 
-export interface MapContent {
+export interface MapContent extends Focus {
   /** Of the raster that is on, if any. */
   name: string | undefined;
   def: LayerDef | undefined;
   player: Player;
+  /** Why the raster cannot be had; null if it can. */
+  trouble: string | null;
   shapes: MergedShapes;
+  spotlit: SpotlightWords | null;
+  choice: Choice;
+  viewport: MapViewport | null;
+  onViewport(viewport: MapViewport): void;
   /** Of the picture, or with none, of the oldest vector layer. */
   dating: Dating | null;
   subject: ShareSubject;
 }
 
-/** Every layer that is on, gathered for the Map. */
-export const useMapContent = (viewport: MapViewport | null): MapContent => {
+/** Every layer that is on, gathered for a map. */
+export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => {
   const { t } = useTranslation('map');
   const format = useFormat();
+  const [viewport, onViewport] = useState<MapViewport | null>(null);
   const raster = useActiveRaster();
-  const def = useLayerDefs().data?.find(({ id }) => id === raster?.layerId);
-  const player = usePlayer(raster?.layerId ?? null, def, raster?.opacity);
-  const { shown } = player;
+  const defs = useLayerDefs();
+  const def = defs.data?.find(({ id }) => id === raster?.layerId);
+
+  // A cyclone's own layers leave the server's list with it.
+  const isGone = raster && defs.data && !def && !isSatelliteId(raster.layerId);
+  useEffect(() => void (isGone && switchToSatellite()), [isGone]);
+
+  const fade = def && viewport ? fadeAt(viewport.zoom, def) : 1;
+  const player = usePlayer(raster?.layerId ?? null, def, (raster?.opacity ?? 1) * fade);
+  const { shown, frames } = player;
+  const measure = def && scaleOf(def);
+  const overRain = def !== undefined && !def.typhoonId && measure !== 'cloud';
+  const choice = useChosenTown(viewport);
+  const spotlit = useSpotlight(spotlight);
 
   const shapes = mergeShapes([
     useReachShapes(def?.range, shown?.bounds),
-    useHazardShapes(),
+    useHazardShapes({
+      viewport,
+      spotlight,
+      overRain,
+      mayLoad: useLineFree(player.awaitingPicture),
+    }),
     useParShapes(),
     usePlaceShapes(),
     useOutlookShapes(viewport),
     useSensorShapes(viewport ?? BEFORE_LAYOUT),
     useCycloneLayer(shown?.timeMs ?? null),
+    choice.shapes,
+    { notes: fade < 1 ? [t('info.faded')] : [] },
   ]);
 
   const name = raster && layerName(t, def ?? { id: raster.layerId, group: raster.group });
+  const neverDrawn = measure === 'gauges' && !frames.list.data && defs.failure === null;
+  const trouble = frames.unavailable ? t(neverDrawn ? 'awaitingGauges' : 'unavailable') : null;
   const drawn = shown && def;
   const dating = shown?.dating ?? shapes.datings.at(0) ?? null;
   return {
-    name,
-    def,
-    player,
-    shapes,
+    ...useFocus(bounds, def, frames.resting, viewport),
+    ...{ name, def, player, trouble, shapes, spotlit, choice, viewport, onViewport },
     dating: player.dating ?? dating,
     subject: {
-      title: (shown && name) || t('label'),
+      title: spotlit?.title ?? ((shown && name) || t('label')),
       lines: [
+        ...(spotlit?.lines ?? []),
         drawn && basisLabel(t, def),
         drawn && def.basis === 'model' && t('validAt', { time: format.full(shown.timeMs) }),
-        name && player.frames.unavailable && `${t('unavailable')}: ${name}`,
+        name && trouble && `${t('unavailable')}: ${name}`,
         ...shapes.captions,
         ...shapes.problems,
       ].flatMap((line) => line || []),

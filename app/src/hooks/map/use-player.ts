@@ -1,5 +1,5 @@
 import type { Dating } from '@tfm/core/freshness';
-import { SATELLITE_OPAQUE } from '@tfm/core/layers';
+import { isSatelliteId, SATELLITE_OPAQUE } from '@tfm/core/layers';
 import { type DatedFrame, frameAfter, frameNearest, isPlayable } from '@tfm/core/map/loop';
 import type { Look } from '@tfm/core/raster/palette-alpha';
 import type { LayerDef } from '@tfm/core/schemas/layers';
@@ -17,6 +17,8 @@ import { type LoopFrames, useLoopFrames } from './use-loop-frames';
 const TURNS_ON_LAST_FRAME = 3;
 /** A finger that passes over a frame does not download it. */
 const SCRUB_SETTLE_MS = 200;
+/** A playing loop waits this long for a frame, then goes on without it for a while. */
+const STALL = { afterMs: 6000, passedOverMs: 60_000 };
 
 export interface Player {
   frames: LoopFrames;
@@ -37,7 +39,8 @@ export interface Player {
 }
 
 interface Cursor {
-  layerId: string | null;
+  /** Both satellite layers are one loop. */
+  loopId: string | null;
   /** Null follows the still as new frames come. */
   timeMs: number | null;
   playing: boolean;
@@ -74,6 +77,28 @@ const usePicture = (
   return ready?.source === source ? ready.picture : null;
 };
 
+/** The frames that a playing loop stops at, and the next to fetch. A stalled one rejoins once it is held. */
+const useUnstalled = (
+  { usable, held }: LoopFrames,
+  playing: boolean,
+): { due: DatedFrame[]; nextToFetch?: DatedFrame } => {
+  const [stalled, setStalled] = useState<string[]>([]);
+  const due = usable.filter(({ url }) => !playing || held.includes(url) || !stalled.includes(url));
+  const nextToFetch = playing ? due.find(({ url }) => !held.includes(url)) : undefined;
+  const awaited = nextToFetch?.url;
+  useEffect(() => {
+    if (!awaited) return;
+    const timer = setTimeout(() => setStalled((urls) => [...urls, awaited]), STALL.afterMs);
+    return () => clearTimeout(timer);
+  }, [awaited]);
+  useEffect(() => {
+    if (stalled.length === 0) return;
+    const timer = setTimeout(() => setStalled([]), STALL.passedOverMs);
+    return () => clearTimeout(timer);
+  }, [stalled]);
+  return { due, nextToFetch };
+};
+
 /** Plays one raster layer. It downloads the still, and the rest only once asked to play. */
 export const usePlayer = (
   layerId: string | null,
@@ -88,13 +113,15 @@ export const usePlayer = (
   const look = useMemo(() => ({ opacity, solid }), [opacity, solid]);
   const playable = isPlayable(usable);
 
-  const [cursor, setCursor] = useState<Cursor>({ layerId, timeMs: null, playing: false });
+  const loopId = isSatelliteId(layerId) ? SATELLITE_OPAQUE : layerId;
+  const [cursor, setCursor] = useState<Cursor>({ loopId, timeMs: null, playing: false });
   // Someone who comes back to the map expects the present, not the frame at which they left.
-  if (cursor.layerId !== layerId || (!onScreen && cursor.timeMs !== null)) {
-    setCursor({ layerId, timeMs: null, playing: false });
+  if (cursor.loopId !== loopId || (!onScreen && cursor.timeMs !== null)) {
+    setCursor({ loopId, timeMs: null, playing: false });
   }
   const playing = cursor.playing && playable;
-  const wanted = cursor.timeMs === null ? resting : frameNearest(usable, cursor.timeMs);
+  const { due, nextToFetch } = useUnstalled(frames, playing);
+  const wanted = cursor.timeMs === null ? resting : frameNearest(due, cursor.timeMs);
 
   const [shown, onPictureShown] = useState<MapPicture | null>(null);
   const isHeld = wanted !== undefined && held.includes(wanted.url);
@@ -110,12 +137,11 @@ export const usePlayer = (
   });
   const picture = fetched ?? meanwhile;
 
-  const nextToFetch = playing ? usable.find(({ url }) => !held.includes(url)) : undefined;
   usePicture(layerId, nextToFetch, look, { enabled: true, delayMs: 0, onFailure: skip });
 
   const askedAtMs = useRef(0);
   const arrivedMs = shown && shown.url === wanted?.url ? shown.timeMs : null;
-  const nextMs = arrivedMs === null ? undefined : frameAfter(usable, arrivedMs)?.timeMs;
+  const nextMs = arrivedMs === null ? undefined : frameAfter(due, arrivedMs)?.timeMs;
   useEffect(() => {
     if (!playing || arrivedMs === null || nextMs === undefined) return;
     const turnMs = speedMs * (nextMs < arrivedMs ? TURNS_ON_LAST_FRAME : 1);
@@ -133,7 +159,7 @@ export const usePlayer = (
 
   const moveTo = (frame: DatedFrame | undefined, play: boolean): void =>
     setCursor({
-      layerId,
+      loopId,
       playing: play,
       timeMs: frame && (play || frame !== resting) ? frame.timeMs : null,
     });

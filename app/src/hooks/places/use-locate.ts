@@ -1,5 +1,5 @@
 import { coarsePosition } from '@tfm/core/places/chosen-position';
-import { placeFix } from '@tfm/core/places/fix';
+import { type ExactFix, placeFix } from '@tfm/core/places/fix';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,8 +9,10 @@ import { navigationRef, showFix, showForecast } from '@/navigators/navigation';
 import { location } from '@/platform/location';
 import { loadOutlines } from '@/store/outlines';
 
-/** Opens the forecast for where the device is, or says why it cannot. */
-export const useLocate = (): { locating: boolean; locate(): Promise<void> } => {
+/** Opens the forecast for where the device is, or hands that to `onFound`, or says why it cannot. */
+export const useLocate = (
+  onFound?: (fix: ExactFix) => void,
+): { locating: boolean; locate(): Promise<void> } => {
   const { t } = useTranslation('places');
   const [locating, setLocating] = useState(false);
 
@@ -35,6 +37,7 @@ export const useLocate = (): { locating: boolean; locate(): Promise<void> } => {
     stopListening();
     setLocating(false);
     if (typeof found === 'string') return explain(found);
+    if (onFound) return onFound(found);
 
     // A browser may have failed to fetch the outlines. The server then names the rounded position.
     const show = (): void =>

@@ -2,6 +2,8 @@ import type { Dating } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import type { CaptionFacts } from '@tfm/core/share/caption';
 
+import type { MapKey } from '@/platform/map/shapes';
+
 export interface ShareSubject extends CaptionFacts {
   /** With it, a share of stale data says so. */
   dating?: Dating | null;
@@ -12,6 +14,7 @@ export interface MapSnapshot {
   /** Null where capturing the view catches the map too. */
   uri: string | null;
   legend?: LayerDef;
+  keys?: MapKey[];
   /** Dates a picture whose time is not the subject's. */
   label?: string;
 }

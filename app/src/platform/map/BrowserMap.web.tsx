@@ -10,20 +10,22 @@ import {
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
-  useMemo,
   useRef,
   useState,
 } from 'react';
+import type { View } from 'react-native';
 
 import { type MapColors, useMapColors } from '@/assets/map-theme';
 
+import { capture } from '../capture';
+import { SHARED_WIDTH_PX } from '../capture.types';
 import type { MapSurfaceProps } from '../MapSurface.types';
 import { featuresOf, layersIn, SHAPE_LAYERS, styleIn } from './browser-style.web';
 import { BrowserMarker } from './BrowserMarker.web';
-import { landmarksAt } from './landmarks';
 import { usePlacedMarkers } from './marker-layout';
 import type { MapLine, MapPolygon } from './shapes';
 import { cameraOptions, useBrowserCamera, ZOOM_SHIFT } from './use-browser-camera.web';
+import { useBrowserDetail } from './use-browser-detail.web';
 import { useBrowserPicture } from './use-browser-picture.web';
 import { useUnchangedShapes } from './use-unchanged-shapes';
 
@@ -81,6 +83,17 @@ const useShapeSource = (
   );
 };
 
+/** The canvas has only the screen's own pixels, which on a narrow one are too few for a share. */
+const sharpPicture = async (map: MapLibreMap): Promise<string> => {
+  const container = map.getContainer();
+  const ratio = map.getPixelRatio();
+  map.setPixelRatio(Math.max(ratio, SHARED_WIDTH_PX / container.clientWidth));
+  map.redraw();
+  return capture
+    .picture(container as unknown as View, SHARED_WIDTH_PX)
+    .finally(() => map.setPixelRatio(ratio));
+};
+
 export const BrowserMap = (props: Props): ReactElement => {
   const {
     ref,
@@ -93,6 +106,9 @@ export const BrowserMap = (props: Props): ReactElement => {
     onPictureShown,
     onPictureFailed,
     onViewport,
+    onPress,
+    covered,
+    fixed,
     onDrawn,
     onFailed,
   } = props;
@@ -120,7 +136,10 @@ export const BrowserMap = (props: Props): ReactElement => {
   const { tried, shown } = useBrowserPicture(map, picture);
   useShapeSource(map, 'polygons', polygons);
   useShapeSource(map, 'lines', lines);
-  useImperativeHandle(ref, () => ({ zoomBy, snapshot: async () => null }));
+  useImperativeHandle(ref, () => ({
+    zoomBy,
+    snapshot: async () => (map && !fixed ? sharpPicture(map) : null),
+  }));
 
   useLayoutEffect(() => onPictureShown(shown), [shown, onPictureShown]);
   useEffect(() => {
@@ -146,7 +165,7 @@ export const BrowserMap = (props: Props): ReactElement => {
 
   useEffect(
     () =>
-      map?.on('click', ({ point: { x, y }, originalEvent }) => {
+      map?.on('click', ({ point: { x, y }, lngLat, originalEvent }) => {
         if (originalEvent.target !== map.getCanvas()) return;
         const near = map.queryRenderedFeatures(
           [
@@ -156,14 +175,16 @@ export const BrowserMap = (props: Props): ReactElement => {
           { layers: SHAPE_LAYERS },
         );
         const ids = near.map(({ properties }) => properties.id);
-        [...lines, ...polygons].find(({ id, onPress }) => onPress && ids.includes(id))?.onPress?.();
+        const hit = [...lines, ...polygons].find(
+          (shape) => shape.onPress && ids.includes(shape.id),
+        );
+        if (hit) hit.onPress?.();
+        else onPress?.({ lat: lngLat.lat, lon: lngLat.lng });
       }).unsubscribe,
-    [map, lines, polygons],
+    [map, lines, polygons, onPress],
   );
 
-  const zoom = viewport?.zoom ?? 0;
-  const landmarks = useMemo(() => landmarksAt(zoom, colors.text), [zoom, colors]);
-  const placed = usePlacedMarkers(markers, viewport, landmarks);
+  const placed = usePlacedMarkers(markers, viewport, covered, useBrowserDetail(map, viewport));
   const halo = HALO.map((shadow) => `${shadow} ${colors.textHalo}`);
   return (
     <div

@@ -2,10 +2,8 @@ import { type MapLibreMap, Marker } from 'maplibre-gl';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { PlacedMarker } from './marker-layout';
+import { MARKER_STACKING, type PlacedMarker } from './marker-layout';
 import { MarkerButton } from './MarkerButton';
-
-const STACKING = { dot: 1, badge: 2, cyclone: 3 } as const;
 
 /** Markers are page elements, so that they take focus and are read out. */
 export const BrowserMarker = ({
@@ -28,7 +26,7 @@ export const BrowserMarker = ({
   }, [pin, map]);
   useLayoutEffect(() => {
     pin.setLngLat([lon, lat]);
-    pin.getElement().style.zIndex = String(label ? STACKING[form] : 0);
+    pin.getElement().style.zIndex = String(label ? MARKER_STACKING[form] : 0);
   }, [pin, lat, lon, form, label]);
   return createPortal(<MarkerButton marker={marker} />, pin.getElement());
 };

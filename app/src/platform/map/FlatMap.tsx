@@ -4,6 +4,7 @@ import {
   cameraFor,
   limitZoom,
   pixelOf,
+  positionAt,
   type Size,
   viewportOf,
 } from '@tfm/core/map/camera';
@@ -17,7 +18,8 @@ import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
 import { COARSE_LAND } from './coast';
 import { usePlacedMarkers } from './marker-layout';
 import { MarkerButton } from './MarkerButton';
-import type { MapLine } from './shapes';
+import { EDGE_WIDTH, type MapLine } from './shapes';
+import { useUnchangedShapes } from './use-unchanged-shapes';
 
 type DrawingProps = MapSurfaceProps & { camera: Camera; size: Size };
 
@@ -60,13 +62,30 @@ const Pictures = ({
 };
 
 const Drawing = (props: DrawingProps): ReactElement => {
-  const { camera, size, polygons, lines, markers } = props;
+  const { camera, size, lines, markers, covered, onPress } = props;
+  const polygons = useUnchangedShapes(props.polygons);
   const colors = useMapColors();
   const land = useMemo(
     () => COARSE_LAND.map((ring) => pathOf(camera, size, ring)).join(''),
     [camera, size],
   );
-  const placed = usePlacedMarkers(markers, viewportOf(camera, size));
+  const areas = useMemo(
+    () =>
+      polygons.map(({ id, points, holes = [], color, fillOpacity, edgeColor, edgeWidth }) => (
+        <Path
+          key={id}
+          d={[points, ...holes].map((ring) => `${pathOf(camera, size, ring)}Z`).join('')}
+          fillRule="evenodd"
+          fill={color}
+          fillOpacity={fillOpacity}
+          stroke={edgeColor ?? color}
+          strokeWidth={edgeWidth ?? EDGE_WIDTH}
+          strokeLinejoin="round"
+        />
+      )),
+    [polygons, camera, size],
+  );
+  const placed = usePlacedMarkers(markers, viewportOf(camera, size), covered);
   const stroke = (
     d: string,
     { color, width, dashed }: Omit<MapLine, 'id' | 'points'>,
@@ -96,18 +115,20 @@ const Drawing = (props: DrawingProps): ReactElement => {
         <Pictures {...props} />
         <Svg {...size} style={[styles.placed]}>
           {stroke(land, { color: colors.coast, width: 0.7 })}
-          {polygons.map(({ id, points, color, fillOpacity }) => (
-            <Path
-              key={id}
-              d={`${pathOf(camera, size, points)}Z`}
-              stroke={color}
-              fill={color}
-              fillOpacity={fillOpacity}
-            />
-          ))}
+          {areas}
           {lines.map((line) => stroke(pathOf(camera, size, line.points), line, line.id))}
         </Svg>
       </View>
+      {onPress && (
+        <View
+          testID="flat-ground"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+            onPress(positionAt(camera, size, locationX, locationY))
+          }
+        />
+      )}
       {placed.map((marker) => {
         const { x, y } = pixelOf(camera, size, marker);
         return (
@@ -124,8 +145,8 @@ const Drawing = (props: DrawingProps): ReactElement => {
  * The same picture and shapes with no map library, and so no panning. It stands in while the
  * browser's map downloads, and wherever a real one cannot run.
  */
-export const FlatMap = (props: MapSurfaceProps): ReactElement => {
-  const { ref, label, focus, padding, onViewport } = props;
+export const FlatMap = (props: MapSurfaceProps & { standsIn?: boolean }): ReactElement => {
+  const { ref, label, focus, padding, onViewport, standsIn } = props;
   const [size, setSize] = useState<Size | null>(null);
   const [zoomed, setZoomed] = useState({ focus, levels: 0 });
   const levels = zoomed.focus === focus ? zoomed.levels : 0;
@@ -143,8 +164,8 @@ export const FlatMap = (props: MapSurfaceProps): ReactElement => {
     snapshot: async () => null,
   }));
   useEffect(() => {
-    if (camera && size) onViewport?.(viewportOf(camera, size));
-  }, [camera, size, onViewport]);
+    if (camera && size) onViewport?.({ ...viewportOf(camera, size), rigid: !standsIn });
+  }, [camera, size, onViewport, standsIn]);
 
   return (
     <View

@@ -9,6 +9,7 @@ import {
   viewportOf,
   zoomShowing,
 } from '@tfm/core/map/camera';
+import type { CoveredCorners } from '@tfm/core/map/captions';
 import {
   type ReactElement,
   useEffect,
@@ -79,6 +80,15 @@ const useLifts = (uri: string | undefined): number => {
   return lifts;
 };
 
+/** The map's regions leave out its foot, and so must the corners that are covered. */
+const coveredAbove = (footHeight: number, covered: CoveredCorners = {}): CoveredCorners =>
+  Object.fromEntries(
+    Object.entries(covered).map(([corner, { width, height }]) => [
+      corner,
+      { width, height: corner.startsWith('top') ? height : Math.max(0, height - footHeight) },
+    ]),
+  );
+
 interface SizedProps extends MapSurfaceProps {
   /** Of the part that the map's regions refer to: all but `footHeight`. */
   size: Size;
@@ -98,6 +108,9 @@ const SizedMap = (props: SizedProps): ReactElement => {
     markers,
     onPictureShown,
     onViewport,
+    onPress,
+    covered,
+    footHeight,
   } = props;
   const { dark } = useTheme();
   const colors = useMapColors();
@@ -133,7 +146,8 @@ const SizedMap = (props: SizedProps): ReactElement => {
   const picture = useThrottled(props.picture);
   useEffect(() => onPictureShown(picture), [picture, onPictureShown]);
   const miterLimit = 10 + (useLifts(picture?.uri) % 2);
-  const placed = usePlacedMarkers(markers, viewport);
+  const corners = useMemo(() => coveredAbove(footHeight, covered), [footHeight, covered]);
+  const placed = usePlacedMarkers(markers, viewport, corners);
 
   return (
     <MapView
@@ -141,7 +155,7 @@ const SizedMap = (props: SizedProps): ReactElement => {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
-      mapPadding={{ ...NO_PADDING, bottom: props.footHeight }}
+      mapPadding={{ ...NO_PADDING, bottom: footHeight }}
       mapType={baseMap === 'satellite' ? 'hybrid' : 'standard'}
       userInterfaceStyle={dark ? 'dark' : 'light'}
       customMapStyle={dark ? darkStyleIn(colors) : []}
@@ -152,6 +166,11 @@ const SizedMap = (props: SizedProps): ReactElement => {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        // The map hears of taps on its markers and shapes too.
+        if (!action?.endsWith('-press'))
+          onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+      }}
       onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
         setCamera({ lat: latitude, lon: longitude, zoom: zoomShowing(longitudeDelta, size.width) })
       }

@@ -5,11 +5,10 @@ import { Marker } from 'react-native-maps';
 import { useMapColors } from '@/assets/map-theme';
 import { TOUCH_TARGET } from '@/assets/theme';
 
-import type { PlacedMarker } from './marker-layout';
+import { MARKER_STACKING, type PlacedMarker } from './marker-layout';
 import { MarkerFace } from './MarkerFace';
 
 const CENTRE = { x: 0.5, y: 0.5 };
-const STACKING = { dot: 1, badge: 2, cyclone: 3 } as const;
 const REDRAW_MS = 500;
 
 export const PhoneMarker = ({ marker }: { marker: PlacedMarker }): ReactElement => {
@@ -32,7 +31,7 @@ export const PhoneMarker = ({ marker }: { marker: PlacedMarker }): ReactElement 
     <Marker
       coordinate={{ latitude: lat, longitude: lon }}
       anchor={CENTRE}
-      zIndex={STACKING[form]}
+      zIndex={MARKER_STACKING[form]}
       tracksViewChanges={drawnLook !== look}
       accessibilityLabel={label}
       stopPropagation

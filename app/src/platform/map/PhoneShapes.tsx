@@ -6,7 +6,7 @@ import { type LatLng, Polygon, Polyline } from 'react-native-maps';
 import { CASING, translucent, useMapColors } from '@/assets/map-theme';
 
 import { COARSE_LAND } from './coast';
-import type { MapLine, MapPolygon } from './shapes';
+import { EDGE_WIDTH, type MapLine, type MapPolygon } from './shapes';
 
 /** As far as any picture reaches. */
 const COAST_BOUNDS: Bounds = { north: 30, south: 0, east: 147, west: 108 };
@@ -48,12 +48,14 @@ export const PhonePolygon = ({
   polygon,
   miterLimit,
 }: Lifted & { polygon: MapPolygon }): ReactElement => {
-  const { points, color, fillOpacity, onPress } = polygon;
+  const { points, holes, color, fillOpacity, onPress } = polygon;
+  const { edgeColor = color, edgeWidth = EDGE_WIDTH } = polygon;
   return (
     <Polygon
       coordinates={useMemo(() => toLatLngs(points), [points])}
-      strokeColor={color}
-      strokeWidth={1.5}
+      holes={useMemo(() => holes?.map(toLatLngs), [holes])}
+      strokeColor={edgeColor}
+      strokeWidth={edgeWidth}
       fillColor={translucent(color, fillOpacity)}
       lineJoin="round"
       miterLimit={miterLimit}

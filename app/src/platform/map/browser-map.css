@@ -21,7 +21,7 @@
   user-select: none;
 }
 .browser-map .maplibregl-marker [dir] {
-  white-space: nowrap;
+  white-space: pre;
   text-shadow: var(--caption-halo);
 }
 .browser-map .maplibregl-marker [data-testid='marker-count'] {

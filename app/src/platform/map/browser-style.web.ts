@@ -1,7 +1,6 @@
-import type { Position } from '@tfm/core/geo/position';
-import type { Bounds } from '@tfm/core/geo/position';
+import type { Bounds, Position } from '@tfm/core/geo/position';
 import { LAND_BOUNDS, unpackRing } from '@tfm/core/map/land';
-import type { Feature, FeatureCollection } from 'geojson';
+import type { Feature, FeatureCollection, MultiPolygon } from 'geojson';
 import type {
   Coordinates,
   ExpressionSpecification,
@@ -11,8 +10,9 @@ import type {
 
 import { CASING, type MapColors } from '@/assets/map-theme';
 
-import packedLand from './land-fine.generated.json';
-import type { MapLine, MapPolygon } from './shapes';
+import packedAbroad from './land-abroad.generated.json';
+import packedHome from './land-home.generated.json';
+import { EDGE_WIDTH, type MapLine, type MapPolygon } from './shapes';
 
 /** The layers in which a tap looks for a shape. */
 export const SHAPE_LAYERS = ['line-casing', 'polygon'];
@@ -27,13 +27,16 @@ export const cornersOf = ({ north, south, east, west }: Bounds): Coordinates => 
 ];
 
 const featureOf = (shape: MapPolygon | MapLine): Feature => {
-  const { points, onPress, ...properties } = shape;
+  const { points, holes = [], onPress, ...properties }: Partial<MapPolygon> & typeof shape = shape;
   return {
     type: 'Feature',
     properties,
     geometry:
       'fillOpacity' in shape
-        ? { type: 'Polygon', coordinates: [pairs([...points, points[0]])] }
+        ? {
+            type: 'Polygon',
+            coordinates: [points, ...holes].map((ring) => pairs([...ring, ring[0]])),
+          }
         : { type: 'LineString', coordinates: pairs(points) },
   };
 };
@@ -41,6 +44,15 @@ const featureOf = (shape: MapPolygon | MapLine): Feature => {
 export const featuresOf = (shapes: (MapPolygon | MapLine)[]): FeatureCollection => ({
   type: 'FeatureCollection',
   features: shapes.map(featureOf),
+});
+
+const polygonsOf = (packed: number[][]): MultiPolygon['coordinates'] =>
+  packed.map((ring) => [pairs(unpackRing(ring))]);
+
+/** All land, with the Philippines as given or else as it is bundled with the map. */
+export const landWith = (home = polygonsOf(packedHome)): MultiPolygon => ({
+  type: 'MultiPolygon',
+  coordinates: [...home, ...polygonsOf(packedAbroad)],
 });
 
 const byZoom = (far: number, near: number): ExpressionSpecification => [
@@ -79,6 +91,17 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
     { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.land } },
     { id: 'picture', type: 'raster', source: 'picture', paint: { 'raster-fade-duration': 0 } },
     {
+      id: 'polygon',
+      type: 'fill',
+      source: 'polygons',
+      filter: ['>', ['get', 'fillOpacity'], 0],
+      paint: {
+        'fill-color': OWN_COLOR,
+        'fill-opacity': ['get', 'fillOpacity'],
+        'fill-antialias': false,
+      },
+    },
+    {
       ...COAST,
       id: 'coast-casing',
       paint: { ...casing, 'line-width': byZoom(2.2, 3.2) },
@@ -89,16 +112,27 @@ export const layersIn = (colors: MapColors): LayerSpecification[] => {
       paint: { 'line-color': colors.coast, 'line-width': byZoom(0.9, 1.3) },
     },
     {
-      id: 'polygon',
-      type: 'fill',
-      source: 'polygons',
-      paint: { 'fill-color': OWN_COLOR, 'fill-opacity': ['get', 'fillOpacity'] },
+      ...COAST,
+      id: 'town-lines',
+      source: 'town-lines',
+      minzoom: 7.5,
+      paint: { 'line-color': colors.coast, 'line-opacity': 0.25, 'line-width': 0.7 },
     },
     {
-      ...LINE,
+      ...COAST,
+      id: 'province-lines',
+      source: 'province-lines',
+      minzoom: 5.5,
+      paint: { 'line-color': colors.coast, 'line-opacity': 0.55, 'line-width': byZoom(0.3, 1.2) },
+    },
+    {
+      ...COAST,
       id: 'polygon-edge',
       source: 'polygons',
-      paint: { 'line-color': OWN_COLOR, 'line-width': 1.2 },
+      paint: {
+        'line-color': ['coalesce', ['get', 'edgeColor'], OWN_COLOR],
+        'line-width': ['coalesce', ['get', 'edgeWidth'], EDGE_WIDTH],
+      },
     },
     {
       ...LINE,
@@ -132,11 +166,10 @@ export const styleIn = (colors: MapColors): StyleSpecification => ({
       type: 'geojson',
       maxzoom: 10,
       tolerance: 0.7,
-      data: {
-        type: 'MultiPolygon',
-        coordinates: packedLand.map((ring) => [pairs(unpackRing(ring))]),
-      },
+      data: landWith(),
     },
+    'province-lines': { type: 'geojson', maxzoom: 10, data: featuresOf([]) },
+    'town-lines': { type: 'geojson', maxzoom: 10, data: featuresOf([]) },
     picture: { type: 'image', coordinates: cornersOf(LAND_BOUNDS) },
     polygons: { type: 'geojson', data: featuresOf([]) },
     lines: { type: 'geojson', data: featuresOf([]) },

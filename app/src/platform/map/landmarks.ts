@@ -41,11 +41,6 @@ const LANDMARKS: [string, number, number, number][] = [
   ['Cotabato', 7.22, 124.25, 6.5],
   ['Coron', 12.0, 120.2, 6.5],
   ['Jolo', 6.05, 121.0, 6.5],
-  ['Quezon City', 14.65, 121.05, 8.5],
-  ['Antipolo', 14.59, 121.18, 8.5],
-  ['Malolos', 14.84, 120.81, 8.5],
-  ['Calamba', 14.21, 121.16, 8.5],
-  ['Tagaytay', 14.1, 120.94, 8.5],
 ];
 
 /** Towns that give bearings on the bundled map, which has no names of its own. */
@@ -55,6 +50,7 @@ export const landmarksAt = (zoom: number, color: string): MapMarker[] =>
     form: 'dot',
     size: 6,
     label: '',
+    optional: true,
     text,
     color,
     lat,

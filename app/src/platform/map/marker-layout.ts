@@ -1,56 +1,76 @@
-import { captionOffset, type CaptionSide, placeCaptions } from '@tfm/core/map/captions';
+import type { Size } from '@tfm/core/map/camera';
+import {
+  captionOffset,
+  type CaptionSide,
+  type CoveredCorners,
+  placeCaptions,
+} from '@tfm/core/map/captions';
 import { useMemo } from 'react';
 
 import { device } from '../device';
 import type { MapMarker, MapViewport } from './shapes';
 
 export const MARKER_TEXT_SCALE = 1.3;
+export const MARKER_STACKING = { name: 0, dot: 1, badge: 2, you: 3, cyclone: 4 } as const;
 
-const SIZES = { dot: 14, badge: 32, cyclone: 36 } as const;
-const LETTER_WIDTH = 7;
+const SIZES = { name: 0, dot: 14, badge: 32, you: 28, cyclone: 32 } as const;
+const LETTER_WIDTH = 6.6;
 const LINE_HEIGHT = 16;
 const TEXT_MARGIN = 8;
+const ON: CaptionSide[] = ['on'];
 
 export interface PlacedMarker extends MapMarker {
   size: number;
   /** Measured from the marker's middle to the caption's. Null where it has none, or no room. */
-  caption: { side: CaptionSide; x: number; y: number; width: number; height: number } | null;
+  caption: { x: number; y: number; width: number; height: number } | null;
 }
 
 const NONE: MapMarker[] = [];
 
+const roomFor = (text: string, scale: number): Size => {
+  const lengths = text.split('\n').map(({ length }) => length);
+  return {
+    width: Math.ceil(Math.max(...lengths) * LETTER_WIDTH * scale) + TEXT_MARGIN,
+    height: Math.ceil(lengths.length * LINE_HEIGHT * scale),
+  };
+};
+
 /**
- * Lays markers out so that no caption covers another, the cyclones' first. Each of
- * `optional` is left out unless its caption fits. They come back in drawing order, cyclones on top.
+ * Lays markers out so that no caption covers another or lies under a control. The cyclones' choose
+ * first, and the base map's `names` last. They come back in drawing order, cyclones on top.
  */
 export const usePlacedMarkers = (
   markers: MapMarker[],
   viewport: MapViewport | null,
-  optional: MapMarker[] = NONE,
+  covered?: CoveredCorners,
+  names: MapMarker[] = NONE,
 ): PlacedMarker[] => {
   const scale = Math.min(device.useTextScale(), MARKER_TEXT_SCALE);
   return useMemo(() => {
     const cyclones = markers.filter(({ form }) => form === 'cyclone');
     const others = markers.filter(({ form }) => form !== 'cyclone');
-    const wanted = [...cyclones, ...others, ...optional].map((marker, index) => ({
-      ...marker,
-      optional: index >= markers.length,
-      size: marker.size ?? SIZES[marker.form],
-      caption:
-        marker.text && marker.form !== 'badge'
-          ? {
-              width: Math.ceil(marker.text.length * LETTER_WIDTH * scale) + TEXT_MARGIN,
-              height: Math.ceil(LINE_HEIGHT * scale),
-            }
-          : null,
-    }));
-    const sides = viewport ? placeCaptions(wanted, viewport) : [];
-    const placed = wanted.flatMap(({ optional, caption, ...marker }, index): PlacedMarker[] => {
+    const [sure, spare] = [false, true].map((is) =>
+      others.filter(({ optional = false }) => optional === is),
+    );
+    const wanted = [...cyclones, ...sure, ...spare, ...names].map((marker) => {
+      const { form, text, optional, size = SIZES[form] } = marker;
+      const holdsText = form === 'badge' || form === 'name';
+      // A badge has no caption, but one that may be left out must find room as if it had.
+      const badgeRoom = optional ? { width: size, height: size } : null;
+      return {
+        ...marker,
+        size,
+        sides: marker.sides ?? (holdsText ? ON : undefined),
+        caption: form === 'badge' ? badgeRoom : text ? roomFor(text, scale) : null,
+      };
+    });
+    const sides = viewport ? placeCaptions(wanted, viewport, covered) : [];
+    const placed = wanted.flatMap(({ caption, ...marker }, index): PlacedMarker[] => {
       const side = sides[index];
-      if (!side || !caption) return optional ? [] : [{ ...marker, caption: null }];
-      const offset = captionOffset(side, marker.size, caption);
-      return [{ ...marker, caption: { side, ...offset, ...caption } }];
+      if (!side && marker.optional) return [];
+      if (!side || !caption || marker.form === 'badge') return [{ ...marker, caption: null }];
+      return [{ ...marker, caption: { ...captionOffset(side, marker.size, caption), ...caption } }];
     });
     return [...placed.slice(cyclones.length), ...placed.slice(0, cyclones.length)];
-  }, [markers, optional, viewport, scale]);
+  }, [markers, names, viewport, covered, scale]);
 };

@@ -1,5 +1,7 @@
 import type { Dating } from '@tfm/core/freshness';
 import type { Bounds, Position } from '@tfm/core/geo/position';
+import type { CaptionSide } from '@tfm/core/map/captions';
+import type { Outline } from '@tfm/core/map/outlines';
 
 /** What is drawn over the base map, in terms that the phone's map and the browser's both follow. */
 interface Shape {
@@ -16,21 +18,44 @@ export interface MapLine extends Shape {
   dashed?: boolean;
 }
 
-export interface MapPolygon extends Shape {
-  /** The outer ring. */
-  points: Position[];
-  /** 0 to 1. The outline is solid. */
+export interface MapPolygon extends Shape, Outline {
+  /** 0 to 1. */
   fillOpacity: number;
+  /** Of its solid edge, which is otherwise thin and of the fill's colour. */
+  edgeColor?: string;
+  edgeWidth?: number;
 }
+
+export const EDGE_WIDTH = 1.2;
 
 export interface MapMarker extends Shape, Position {
   /** What a screen reader says. */
   label: string;
-  /** `badge` holds its text, as for a cluster's count; the others write it beside them. */
-  form: 'dot' | 'badge' | 'cyclone';
+  /** `badge` holds its text, as for a cluster's count, and `name` is only text. `you` has a halo. */
+  form: 'dot' | 'badge' | 'cyclone' | 'you' | 'name';
+  /** It may have several lines. */
   text?: string;
+  /** Where its text may go, best first. */
+  sides?: readonly CaptionSide[];
+  /** It is left out where it or its text would cover anything. */
+  optional?: boolean;
   /** Across, in points. */
   size?: number;
+}
+
+/** What the colours of one kind of shape mean. */
+export interface MapKey {
+  /** A key that has one needs no more than its marks, and is small. */
+  title?: string;
+  entries: {
+    color: string;
+    /** Written on the colour. */
+    mark?: string;
+    /** Written beside it. */
+    text?: string;
+    /** The shape is an edge with no fill. */
+    hollow?: boolean;
+  }[];
 }
 
 /** One vector layer's contribution to the map. A layer that is off gives `{}`. */
@@ -38,6 +63,7 @@ export interface MapShapes {
   lines?: MapLine[];
   polygons?: MapPolygon[];
   markers?: MapMarker[];
+  keys?: MapKey[];
   /** Whole sentences on what is unavailable or unknown: "Layer unavailable: stream gauges". */
   problems?: string[];
   /** Whole sentences for the map's info sheet: coverage and meaning. */
@@ -52,4 +78,6 @@ export interface MapViewport {
   bounds: Bounds;
   /** Web Mercator zoom, for 256-point tiles. */
   zoom: number;
+  /** The map takes no gestures, so only buttons can zoom it. */
+  rigid?: boolean;
 }

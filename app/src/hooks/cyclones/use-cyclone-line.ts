@@ -1,21 +1,25 @@
 import { isThreat } from '@tfm/core/cyclones/state';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
-import UnknownIcon from 'lucide-static/icons/circle-help.svg';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
-import { Strip } from '@/components/common/Strip';
 import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
 import { useCyclones } from '@/hooks/cyclones/use-cyclones';
 import { useStack } from '@/navigators/navigation';
 import { useNowMs } from '@/store/clock';
 
-import CycloneIcon from './cyclone.svg';
-import { showCyclones } from './show-cyclones';
+export interface CycloneLine {
+  kind: 'threat' | 'distant' | 'doubt';
+  /** All of it, for a strip of its own and for screen readers. */
+  text: string;
+  /** For half a strip. */
+  title?: string;
+  detail: string;
+  open(): void;
+}
 
-/** Above the Map: names the active cyclones and frames them, or says that it is not known. */
-export const CycloneStrip = (): ReactElement | null => {
+/** Names the active cyclones, or says that they are not known. Null when there are none. */
+export const useCycloneLine = (): CycloneLine | null => {
   const { t } = useTranslation('cyclones');
   const format = useFormat();
   const words = useCycloneWords();
@@ -24,10 +28,13 @@ export const CycloneStrip = (): ReactElement | null => {
   const { state, cyclones, bulletinsUnread, advisoriesUnread, isStale, resource } = useCyclones();
   const threats = cyclones.filter(isThreat);
 
-  const doubt = (text: string): ReactElement => (
-    <Strip tone="notice" icon={UnknownIcon} text={text} onPress={() => stack.navigate('Cyclone')} />
-  );
-  if (threats.length === 0 && bulletinsUnread) return doubt(t('unknownStrip'));
+  const doubt = (text: string, detail = text): CycloneLine => ({
+    kind: 'doubt',
+    text,
+    detail,
+    open: () => stack.navigate('Cyclone'),
+  });
+  if (threats.length === 0 && bulletinsUnread) return doubt(t('unknownStrip'), t('unknown'));
   if (state !== 'active') {
     // Offline, the page's own strip gives the age of everything.
     const checkedMs = resource.dating?.dataTimeMs;
@@ -41,20 +48,22 @@ export const CycloneStrip = (): ReactElement | null => {
   const nameOne = (cyclone: Cyclone): string =>
     t(cyclone.insidePar ? 'strip.inside' : 'strip.outside', { cyclone: words.title(cyclone) });
   const stale = named.find(isStale);
-  const parts = [
-    named.length === 1
-      ? nameOne(named[0])
-      : t('strip.several', { amount: named.length, names: named.map(words.title).join(', ') }),
-    words.signals(...named),
+  const [first] = named;
+  const signals = words.signals(...named);
+  const doubts = [
     named.some((cyclone) => cyclone.state === 'unconfirmed') && t('strip.unconfirmed'),
     stale && t('strip.asOf', { time: format.when(Date.parse(stale.issuedAt), nowMs) }),
   ];
-  return (
-    <Strip
-      tone={threats.length > 0 ? 'urgent' : 'notice'}
-      icon={CycloneIcon}
-      text={parts.filter(Boolean).join(' · ')}
-      onPress={() => showCyclones(named)}
-    />
-  );
+  const heading =
+    named.length === 1
+      ? nameOne(first)
+      : t('strip.several', { amount: named.length, names: named.map(words.title).join(', ') });
+  const joined = (...parts: unknown[]): string => parts.filter(Boolean).join(' · ');
+  return {
+    kind: threats.length > 0 ? 'threat' : 'distant',
+    text: joined(heading, signals, ...doubts),
+    title: named.length === 1 ? words.title(first) : named.map(words.name).join(', '),
+    detail: joined(signals ?? words.side(first), ...doubts),
+    open: () => stack.navigate('Cyclone', { id: first.id }),
+  };
 };

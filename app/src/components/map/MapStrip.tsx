@@ -1,0 +1,157 @@
+import { placeLabel, type SavedPlace } from '@tfm/core/places/saved-place';
+import { SEVERITY_COLORS } from '@tfm/core/warnings/colors';
+import { entriesOf } from '@tfm/core/warnings/standing';
+import { briefOf } from '@tfm/core/warnings/words';
+import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
+import UnknownIcon from 'lucide-static/icons/circle-help.svg';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { type ColorName, MARGIN, useTheme } from '@/assets/theme';
+import { Glyph } from '@/components/common/Glyph';
+import { Tappable, type TappableProps } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+import CycloneIcon from '@/components/cyclones/cyclone.svg';
+import { SkySymbol } from '@/components/forecast/SkySymbol';
+import { iconOf } from '@/components/warnings/WarningMark';
+import { type CycloneLine, useCycloneLine } from '@/hooks/cyclones/use-cyclone-line';
+import { useNextRain } from '@/hooks/forecast/use-next-rain';
+import { usePlaceTown } from '@/hooks/places/use-place-town';
+import { useTownStanding } from '@/hooks/warnings/use-town-standing';
+import { showForecast } from '@/navigators/navigation';
+import { useSavedPlaces } from '@/store/places';
+
+const TEXT = { variant: 'caption', maxScale: 1.3 } as const;
+/** From this width, half the strip holds a whole sentence. */
+const HALVES_ARE_WIDE = 760;
+
+interface CellProps extends TappableProps {
+  fill: string;
+  ink: ColorName;
+  symbol: ReactNode;
+  roomy: boolean;
+  children: ReactNode;
+}
+
+const Cell = ({ fill, ink, symbol, roomy, children, ...props }: CellProps): ReactElement => (
+  <Tappable {...props} style={[styles.cell, roomy && styles.roomy, { backgroundColor: fill }]}>
+    {symbol}
+    <View style={styles.text}>{children}</View>
+    {roomy && <Glyph icon={ChevronIcon} size={18} color={ink} />}
+  </Tappable>
+);
+
+/** The place's worst warning in its colour, or with none, its next rain. */
+const PlaceCell = ({ place, roomy }: { place: SavedPlace; roomy: boolean }): ReactElement => {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const speaker = useCoreSpeaker();
+  const town = usePlaceTown(place);
+  const standing = useTownStanding(town);
+  const { sky, text: rain } = useNextRain(place);
+  const [worst, ...others] = standing ? entriesOf(standing) : [];
+  const brief = standing && briefOf(standing, speaker);
+  const look = worst && SEVERITY_COLORS[worst.warning.severity];
+  const ink = look?.ink ?? 'text';
+  const name = placeLabel(place);
+  const warning = brief && others.length > 0 ? `${brief} +${others.length}` : brief;
+  const calm = town === null ? rain : t(standing ? 'strip.clear' : 'strip.checking');
+  return (
+    <Cell
+      testID="place-line"
+      onPress={() => showForecast(place)}
+      fill={look?.fill ?? colors.raised}
+      ink={ink}
+      roomy={roomy}
+      symbol={
+        brief ? (
+          <Glyph
+            icon={worst?.reach === 'town' ? iconOf(worst.warning) : UnknownIcon}
+            size={20}
+            color={ink}
+          />
+        ) : (
+          sky && <SkySymbol {...sky} size={28} />
+        )
+      }
+    >
+      {roomy ? (
+        <ThemedText {...TEXT} color={ink} numberOfLines={3}>
+          <ThemedText {...TEXT} color={look ? ink : 'ink'} bold>
+            {warning ? `${name}: ${warning}.` : `${name}:`}
+          </ThemedText>{' '}
+          {rain}
+        </ThemedText>
+      ) : (
+        <>
+          <ThemedText {...TEXT} variant="small" color={ink} numberOfLines={1}>
+            {name}
+          </ThemedText>
+          <ThemedText {...TEXT} color={ink} bold>
+            {warning ?? calm}
+          </ThemedText>
+        </>
+      )}
+    </Cell>
+  );
+};
+
+const CycloneCell = ({ line, roomy }: { line: CycloneLine; roomy: boolean }): ReactElement => {
+  const { kind, text, title, detail, open } = line;
+  const tone = kind === 'threat' ? 'urgent' : 'notice';
+  const ink = `${tone}Ink` as const;
+  const heading = roomy ? text : title;
+  return (
+    <Cell
+      aria-label={text}
+      onPress={open}
+      fill={useTheme().colors[`${tone}Fill`]}
+      ink={ink}
+      roomy={roomy}
+      symbol={<Glyph icon={kind === 'doubt' ? UnknownIcon : CycloneIcon} size={20} color={ink} />}
+    >
+      {heading && (
+        <ThemedText {...TEXT} color={ink} bold={kind === 'threat'}>
+          {heading}
+        </ThemedText>
+      )}
+      {!roomy && (
+        <ThemedText {...TEXT} variant="small" color={ink}>
+          {detail}
+        </ThemedText>
+      )}
+    </Cell>
+  );
+};
+
+/** The one strip above the Map: the first saved place, then the cyclones. Each opens its own screen. */
+export const MapStrip = memo((): ReactElement | null => {
+  const { hairline } = useTheme().colors;
+  const [place] = useSavedPlaces();
+  const line = useCycloneLine();
+  const roomy = useWindowDimensions().width >= HALVES_ARE_WIDE || !place || !line;
+  if (!place && !line) return null;
+  return (
+    <View style={[styles.strip, { backgroundColor: hairline }]}>
+      {place && <PlaceCell place={place} roomy={roomy} />}
+      {line && <CycloneCell line={line} roomy={roomy} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: 1, paddingBottom: 1 },
+  cell: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: 4,
+    paddingVertical: 3,
+  },
+  roomy: { gap: 8, paddingLeft: MARGIN.page, paddingRight: MARGIN.map },
+  text: { flex: 1 },
+});

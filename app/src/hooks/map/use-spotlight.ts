@@ -1,0 +1,61 @@
+import { boundsAround, boundsOf } from '@tfm/core/geo/position';
+import { statusOf } from '@tfm/core/warnings/status';
+import { caveatOf, nameOf, timesOf } from '@tfm/core/warnings/words';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { useHeldWarnings } from '@/hooks/warnings/use-town-standing';
+import { frameOnMap, type Spotlight } from '@/store/map-focus';
+import { useTownAreas } from '@/store/outlines';
+
+const MARGIN_KM = 15;
+
+export interface SpotlightWords {
+  title: string;
+  lines: string[];
+}
+
+/** Frames the warning or province that another screen asked for, and names it. */
+export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null => {
+  const { t } = useTranslation('map');
+  const speaker = useCoreSpeaker();
+  const held = useHeldWarnings(spotlight !== null);
+  const { areas } = useTownAreas(spotlight !== null);
+  const warning = held?.warnings.find(({ id }) => id === spotlight?.warningId);
+
+  const framed = useRef<Spotlight | null>(null);
+  useEffect(() => {
+    if (!spotlight || !areas || !held || framed.current === spotlight) return;
+    framed.current = spotlight;
+    const towns = areas.TOWNS.filter(
+      ({ id, province }) =>
+        province === (spotlight.province ?? province) && (warning?.townIds.includes(id) ?? true),
+    );
+    const corners = towns.flatMap(({ box: [west, south, east, north] }) => {
+      const low = boundsAround({ lat: south, lon: west }, MARGIN_KM);
+      const high = boundsAround({ lat: north, lon: east }, MARGIN_KM);
+      return [
+        { lat: low.south, lon: low.west },
+        { lat: high.north, lon: high.east },
+      ];
+    });
+    if (corners.length > 0) frameOnMap(boundsOf(corners));
+  }, [spotlight, areas, held, warning]);
+
+  if (!spotlight) return null;
+  const { province, warningId } = spotlight;
+  if (!held || !warning) {
+    return {
+      title: province ? t('warnings.inProvince', { province }) : t('quick.warnings'),
+      lines: held && warningId ? [t('warnings.replaced')] : [],
+    };
+  }
+  const status = statusOf(warning, held.isFresh, speaker.nowMs);
+  return {
+    title: [nameOf(warning, speaker.language), province].filter(Boolean).join(': '),
+    lines: [timesOf(warning, status, speaker), caveatOf(warning, status, speaker)].flatMap(
+      (line) => line ?? [],
+    ),
+  };
+};

@@ -1,0 +1,53 @@
+import { isThreat } from '../cyclones/state';
+import { centreAt, latestFix } from '../cyclones/track';
+import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
+import type { Cyclone } from '../schemas/cyclones';
+import type { LayerDef } from '../schemas/layers';
+
+/** From Batanes to Tawi-Tawi. */
+export const COUNTRY_BOUNDS: Bounds = { north: 21.2, south: 4.6, east: 126.7, west: 116.8 };
+
+/** The Pasig, Marikina and Tullahan basins, where the stream gauges are. */
+export const RIVER_BOUNDS: Bounds = { north: 14.82, south: 14.45, east: 121.25, west: 120.92 };
+
+const CORE_RADIUS_KM = 330;
+/** A cyclone that is no threat yet is framed only if the country would still be legible beside it. */
+const FRAMED_BOUNDS: Bounds = { north: 28, south: 0, east: 142, west: 110 };
+
+const cornersOf = ({ north, south, east, west }: Bounds): Position[] => [
+  { lat: north, lon: east },
+  { lat: south, lon: west },
+];
+
+export const holds = (outer: Bounds, inner: Bounds): boolean =>
+  outer.north >= inner.north &&
+  outer.south <= inner.south &&
+  outer.east >= inner.east &&
+  outer.west <= inner.west;
+
+/** What the map opens on: the country, and the cyclones that bear on it. */
+export const homeBounds = (cyclones: readonly Cyclone[], nowMs: number): Bounds => {
+  const cores = cyclones.flatMap((cyclone) => {
+    const centre = centreAt(cyclone.track, nowMs) ?? latestFix(cyclone.track);
+    const core = centre && boundsAround(centre, CORE_RADIUS_KM);
+    return core && (isThreat(cyclone) || holds(FRAMED_BOUNDS, core)) ? [core] : [];
+  });
+  return boundsOf([COUNTRY_BOUNDS, ...cores].flatMap(cornersOf));
+};
+
+/** Bounds well around a view, which stay the same through small moves of it. */
+export const surroundsOf = ({ north, south, east, west }: Bounds): Bounds => {
+  const step = 2 ** Math.floor(Math.log2(Math.max(north - south, east - west) / 2));
+  return {
+    north: step * (Math.ceil(north / step) + 1),
+    south: step * (Math.floor(south / step) - 1),
+    east: step * (Math.ceil(east / step) + 1),
+    west: step * (Math.floor(west / step) - 1),
+  };
+};
+
+/** Past its own detail a picture is a blur that hides the streets. This is the share of it to draw. */
+export const fadeAt = (zoom: number, def: Pick<LayerDef, 'range' | 'typhoonId'>): number => {
+  const blursFromZoom = def.range ? 10 : def.typhoonId ? 9 : 7.75;
+  return zoom < blursFromZoom ? 1 : zoom < blursFromZoom + 1 ? 0.55 : 0.25;
+};

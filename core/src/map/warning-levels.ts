@@ -1,0 +1,64 @@
+import { VECTOR_LAYER } from '../layers';
+import type { Warning } from '../schemas/warnings';
+import { SEVERITY_COLORS } from '../warnings/colors';
+import { worstFirst } from '../warnings/order';
+import type { Town } from '../warnings/standing';
+
+/** Signals No. 4 and 5 are both extreme, and PAGASA's own map tells them apart. */
+const SIGNAL_5_COLOR = '#A3159E';
+
+const FLOOD_PRODUCTS = ['rainfall-warning', 'flood-advisory', 'river'];
+
+export const namesLandslides = ({ hazards }: Warning): boolean =>
+  hazards?.includes('landslide') ?? false;
+
+/** The map's layers that draw a warning. A product that is newer than the app is among "other". */
+export const layersOf = (warning: Warning): string[] => {
+  if (warning.product === 'wind-signal') return [VECTOR_LAYER.windSignals];
+  const own = FLOOD_PRODUCTS.includes(warning.product)
+    ? VECTOR_LAYER.floodAreas
+    : VECTOR_LAYER.otherWarnings;
+  return namesLandslides(warning) ? [own, VECTOR_LAYER.landslideAreas] : [own];
+};
+
+const colorOf = ({ signal, severity }: Warning): string =>
+  signal === 5 ? SIGNAL_5_COLOR : SEVERITY_COLORS[severity].fill;
+
+/** The towns that take one colour, and the warnings that give it to them. */
+export interface Level {
+  color: string;
+  townIds: string[];
+  warnings: Warning[];
+}
+
+export interface Levels {
+  /** Mildest first. Each town is in one only, that of its worst warning. */
+  levels: Level[];
+  /** Towns that none names, in a province where a name could not be placed. */
+  doubtedIds: string[];
+  landslideIds: string[];
+}
+
+/** How `towns` are coloured under these warnings. */
+export const levelsOf = (warnings: readonly Warning[], towns: readonly Town[]): Levels => {
+  const left = new Set(towns.map(({ id }) => id));
+  const byColor = new Map<string, Level>();
+  for (const warning of [...warnings].sort(worstFirst)) {
+    const townIds = warning.townIds.filter((id) => left.delete(id));
+    if (townIds.length === 0) continue;
+    const color = colorOf(warning);
+    const level = byColor.get(color) ?? { color, townIds: [], warnings: [] };
+    level.townIds.push(...townIds);
+    level.warnings.push(warning);
+    byColor.set(color, level);
+  }
+  const doubted = new Set(warnings.flatMap(({ unmatched }) => unmatched.map((u) => u.province)));
+  const sliding = new Set(warnings.filter(namesLandslides).flatMap(({ townIds }) => townIds));
+  const idsWhere = (holds: (town: Town) => boolean): string[] =>
+    towns.filter(holds).map(({ id }) => id);
+  return {
+    levels: [...byColor.values()].reverse(),
+    doubtedIds: idsWhere(({ id, province }) => left.has(id) && doubted.has(province)),
+    landslideIds: idsWhere(({ id }) => sliding.has(id)),
+  };
+};
