@@ -16,7 +16,9 @@ afterAll(() => stack.close());
 const states = () => Object.fromEntries(stack.sourceIds.map((id) => [id, stack.status(id).state]));
 const all = (state: string) => Object.fromEntries(stack.sourceIds.map((id) => [id, state]));
 const products = () => Promise.all(PRODUCT_PATHS.map(stack.json));
-const stateless = (warnings: object[]) => warnings.map((warning) => ({ ...warning, state: null }));
+/** An old message that was never read before may be a misdated new one, and is shown as doubtful. */
+const stateless = (warnings: { timeInDoubt?: boolean }[]) =>
+  warnings.filter(({ timeInDoubt }) => !timeInDoubt).map((one) => ({ ...one, state: null }));
 const dataTimes = () =>
   Promise.all(
     PRODUCT_PATHS.map(async (path) =>

@@ -10,7 +10,7 @@ import { createThreadLane } from './thread-lane';
 
 /** Processor time, so that a busy machine fails no sound file. */
 const MAX_CPU_S = 8;
-/** Above the 90 MB that the process starts with. A real bulletin takes 60. */
+/** Above what the process holds once its readers are loaded. */
 const MAX_MEMORY_MB = 200;
 const WATCH_EVERY_MS = 20;
 const IDLE_MS = 5000;
