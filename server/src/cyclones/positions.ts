@@ -2,8 +2,7 @@ import { between } from '@tfm/core/cyclones/track';
 import { bearingDeg, distanceKm, type Position, positionFrom } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
-import { matchPlaces } from '../places/named-places';
-import { townById } from '../places/towns';
+import { matchPlaces, townById } from '../places';
 import type { Bulletin } from './bulletin';
 
 type Fix = Position & { timeMs: number };

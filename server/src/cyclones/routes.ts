@@ -1,4 +1,5 @@
 import { CYCLONE_SOURCE, overdueAtMs } from '@tfm/core/cyclones/state';
+import { isAhead } from '@tfm/core/freshness';
 import { cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { newsItemSchema } from '@tfm/core/schemas/news';
 import type { FastifyInstance } from 'fastify';
@@ -23,7 +24,7 @@ const earliest = (timesMs: (number | null)[]): number | null => {
 
 export const cycloneRoutes = (
   app: FastifyInstance,
-  { health }: Services,
+  { health, clock }: Services,
   ledger: CycloneLedger,
   news: NewsStore,
 ): void => {
@@ -61,10 +62,12 @@ export const cycloneRoutes = (
         .filter(({ newsId }) => !latest.some(({ id }) => id === newsId))
         .flatMap(({ newsId }) => news.get(newsId) ?? []);
       // Old news is not stale news: the list is dated by the last look for more.
-      const readMs = NEWS_SOURCES.map((id) => health.recordOf(id).successMs ?? 0);
+      const readMs = NEWS_SOURCES.map((id) => health.recordOf(id).successMs ?? 0).filter(
+        (ms) => !isAhead(ms, clock.nowMs()),
+      );
       return {
         body: [...latest, ...older],
-        dataTimeMs: Math.max(...readMs) || null,
+        dataTimeMs: Math.max(0, ...readMs) || null,
         staleAfterMs: dueMs[0] ?? earliest(dueMs),
         unreadSources: health.unread(NEWS_SOURCES),
       };

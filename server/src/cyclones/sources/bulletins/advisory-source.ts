@@ -2,6 +2,7 @@ import { CYCLONE_SOURCE } from '@tfm/core/cyclones/state';
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { DAY_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 
+import { pollWaitMs } from '../../../feeds/order';
 import type { Source } from '../../../feeds/source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
@@ -10,6 +11,7 @@ import type { CycloneLedger } from '../../ledger';
 import { createPdfReader, onceEach } from './read-once';
 
 const PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
+const POLL_MS = 15 * MINUTE_MS;
 /** The file outlives its storm, so its presence alone does not mean that one is active. */
 const OLDEST_ADVISORY_MS = 2 * DAY_MS;
 
@@ -21,7 +23,7 @@ export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedg
     id: CYCLONE_SOURCE.advisories,
     name: 'PAGASA tropical cyclone advisories',
     hosts: [...SITE_HOSTS, ...FILE_HOSTS],
-    everyMs: 15 * MINUTE_MS,
+    everyMs: POLL_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.page, since: 'read' },
     poll: async (feed) => {
       const urls = await readPage(await feed.get({ url: PAGE_URL }));
@@ -32,7 +34,11 @@ export const advisorySource = ({ workers, clock }: Services, ledger: CycloneLedg
         }
       }
       ledger.recordListing('advisory', 'pdf', advisories);
-      return { dataTimeMs: newestIssueMs(advisories) };
+      const promisedMs = advisories.flatMap(({ nextIssueMs }) => nextIssueMs ?? []);
+      return {
+        dataTimeMs: newestIssueMs(advisories),
+        againInMs: pollWaitMs(promisedMs, clock.nowMs(), POLL_MS),
+      };
     },
   };
 };

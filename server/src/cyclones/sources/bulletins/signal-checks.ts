@@ -1,6 +1,6 @@
 import type { WindSignal } from '@tfm/core/schemas/cyclones';
 
-import { matchPlaces } from '../../../places/named-places';
+import { matchPlaces } from '../../../places';
 
 type Area = WindSignal['areas'][number];
 
