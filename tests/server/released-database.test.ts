@@ -1,3 +1,4 @@
+import { TOWNS } from '@tfm/server/places/index';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { releasedDatabase, REOPENED_AT } from '../released/fixtures';
@@ -42,7 +43,12 @@ test('the cyclone has its latest bulletin, its signals and its whole track', asy
       location: '255 km Northeast of Catarman, Northern Samar',
       newsId: '2026-halimbawa-bulletin-20261115-1100',
       signals: [
-        { level: 4, areas: [{ islandGroup: 'Luzon', text: 'Aurora, Nueva Ecija, and Quezon' }] },
+        {
+          level: 4,
+          areas: [{ islandGroup: 'Luzon', text: 'Aurora, Nueva Ecija, and Quezon' }],
+          townIds: expect.arrayContaining([TOWNS.find(({ name }) => name === 'Dingalan').id]),
+          unmatched: [],
+        },
         { level: 3 },
         { level: 2 },
         { level: 1 },

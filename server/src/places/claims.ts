@@ -19,6 +19,7 @@ export interface Claims {
 /** How far outside its heading's province a listed town can lie and still be the one meant. */
 const NEIGHBOUR_KM = 40;
 const LONGEST_NAME_WORDS = 4;
+const MOST_ISLANDS_INCLUDED = 4;
 
 /** The provinces that any run of these words names, or names a town of. */
 const provincesSuggested = (words: readonly string[], likely: (town: Place) => boolean) => {
@@ -54,6 +55,15 @@ const provinceHolding = (list: readonly Mention[]): Place | undefined => {
     first?.count >= 2 && first.count > list.length / 2 && first.count !== second?.count;
   return isClear ? areaOf(first.name, [first.name]) : undefined;
 };
+
+/** Whether the brackets after some islands hold towns that lie on no offshore island. */
+const listsMainland = ({ place: islands, list }: Mention): boolean =>
+  list.some(
+    ({ place }) =>
+      place?.kind === 'town' &&
+      !isOffshore(place.towns[0]) &&
+      !islands?.towns.includes(place.towns[0]),
+  );
 
 const isNextTo = (head: Place, { towns: [town] }: Place): boolean =>
   head.towns.some((other) => distanceKm(town, other) < NEIGHBOUR_KM);
@@ -141,16 +151,13 @@ export const claimsOf = (lists: readonly Mention[][], likely: (town: Place) => b
 
     // "Quezon including Polillo Islands (Infanta, Real)": the list is the province's.
     const [next] = following;
+    const islandsEnd = following.findIndex((item) => item.place?.kind !== 'islands');
     const listIsLate =
       next?.link === 'including' &&
-      next.list.some((item) => item.place?.kind === 'town' && !isOffshore(item.place.towns[0]));
-    const narrows = (item: Mention): boolean =>
-      item.words.length > 0 &&
-      item.link !== 'including' &&
-      (place.kind === 'area' ||
-        item.place?.kind !== 'town' ||
-        place.towns.includes(item.place.towns[0]));
-    const isIncluded = list[0]?.link === 'including';
+      following.slice(0, islandsEnd < 0 ? undefined : islandsEnd).some(listsMainland);
+    const narrows = (item: Mention): boolean => item.words.length > 0 && item.link !== 'including';
+    const isIncluded =
+      list[0]?.link === 'including' || (place.kind === 'islands' && listsMainland(mention));
     const isListed =
       (!isIncluded && list.some(narrows)) || (listIsLate && qualifiers.has('portion'));
     const isMainland = qualifiers.has('mainland');
@@ -176,7 +183,8 @@ export const claimsOf = (lists: readonly Mention[][], likely: (town: Place) => b
 
   const takeAll = (mentions: readonly Mention[]): void =>
     mentions.forEach((mention, at) => {
-      if (mention.link !== 'except') take(mention, mentions.slice(at + 1, at + 2));
+      if (mention.link !== 'except')
+        take(mention, mentions.slice(at + 1, at + 1 + MOST_ISLANDS_INCLUDED));
     });
 
   lists.forEach(takeAll);

@@ -43,8 +43,12 @@ const sole = (places: readonly Place[]): Place | undefined =>
 const inside = (provinces: readonly string[], places: readonly Place[]): Place[] =>
   places.filter((place) => provinces.includes(place.provinces[0]));
 
-export const findArea = (name: Name, spelling: Spelling): Place | undefined =>
-  name.saysCity ? undefined : (sole(AREAS[spelling](name.key)) ?? sole(AREAS[spelling](name.stem)));
+export const findArea = (name: Name, spelling: Spelling): Place | undefined => {
+  if (name.saysCity) return undefined;
+  // Siquijor Island is the province, but the Sarangani Islands are not.
+  const stem = ISLANDS.exactly(name.stem).length > 0 ? name.key : name.stem;
+  return sole(AREAS[spelling](name.key)) ?? sole(AREAS[spelling](stem));
+};
 
 export const findIslands = (name: Name, spelling: Spelling): Place | undefined =>
   name.saysCity ? undefined : sole(ISLANDS[spelling](name.stem));

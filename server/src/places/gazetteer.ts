@@ -1,6 +1,6 @@
 import { nameKey, nameWords } from '@tfm/core/places/names';
 import { OTHER_PROVINCE_NAMES } from '@tfm/core/places/provinces';
-import { matchWithTypo } from '@tfm/core/places/typos';
+import { letterBits, matchWithTypo } from '@tfm/core/places/typos';
 
 import { ISLAND_GROUPS, TOWN_PARTS } from './islands';
 import { PROVINCE_FAMILIES, REGIONS } from './regions';
@@ -21,9 +21,12 @@ const SHORTEST_WITH_TYPO = 5;
 /** Places by name. Unlike search it never completes a name or chooses between guesses. */
 export class NameIndex {
   private readonly byKey = new Map<string, Place[]>();
+  private readonly keysByLength: { known: string; letters: number }[][] = [];
 
   add(names: readonly string[], place: Place): void {
     for (const key of new Set(names.map(nameKey))) {
+      if (!this.byKey.has(key))
+        (this.keysByLength[key.length] ??= []).push({ known: key, letters: letterBits(key) });
       this.byKey.set(key, [...this.exactly(key), place]);
     }
   }
@@ -35,10 +38,13 @@ export class NameIndex {
   /** Through one wrong letter. */
   nearly(key: string): Place[] {
     if (key.length < SHORTEST_WITH_TYPO) return [];
+    const typed = letterBits(key);
     const found: Place[] = [];
-    for (const [known, places] of this.byKey) {
-      if (Math.abs(known.length - key.length) <= 1 && matchWithTypo(key, known) === 'whole') {
-        found.push(...places);
+    for (const length of [key.length - 1, key.length, key.length + 1]) {
+      for (const { known, letters } of this.keysByLength[length] ?? []) {
+        const lacking = typed & ~letters;
+        if (lacking & (lacking - 1)) continue;
+        if (matchWithTypo(key, known) === 'whole') found.push(...this.exactly(known));
       }
     }
     return found;

@@ -80,6 +80,14 @@ export const ISLAND_GROUPS: readonly {
       ...['Santa Fe', 'Santa Maria'],
     ],
   },
+  {
+    names: ['Bondoc Peninsula'],
+    province: 'Quezon',
+    towns: [
+      ...['Agdangan', 'Buenavista', 'Catanauan', 'General Luna', 'Macalelon', 'Mulanay'],
+      ...['Padre Burgos', 'Pitogo', 'San Andres', 'San Francisco', 'San Narciso', 'Unisan'],
+    ],
+  },
   { names: ['Mactan'], province: 'Cebu', towns: ['Lapu-Lapu', 'Cordova'] },
   { names: ['Panglao'], province: 'Bohol', towns: ['Panglao', 'Dauis'] },
   {

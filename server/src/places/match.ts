@@ -1,11 +1,9 @@
-import { nameKey } from '@tfm/core/places/names';
+import { plainWords } from '@tfm/core/places/names';
 import { nearestOf } from '@tfm/core/places/nearest';
-import { OTHER_PROVINCE_NAMES } from '@tfm/core/places/provinces';
-import { matchWithTypo } from '@tfm/core/places/typos';
 
-import { type Town, TOWNS } from './towns';
-
-const SHORTEST_WITH_TYPO = 5;
+import { findArea, findTowns, findWithin, type Name, nameOf, type Spelling } from './find-place';
+import { PROVINCE_NAMES, townsOf } from './gazetteer';
+import type { Town } from './towns';
 
 export interface Province {
   name: string;
@@ -14,57 +12,43 @@ export interface Province {
   townsNamed(name: string): Town[];
 }
 
-/**
- * Finds by name, then by other name, then through one wrong letter. Unlike search it never completes
- * a name or chooses between guesses, since a warning on the wrong town is worse than an unplaced one.
- */
-const indexByName = <T extends { name: string }>(
-  items: readonly T[],
-  otherNamesOf: (item: T) => readonly string[] = () => [],
-): ((name: string) => T[]) => {
-  const keyed = items.map((item) => ({
-    item,
-    key: nameKey(item.name),
-    others: otherNamesOf(item).map(nameKey),
-  }));
-  return (name) => {
-    const wanted = nameKey(name);
-    let found = keyed.filter(({ key }) => key === wanted);
-    if (found.length === 0) found = keyed.filter(({ others }) => others.includes(wanted));
-    if (found.length === 0 && wanted.length >= SHORTEST_WITH_TYPO) {
-      found = keyed.filter(({ key }) => matchWithTypo(wanted, key) === 'whole');
-      if (found.length > 1) return [];
-    }
-    return found.map(({ item }) => item);
-  };
+/** What one name stands for, as spelt or else through one wrong letter. */
+const lookUp = <T>(
+  text: string,
+  find: (name: Name, spelling: Spelling) => readonly T[] | undefined,
+): T[] => {
+  const name = nameOf(plainWords(text));
+  const exact = find(name, 'exactly') ?? [];
+  return [...(exact.length > 0 ? exact : (find(name, 'nearly') ?? []))];
 };
-
-const indexTowns = (towns: readonly Town[]): Province['townsNamed'] =>
-  indexByName(towns, ({ name, otherNames = [] }) => [...otherNames, name.replace(/ \w\. /, ' ')]);
 
 const mean = (values: number[]): number =>
   values.reduce((sum, value) => sum + value) / values.length;
 
-const PROVINCES = [...new Set(TOWNS.map(({ province }) => province))].map((name): Province => {
-  const towns = TOWNS.filter(({ province }) => province === name);
+const PROVINCES = PROVINCE_NAMES.map((name): Province => {
+  const towns = townsOf(name);
   const middle = { lat: mean(towns.map(({ lat }) => lat)), lon: mean(towns.map(({ lon }) => lon)) };
-  return { name, centre: nearestOf(towns, middle), townsNamed: indexTowns(towns) };
+  return {
+    name,
+    centre: nearestOf(towns, middle),
+    townsNamed: (text) =>
+      lookUp(text, (town, spelling) => findWithin([name], town, spelling)?.towns),
+  };
 });
 
-/** One province, or both halves of one that has been divided. */
-export const provincesNamed: (name: string) => Province[] = indexByName(
-  PROVINCES,
-  ({ name }) => OTHER_PROVINCE_NAMES[name] ?? [],
-);
+/** One province, or all those of a region or of a province that has been divided. */
+export const provincesNamed = (text: string): Province[] => {
+  const names = lookUp(text, (name, spelling) => findArea(name, spelling)?.provinces);
+  return PROVINCES.filter(({ name }) => names.includes(name));
+};
 
 /** By the province's two digits in a nine-digit PSGC. */
 export const provincesCoded = (code: string): Province[] =>
   /^\d{4}0{5}$/.test(code)
     ? PROVINCES.filter(({ name }) =>
-        TOWNS.some(
-          ({ id, province }) => province === name && id.slice(2, 5) === `0${code.slice(2, 4)}`,
-        ),
+        townsOf(name).some(({ id }) => id.slice(2, 5) === `0${code.slice(2, 4)}`),
       )
     : [];
 
-export const townsNamed: (name: string) => Town[] = indexTowns(TOWNS);
+export const townsNamed = (text: string): Town[] =>
+  lookUp(text, findTowns).flatMap(({ towns }) => towns);

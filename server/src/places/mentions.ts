@@ -16,9 +16,11 @@ export interface Mention {
   rival?: Place;
 }
 
-type Find = (name: Name, spelling: Spelling) => Place | undefined;
+/** `before` is an area named earlier in the same phrase. */
+type Find = (name: Name, spelling: Spelling, before?: Place) => Place | undefined;
 
-const MOST_WORDS_UNPARTED = 16;
+/** In one entry, with its qualifiers. */
+const MOST_WORDS = 10;
 const DEEPEST = 4;
 
 type Reading = Pick<Mention, 'words' | 'place' | 'qualifiers'>;
@@ -43,13 +45,18 @@ const readName = (words: readonly string[], find: Find, spelling: Spelling): Rea
 
 /** The names in a list typed without its commas; empty unless every word is part of a known one. */
 const readRunTogether = (words: readonly string[], find: Find): Reading[] => {
-  if (words.length > MOST_WORDS_UNPARTED) return [];
   const readings: Reading[] = [];
-  for (let start = 0, end = words.length; start < words.length;) {
-    const reading = readName(words.slice(start, end), find, 'exactly');
+  const furthest = (start: number): number => Math.min(words.length, start + MOST_WORDS);
+  for (let start = 0, end = furthest(0); start < words.length;) {
+    const before = readings.findLast(({ place }) => place?.kind === 'area')?.place;
+    const reading = readName(
+      words.slice(start, end),
+      (name) => find(name, 'exactly', before),
+      'exactly',
+    );
     if (reading.place) {
       readings.push(reading);
-      [start, end] = [end, words.length];
+      [start, end] = [end, furthest(end)];
     } else if ((end -= 1) === start) return [];
   }
   return readings;
@@ -76,10 +83,10 @@ const closedBrackets = (tokens: readonly Token[]): Set<number> => {
   return closed;
 };
 
-/** A name outside brackets. `before` is the last area named, which a stray town most likely is in. */
+/** A name outside brackets. A stray town most likely lies in the last area named. */
 const findAlone =
-  (before: Place | undefined, link: Phrase['link'], likely: (town: Place) => boolean): Find =>
-  (name, spelling) => {
+  (lastArea: Place | undefined, link: Phrase['link'], likely: (town: Place) => boolean): Find =>
+  (name, spelling, before = lastArea) => {
     const near = before && findWithin(before.provinces, name, spelling);
     const area = findArea(name, spelling);
     const saysIsland = name.stem !== name.key;
@@ -96,9 +103,12 @@ const findAlone =
 const findListed =
   (head: Place, likely: (town: Place) => boolean): Find =>
   (name, spelling) => {
-    const area = head.provinces.length > 1 ? findArea(name, spelling) : undefined;
-    if (area?.provinces.every((province) => head.provinces.includes(province))) return area;
-    const within = findWithin(head.provinces, name, spelling);
+    const named = findArea(name, spelling);
+    const area = named?.provinces.every((one) => head.provinces.includes(one)) ? named : undefined;
+    if (area && head.provinces.length > 1) return area;
+    // Leyte has a town of Leyte; failing that, it is the heading's other name.
+    const within =
+      findWithin(head.provinces, name, spelling) ?? (head.kind === 'area' ? area : undefined);
     if (within ?? !name.saysCity) return within;
     // An independent city is listed under whichever province is next to it.
     const cities = findTowns(name, spelling).filter((one) => one.towns[0].isCity && likely(one));

@@ -12,7 +12,7 @@ export interface Phrase {
 
 export type Token = Phrase | '(' | ')';
 
-const LONGEST_PHRASE = 200;
+const LONGEST_PHRASE = 400;
 
 const isNearly = (word: string, ...meant: string[]): boolean =>
   meant.some((one) => word === one || matchWithTypo(word, one) === 'whole');
@@ -36,6 +36,8 @@ export const tokenise = (text: string): Token[] => {
       // Hashtag spelling: `CityOfAlaminos`, `EnriqueB.Magalona`.
       .replace(/([\p{Ll}.])(?=\p{Lu})/gu, '$1 ')
       .replace(/\bas well as\b/gi, 'and')
+      // A column's heading, which is no place.
+      .replace(/(?<!(?:ern|central|of) )\b(?:Luzon|Visayas|Mindanao) ?:/gi, ',')
       .match(/[()[\]{},;:/\n•#&]|[^\s()[\]{},;:/•#&]+/g) ?? [];
   const tokens: Token[] = [];
   let held: string[] = [];

@@ -40,6 +40,7 @@ export const REGIONS: readonly { names: string[]; codes?: string[]; provinces?: 
     names: ['Greater Metro Manila Area', 'Greater Metro Manila', 'Greater Manila Area'],
     provinces: ['Metro Manila', 'Bulacan', 'Cavite', 'Laguna', 'Rizal'],
   },
+  { names: ['Camiguin Island'], provinces: ['Camiguin'] },
   { names: ['Panay Island'], provinces: ['Aklan', 'Antique', 'Capiz', 'Iloilo'] },
   { names: ['Sulu Archipelago', 'BaSulTa'], provinces: ['Basilan', 'Sulu', 'Tawi-Tawi'] },
 ];

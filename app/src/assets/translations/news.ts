@@ -11,6 +11,9 @@ export const news = wording(
     seeAll: 'See the latest news',
     issued: 'Issued {{time}}',
     shareText: 'Share text',
+    picture: 'PAGASA issued this advisory as a picture, so its rain outlook cannot be shown here.',
+    openFile: 'Open PAGASA’s file',
+    openFailed: 'The file could not be opened.',
     source: 'Source: {{credit}}. Shown as issued, with tables written out as lines.',
   },
   {
@@ -23,6 +26,10 @@ export const news = wording(
     seeAll: 'Tingnan ang pinakabagong balita',
     issued: 'Inilabas {{time}}',
     shareText: 'Ibahagi ang teksto',
+    picture:
+      'Larawan ang inilabas ng PAGASA para sa abisong ito, kaya hindi maipakita rito ang inaasahang ulan.',
+    openFile: 'Buksan ang file ng PAGASA',
+    openFailed: 'Hindi mabuksan ang file.',
     source: 'Pinagkunan: {{credit}}. Hindi isinalin; ginawang mga linya ang mga talahanayan.',
   },
 );

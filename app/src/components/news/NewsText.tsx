@@ -1,13 +1,15 @@
 import type { NewsItem } from '@tfm/core/schemas/news';
 import { captionText } from '@tfm/core/share/caption';
+import OpenIcon from 'lucide-static/icons/external-link.svg';
 import ShareIcon from 'lucide-static/icons/share-2.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
+import { showSnack } from '@/components/common/Snack';
 import { ThemedText } from '@/components/common/ThemedText';
 import { reportShare } from '@/components/share/report-share';
 import { useCaption } from '@/hooks/share/use-caption';
@@ -23,6 +25,8 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
   const format = useFormat();
   const nowMs = useNowMs();
   const publishedMs = Date.parse(item.publishedAt);
+  const { url } = item;
+  const paragraphs = url ? [t('picture')] : item.body.split('\n\n');
   const caption = useCaption({
     title: item.title,
     lines: [item.body],
@@ -43,11 +47,19 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
         onPress={() => reportShare(sharing.text(captionText(caption)))}
         style={styles.share}
       />
-      {item.body.split('\n\n').map((paragraph, index) => (
+      {paragraphs.map((paragraph, index) => (
         <ThemedText key={index} selectable bold={isHeading(paragraph)}>
           {paragraph}
         </ThemedText>
       ))}
+      {url && (
+        <ActionButton
+          icon={OpenIcon}
+          label={t('openFile')}
+          onPress={() => Linking.openURL(url).catch(() => showSnack(t('openFailed')))}
+          style={styles.share}
+        />
+      )}
       <ThemedText variant="caption">{t('source', { credit: item.credit })}</ThemedText>
     </View>
   );

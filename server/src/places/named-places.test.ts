@@ -1,0 +1,199 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { matchCodedArea, matchLevels, matchPlaces } from './named-places';
+import { TOWNS } from './towns';
+
+const townOf = (id: string) => TOWNS.find((town) => town.id === id);
+const countIn = (province: string) => TOWNS.filter((town) => town.province === province).length;
+
+/** Per province: `all`, how many towns it lacks, or its towns. Then parts (+) and doubts (?). */
+const summary = ({ townIds, unmatched, townParts = [] }) => {
+  const towns = townIds.map(townOf);
+  const provinces = [...new Set(towns.map(({ province }) => province))].map((province) => {
+    const names = towns.filter((town) => town.province === province).map(({ name }) => name);
+    const lacking = countIn(province) - names.length;
+    if (lacking === 0) return `all ${province}`;
+    return names.length > 8
+      ? `${province} less ${lacking}`
+      : `${province}: ${names.sort().join(', ')}`;
+  });
+  return [
+    ...provinces.sort(),
+    ...townParts.map(({ name, townId }) => `+${name}/${townOf(townId).name}`),
+    ...unmatched.map(({ name, province }) => `?${name}/${province}`),
+  ].join('; ');
+};
+
+describe('one list', () => {
+  test.each([
+    ['Batanes and Metro Manila.', 'all Batanes; all Metro Manila'],
+    [
+      'The southern portion of Isabela (Quezon, Aurora, Quirino)',
+      'Isabela: Aurora, Quezon, Quirino',
+    ],
+    ['the northern and central portions of Aurora (Baler)', 'Aurora: Baler'],
+    ['southern part of Aurora (Dingalan), Rizal', 'Aurora: Dingalan; all Rizal'],
+    [
+      'Southern Quezon (Lopez and Buenvista), Eastern Samar',
+      'Quezon: Buenavista, Lopez; all Eastern Samar',
+    ],
+    ['mainland Cagayan', 'Cagayan less 1'],
+    ['Cagayan', 'all Cagayan'],
+    ['Palawan except Kalayaan Islands', 'Palawan less 1'],
+    ['Cebu (including Camotes Islands)', 'all Cebu'],
+    ['Davao de Oro (Compostela Valley)', 'all Davao de Oro'],
+    ['Luzon: Batanes Visayas: Siquijor Island', 'all Batanes; all Siquijor'],
+    ['Mindoro Provinces', 'all Occidental Mindoro; all Oriental Mindoro'],
+    [
+      'the southern portion of Mindoro (Bulalacao, Magsaysay)',
+      'Occidental Mindoro: Magsaysay; Oriental Mindoro: Bulalacao',
+    ],
+    ['Greater Metro Manila Area(Rizal and Laguna).', 'all Laguna; all Rizal'],
+    [
+      '#BicolRegion',
+      'all Albay; all Camarines Norte; all Camarines Sur; all Catanduanes; all Masbate; all Sorsogon',
+    ],
+    ['#Palawan(Narra and Rizal)', 'Palawan: Dr. Jose P. Rizal, Narra'],
+    ['#SurigaoDelNorte(Claver and SiargaoIsland)', 'Surigao del Norte less 12'],
+    [
+      '#Leyte(Leyte), #Antique (AniniY), #ZamboangaCity',
+      'Antique: Anini-y; Leyte: Leyte; Zamboanga del Sur: Zamboanga City',
+    ],
+    ['Quezon (the northeastern portion of Infanta, eastern Tayabas)', 'Quezon: Infanta, Tayabas'],
+    ['Quezon City and City of Isabela', 'Basilan: Isabela City; Metro Manila: Quezon City'],
+  ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
+});
+
+describe('islands', () => {
+  test.each([
+    [
+      'Calamian, Cuyo, and Kalayaan Islands',
+      'Palawan: Agutaya, Busuanga, Coron, Culion, Cuyo, Kalayaan, Linapacan, Magsaysay',
+    ],
+    ['Siargao - Bucas Grande Group', 'Surigao del Norte less 12'],
+    ['the eastern portion of Polillo Islands (Jomalig)', 'Quezon: Jomalig'],
+    [
+      'northern Quezon including Polillo Island (Infanta, Real)',
+      'Quezon: Burdeos, Infanta, Jomalig, Panukulan, Patnanungan, Polillo, Real',
+    ],
+    [
+      'extreme northern Cebu including Bantayan and Camotes Islands (Medellin, Poro)',
+      'Cebu: Bantayan, Madridejos, Medellin, Pilar, Poro, San Francisco, Santa Fe, Tudela',
+    ],
+    ['the southern portion of Babuyan Islands (Fuga Is.)', '+Fuga Island/Aparri'],
+    ['the eastern portion of Babuyan Islands (Camiguin Is.)', 'Cagayan: Calayan'],
+    [
+      'Cagayan (Gonzaga) including Camiguin and Fuga Islands',
+      'Cagayan: Calayan, Gonzaga; +Fuga Island/Aparri',
+    ],
+    ['Calaguas Islands', '+Calaguas Island/Vinzons'],
+    ['Camiguin Island and Sarangani Islands', 'Davao Occidental: Sarangani; all Camiguin'],
+  ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
+});
+
+describe('slips of the hand', () => {
+  test.each([
+    ['mainland Masbate incuding Ticao and Burias Islands', 'all Masbate'],
+    ['the sountheastern portoin of Oriental Mindor o (Bulalacao)', 'Oriental Mindoro: Bulalacao'],
+    ['Cagayan (Baggao, Pe, Lal-Lo)', 'Cagayan: Baggao, Lal-lo, Peñablanca'],
+    [
+      'Aurora (Baler, Dingalan, the eastern portion of Quezon (Real), Rizal',
+      'Aurora: Baler, Dingalan; Quezon: Real; all Rizal',
+    ],
+    ['Aurora (Baler, Bulacan, Rizal', 'Aurora: Baler; all Bulacan; all Rizal'],
+    ['Aurora ((Baler), Rizal', 'Aurora: Baler; all Rizal'],
+    ['Aurora (Baler)), Rizal', 'Aurora: Baler; all Rizal'],
+    [
+      'the southern portion of Isabela Jones, Aurora, Echague), Rizal',
+      'Isabela: Aurora, Echague, Jones; all Rizal; ?Aurora/Aurora',
+    ],
+    ['Tarlac Pampanga the rest of Bataan', 'all Bataan; all Pampanga; all Tarlac'],
+    ['the western portion (Bolinao, Bani, Anda)', 'Pangasinan: Anda, Bani, Bolinao'],
+  ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
+});
+
+describe('doubt falls on every province that may be meant', () => {
+  test.each([
+    ['the northern portion of Ilocos Norte', '?the northern portion of Ilocos Norte/Ilocos Norte'],
+    ['Cebu (Argao, Atlantis), Narnia', 'Cebu: Argao; ?Atlantis/Cebu; ?Narnia/null'],
+    ['Metro Cebu', '?Metro Cebu/Cebu'],
+    ['Naga City', '?Naga City/Camarines Sur; ?Naga City/Cebu'],
+    ['Aurora (Baler, Infanta)', 'Aurora: Baler; ?Infanta/Aurora'],
+    [
+      'Ilocos Norte (Badoc, Sinait)',
+      'Ilocos Norte: Badoc; ?Sinait/Ilocos Norte; ?Sinait/Ilocos Sur',
+    ],
+    ['Isabela (Jones, Quirino', 'Isabela: Jones, Quirino; ?Quirino/Quirino'],
+    [
+      'southern Apayao (Cervantes, Quirino, San Emilio)',
+      'Ilocos Sur: Cervantes, Quirino, San Emilio; ?southern Apayao/Apayao',
+    ],
+  ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
+});
+
+describe('levels', () => {
+  test.each([
+    [
+      ['Aurora (Baler)', 'the rest of Aurora (Dingalan)'],
+      [
+        'Aurora: Baler',
+        'Aurora: Casiguran, Dilasag, Dinalungan, Dingalan, Dipaculao, Maria Aurora, San Luis',
+      ],
+    ],
+    [
+      ['Quezon (Real)', 'the rest of Quezon'],
+      ['Quezon: Real', 'Quezon less 1'],
+    ],
+    [
+      ['Quezon (Real)', 'Quezon (Real, Infanta)'],
+      ['Quezon: Real', 'Quezon: Infanta'],
+    ],
+    [
+      ['Cagayan', 'Babuyan Islands'],
+      ['Cagayan less 1', 'Cagayan: Calayan'],
+    ],
+    [
+      ['Babuyan Islands', 'Cagayan'],
+      ['Cagayan: Calayan; +Fuga Island/Aparri', 'Cagayan less 1'],
+    ],
+  ])('%j', (levels, expected) => expect(matchLevels(levels).map(summary)).toEqual(expected));
+});
+
+test("a town named without its province is looked for in its office's area", () =>
+  expect(summary(matchPlaces('#NagaCity', { office: 'slprsd' }))).toBe('Camarines Sur: Naga City'));
+
+test('tells which provinces were named whole', () =>
+  expect(matchPlaces('#Cebu(Argao), #Bohol').wholeProvinces).toEqual(['Bohol']));
+
+test('an area with an unknown name is placed by its code', () =>
+  expect(matchCodedArea('Bhl', '071200000').wholeProvinces).toEqual(['Bohol']));
+
+test('every town is found under its own province', () => {
+  const lost = TOWNS.filter(
+    ({ id, name, province }) => matchPlaces(`${province} (${name})`).townIds.join() !== id,
+  );
+  expect(lost.map(({ name }) => name)).toEqual([]);
+});
+
+test('with a bracket or a comma lost, a named town is still placed or its province is in doubt', () => {
+  const text = (towns) =>
+    towns.map(({ name, province }) => `the northern portion of ${province} (${name})`).join(', ');
+  const towns = fc.array(fc.constantFrom(...TOWNS), { minLength: 2, maxLength: 4 });
+  fc.assert(
+    fc.property(towns, fc.nat(), (named, slip) => {
+      const whole = text(named);
+      const marks = [...whole.matchAll(/[(),]/g)];
+      const { index } = marks[slip % marks.length];
+      const { townIds, unmatched } = matchPlaces(
+        `${whole.slice(0, index)} ${whole.slice(index + 1)}`,
+      );
+      for (const { id, province } of named) {
+        expect(townIds.includes(id) || unmatched.some((one) => one.province === province)).toBe(
+          true,
+        );
+      }
+    }),
+    { seed: 20261115, numRuns: 1500 },
+  );
+});
