@@ -27,6 +27,13 @@ const untilWaitEnds = (one: Current): Current => ({
   warning: { ...one.warning, validTo: toIso(dueMsOf(one) + one.awaitedForMs) },
 });
 
+/** In order, ids compress better, and the same province repeats from one warning to the next. */
+const withSortedIds = (warning: Warning): Warning => ({
+  ...warning,
+  townIds: warning.townIds.toSorted(),
+  ...(warning.raisedTownIds && { raisedTownIds: warning.raisedTownIds.toSorted() }),
+});
+
 export const createWarningList = (
   { clock, health, sourceRecords, log }: Services,
   issuers: readonly Issuer[],
@@ -42,7 +49,7 @@ export const createWarningList = (
 
   const warnings = (): Warning[] =>
     currentFrom(WARNING_SOURCE_IDS)
-      .map(({ warning }) => warning)
+      .map(({ warning }) => withSortedIds(warning))
       .sort((a, b) => worstFirst(a, b) || Date.parse(b.validFrom) - Date.parse(a.validFrom));
 
   /** "Nothing in force" has no issue time, so a list is dated by its last reading. */
