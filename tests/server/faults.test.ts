@@ -1,3 +1,4 @@
+import type { Warning } from '@tfm/core/schemas/warnings';
 import { DAY_MS } from '@tfm/core/time';
 import { type Fault, FAULTS } from '@tfm/stand-in/faults';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
@@ -16,9 +17,16 @@ afterAll(() => stack.close());
 const states = () => Object.fromEntries(stack.sourceIds.map((id) => [id, stack.status(id).state]));
 const all = (state: string) => Object.fromEntries(stack.sourceIds.map((id) => [id, state]));
 const products = () => Promise.all(PRODUCT_PATHS.map(stack.json));
+<<<<<<< HEAD
 /** An old message that was never read before may be a misdated new one, and is shown as doubtful. */
 const stateless = (warnings: { timeInDoubt?: boolean }[]) =>
   warnings.filter(({ timeInDoubt }) => !timeInDoubt).map((one) => ({ ...one, state: null }));
+=======
+const soundlyDated = (warnings: Warning[]) =>
+  warnings
+    .filter(({ timeInDoubt }) => !timeInDoubt)
+    .map((warning) => ({ ...warning, state: null }));
+>>>>>>> 7448c37 (Let the fault test allow for an old message shown in doubt)
 const dataTimes = () =>
   Promise.all(
     PRODUCT_PATHS.map(async (path) =>
@@ -78,8 +86,9 @@ test("yesterday's data replaces nothing, and today's is taken again afterwards",
   PRODUCT_PATHS.forEach((path, index) => {
     expect.soft(timesAfter[index], path).toBeGreaterThanOrEqual(timesBefore[index]);
     // An old page that says "no warning" puts what is in force in doubt, and ends none of it.
+    // An old message that was never seen may be a misdated one, and is shown beside them.
     if (path === '/warnings')
-      expect.soft(stateless(after[index])).toEqual(stateless(before[index]));
+      expect.soft(soundlyDated(after[index])).toEqual(soundlyDated(before[index]));
     // Lists that keep history may gain older entries.
     else if (!/frames|news/.test(path)) expect.soft(after[index], path).toEqual(before[index]);
   });
