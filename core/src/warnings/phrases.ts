@@ -47,7 +47,7 @@ const ENGLISH = {
       `PAGASA says that it has begun, and may last until ${time}.`,
   },
   coasts: 'For low-lying and exposed coasts',
-  gauge: 'A river gauge close to the town is high.',
+  gauge: 'Measured at a river gauge nearby.',
 
   asIssued: 'As issued by PAGASA',
   raised: 'Gone up since the last bulletin',
@@ -158,7 +158,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
       occurring: (time) => `Ayon sa PAGASA, nagsimula na ito at maaaring tumagal hanggang ${time}.`,
     },
     coasts: 'Para sa mabababa at lantad na baybayin',
-    gauge: 'Mataas ang tubig sa isang panukat ng ilog malapit sa bayan.',
+    gauge: 'Sinukat sa isang kalapit na ilog.',
 
     asIssued: 'Ayon sa inilabas ng PAGASA',
     raised: 'Tumaas mula sa huling bulletin',

@@ -10,7 +10,7 @@ import {
   speakerAt,
   warning,
 } from '../../../tests/support/made-up-warnings';
-import { entriesOf, signalIn, standingIn, worseNearby } from './standing';
+import { entriesOf, groupEntries, signalIn, standingIn, worseNearby } from './standing';
 import { briefOf, clearIn, unknownIn, wordWarning } from './words';
 
 const standing = (
@@ -93,6 +93,12 @@ describe('what is in force in a town', () => {
       'Signal No. 2',
       'Heavy rain outlook (Mon 2:00 PM to Tue 2:00 PM)',
     ]);
+  });
+
+  it("gives tomorrow's outlook a line of its own only if it is worse than today's", () => {
+    const lines = (...outlooks) => groupEntries(entriesOf(standing(outlooks))).length;
+    expect(lines(outlook(15, 'moderate'), outlook(16, 'severe'))).toBe(2);
+    expect(lines(outlook(15, 'moderate'), outlook(16, 'moderate'), outlook(17, 'minor'))).toBe(1);
   });
 
   it('counts a bulletin that is posted before the hour that it prints', () => {

@@ -126,15 +126,22 @@ export const worseNearby = (
   return worse.at(0) ?? null;
 };
 
-/** For one line each: a product's later periods and lesser doubts go under its first entry. */
+/** For one line each: a product's other periods and lesser doubts go under an entry that is as bad. */
 export const groupEntries = (entries: readonly TownWarning[]): TownWarning[][] => {
-  const groups = new Map<string, TownWarning[]>();
+  const groups: TownWarning[][] = [];
   for (const entry of entries) {
-    const { product, typhoonId } = entry.warning;
-    const key = `${product} ${typhoonId} ${entry.reach}`;
-    if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
+    const { warning, reach } = entry;
+    const group = groups.find(
+      ([first]) =>
+        first.reach === reach &&
+        first.warning.product === warning.product &&
+        first.warning.typhoonId === warning.typhoonId &&
+        worstFirst(first.warning, warning) <= 0,
+    );
+    if (group) group.push(entry);
+    else groups.push([entry]);
   }
-  return [...groups.values()];
+  return groups;
 };
 
 /** Whether the town is under something that no screen may look calm about. */

@@ -147,6 +147,7 @@ export const lineOf = (
   const text = nameAs(status);
   if (reach !== 'town') return { text };
   if (warning.product === 'storm-surge') return { text, detail: words.coasts };
+  if (warning.product === 'river') return { text, detail: words.gauge };
   return warning.phase && status === 'in-force' && !warning.timeInDoubt
     ? { text, detail: words.phaseUntil[warning.phase](timeOf(warning.validTo, speaker)) }
     : { text };

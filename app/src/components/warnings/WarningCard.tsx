@@ -5,7 +5,7 @@ import { wordWarning } from '@tfm/core/warnings/words';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import DoubtIcon from 'lucide-static/icons/circle-help.svg';
 import RaisedIcon from 'lucide-static/icons/trending-up.svg';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { useCoreSpeaker } from '@/assets/format';
 import { RADIUS, useTheme } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { TextScaleLimit, ThemedText } from '@/components/common/ThemedText';
 import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useCycloneOf } from '@/hooks/warnings/use-cyclone-of';
 
@@ -29,7 +29,8 @@ interface Props {
 export const WarningCard = ({ entry, town, onPress }: Props): ReactElement => {
   const { t } = useTranslation('town');
   const { colors } = useTheme();
-  const cramped = useIsCramped();
+  // A card to share keeps its own size of text.
+  const cramped = useIsCramped() && use(TextScaleLimit) > 1;
   const { warning, reach, status } = entry;
   const cyclone = useCycloneOf(warning);
   const words = wordWarning(entry, town, useCoreSpeaker());
@@ -47,10 +48,10 @@ export const WarningCard = ({ entry, town, onPress }: Props): ReactElement => {
   const content = (
     <>
       <View style={styles.row}>
-        {!(cramped && onPress) && (
+        {!cramped && (
           <Glyph icon={reach === 'doubt' ? DoubtIcon : iconOf(warning)} size={28} color={ink} />
         )}
-        <ThemedText variant="alarm" color={ink} maxScale={1.4} style={styles.fill}>
+        <ThemedText variant="alarm" color={ink} maxScale={1.55} style={styles.fill}>
           {words.headline}
         </ThemedText>
         {onPress && <Glyph icon={ChevronIcon} size={22} color={ink} />}
@@ -71,7 +72,7 @@ export const WarningCard = ({ entry, town, onPress }: Props): ReactElement => {
         </View>
       )}
       {first && (
-        <ThemedText bold color={ink}>
+        <ThemedText variant={cramped ? 'caption' : 'body'} bold color={ink}>
           {first}
         </ThemedText>
       )}

@@ -85,6 +85,6 @@ export const WarningSheet = ({ entries, town, onClose }: Props): ReactElement =>
 };
 
 const styles = StyleSheet.create({
-  entry: { gap: 8, paddingHorizontal: MARGIN.page, paddingBottom: 20 },
+  entry: { gap: 8, paddingHorizontal: MARGIN.page, paddingTop: 6, paddingBottom: 14 },
   action: { alignSelf: 'flex-start' },
 });
