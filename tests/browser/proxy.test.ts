@@ -27,6 +27,9 @@ test('nginx answers from its cache, also with the origin down, and the app shows
     ]);
     await expect.poll(() => nginx.log().match(/ \/forecast .* HIT /g)?.length).toBe(10);
 
+    for (let i = 0; i < 2; i += 1) await (await get('/town/0502011000')).text();
+    await expect.poll(nginx.log).toMatch(/ \/town\/\* 200 .* HIT /);
+
     await page.goto(nginx.url);
     await expect(page.getByTestId('time-chip')).toContainText('min ago');
     const [shownAt] = /\d+:\d\d PM/.exec(await page.getByTestId('time-chip').innerText())!;

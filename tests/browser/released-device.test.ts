@@ -94,6 +94,8 @@ test('the last place and a saved one have their forecasts', async ({ page }) => 
   await screenshot(page, 'released-forecast');
   await open(page, 'forecast?lat=13.5848&lon=124.2374');
   await expectTexts(page, 'Virac', '27°', '126 mm', '32 kt');
+  await expectTexts(page, 'Red rainfall warning for Virac', 'Possibly: Signal No. 4');
+  await screenshot(page, 'released-town');
 });
 
 test('the cyclone, the warnings, the news and the gauge show from their copies', async ({

@@ -228,7 +228,9 @@ test.describe('with the service worker', () => {
     await page.getByRole('link', { name: 'Open in the app' }).click();
     await expect(worst(page)).toContainText('Signal No. 4 in Pandan');
 
-    await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+    await expect
+      .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'))
+      .toBe(true);
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.goto(`${site.url}/town/0502006000?lang=fil`);
     await page.getByText('Ayon sa inilabas ng PAGASA').first().click();

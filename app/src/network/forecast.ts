@@ -7,6 +7,7 @@ import { lastPlaceRecord } from '@/store/last-place';
 import { onPlaceAdded, placesRecord, useSavedPlaces } from '@/store/places';
 
 import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
+import { warningsEndpoint } from './warnings';
 
 const WHOLE_FORECAST_SLOTS = 40;
 
@@ -31,8 +32,11 @@ onPlaceAdded(async (place) => {
   else await fetchCopy(endpoint);
 });
 
-/** Reads the forecasts that a launch shows first, so that it draws no skeleton before them. */
+/** Reads the warnings and forecasts that a launch shows first, so that it draws no skeleton before them. */
 export const loadFirstForecasts = async (): Promise<void> => {
   const places = [lastPlaceRecord.get(), placesRecord.get().at(0)];
-  await Promise.all(places.map((place) => place && loadCopy(forecastEndpoint(place).path)));
+  await Promise.all([
+    loadCopy(warningsEndpoint.path),
+    ...places.map((place) => place && loadCopy(forecastEndpoint(place).path)),
+  ]);
 };

@@ -1,21 +1,11 @@
 import { CYCLONE_SOURCE, overdueAtMs } from '../cyclones/state';
 import type { Cyclone } from '../schemas/cyclones';
-import type { HazardArea, HazardLevel } from '../schemas/hazards';
+import type { HazardArea } from '../schemas/hazards';
 import type { NamedPlaces, Warning } from '../schemas/warnings';
 import { toIso } from '../time';
+import { COLOUR_OF_LEVEL, FLOOD_SEVERITY_OF_LEVEL, RAINFALL_COLOURS, signalLevel } from './levels';
 import { FLOOD_ADVISORIES } from './products';
-import type { Severity } from './severity';
 import type { Town } from './standing';
-
-const RAINFALL: Record<HazardLevel, { label: string; severity: Severity }> = {
-  low: { label: 'Yellow rainfall warning', severity: 'moderate' },
-  moderate: { label: 'Orange rainfall warning', severity: 'severe' },
-  high: { label: 'Red rainfall warning', severity: 'extreme' },
-};
-
-const FLOOD: Record<HazardLevel, Severity> = { low: 'minor', moderate: 'moderate', high: 'severe' };
-
-const SIGNAL: Severity[] = ['minor', 'moderate', 'severe', 'extreme', 'extreme'];
 
 const placesOf = (areas: readonly HazardArea[], towns: readonly Town[]): NamedPlaces => {
   const townIds = new Set<string>();
@@ -44,8 +34,12 @@ const fromAreas = (areas: readonly HazardArea[], towns: readonly Town[]): Warnin
       id,
       sourceId,
       ...(sourceId === FLOOD_ADVISORIES
-        ? { product: 'flood-advisory', label: 'Flood advisory', severity: FLOOD[level] }
-        : { product: 'rainfall-warning', ...RAINFALL[level] }),
+        ? {
+            product: 'flood-advisory',
+            label: 'Flood advisory',
+            severity: FLOOD_SEVERITY_OF_LEVEL[level],
+          }
+        : { product: 'rainfall-warning', ...RAINFALL_COLOURS[COLOUR_OF_LEVEL[level]] }),
       state: 'in-force',
       issuedAt: validFrom,
       validFrom,
@@ -65,8 +59,7 @@ const fromCyclone = (cyclone: Cyclone): Warning[] =>
       id: `${cyclone.id}-${cyclone.bulletinNumber}-${level}`,
       sourceId: CYCLONE_SOURCE.bulletins,
       product: 'wind-signal',
-      label: `Signal No. ${level}`,
-      severity: SIGNAL[level - 1],
+      ...signalLevel(level),
       state: 'in-force',
       issuedAt: cyclone.issuedAt,
       validFrom: cyclone.issuedAt,

@@ -1,5 +1,6 @@
 import type { HazardLevel } from '@tfm/core/schemas/hazards';
 import { HOUR_MS } from '@tfm/core/time';
+import { FLOOD_SEVERITY_OF_LEVEL } from '@tfm/core/warnings/levels';
 import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
 import type { Severity } from '@tfm/core/warnings/severity';
 
@@ -88,13 +89,11 @@ export const floodAdvisoryMessage = (advisory: FloodAdvisory): Message => {
 /** As 0.1.0 stored it: with no text, and with Extreme as high as Severe. */
 type ReleasedAdvisory = Omit<FloodAdvisory, 'severity' | 'text'> & { level: HazardLevel | null };
 
-const RELEASED_SEVERITIES = { low: 'minor', moderate: 'moderate', high: 'severe' } as const;
-
 export const releasedAdvisoryMessages = (held: { advisories: ReleasedAdvisory[] }): Message[] =>
   held.advisories.map(({ level, ...advisory }) =>
     floodAdvisoryMessage({
       ...advisory,
-      severity: level && RELEASED_SEVERITIES[level],
+      severity: level && FLOOD_SEVERITY_OF_LEVEL[level],
       text: distinct([...advisory.areas.map(({ name }) => name), ...advisory.namesInText]).join(
         ', ',
       ),

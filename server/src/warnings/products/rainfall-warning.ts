@@ -1,15 +1,10 @@
 import type { HazardLevel } from '@tfm/core/schemas/hazards';
+import { COLOUR_OF_LEVEL, RAINFALL_COLOURS } from '@tfm/core/warnings/levels';
 import { type Office, warningsSourceId } from '@tfm/core/warnings/offices';
 
 import { matchLevels, namedPlacesOf } from '../../places';
 import { keyOf, type Message } from '../board';
 import type { RainfallWarning } from '../sources/regional-pages/rainfall-warning';
-
-const COLOURS = {
-  yellow: { label: 'Yellow rainfall warning', severity: 'moderate' },
-  orange: { label: 'Orange rainfall warning', severity: 'severe' },
-  red: { label: 'Red rainfall warning', severity: 'extreme' },
-} as const;
 
 /** One warning for each colour. It also takes over from its office's rainfall advisory. */
 export const rainfallWarningMessage = (printed: RainfallWarning, office: Office): Message => {
@@ -31,7 +26,7 @@ export const rainfallWarningMessage = (printed: RainfallWarning, office: Office)
         id: `${office}-${key}-${index}`,
         sourceId: warningsSourceId(office),
         product: 'rainfall-warning',
-        ...COLOURS[colour],
+        ...RAINFALL_COLOURS[colour],
         ...namedPlacesOf(matches[index]),
         text,
         hazards: namesLandslides ? ['flood', 'landslide'] : ['flood'],
@@ -57,8 +52,6 @@ export interface ReleasedWarning {
   }[];
 }
 
-const RELEASED_COLOURS = { low: 'yellow', moderate: 'orange', high: 'red' } as const;
-
 export const releasedWarningMessages = (
   held: ReleasedWarning | null,
   office: Office,
@@ -69,7 +62,7 @@ export const releasedWarningMessages = (
     const text = places
       .map(({ name, towns }) => (towns.length > 0 ? `${name}(${towns.join(', ')})` : name))
       .join(', ');
-    return { colour: RELEASED_COLOURS[level], namesLandslides, places: text, text };
+    return { colour: COLOUR_OF_LEVEL[level], namesLandslides, places: text, text };
   });
   const heading = { serial: number ?? undefined, issuedMs, isFinal: levels.length === 0 };
   return [

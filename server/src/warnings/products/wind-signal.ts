@@ -1,6 +1,6 @@
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { SEVERITIES } from '@tfm/core/warnings/severity';
+import { signalLevel } from '@tfm/core/warnings/levels';
 
 import { issuedIn } from './bulletin';
 
@@ -9,8 +9,7 @@ export const windSignalWarnings = (cyclone: Cyclone): Warning[] =>
   (cyclone.signals ?? []).map(({ level, areas, townIds = [], unmatched = [], ...others }) => ({
     id: `${cyclone.newsId}-signal-${level}`,
     product: 'wind-signal',
-    label: `Signal No. ${level}`,
-    severity: SEVERITIES[Math.min(level, SEVERITIES.length) - 1],
+    ...signalLevel(level),
     ...issuedIn(cyclone, cyclone.signalsIssuedAt),
     townIds,
     unmatched,

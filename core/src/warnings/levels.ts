@@ -1,0 +1,20 @@
+import { SEVERITIES, type Severity } from './severity';
+
+export const RAINFALL_COLOURS = {
+  yellow: { label: 'Yellow rainfall warning', severity: 'moderate' },
+  orange: { label: 'Orange rainfall warning', severity: 'severe' },
+  red: { label: 'Red rainfall warning', severity: 'extreme' },
+} as const;
+
+export const signalLevel = (signal: number): { label: string; severity: Severity } => ({
+  label: `Signal No. ${signal}`,
+  severity: SEVERITIES[Math.min(signal, SEVERITIES.length) - 1],
+});
+
+/** What a hazard area's `level` stands for in a rainfall warning, and in a flood advisory. */
+export const COLOUR_OF_LEVEL = { low: 'yellow', moderate: 'orange', high: 'red' } as const;
+export const FLOOD_SEVERITY_OF_LEVEL = {
+  low: 'minor',
+  moderate: 'moderate',
+  high: 'severe',
+} as const;
