@@ -36,7 +36,7 @@ const hours = (page: Page) => page.getByRole('list', { name: /coming hours|susun
 const dayRows = (page: Page) => screen(page).getByRole('button', { name: /, low .*, high / });
 const isForecast = (url: URL) => url.pathname === '/forecast';
 
-const isWarnings = (url: URL) => url.pathname === '/warnings';
+const hasSignals = (url: URL) => ['/warnings', '/typhoons'].includes(url.pathname);
 
 const DAY_SENTENCE =
   /^(Today, )?\w+day \d+ November: [A-Z][a-z ]+, low \d+°, high \d+°, chance of rain \d*0%, rain [\d.]+ mm\./;
@@ -229,8 +229,8 @@ test('PAGASA’s place names are spelt as people write them', async ({ page }) =
 });
 
 test('strong gusts get a sentence, a flag on their days and a chart', async ({ page }) => {
-  await page.route(isWarnings, (route) => route.abort());
-  await page.setViewportSize({ width: 360, height: 1500 });
+  await page.route(hasSignals, (route) => route.abort());
+  await page.setViewportSize({ width: 360, height: 1700 });
   await open(page, towns.Virac);
   await expect(
     page.getByText(/^Strong gusts now, peaking .* at \d+\skm\/h or more, easing by /),
@@ -252,7 +252,7 @@ test('under a wind signal its range leads, and the model gives only the timing',
   page,
 }) => {
   await seedSettings(page, { theme: 'dark', language: 'fil' });
-  await page.setViewportSize({ width: 360, height: 1700 });
+  await page.setViewportSize({ width: 360, height: 2200 });
   await open(page, towns.Virac);
   const line = page.getByText(/^Babala ng Signal No\.\s\d .*Malalakas na bugso/);
   await expect(line).toHaveText(

@@ -71,10 +71,8 @@ export const ForecastChart = ({ days, place, signal, onOpenDay }: Props): ReactE
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
           {days.map((day, index) => (
-            <Tappable
+            <View
               key={day.date}
-              aria-label={daySentence(day, place, signal, speaker)}
-              onPress={() => onOpenDay(day.date)}
               style={[
                 styles.column,
                 { flex: slotsWide(day, index) },
@@ -82,14 +80,19 @@ export const ForecastChart = ({ days, place, signal, onOpenDay }: Props): ReactE
               ]}
             >
               {slotsWide(day, index) * slotWidth >= NAMED_FROM_WIDTH && (
-                <>
+                <View aria-hidden style={styles.heading}>
                   <ThemedText variant="small" color="ink" bold maxScale={1.1}>
                     {format.shortWeekday(day.midnightMs)}
                   </ThemedText>
                   <SkySymbol {...daySky(day.slots, place)} size={24} />
-                </>
+                </View>
               )}
-            </Tappable>
+              <Tappable
+                aria-label={daySentence(day, place, signal, speaker)}
+                onPress={() => onOpenDay(day.date)}
+                style={[StyleSheet.absoluteFill, styles.target]}
+              />
+            </View>
           ))}
         </View>
         <View style={styles.panels}>
@@ -120,13 +123,9 @@ const styles = StyleSheet.create({
     right: 0,
     flexDirection: 'row',
   },
-  column: {
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: 2,
-    paddingTop: 6,
-  },
+  column: { minWidth: 0 },
+  heading: { alignItems: 'center', gap: 2, paddingTop: 6 },
+  target: { minWidth: 0 },
   // Taps fall through to the day behind.
   panels: { paddingTop: HEADING_HEIGHT, pointerEvents: 'none' },
 });

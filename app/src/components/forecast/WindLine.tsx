@@ -23,7 +23,7 @@ export const WindLine = ({ slots, signal }: Props): ReactElement | null => {
   return (
     <View accessible style={styles.line}>
       <Glyph icon={WindIcon} size={22} color="white" />
-      <ThemedText color="white" bold style={styles.words}>
+      <ThemedText color="white" style={styles.words}>
         {sentence}
       </ThemedText>
     </View>
