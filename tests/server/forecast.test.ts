@@ -187,8 +187,8 @@ describe('with a whole run', () => {
   });
 
   it('gives alerts the same figures', async () => {
-    const finder = stack.server.subjects.find(
-      (subject) => 'rainOutlook' in subject,
+    const finder = stack.server.subjects.find(({ sources }) =>
+      sources.some(({ id }) => id === 'gefs'),
     ) as unknown as RainFinder;
     const outlook = finder.rainOutlook()!;
     expect((await forecastAt(MARIKINA)).slots).toMatchObject(
