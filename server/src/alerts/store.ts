@@ -83,7 +83,7 @@ export const openDeviceStore = (db: Database): DeviceStore => {
       `SELECT id, token, record, times, seen_ms FROM ${WITH_TIMES} WHERE id > ? ORDER BY id LIMIT ?`,
     )
     .raw();
-  const writeTimes = db.prepare('REPLACE INTO last_alerts VALUES (?, ?)');
+  const writeTimes = db.prepare('REPLACE INTO last_alerts (device_id, times) VALUES (?, ?)');
   const removeTimes = db.prepare('DELETE FROM last_alerts WHERE device_id = ?');
   const remove = db.prepare('DELETE FROM devices WHERE id = ?');
 

@@ -4,6 +4,7 @@ import cyclones from './003-cyclones';
 import sensors from './004-sensors';
 import devices from './005-devices';
 import modelLand from './006-model-land';
+import alertLevels from './007-alert-levels';
 
 /** In order. A released migration is never edited: add another. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   sensors,
   devices,
   modelLand,
+  alertLevels,
 ];
