@@ -117,7 +117,8 @@ test('the map has its layers, each drawn from its copy', async ({ page }) => {
   await open(page, 'map');
   await expect(mapOn(page)).toBeVisible({ timeout: 60_000 });
   await expectShown(page, { url: '/frames/satellite-20261115T0610Z-8cb7541b90.png' });
-  for (const marker of [/Halimbawa, centre/, /^7 sensors/, /Albay.*flood/i, /^Legazpi.*Stormy/]) {
+  await expect(page.getByTestId('map-key')).toContainText(/rainfall warning/i);
+  for (const marker of [/Halimbawa, centre/, /^7 sensors/, /^Legazpi.*Stormy/]) {
     await expect(page.getByLabel(marker).first()).toBeAttached();
   }
   await screenshot(page, 'released-map');

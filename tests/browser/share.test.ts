@@ -18,17 +18,19 @@ test.beforeAll(async () => {
 test.afterAll(() => site.close());
 
 // The system's share sheet is the edge: it hands what it is given to the test.
-const watchShares = async (page: Page) => {
+const watchShares = async (page: Page, dismissesPictures = false) => {
   const shares = [];
   await page.exposeFunction('report', (share) => shares.push(share));
-  await page.addInitScript(() => {
+  await page.addInitScript((dismisses) => {
     navigator.canShare = () => true;
-    navigator.share = async ({ text, files }) =>
-      window.report({
+    navigator.share = async ({ text, files }) => {
+      if (files && dismisses) throw new DOMException('dismissed', 'AbortError');
+      await window.report({
         text,
         png: files && new Uint8Array(await files[0].arrayBuffer()).toBase64(),
       });
-  });
+    };
+  }, dismissesPictures);
   return shares;
 };
 
@@ -59,32 +61,33 @@ const VIEWS = {
 for (const [name, { path, ready, says }] of Object.entries(VIEWS)) {
   test(`the ${name} view is shared as a picture with its time and credit`, async ({ page }) => {
     const shares = await watchShares(page);
+    const errors = [];
+    page.on('console', (message) => errors.push(message.text()));
     await seedRecord(page, 'places', [savedCity()]);
     await page.goto(`${site.url}/app/${await path()}`);
     await expect(screen(page)).toContainText(ready);
-    if (name === 'map' || name === 'typhoon')
-      await expect(mapOn(page)).toHaveAttribute('data-picture', /png/);
+    if (name === 'map' || name === 'cyclone')
+      await expect(mapOn(page).and(page.locator('[data-picture]'))).toBeVisible();
     await tapShare(page);
     await expect.poll(() => shares.length, { timeout: 60_000 }).toBe(1);
 
     const [{ text, png }] = shares;
-    for (const words of [FULL_TIME, says, /Demo data/]) {
-      expect(text).toMatch(words);
-      await expect(page.getByRole('dialog')).toContainText(words);
-    }
+    for (const words of [FULL_TIME, says, /Demo data/]) expect(text).toMatch(words);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(errors.filter((error) => /Content.Security/.test(error))).toEqual([]);
     const picture = Buffer.from(png, 'base64');
+    expect((await sharp(picture).metadata()).width).toBe(1080);
     expect((await sharp(picture).stats()).entropy).toBeGreaterThan(1);
     if (name === 'forecast') expect((await sharp(picture).metadata()).width).toBe(1080);
     if (process.env.SCREENSHOTS)
       writeFileSync(`${process.env.SCREENSHOTS}/shared-${name}.png`, picture);
-    await screenshot(page, `share-sheet-${name}`);
   });
 }
 
-for (const name of ['map', 'forecast', 'typhoon']) {
+for (const name of ['map', 'forecast', 'cyclone']) {
   test(`a share of a stale ${name} view says that it is stale`, async ({ page }) => {
     const { path, ready } = VIEWS[name];
-    const shares = await watchShares(page);
+    const shares = await watchShares(page, true);
     await page.clock.install();
     await seedRecord(page, 'places', [savedCity()]);
     await page.goto(`${site.url}/app/${path()}`);

@@ -1,5 +1,12 @@
 import type { Capture } from './capture.types';
 
+/** An `Image` shows as a background, which would be drawn at screen size. Its hidden `img` is not. */
+const sharpenImages = (_page: Document, copy: HTMLElement): void =>
+  copy.querySelectorAll('img').forEach((image) => {
+    Object.assign(image.style, { opacity: 1, zIndex: 0 });
+    image.previousElementSibling?.remove();
+  });
+
 export const capture: Capture = {
   // Drawn at the size that is asked for: react-native-view-shot would stretch a smaller picture.
   picture: async (view, widthPx) => {
@@ -7,7 +14,9 @@ export const capture: Capture = {
     const element = view as unknown as HTMLElement;
     // The half keeps a rounding error from costing the last column.
     const scale = widthPx ? (widthPx + 0.5) / element.offsetWidth : window.devicePixelRatio;
-    return (await html2canvas(element, { useCORS: true, scale })).toDataURL('image/png');
+    return (await html2canvas(element, { useCORS: true, scale, onclone: sharpenImages })).toDataURL(
+      'image/png',
+    );
   },
   isBlank: async (uri) => {
     const image = await createImageBitmap(await (await fetch(uri)).blob());

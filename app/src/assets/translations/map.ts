@@ -20,7 +20,11 @@ export const map = wording(
       rivers: 'Rivers',
     },
     key: { signals: 'Signal No.', doubt: 'May be included', slides: 'Landslides possible' },
-    strip: { clear: 'No warning in force', checking: 'Checking for warnings' },
+    strip: {
+      more: '+{{amount}} more',
+      clear: 'No warning in force',
+      checking: 'Checking for warnings',
+    },
     town: {
       open: 'Opens this town’s warnings and forecast',
       close: 'Close this town',
@@ -201,7 +205,11 @@ export const map = wording(
       rivers: 'Mga ilog',
     },
     key: { signals: 'Signal No.', doubt: 'Maaaring kasama', slides: 'Posibleng gumuho ang lupa' },
-    strip: { clear: 'Walang babala', checking: 'Tinitingnan ang mga babala' },
+    strip: {
+      more: '+{{amount}} pa',
+      clear: 'Walang babala',
+      checking: 'Tinitingnan ang mga babala',
+    },
     town: {
       open: 'Binubuksan ang mga babala at taya ng panahon ng bayang ito',
       close: 'Isara ang bayang ito',

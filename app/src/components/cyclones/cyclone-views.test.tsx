@@ -32,7 +32,8 @@ const shapesAt = (time, onPress = jest.fn(), cyclones = CYCLONES) =>
 
 test('the past is solid, coloured and named by category; the forecast is dashed and timed', () => {
   const open = jest.fn();
-  const { lines, markers } = shapesAt('15T10', open);
+  const { lines: drawn, markers } = shapesAt('15T10', open);
+  const lines = drawn.filter(({ onPress }) => onPress);
   expect(lines.map(({ dashed, points }) => [dashed, points.map(({ lon }) => lon)])).toEqual([
     [undefined, [128, 127]],
     [undefined, [127, 126]],

@@ -16,7 +16,7 @@ import { useParShapes, usePlaceShapes } from '@/hooks/map/use-guide-shapes';
 import { usePlayer } from '@/hooks/map/use-player';
 import type { MapSnapshot } from '@/hooks/share/subject';
 import { useLayerDefs } from '@/network/layers';
-import type { MapMarker, MapPolygon, MapShapes } from '@/platform/map/shapes';
+import type { MapMarker, MapShapes } from '@/platform/map/shapes';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
@@ -43,8 +43,6 @@ interface Props {
 const offTheEye = (marker: MapMarker): MapMarker =>
   marker.form === 'cyclone' ? { ...marker, form: 'dot', size: 7, text: undefined } : marker;
 
-const unfilled = (polygon: MapPolygon): MapPolygon => ({ ...polygon, fillOpacity: 0 });
-
 const CloseUpLoop = ({
   def,
   shapesAt,
@@ -55,7 +53,8 @@ const CloseUpLoop = ({
   const { sea } = useMapColors();
   const player = usePlayer(def.id, def);
   const { picture, shown, wanted, frames } = player;
-  const { polygons, lines, markers } = mergeShapes([
+  // The cone keeps its edge, but its fill would veil the cloud.
+  const { lines, markers } = mergeShapes([
     useParShapes(),
     usePlaceShapes(),
     shapesAt(shown?.timeMs ?? null),
@@ -98,7 +97,7 @@ const CloseUpLoop = ({
             padding={NO_PADDING}
             picture={picture}
             awaitingPicture={player.awaitingPicture}
-            polygons={polygons.map(unfilled)}
+            polygons={[]}
             lines={lines}
             markers={markers.map(offTheEye)}
             onPictureShown={player.onPictureShown}

@@ -43,29 +43,37 @@ const SpotlightChip = ({ title, lines }: SpotlightWords): ReactElement => {
 export const MapLabels = ({
   content: { name, def, player, trouble, shapes, spotlit },
   onLayout,
-}: { content: MapContent } & Pick<ViewProps, 'onLayout'>): ReactElement => (
-  <ScrollView
-    tabIndex={0}
-    onLayout={onLayout}
-    style={styles.labels}
-    contentContainerStyle={styles.list}
-  >
-    {spotlit && <SpotlightChip {...spotlit} />}
-    {name && <TimeChip name={name} def={def} player={player} />}
-    <ShapesTimeChip datings={shapes.datings} onlyIfDoubtful={Boolean(name ?? spotlit)} />
-    {shapes.keys
-      .filter(({ title }) => title)
-      .map((key, at) => (
-        <Floating key={at} style={styles.key}>
-          <MapKeyRow {...key} />
-        </Floating>
+}: { content: MapContent } & Pick<ViewProps, 'onLayout'>): ReactElement => {
+  const { t } = useTranslation('map');
+  const ofWarnings = shapes.keys.some(({ title }) => !title);
+  return (
+    <ScrollView
+      tabIndex={0}
+      onLayout={onLayout}
+      style={styles.labels}
+      contentContainerStyle={styles.list}
+    >
+      {spotlit && <SpotlightChip {...spotlit} />}
+      {name && <TimeChip name={name} def={def} player={player} />}
+      <ShapesTimeChip
+        name={t(ofWarnings ? 'quick.warnings' : 'info.shapes')}
+        datings={shapes.datings}
+        onlyIfDoubtful={Boolean(name ?? spotlit)}
+      />
+      {shapes.keys
+        .filter(({ title }) => title)
+        .map((key, at) => (
+          <Floating key={at} style={styles.key}>
+            <MapKeyRow {...key} />
+          </Floating>
+        ))}
+      {trouble && <ProblemChip text={trouble} onRetry={player.frames.retry} />}
+      {shapes.problems.map((text) => (
+        <ProblemChip key={text} text={text} />
       ))}
-    {trouble && <ProblemChip text={trouble} onRetry={player.frames.retry} />}
-    {shapes.problems.map((text) => (
-      <ProblemChip key={text} text={text} />
-    ))}
-  </ScrollView>
-);
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   // The margin gives the chips' shadows room inside what scrolls.

@@ -30,6 +30,8 @@ const WIDE = 520;
 /** A map this large has room for the whole legend. */
 const LARGE = { width: 700, height: 560 };
 const WIDEST_PLAYER = 440;
+/** On a phone that lies on its side, the country is framed beside a narrow player. */
+const LOW = { height: 320, playerWidth: 290, padding: { top: 4, right: 56, bottom: 4, left: 300 } };
 
 const useSize = (): [Size, (event: LayoutChangeEvent) => void] => {
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -73,7 +75,8 @@ export const MapPane = ({ content, canPick = false }: Props): ReactElement => {
   const footHeight = hasFoot ? measuredFoot.height + MAP_GAP : 0;
   const underButtons = wide ? 0 : footHeight;
   const bottom = Math.max(PADDING.bottom, underButtons + MARGIN.map);
-  const padding = useMemo(() => ({ ...PADDING, bottom }), [bottom]);
+  const low = wide && whole.height < LOW.height;
+  const padding = useMemo(() => (low ? LOW.padding : { ...PADDING, bottom }), [low, bottom]);
   const covered = useMemo(
     (): CoveredCorners => ({
       topLeft: fromEdges(labels),
@@ -97,7 +100,11 @@ export const MapPane = ({ content, canPick = false }: Props): ReactElement => {
     />
   );
   const foot = hasFoot && (
-    <Floating testID="map-foot" style={styles.foot} onLayout={onFoot}>
+    <Floating
+      testID="map-foot"
+      style={{ maxWidth: low ? LOW.playerWidth : WIDEST_PLAYER }}
+      onLayout={onFoot}
+    >
       {longKeys.map((key, at) => (
         <View key={at} style={styles.key}>
           <MapKeyRow {...key} />
@@ -175,7 +182,6 @@ const styles = StyleSheet.create({
   upper: { flex: 1, flexDirection: 'row', gap: MAP_GAP, pointerEvents: 'box-none' },
   left: { flex: 1, gap: MAP_GAP / 2, pointerEvents: 'box-none' },
   space: { flex: 1, pointerEvents: 'none' },
-  foot: { maxWidth: WIDEST_PLAYER },
   key: { paddingHorizontal: 8, paddingVertical: 4 },
   player: { borderTopWidth: 1 },
 });

@@ -56,7 +56,8 @@ const PlaceCell = ({ place, roomy }: { place: SavedPlace; roomy: boolean }): Rea
   const look = worst && SEVERITY_COLORS[worst.warning.severity];
   const ink = look?.ink ?? 'text';
   const name = placeLabel(place);
-  const warning = brief && others.length > 0 ? `${brief} +${others.length}` : brief;
+  // A bare count after "Signal No. 3" would read as part of the number.
+  const more = others.length > 0 && t('strip.more', { amount: others.length });
   const calm = town === null ? rain : t(standing ? 'strip.clear' : 'strip.checking');
   return (
     <Cell
@@ -80,17 +81,17 @@ const PlaceCell = ({ place, roomy }: { place: SavedPlace; roomy: boolean }): Rea
       {roomy ? (
         <ThemedText {...TEXT} color={ink} numberOfLines={3}>
           <ThemedText {...TEXT} color={look ? ink : 'ink'} bold>
-            {warning ? `${name}: ${warning}.` : `${name}:`}
+            {brief ? `${name}: ${brief}${more ? ` (${more})` : ''}.` : `${name}:`}
           </ThemedText>{' '}
           {rain}
         </ThemedText>
       ) : (
         <>
           <ThemedText {...TEXT} variant="small" color={ink} numberOfLines={1}>
-            {name}
+            {more ? `${name} (${more})` : name}
           </ThemedText>
           <ThemedText {...TEXT} color={ink} bold>
-            {warning ?? calm}
+            {brief ?? calm}
           </ThemedText>
         </>
       )}
@@ -105,7 +106,6 @@ const CycloneCell = ({ line, roomy }: { line: CycloneLine; roomy: boolean }): Re
   const heading = roomy ? text : title;
   return (
     <Cell
-      aria-label={text}
       onPress={open}
       fill={useTheme().colors[`${tone}Fill`]}
       ink={ink}

@@ -92,6 +92,7 @@ export const TimeChip = ({ name, def, player: { shown, dating, frames } }: Props
 };
 
 interface ShapesProps {
+  name: string;
   /** Oldest first. */
   datings: Dating[];
   /** A picture has the chip, so this one shows only to warn. */
@@ -99,8 +100,11 @@ interface ShapesProps {
 }
 
 /** Dates the vector layers by the oldest that is stale, or else by the oldest. */
-export const ShapesTimeChip = ({ datings, onlyIfDoubtful }: ShapesProps): ReactElement | null => {
-  const { t } = useTranslation('map');
+export const ShapesTimeChip = ({
+  name,
+  datings,
+  onlyIfDoubtful,
+}: ShapesProps): ReactElement | null => {
   const format = useFormat();
   const nowMs = useNowMs();
   const refreshMin = useSetting('refreshMin');
@@ -112,7 +116,7 @@ export const ShapesTimeChip = ({ datings, onlyIfDoubtful }: ShapesProps): ReactE
     judged.find(({ state }) => state !== 'fresh') ?? (onlyIfDoubtful ? null : judged.at(0));
   if (!worst) return null;
   return (
-    <Chip name={t('info.shapes')} testID="shapes-time-chip">
+    <Chip name={name} testID="shapes-time-chip">
       <TimeLine
         timeMs={dataTimeOf(worst.dating)}
         age={format.age(worst.ageMs ?? 0)}

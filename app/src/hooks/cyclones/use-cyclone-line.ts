@@ -10,7 +10,7 @@ import { useNowMs } from '@/store/clock';
 
 export interface CycloneLine {
   kind: 'threat' | 'distant' | 'doubt';
-  /** All of it, for a strip of its own and for screen readers. */
+  /** All of it, for a strip of its own. */
   text: string;
   /** For half a strip. */
   title?: string;

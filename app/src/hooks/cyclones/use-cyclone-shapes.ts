@@ -16,7 +16,7 @@ import { useNowMs } from '@/store/clock';
 
 import { useCycloneWords } from './use-cyclone-words';
 
-const CONE_OPACITY = 0.22;
+const CONE_OPACITY = 0.25;
 
 const colorOf = (category: Category | null): string => CATEGORY_COLORS[category ?? 'LPA'];
 
@@ -49,6 +49,7 @@ export const useCycloneShapes = (
   // Only the centres and their rings change from frame to frame.
   const tracks = useMemo(() => {
     const cones: MapPolygon[] = [];
+    const edges: MapLine[] = [];
     const lines: MapLine[] = [];
     const dots: MapMarker[] = [];
     for (const cyclone of cyclones) {
@@ -60,12 +61,16 @@ export const useCycloneShapes = (
         sides: sidesAt(track, point),
       });
 
-      cones.push(
-        ...coneOutlines(coneCircles(cyclone)).map((outline, at) => ({
-          ...{ id: `${id}-cone-${at}`, color: coneColor, edgeColor: forecastColor },
-          ...{ fillOpacity: CONE_OPACITY, edgeWidth: 1, ...outline },
-        })),
-      );
+      coneOutlines(coneCircles(cyclone)).forEach((outline, at) => {
+        const fill = { color: coneColor, fillOpacity: CONE_OPACITY, edgeWidth: 0 };
+        cones.push({ id: `${id}-cone-${at}`, ...fill, ...outline });
+        edges.push({
+          id: `${id}-edge-${at}`,
+          points: outline.points,
+          color: forecastColor,
+          width: 1,
+        });
+      });
       const fix = latestFix(track);
       const ahead = track.filter(({ forecast }) => forecast);
       ahead.forEach((point, at) => {
@@ -93,7 +98,7 @@ export const useCycloneShapes = (
         lines.push({ id: `${id}-forecast`, points, ...look, onPress: open });
       }
     }
-    return { cones, lines, dots };
+    return { cones, lines: [...edges, ...lines], dots };
   }, [cyclones, onPress, forecastColor, coneColor, words, t]);
 
   // It moves by the hour, so that a loop seldom has a line to draw again.

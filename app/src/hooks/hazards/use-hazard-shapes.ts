@@ -26,7 +26,7 @@ const NEAR_FROM_ZOOM = 7;
 /** From here the fill is light, so that streets and names show through it. */
 const STREETS_FROM_ZOOM = 8.75;
 /** Radar and rain share the warnings' colours, so over them an area is little more than its edge. */
-const FILL_OPACITY = { far: 0.88, streets: 0.35, overRain: 0.1 };
+const FILL_OPACITY = { far: 0.92, streets: 0.22, overRain: 0.1 };
 
 const NONE: MapShapes = {};
 
@@ -56,7 +56,7 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
   const { t } = useTranslation('map');
   const language = useLanguage();
   const { unknown } = useTheme().colors;
-  const { landslide } = useMapColors();
+  const { landslide, coast } = useMapColors();
   const landslidesOn = useLayerOn(VECTOR_LAYER.landslideAreas);
   const { warnings, unreadSources, unavailable, dating, isSought } = useDrawnWarnings(spotlight);
   const { areas, failed } = useTownAreas(mayLoad && warnings.length > 0);
@@ -86,7 +86,9 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
         ...outline,
         ...look,
       }));
-    const edgeWidth = fillOpacity === FILL_OPACITY.far ? 0.5 : 2;
+    // A strong fill is set off from cloud of its own colour. A light one needs its colour at the edge.
+    const edge =
+      fillOpacity === FILL_OPACITY.far ? { edgeColor: coast, edgeWidth: 0.9 } : { edgeWidth: 2 };
     const namesOf = (level: Level): string =>
       [...new Set(level.warnings.map((warning) => nameOf(warning, language)))].join(', ');
     const onlySignals = levels.every((level) => level.warnings.every(isSignal));
@@ -104,8 +106,8 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
     };
     return {
       polygons: [
-        ...paint('doubted', doubted, { color: unknown, edgeWidth }),
-        ...levels.flatMap(({ color }, at) => paint(color, outlines[at], { color, edgeWidth })),
+        ...paint('doubted', doubted, { color: unknown, ...edge }),
+        ...levels.flatMap(({ color }, at) => paint(color, outlines[at], { color, ...edge })),
         ...paint('landslides', sliding, { color: landslide, fillOpacity: 0, edgeWidth: 3 }),
       ],
       // The numbers keep a signal from being colour alone.
@@ -117,7 +119,7 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
       ),
       keys: key.entries.length > 0 ? [key] : [],
     };
-  }, [drawn, fillOpacity, unknown, landslide, language, t]);
+  }, [drawn, fillOpacity, unknown, landslide, coast, language, t]);
 
   if (!isSought) return NONE;
   const unread = productsInWords(unreadSources, language);

@@ -67,7 +67,10 @@ export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => 
   const choice = useChosenTown(viewport);
   const spotlit = useSpotlight(spotlight);
 
+  const { polygons: cones, ...cyclones } = useCycloneLayer(shown?.timeMs ?? null);
   const shapes = mergeShapes([
+    // Under the warnings, whose colours they would pale.
+    { polygons: cones },
     useReachShapes(def?.range, shown?.bounds),
     useHazardShapes({
       viewport,
@@ -79,7 +82,7 @@ export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => 
     usePlaceShapes(),
     useOutlookShapes(viewport),
     useSensorShapes(viewport ?? BEFORE_LAYOUT),
-    useCycloneLayer(shown?.timeMs ?? null),
+    cyclones,
     choice.shapes,
     { notes: fade < 1 ? [t('info.faded')] : [] },
   ]);
@@ -96,7 +99,7 @@ export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => 
     subject: {
       title: spotlit?.title ?? ((shown && name) || t('label')),
       lines: [
-        ...(spotlit?.lines ?? []),
+        ...(spotlit ? [...spotlit.lines, ...spotlit.details] : []),
         drawn && basisLabel(t, def),
         drawn && def.basis === 'model' && t('validAt', { time: format.full(shown.timeMs) }),
         name && trouble && `${t('unavailable')}: ${name}`,

@@ -1,4 +1,6 @@
 import { boundsAround, boundsOf } from '@tfm/core/geo/position';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import { worstFirst } from '@tfm/core/warnings/order';
 import { statusOf } from '@tfm/core/warnings/status';
 import { caveatOf, nameOf, timesOf } from '@tfm/core/warnings/words';
 import { useEffect, useRef } from 'react';
@@ -14,6 +16,8 @@ const MARGIN_KM = 15;
 export interface SpotlightWords {
   title: string;
   lines: string[];
+  /** For a share: each of a province's warnings with its times, worst first. */
+  details: string[];
 }
 
 /** Frames the warning or province that another screen asked for, and names it. */
@@ -45,17 +49,25 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
 
   if (!spotlight) return null;
   const { province, warningId } = spotlight;
-  if (!held || !warning) {
-    return {
-      title: province ? t('warnings.inProvince', { province }) : t('quick.warnings'),
-      lines: held && warningId ? [t('warnings.replaced')] : [],
-    };
-  }
-  const status = statusOf(warning, held.isFresh, speaker.nowMs);
-  return {
-    title: [nameOf(warning, speaker.language), province].filter(Boolean).join(': '),
-    lines: [timesOf(warning, status, speaker), caveatOf(warning, status, speaker)].flatMap(
+  const timesInWords = (one: Warning): string[] => {
+    const status = statusOf(one, held?.isFresh ?? false, speaker.nowMs);
+    return [timesOf(one, status, speaker), caveatOf(one, status, speaker)].flatMap(
       (line) => line ?? [],
-    ),
+    );
+  };
+  if (warning) {
+    const title = [nameOf(warning, speaker.language), province].filter(Boolean).join(': ');
+    return { title, lines: timesInWords(warning), details: [] };
+  }
+  const ids = new Set(
+    areas?.TOWNS.filter((town) => town.province === province).map(({ id }) => id),
+  );
+  return {
+    title: province ? t('warnings.inProvince', { province }) : t('quick.warnings'),
+    lines: held && warningId ? [t('warnings.replaced')] : [],
+    details: (held?.warnings ?? [])
+      .filter(({ townIds }) => townIds.some((id) => ids.has(id)))
+      .sort(worstFirst)
+      .map((one) => [nameOf(one, speaker.language), ...timesInWords(one)].join('. ')),
   };
 };

@@ -202,7 +202,8 @@ const SizedMap = (props: SizedProps): ReactElement => {
 export const PhoneMap = (props: MapSurfaceProps): ReactElement => {
   const [whole, setWhole] = useState<Size | null>(null);
   // The map is told of the controls at its foot, so that they do not cover its maker's notices.
-  const footHeight = Math.min(props.padding.bottom, (whole?.height ?? 0) / 2);
+  const coveredHeight = Math.max(props.padding.bottom, props.covered?.bottomLeft?.height ?? 0);
+  const footHeight = Math.min(coveredHeight, (whole?.height ?? 0) / 2);
   const size = useMemo(
     () => whole && { ...whole, height: whole.height - footHeight },
     [whole, footHeight],
