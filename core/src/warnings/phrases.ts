@@ -12,6 +12,7 @@ const ENGLISH = {
   onCoasts: (what: string, town: string): string =>
     `${what} for low-lying and exposed coasts of ${town}`,
   mayApply: (what: string, town: string): string => `${what} may include ${town}`,
+  andMore: (what: string, amount: number): string => `${what} (+${amount} more)`,
   possibly: (what: string): string => `Possibly: ${what}`,
   doubt: (town: string): string =>
     `PAGASA’s text names a place that may be ${town}. Read the text to be sure.`,
@@ -124,6 +125,7 @@ export const PHRASES: Record<Language, typeof ENGLISH> = {
     forTown: (what, town) => `${what} para sa ${town}`,
     onCoasts: (what, town) => `${what} sa mabababa at lantad na baybayin ng ${town}`,
     mayApply: (what, town) => `${what}: maaaring kasama ang ${town}`,
+    andMore: (what, amount) => `${what} (+${amount} pa)`,
     possibly: (what) => `Posible: ${what}`,
     doubt: (town) =>
       `May lugar sa teksto ng PAGASA na maaaring ang ${town}. Basahin ang teksto para makasiguro.`,

@@ -1,4 +1,5 @@
-import { entriesOf, type Town } from '@tfm/core/warnings/standing';
+import { PHRASES } from '@tfm/core/warnings/phrases';
+import { entriesOf, groupEntries, type Town } from '@tfm/core/warnings/standing';
 import { briefOf } from '@tfm/core/warnings/words';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,12 +22,12 @@ export const WorstWarningLine = ({ town, color = 'text' }: Props): ReactElement 
   const standing = useTownStanding(town);
   const text = standing && briefOf(standing, speaker);
   if (!standing || !text) return null;
-  const [worst, ...others] = entriesOf(standing);
+  const [worst, ...others] = groupEntries(entriesOf(standing)).map(([first]) => first);
   return (
     <View style={styles.line}>
       <WarningMark warning={worst?.warning} inDoubt={worst?.reach === 'doubt'} size={22} />
       <ThemedText variant="caption" color={color} bold={worst !== undefined} style={styles.text}>
-        {others.length > 0 ? `${text} +${others.length}` : text}
+        {others.length > 0 ? PHRASES[speaker.language].andMore(text, others.length) : text}
       </ThemedText>
     </View>
   );
