@@ -18,6 +18,6 @@ jest.mock('react-native-config', () => ({
   GOOGLE_MAPS_API_KEY: 'test-key',
 }));
 jest.mock('react-native-background-timer', () => ({
-  setInterval: (run, ms) => setInterval(run, ms),
+  setInterval: (run, ms) => global.systemTimers().setInterval(run, ms),
   clearInterval: (id) => clearInterval(id),
 }));

@@ -1,5 +1,6 @@
 // Only the phone's native edge is faked. Each file here stands in for one area's native modules.
 require('./device');
+require('./network');
 require('./file-system');
 require('./map');
 require('./location');

@@ -399,7 +399,7 @@ test('the outlines are fetched only once needed, and then name a town with no se
   expect(fetched.filter((url) => url.includes('/outlines-'))).toEqual([]);
 
   await page.route(/\/(cities|forecast\?)/, (route) =>
-    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
   );
   await locateAt(page, 14.776, 121.044);
   await expect(heading(page, 'Caloocan')).toBeVisible();

@@ -223,7 +223,7 @@ test('offline, it shows what it holds, under any settings and for either satelli
   await expectShown(page, frames[0]);
 
   await page.route('**/*', (route) =>
-    route.request().resourceType() === 'fetch' && route.request().url().startsWith('http')
+    route.request().resourceType() === 'xhr' && route.request().url().startsWith('http')
       ? route.abort()
       : route.fallback(),
   );

@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
   // The app's own files load, as they would from a phone. The API is out of reach.
   await page.route(
     ({ pathname }) => !/^\/(app|assets)\//.test(pathname),
-    (route) => (route.request().resourceType() === 'fetch' ? route.abort() : route.continue()),
+    (route) => (route.request().resourceType() === 'xhr' ? route.abort() : route.continue()),
   );
 });
 

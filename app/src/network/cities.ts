@@ -46,10 +46,7 @@ export const useCityMatches = (query: string): CityMatches => {
   const remote = useQuery({
     queryKey: ['city-matches', asked],
     queryFn: () =>
-      request(
-        `/cities?q=${encodeURIComponent(asked)}`,
-        (reply) => reply.json() as Promise<CityMatch[]>,
-      ),
+      request(`/cities?q=${encodeURIComponent(asked)}`, (reply) => reply.json<CityMatch[]>()),
     enabled: asked !== '',
     staleTime: DAY_MS,
     placeholderData: keepPreviousData,

@@ -26,7 +26,7 @@ export const useFrameList = (layerId: string | null): Resource<Frame[]> => {
 };
 
 const download = async (url: string): Promise<Uint8Array> => {
-  const png = new Uint8Array(await request(url, (response) => response.arrayBuffer()));
+  const png = await request(url, (reply) => reply.bytes(), { binary: true });
   if (!isWholePng(png)) throw new Error(`${url} arrived damaged`);
   await storeFrame(url, png);
   return png;

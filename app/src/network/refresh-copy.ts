@@ -4,17 +4,18 @@ import { HEADER } from '@tfm/core/headers';
 import { demoOffsetRecord, nowMs } from '@/store/clock';
 import { type Copy, forgetCopies, keepCopy, loadCopy } from '@/store/copies';
 
+import type { Reply } from './exchange';
 import { queryClient } from './query-client';
 import { request } from './request';
 
-const timeIn = (headers: Headers, name: string): number | null =>
-  Date.parse(headers.get(name) ?? '') || null;
+const timeIn = (reply: Reply, name: string): number | null =>
+  Date.parse(reply.header(name) ?? '') || null;
 
 let changingClock: Promise<void> = Promise.resolve();
 
 /** Demo and live data never mix: when the server changes clock, all that came before is dropped. */
-const followServerClock = (headers: Headers): Promise<void> => {
-  const header = headers.get(HEADER.demoClockOffset);
+const followServerClock = (reply: Reply): Promise<void> => {
+  const header = reply.header(HEADER.demoClockOffset);
   const offsetMs = header === null ? null : Number(header);
   if (offsetMs !== demoOffsetRecord.get()) {
     changingClock = Promise.all([demoOffsetRecord.update(() => offsetMs), forgetCopies()]).then(
@@ -27,24 +28,24 @@ const followServerClock = (headers: Headers): Promise<void> => {
 /** Fetches a path if it has changed, and keeps the reply as its last good copy. */
 export const refreshCopy = async <Body>(path: string, essential: boolean): Promise<Copy<Body>> => {
   const known = await loadCopy<Body>(path);
-  const { headers, body } = await request(
+  const { reply, body } = await request(
     path,
-    async (response) => ({
-      headers: response.headers,
-      body: known && response.status === 304 ? known.body : ((await response.json()) as Body),
+    (got) => ({
+      reply: got,
+      body: known && got.status === 304 ? known.body : got.json<Body>(),
     }),
     { headers: known?.etag ? { 'if-none-match': known.etag } : {} },
   );
-  await followServerClock(headers);
+  await followServerClock(reply);
 
   const held = await loadCopy<Body>(path);
-  const dataTimeMs = timeIn(headers, HEADER.dataTime);
+  const dataTimeMs = timeIn(reply, HEADER.dataTime);
   if (held && !mayReplace(held.dating, dataTimeMs, nowMs())) return held;
   const copy: Copy<Body> = {
     body,
-    etag: headers.get('etag'),
-    dating: { fetchedAtMs: nowMs(), dataTimeMs, staleAfterMs: timeIn(headers, HEADER.staleAfter) },
-    unreadSources: headers.get(HEADER.unreadSources)?.split(',') ?? [],
+    etag: reply.header('etag'),
+    dating: { fetchedAtMs: nowMs(), dataTimeMs, staleAfterMs: timeIn(reply, HEADER.staleAfter) },
+    unreadSources: reply.header(HEADER.unreadSources)?.split(',') ?? [],
   };
   await keepCopy(path, copy, essential);
   return copy;

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
-import { config } from '@/config';
+import { exchange, type Reply, type Sending } from './exchange';
 
-/** Long enough for a satellite frame on a weak signal. */
-const TIMEOUT_MS = 45_000;
+/** A silence this long prompts a ping, which gets as long again. */
+const PATIENCE_MS = 4000;
 
 /** Also judged from failed requests: a prepaid phone with no load still reports a connection. */
 export const useIsOffline = create(() => false);
@@ -23,29 +23,62 @@ export class RequestError extends Error {
 export const failureOf = (error: unknown): Failure =>
   error instanceof RequestError ? error.failure : 'unavailable';
 
+let waiting = 0;
+let silence: ReturnType<typeof setTimeout> | undefined;
+
+/** Whether the server answers at an address, promptly and without an error. */
+export const answersAt = async (path: string): Promise<boolean> => {
+  const headers = { 'cache-control': 'no-cache' };
+  const reply = await exchange(path, { headers, timeoutMs: PATIENCE_MS });
+  return reply !== null && reply.status < 300;
+};
+
+/**
+ * Starts the count of silence again. The line is dead if nothing arrives for any request, nor for a
+ * ping. No request is ended for that, since it may only be slow. Only the screen waits on this timer.
+ */
+const watchSilence = (): void => {
+  clearTimeout(silence);
+  silence = undefined;
+  if (waiting === 0) return;
+  const timer = setTimeout(async () => {
+    const answered = await answersAt('/ping');
+    if (silence !== timer) return;
+    if (answered) watchSilence();
+    else useIsOffline.setState(true);
+  }, PATIENCE_MS);
+  silence = timer;
+};
+
+const watchedExchange = async (path: string, sending: Sending): Promise<Reply | null> => {
+  waiting += 1;
+  if (waiting === 1) watchSilence();
+  try {
+    return await exchange(path, sending, watchSilence);
+  } finally {
+    waiting -= 1;
+    watchSilence();
+  }
+};
+
 /** Asks our server, and reads a successful or not-modified reply with `read`. */
 export const request = async <Result>(
   path: string,
-  read: (response: Response) => Promise<Result>,
-  init: Pick<RequestInit, 'method' | 'headers' | 'body'> = {},
+  read: (reply: Reply) => Result,
+  sending: Sending = {},
 ): Promise<Result> => {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(config.serverUrl + path, { ...init, signal: timeout.signal });
-    const { ok, status } = response;
-    const result = ok || status === 304 ? { value: await read(response) } : null;
+    const reply = await watchedExchange(path, sending);
+    if (!reply) throw new Error('no reply');
+    const { status } = reply;
+    const result = status < 300 || status === 304 ? { value: read(reply) } : null;
     useIsOffline.setState(false);
     if (result) return result.value;
-    // Read to its end, so that the connection can be used again.
-    void response.text().catch(() => undefined);
     throw new RequestError(status < 500 && status !== 429 ? 'rejected' : 'unavailable', status);
   } catch (error) {
     if (error instanceof RequestError) throw error;
     // A body that cannot be read counts too: that is what a carrier's "no load" page looks like.
     useIsOffline.setState(true);
     throw new RequestError('offline');
-  } finally {
-    clearTimeout(timer);
   }
 };

@@ -7,7 +7,7 @@ import { type Copy, loadCopy, useCopy } from '@/store/copies';
 
 import { queryClient } from './query-client';
 import { refreshCopy } from './refresh-copy';
-import { type Failure, failureOf } from './request';
+import { answersAt, type Failure, failureOf, useIsOffline } from './request';
 
 const FIRST_RETRY_MS = 3000;
 const NONE: string[] = [];
@@ -36,17 +36,47 @@ export interface Resource<Body> {
   refresh(): Promise<void>;
 }
 
-/** By path. react-query forgets an error while it tries again, and the screen should not. */
-const lastFailures = new Map<string, Failure>();
+/** Tries in a row that all failed, or all gave a partial body. */
+interface Run {
+  /** The last one's. react-query forgets an error while it tries again, and the screen should not. */
+  failure: Failure | null;
+  tries: number;
+}
+
+/** By path. react-query's own counts never start again. */
+const runs = new Map<string, Run>();
+
+const extendRun = (path: string, failure: Failure | null): void => {
+  const run = runs.get(path);
+  const goesOn = run && (run.failure === null) === (failure === null);
+  runs.set(path, { failure, tries: goesOn ? run.tries + 1 : 1 });
+};
+
+const retryWaitMs = (path: string): number | false => {
+  const run = runs.get(path);
+  if (!run || run.failure === 'rejected') return false;
+  return Math.min(FIRST_RETRY_MS * 1.5 ** (run.tries - 1), 2 * MINUTE_MS);
+};
+
+/** Whether all that the device holds could be fetched again, as far as can be told. */
+export const canReplaceCopies = async (): Promise<boolean> => {
+  // Unlike a ping, this is never answered from a proxy's cache.
+  if (useIsOffline.getState() || !(await answersAt('/status'))) return false;
+  const failing = [...runs].filter(([, { failure }]) => failure === 'unavailable');
+  const held = await Promise.all(failing.map(([path]) => loadCopy(path)));
+  return held.every((copy) => copy === null);
+};
 
 const queryFor = <Body>({ path, essential = false, freshForMs, isPartial }: Endpoint<Body>) => ({
   queryKey: [path],
   queryFn: async () => {
     const { body } = await refreshCopy<Body>(path, essential).catch((error: unknown) => {
-      lastFailures.set(path, failureOf(error));
+      extendRun(path, failureOf(error));
       throw error;
     });
-    return { partial: isPartial?.(body) ?? false };
+    if (isPartial?.(body)) extendRun(path, null);
+    else runs.delete(path);
+    return null;
   },
   staleTime: freshForMs ?? MINUTE_MS,
 });
@@ -64,13 +94,7 @@ export const useResource = <Body>(endpoint: Endpoint<Body> | null): Resource<Bod
   const { errorUpdatedAt, dataUpdatedAt, refetch } = useQuery({
     ...queryFor(endpoint ?? { path }),
     enabled: endpoint !== null,
-    refetchInterval: ({ state }) => {
-      const worthRetrying = state.error
-        ? failureOf(state.error) !== 'rejected'
-        : state.data?.partial;
-      const tries = state.error ? state.errorUpdateCount : state.dataUpdateCount;
-      return worthRetrying ? Math.min(FIRST_RETRY_MS * 1.5 ** (tries - 1), 2 * MINUTE_MS) : false;
-    },
+    refetchInterval: () => retryWaitMs(path),
   });
 
   useEffect(() => {
@@ -82,7 +106,7 @@ export const useResource = <Body>(endpoint: Endpoint<Body> | null): Resource<Bod
   }, [path, refetch]);
 
   const failed = errorUpdatedAt > dataUpdatedAt && copy !== undefined;
-  const failure = failed ? (lastFailures.get(path) ?? null) : null;
+  const failure = failed ? (runs.get(path)?.failure ?? null) : null;
   return useMemo(
     () => ({
       data: copy?.body,

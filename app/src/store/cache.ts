@@ -31,11 +31,14 @@ let opened: Promise<void> | undefined;
 
 const keyOf = (name: string): string => name.replace(/^\//, '').replace(/[^\w.-]/g, '_');
 
+const saveIndex = (): Promise<boolean> => {
+  clearTimeout(indexWrite);
+  indexWrite = undefined;
+  return indexRecord.update(() => [...entries.values()]);
+};
+
 const saveIndexSoon = (): void => {
-  indexWrite ??= setTimeout(() => {
-    indexWrite = undefined;
-    void indexRecord.update(() => [...entries.values()]);
-  }, INDEX_WRITE_DELAY_MS);
+  indexWrite ??= setTimeout(saveIndex, INDEX_WRITE_DELAY_MS);
 };
 
 const changed = (): void => {
@@ -128,8 +131,11 @@ export const cache = {
       return false;
     }
     const now = new Date().toISOString();
+    const newlyEssential = essential && !entries.get(key)?.essential;
     entries.set(key, { key, bytes, essential, fetchedAt: now, lastUsedAt: now });
     changed();
+    // Out of sight no timer runs, and the app may be ended before one does.
+    if (newlyEssential) await saveIndex();
     await enforceLimit();
     return true;
   },

@@ -1,0 +1,48 @@
+import { config } from '@/config';
+
+export interface Sending {
+  method?: string;
+  headers?: Record<string, string>;
+  body?: string;
+  /** The reply is read with `bytes`, not `json`. */
+  binary?: boolean;
+  timeoutMs?: number;
+}
+
+export interface Reply {
+  status: number;
+  header(name: string): string | null;
+  json<Body>(): Body;
+  bytes(): Uint8Array;
+}
+
+/** Long enough for a satellite frame on a weak signal. */
+const TIMEOUT_MS = 45_000;
+
+/**
+ * One request to our server. Resolves to null if no whole reply came in time. It is not `fetch`,
+ * which on a phone ends through a JavaScript timer: Android stops those while the app is out of
+ * sight. `timeout` is kept by the system.
+ */
+export const exchange = (
+  path: string,
+  { method = 'GET', headers = {}, body, binary, timeoutMs = TIMEOUT_MS }: Sending,
+  onBytes?: () => void,
+): Promise<Reply | null> =>
+  new Promise((resolve) => {
+    const xhr = new XMLHttpRequest();
+    xhr.open(method, config.serverUrl + path);
+    xhr.responseType = binary ? 'arraybuffer' : 'text';
+    xhr.timeout = timeoutMs;
+    Object.entries(headers).forEach(([name, value]) => xhr.setRequestHeader(name, value));
+    xhr.onprogress = onBytes ?? null;
+    xhr.onerror = xhr.ontimeout = xhr.onabort = () => resolve(null);
+    xhr.onload = () =>
+      resolve({
+        status: xhr.status,
+        header: (name) => xhr.getResponseHeader(name),
+        json: () => JSON.parse(xhr.responseText),
+        bytes: () => new Uint8Array(xhr.response),
+      });
+    xhr.send(body);
+  });
