@@ -33,15 +33,22 @@ interface ProductRoute<Query, Params, Body> {
   pagePolicy?: string;
   /** How long a cache in front may serve it. */
   maxAgeS?: number;
+  /** Everyone on a weak signal fetches it and it seldom changes, so size counts for more than time. */
+  packTightly?: boolean;
   /** Called again only once anything has been stored, or the second has ended. */
   load(input: { query: Query; params: Params }): Product<Body>;
 }
 
-/** Light settings: heavier ones save a tenth of the size for three times the wait. */
-const BROTLI = { [constants.BROTLI_PARAM_QUALITY]: 3, [constants.BROTLI_PARAM_LGWIN]: 16 };
+/** Packing tightly saves up to a quarter of the size for ten times the wait. */
 const ENCODERS = {
-  br: (json: Buffer) => brotliCompressSync(json, { params: BROTLI }),
-  gzip: (json: Buffer) => gzipSync(json, { level: 4 }),
+  br: (json: Buffer, tightly: boolean) =>
+    brotliCompressSync(json, {
+      params: {
+        [constants.BROTLI_PARAM_QUALITY]: tightly ? 10 : 3,
+        [constants.BROTLI_PARAM_LGWIN]: tightly ? 18 : 16,
+      },
+    }),
+  gzip: (json: Buffer, tightly: boolean) => gzipSync(json, { level: tightly ? 9 : 4 }),
   identity: (json: Buffer) => json,
 };
 type Encoding = keyof typeof ENCODERS;
@@ -85,13 +92,18 @@ export const keepPreparedReplies = (
 const prepare = (
   { body, dataTimeMs, staleAfterMs, unreadSources }: Product<unknown>,
   encoding: Encoding,
-  { maxAgeS = 60, pagePolicy }: { maxAgeS?: number; pagePolicy?: string },
+  {
+    maxAgeS = 60,
+    pagePolicy,
+    packTightly = false,
+  }: Pick<ProductRoute<unknown, unknown, unknown>, 'maxAgeS' | 'pagePolicy' | 'packTightly'>,
   earlier?: Prepared,
 ): Omit<Prepared, 'version'> => {
   const text = Buffer.from(pagePolicy ? String(body) : JSON.stringify(body));
   const etag = `"${hash('sha1', text, 'base64url').slice(0, 16)}"`;
   // Copied, since zlib returns a view that would pin its whole work buffer in the cache.
-  const bytes = earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](text));
+  const bytes =
+    earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](text, packTightly));
   const dating: OutgoingHttpHeaders = {
     'cache-control': `public, max-age=${maxAgeS}`,
     etag: `W/${etag}`,
@@ -130,7 +142,7 @@ export const productRoute = <Query, Params, Body>(
     },
     handler: (request, reply) => {
       const encoding = encodingOf(request);
-      const [key, version] = [encoding + request.url, app.storeVersion()];
+      const [key, version] = [encoding + (query || params ? request.url : url), app.storeVersion()];
       let prepared = replies.get(key);
       if (prepared?.version !== version) {
         const product = route.load({
