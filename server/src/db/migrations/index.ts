@@ -5,6 +5,7 @@ import sensors from './004-sensors';
 import devices from './005-devices';
 import modelLand from './006-model-land';
 import alertLevels from './007-alert-levels';
+import forecastCases from './008-forecast-cases';
 
 /** In order. A released migration is never edited: add another. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   devices,
   modelLand,
   alertLevels,
+  forecastCases,
 ];
