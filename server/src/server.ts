@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 
 import type { Logger } from 'pino';
 
@@ -10,7 +10,7 @@ import { claimDatabase } from './db/lock';
 import { createScheduler, type Scheduler } from './feeds/scheduler';
 import { createHttpApp } from './http/app';
 import { createServices, type Services } from './services';
-import { isDemo, SettingError, type Settings } from './settings';
+import { databaseFileOf, SettingError, type Settings } from './settings';
 import type { Subject } from './subject';
 import { createSubjects, subjectRoutes } from './subjects';
 
@@ -107,8 +107,7 @@ export const openServer = async (
   settings: Settings,
   options: ServerOptions = {},
 ): Promise<Server> => {
-  // Demo data has a file of its own, so that a later live run cannot serve it.
-  const file = join(settings.DATA_DIR, isDemo(settings) ? 'demo.sqlite' : 'monitor.sqlite');
+  const file = databaseFileOf(settings);
   let store: Store | undefined;
   try {
     store = openStore(file);

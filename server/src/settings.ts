@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import { z } from 'zod';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
@@ -93,3 +95,7 @@ export const readSettings = (env: Environment): Settings => {
 
 export const isDemo = (settings: Settings): boolean =>
   settings.FEED_MIRROR !== undefined || settings.CLOCK_START !== undefined;
+
+/** Demo data has a file of its own, so that a later live run cannot serve it. */
+export const databaseFileOf = (settings: Settings): string =>
+  join(settings.DATA_DIR, isDemo(settings) ? 'demo.sqlite' : 'monitor.sqlite');

@@ -11,6 +11,7 @@ import type { Source } from '../feeds/source';
 import { createServices } from '../services';
 import { readSettings, type Settings } from '../settings';
 import { createSubjects } from '../subjects';
+import { printTable } from './table';
 
 type Row = [source: string, reachable: string, readable: string, dataTime: string, cause: string];
 
@@ -38,15 +39,6 @@ export const checkFeeds = async (): Promise<void> => {
   const rows = await Promise.all(sources.map((source) => check(source, settings, signal)));
   await services.workers.close();
 
-  const table: Row[] = [['source', 'reachable', 'readable', 'data time', 'cause'], ...rows];
-  const widths = table[0].map((_, column) => Math.max(...table.map((row) => row[column].length)));
-  for (const row of table) {
-    console.log(
-      row
-        .map((cell, column) => cell.padEnd(widths[column]))
-        .join('  ')
-        .trimEnd(),
-    );
-  }
+  printTable([['source', 'reachable', 'readable', 'data time', 'cause'], ...rows]);
   if (rows.some(([, , readable]) => readable === 'no')) process.exitCode = 1;
 };

@@ -7,6 +7,7 @@ import { FILE_READERS } from '../subjects';
 import { checkFeeds } from './check-feeds';
 import { demo } from './demo';
 import { parsePosition, readFeedFile } from './read';
+import { score } from './score';
 import { serve } from './serve';
 
 const program = new Command(manifest.name)
@@ -36,6 +37,12 @@ program
   .argument('<file>')
   .option('--at <lat,lon>', 'for a grid or picture, the place to read', parsePosition)
   .action(readFeedFile);
+
+program
+  .command('score')
+  .description('print how the forecast did at the weather stations in the last 30 days')
+  .option('--json', 'print it as GET /score gives it')
+  .action(score);
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(causeOf(error));

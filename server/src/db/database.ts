@@ -6,14 +6,31 @@ export type Database = Sqlite.Database;
 
 export const isDatabaseError = (error: unknown): boolean => error instanceof Sqlite.SqliteError;
 
-/** Opens the database and brings it up to date. `user_version` counts the migrations applied. */
-export const openDatabase = (file: string, migrations = MIGRATIONS): Database => {
-  const db = new Sqlite(file);
+/** `user_version` counts the migrations applied. A newer release's database is closed and refused. */
+const appliedTo = (db: Database, migrations: readonly string[]): number => {
   const applied = db.pragma('user_version', { simple: true }) as number;
   if (applied > migrations.length) {
     db.close();
-    throw new Error(`${file} was written by a newer release (format ${applied})`);
+    throw new Error(`${db.name} was written by a newer release (format ${applied})`);
   }
+  return applied;
+};
+
+/** Reads one moment of a database that a server may be using. Nothing is made or migrated. */
+export const readDatabase = <Result>(file: string, read: (db: Database) => Result): Result => {
+  const db = new Sqlite(file, { readonly: true });
+  try {
+    appliedTo(db, MIGRATIONS);
+    return db.transaction(read)(db);
+  } finally {
+    db.close();
+  }
+};
+
+/** Opens the database and brings it up to date. */
+export const openDatabase = (file: string, migrations = MIGRATIONS): Database => {
+  const db = new Sqlite(file);
+  const applied = appliedTo(db, migrations);
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = NORMAL');
   db.pragma(`journal_size_limit = ${16 * 2 ** 20}`);

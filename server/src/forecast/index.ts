@@ -6,13 +6,14 @@ import { openDocument } from '../feeds/documents';
 import { readGrib } from '../formats/grib2/read';
 import type { Product } from '../http/product-route';
 import { vectorLayer } from '../raster/layer';
-import type { StationFinder } from '../sensors';
+import type { StationFinder, StationRecords } from '../sensors';
 import type { Services } from '../services';
 import type { FileReader, Subject } from '../subject';
 import { modelLayers } from './layers';
 import { cellAt } from './model-grid';
 import type { CoveringOutlook } from './outlook';
 import { datedForecast, forecastRoutes } from './routes';
+import { createScoreKeeper, type ScoreKeeper } from './score';
 import { rainAt, slotStarts } from './slots';
 import { readCityOutlook } from './sources/city-outlook/read';
 import { cityOutlookSource } from './sources/city-outlook/source';
@@ -21,6 +22,8 @@ import { gfsSource } from './sources/noaa/gfs';
 import { readSynopsis } from './sources/synopsis/read';
 import { synopsisSource } from './sources/synopsis/source';
 import { openModelRuns } from './store';
+
+export { readScore } from './score/store';
 
 /** What alerts need from forecasts. */
 export interface RainFinder {
@@ -49,8 +52,8 @@ const OUTLOOK_LAYER = vectorLayer({
 
 export const forecastSubject = (
   services: Services,
-  stations: StationFinder,
-): Subject & RainFinder & ForecastFinder => {
+  stations: StationFinder & StationRecords,
+): Subject & RainFinder & ForecastFinder & ScoreKeeper => {
   const { settings, clock, workers } = services;
   const runs = openModelRuns(services.db);
   const outlooks = openDocument<CoveringOutlook[]>(services, 'city-outlook');
@@ -59,15 +62,20 @@ export const forecastSubject = (
   const layers = modelLayers(services, runs);
   const intake = { runs, clock, workers, onServed: layers.paintFirstDay, onSettled: layers.paint };
   const gefs = gefsSource(settings.GEFS_URL, intake);
+  const scoreKeeper = createScoreKeeper(services, runs, stations);
 
   return {
+    ...scoreKeeper,
     sources: [
       gefs,
       gfsSource(settings.GFS_URL, gefs, intake),
       cityOutlookSource(outlooks, workers),
       synopsisSource(synopsis, workers),
     ],
-    routes: (app) => forecastRoutes(app, services, stores),
+    routes: (app) => {
+      forecastRoutes(app, services, stores);
+      scoreKeeper.routes(app);
+    },
     forecastFor: (position) => datedForecast(position, stores, clock.nowMs()),
     layers: () => [...layers.list(), OUTLOOK_LAYER],
     rainOutlook: () => {

@@ -25,10 +25,11 @@ import { stationsSource } from './sources/stations/source';
 import { readTideRecord } from './sources/tides/read';
 import { tidesSource } from './sources/tides/source';
 import { createStationFinder, type StationFinder } from './station-finder';
+import { createStationRecords, type StationRecords } from './station-records';
 import { openSensorStore } from './store';
 import { createStreamGaugeFinder, type StreamGaugeFinder } from './stream-gauge-finder';
 
-export type { StationFinder, StreamGaugeFinder };
+export type { StationFinder, StationRecords, StreamGaugeFinder };
 export type { StreamGauge } from './stream-gauge-finder';
 
 const SENSOR_LAYERS = [
@@ -38,7 +39,9 @@ const SENSOR_LAYERS = [
   { id: VECTOR_LAYER.tideLevels, name: 'Tide levels', credit: CREDITS.tides },
 ].map((def) => vectorLayer({ ...def, group: 'sensors' }));
 
-export const sensorsSubject = (services: Services): Subject & StationFinder & StreamGaugeFinder => {
+export const sensorsSubject = (
+  services: Services,
+): Subject & StationFinder & StationRecords & StreamGaugeFinder => {
   const store = openSensorStore(services);
   const table = openDocument<StationRow[]>(services, 'stations');
   const catalogue = createCatalogue(store, loadPositions(services.settings.STATION_POSITIONS));
@@ -53,6 +56,7 @@ export const sensorsSubject = (services: Services): Subject & StationFinder & St
     routes: (app) => sensorRoutes(app, services, store, catalogue),
     layers: () => [...RAINFALL_LAYERS, ...SENSOR_LAYERS],
     ...createStreamGaugeFinder(store, catalogue),
+    ...createStationRecords(store, catalogue),
     ...createStationFinder(services.clock, table, catalogue),
   };
 };

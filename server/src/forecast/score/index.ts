@@ -1,0 +1,79 @@
+import { SLOT_MS } from '@tfm/core/forecast/timeline';
+import { type Score, scoreSchema } from '@tfm/core/schemas/score';
+import { MAX_READING_HOURS } from '@tfm/core/schemas/sensors';
+import { scoredFromMs } from '@tfm/core/score/score';
+import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+
+import { causeOf } from '../../cause';
+import { productRoute } from '../../http/product-route';
+import type { StationRecords } from '../../sensors';
+import type { Services } from '../../services';
+import type { Subject } from '../../subject';
+import type { ModelRuns } from '../store';
+import { forecastsAt, measure } from './cases';
+import { openCaseStore, readScore } from './store';
+
+const KEEP_EVERY_MS = 10 * MINUTE_MS;
+const MAX_AGE_S = 600;
+
+export interface ScoreKeeper extends Required<Pick<Subject, 'routes' | 'start' | 'stop'>> {
+  /** Stores the present forecast, settles the slots that have ended, and drops the oldest. */
+  keepScore(): void;
+  score(): Score;
+}
+
+export const createScoreKeeper = (
+  { db, clock, settledClock, log }: Pick<Services, 'db' | 'clock' | 'settledClock' | 'log'>,
+  runs: Pick<ModelRuns, 'served'>,
+  stations: StationRecords,
+): ScoreKeeper => {
+  const store = openCaseStore(db);
+  /** Good until a case is settled or the 30 days move on by a slot. */
+  let held: { fromMs: number; score: Score } | undefined;
+  let timer: NodeJS.Timeout | undefined;
+
+  const keepScore = (): void => {
+    const [nowMs, settledMs, run] = [clock.nowMs(), settledClock.nowMs(), runs.served()];
+    if (run) store.add(forecastsAt(stations, run, nowMs));
+    // A slot is tried for as long as its readings are kept: they can be late, or the server down.
+    const ended = store.unsettled(settledMs - MAX_READING_HOURS * HOUR_MS, nowMs - SLOT_MS);
+    if (store.settle(measure(stations, ended))) held = undefined;
+    store.prune(scoredFromMs(settledMs));
+  };
+
+  const keepOrLog = (): void => {
+    try {
+      keepScore();
+    } catch (error) {
+      log.error({ cause: causeOf(error) }, "the forecast's score could not be kept");
+    }
+  };
+
+  const score = (): Score => {
+    const nowMs = clock.nowMs();
+    const fromMs = scoredFromMs(nowMs);
+    if (held?.fromMs !== fromMs) held = { fromMs, score: readScore(db, nowMs) };
+    return held.score;
+  };
+
+  return {
+    keepScore,
+    score,
+    routes: (app) =>
+      productRoute(app, {
+        url: '/score',
+        summary: 'How the forecast did at the weather stations in the last 30 days, by lead',
+        response: scoreSchema,
+        maxAgeS: MAX_AGE_S,
+        load: () => {
+          const body = score();
+          return { body, dataTimeMs: Date.parse(body.to), staleAfterMs: null };
+        },
+      }),
+    start: () => {
+      timer = setInterval(keepOrLog, KEEP_EVERY_MS);
+      keepOrLog();
+    },
+    stop: async () => clearInterval(timer),
+  };
+};

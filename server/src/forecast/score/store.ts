@@ -1,0 +1,70 @@
+import type { Slot } from '@tfm/core/schemas/forecast';
+import type { Score } from '@tfm/core/schemas/score';
+import { type ForecastCase, scoreOf } from '@tfm/core/score/score';
+
+import type { Database } from '../../db/database';
+
+export interface StationSlot {
+  station: string;
+  startMs: number;
+}
+export type Forecasted = StationSlot & { leadDays: number } & Pick<
+    Slot,
+    'chancePct' | 'rainMm' | 'tempC'
+  >;
+export type Measured = StationSlot & Pick<ForecastCase, 'measuredRainMm' | 'measuredTempC'>;
+
+export interface CaseStore {
+  /** The first forecast for a station, slot and lead stands. */
+  add(forecasts: readonly Forecasted[]): void;
+  /** The slots starting within these times that still lack a measurement, oldest first. */
+  unsettled(fromMs: number, toMs: number): StationSlot[];
+  /** Fills in what was lacking, for every lead. Says whether anything was. */
+  settle(measurements: readonly Measured[]): boolean;
+  prune(beforeMs: number): void;
+}
+
+export const openCaseStore = (db: Database): CaseStore => {
+  const insert = db.prepare<Forecasted>(
+    `INSERT OR IGNORE INTO forecast_cases
+     VALUES (@startMs, @station, @leadDays, @chancePct, @rainMm, @tempC, NULL, NULL)`,
+  );
+  const selectUnsettled = db.prepare<[number, number], StationSlot>(
+    `SELECT DISTINCT start_ms AS startMs, station FROM forecast_cases
+     WHERE start_ms BETWEEN ? AND ? AND (measured_rain_mm IS NULL OR measured_temp_c IS NULL)
+     ORDER BY start_ms`,
+  );
+  const fill = db.prepare<Measured>(
+    `UPDATE forecast_cases SET measured_rain_mm = coalesce(measured_rain_mm, @measuredRainMm),
+       measured_temp_c = coalesce(measured_temp_c, @measuredTempC)
+     WHERE start_ms = @startMs AND station = @station
+       AND (measured_rain_mm IS NULL AND @measuredRainMm IS NOT NULL
+         OR measured_temp_c IS NULL AND @measuredTempC IS NOT NULL)`,
+  );
+  const remove = db.prepare('DELETE FROM forecast_cases WHERE start_ms < ?');
+
+  return {
+    add: db.transaction((forecasts: readonly Forecasted[]) =>
+      forecasts.forEach((forecast) => insert.run(forecast)),
+    ),
+    unsettled: (fromMs, toMs) => selectUnsettled.all(fromMs, toMs),
+    settle: db.transaction(
+      (measurements: readonly Measured[]) =>
+        measurements.reduce((changes, measured) => changes + fill.run(measured).changes, 0) > 0,
+    ),
+    prune: (beforeMs) => void remove.run(beforeMs),
+  };
+};
+
+/** Only reads, so it serves for a database that is not yet migrated, which has no cases. */
+export const readScore = (db: Database, nowMs: number): Score => {
+  if (!db.prepare("SELECT 1 FROM sqlite_schema WHERE name = 'forecast_cases'").get()) {
+    return scoreOf(() => [], nowMs);
+  }
+  const select = db.prepare<[number, number], ForecastCase>(
+    `SELECT start_ms AS startMs, chance_pct AS chancePct, rain_mm AS rainMm, temp_c AS tempC,
+       measured_rain_mm AS measuredRainMm, measured_temp_c AS measuredTempC
+     FROM forecast_cases WHERE lead_days = ? AND start_ms >= ?`,
+  );
+  return scoreOf((leadDays, fromMs) => select.iterate(leadDays, fromMs), nowMs);
+};
