@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { City } from '@tfm/core/schemas/cities';
 import type { Forecast } from '@tfm/core/schemas/forecast';
-import { HOUR_MS } from '@tfm/core/time';
+import { DAY_MS, HOUR_MS } from '@tfm/core/time';
+import { openCaseStore } from '@tfm/server/forecast/score/store';
 
 import {
   enlargeText,
@@ -130,6 +131,52 @@ test('the chart is loaded only when asked for, and the info sheet explains chanc
   await page.getByRole('dialog').getByText('Torrential rain').click();
   await screenshot(page, 'forecast-about');
 });
+
+test('the info sheet asks for the score when it opens, and says if there is none', async ({
+  page,
+}) => {
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await page.route('**/score', (route) => route.abort());
+  await open(page, towns.Marikina);
+  await expect(dayRows(page)).toHaveCount(5);
+  expect(asked).not.toContain('/score');
+
+  await page.getByRole('button', { name: 'About this forecast' }).click();
+  await expect(page.getByRole('dialog')).toContainText('The score could not be loaded.');
+  await page.unroute('**/score');
+  await page.getByText('There is no score yet.').click();
+  await screenshot(page, 'forecast-score-none');
+});
+
+for (const [language, button, sentence] of [
+  ['en', 'About this forecast', 'When we said 70%, it rained 64% of the time.'],
+  ['fil', 'Tungkol sa tayang ito', 'Kapag sinabi naming 70%, umulan sa 64% ng mga pagkakataon.'],
+] as const) {
+  test(`with enough cases the info sheet gives the score (${language})`, async ({ page }) => {
+    const cases = Array.from({ length: 100 }, (_, nth) => ({
+      station: String(nth),
+      startMs: Date.parse('2026-11-14T14:00+08:00') - (nth % 10) * DAY_MS,
+      leadDays: 1,
+      chancePct: 71,
+      rainMm: 4,
+      tempC: 28,
+      measuredRainMm: nth < 64 ? 3 : 0,
+      measuredTempC: 27,
+    }));
+    const store = openCaseStore(site.server.services.db);
+    store.add(cases);
+    store.settle(cases);
+    await site.restart();
+
+    await seedSettings(page, { language });
+    await open(page, towns.Marikina);
+    await page.getByRole('button', { name: button }).click();
+    await expect(page.getByRole('dialog')).toContainText(sentence);
+    await page.getByText(/^(From|Mula sa) 100 /).click();
+    await screenshot(page, `forecast-score-${language}`);
+  });
+}
 
 test('PAGASA’s outlook and readings stand apart, credited and dated', async ({ page }) => {
   const { outlook, current }: Forecast = await site.json(pathOf(towns.Manila));

@@ -112,6 +112,15 @@ export const forecast = wording(
       runOut: 'The weather outlook has run out.',
     },
     staleLine: '{{line}} (Stale, {{age}})',
+    score: {
+      title: 'How often it was right',
+      sentence: 'When we said {{said}}%, it rained {{rained}}% of the time.',
+      basis:
+        'From {{cases}} forecasts made a day ahead, checked at PAGASA’s stations in the {{days}} days to {{date}}.',
+      none: 'There is no score yet. Too few forecasts have been checked at PAGASA’s stations.',
+      loading: 'Loading the score…',
+      unavailable: 'The score could not be loaded. Try again later.',
+    },
     about: {
       title: 'About this forecast',
       chanceTitle: 'Chance of rain',
@@ -250,6 +259,15 @@ export const forecast = wording(
       runOut: 'Lipas na ang taya ng panahon.',
     },
     staleLine: '{{line}} (Luma na, {{age}})',
+    score: {
+      title: 'Gaano kadalas tumama',
+      sentence: 'Kapag sinabi naming {{said}}%, umulan sa {{rained}}% ng mga pagkakataon.',
+      basis:
+        'Mula sa {{cases}} tayang ginawa isang araw bago nito, na inihambing sa sukat ng mga istasyon ng PAGASA sa loob ng {{days}} araw hanggang {{date}}.',
+      none: 'Wala pang iskor. Kaunti pa lang ang tayang naihambing sa sukat ng mga istasyon ng PAGASA.',
+      loading: 'Kinukuha ang iskor…',
+      unavailable: 'Hindi makuha ang iskor. Subukan ulit mamaya.',
+    },
     about: {
       title: 'Tungkol sa tayang ito',
       chanceTitle: 'Tsansa ng ulan',

@@ -16,6 +16,7 @@ import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
 
+import { ScoreSentence } from './ScoreSentence';
 import { SkySymbol } from './SkySymbol';
 
 const Heading = ({ text }: { text: string }): ReactElement => (
@@ -36,6 +37,8 @@ export const AboutForecast = (): ReactElement => {
       <ThemedText>
         {t('about.dayChance', { likely: LIKELY_FROM_PCT, possible: POSSIBLE_FROM_PCT })}
       </ThemedText>
+      <Heading text={t('score.title')} />
+      <ScoreSentence />
       <Heading text={t('about.amountTitle')} />
       <ThemedText>{t('about.amount')}</ThemedText>
       <Heading text={t('about.strengthTitle')} />
