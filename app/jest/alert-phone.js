@@ -1,6 +1,6 @@
-// A phone for the rain alert tests: the real app over the faked native modules, with a clock that
+// A phone for the alert tests: the real app over the faked native modules, with a clock that
 // can be set, and a server that answers in fixed JSON.
-const { randomUUID } = require('node:crypto');
+const { hash, randomUUID } = require('node:crypto');
 
 const { deviceSchema } = require('@tfm/core/schemas/devices');
 const { HOUR_MS, toIso } = require('@tfm/core/time');
@@ -18,6 +18,7 @@ const MARIKINA = {
   lat: 14.65,
   lon: 121.1,
   stationId: null,
+  townId: '1380700000',
 };
 
 const createServer = () => {
@@ -30,14 +31,31 @@ const createServer = () => {
     registration: { push: true, lastAlerts: {} },
     postStatus: 200,
     writes: [],
-    fetch: async (url, { method = 'GET', body }) => {
+    warnings: [],
+    /** Each GET, as `/alerts 304`. */
+    reads: [],
+    fetch: async (url, { method = 'GET', body, headers }) => {
       if (!server.online) throw new TypeError('Network request failed');
-      if (method === 'GET') return Response.json(server.forecast(), { headers: server.headers });
+      if (method === 'GET') return server.get(new URL(url).pathname, headers);
       const sent = JSON.parse(body);
       server.writes.push({ method, ...(method === 'POST' ? deviceSchema.parse(sent) : sent) });
       return method === 'POST'
         ? Response.json(server.registration, { status: server.postStatus })
         : new Response(null, { status: 204 });
+    },
+    get: (path, sent) => {
+      const { warnings, issuedAtMs } = server;
+      const feed = { warnings, forecastIssuedAt: toIso(issuedAtMs) };
+      const text = JSON.stringify(
+        { '/alerts': feed, '/warnings': warnings }[path] ?? server.forecast(),
+      );
+      const etag = hash('sha1', text);
+      const status = new Headers(sent).get('if-none-match') === etag ? 304 : 200;
+      server.reads.push(`${path} ${status}`);
+      return new Response(status === 304 ? null : text, {
+        status,
+        headers: { ...server.headers, etag },
+      });
     },
     forecast: () => ({
       issuedAt: toIso(server.issuedAtMs),
@@ -94,7 +112,7 @@ const startPhone = async (os, { pushToken = null } = {}) => {
     permission: 'granted',
     system: Object.assign(global.phoneSystem, { pushToken }),
     server: createServer(),
-    check: () => phone.app.checkRainAlerts(),
+    check: () => phone.app.checkAlerts(),
     titles: () => phone.system.shown.map(({ title }) => title),
     /** Minutes from the start at which each alert was shown. */
     shownAt: () => phone.system.shown.map(({ realMs }) => (realMs - START_MS) / 60_000),

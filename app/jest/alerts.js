@@ -8,18 +8,23 @@ global.resetPhoneSystem = () => {
     waiting: new Map(),
     listeners: {},
     openedBy: null,
-    channelBlocked: false,
+    blockedChannels: [],
+    channels: new Map(),
+    /** Deletions that Notifee has queued, and runs only after it has answered. */
+    lateDeletions: [],
     /** Null plays a build without the push entitlement. */
     pushToken: null,
     wakesApp: false,
     headlessTask: null,
     finishedTasks: [],
     display(notification) {
+      if (this.blockedChannels.includes(notification.android?.channelId)) return;
       this.shown.push({ ...notification, realMs: Date.now() });
       this.statusBar.set(notification.id, notification);
     },
     /** Rings the alarms whose time has come. */
     ring() {
+      this.lateDeletions.splice(0).forEach((run) => run());
       for (const [id, { notification, trigger }] of this.waiting) {
         if (trigger.timestamp > Date.now()) continue;
         this.waiting.delete(id);
@@ -45,8 +50,9 @@ jest.mock('@notifee/react-native', () => {
     ...jest.requireActual(`${library}/types/NotificationAndroid`),
     ...jest.requireActual(`${library}/types/Trigger`),
     default: {
-      createChannel: async (channel) => checkChannel(channel).id,
-      isChannelBlocked: async () => system().channelBlocked,
+      createChannel: async (channel) => system().channels.set(channel.id, checkChannel(channel)),
+      isChannelBlocked: async (id) => system().blockedChannels.includes(id),
+      cancelDisplayedNotification: async (id) => system().statusBar.delete(id),
       displayNotification: jest.fn(async (notification) =>
         system().display(checkNotification(notification)),
       ),
@@ -55,7 +61,11 @@ jest.mock('@notifee/react-native', () => {
           notification: checkNotification(notification),
           trigger: checkTrigger(trigger),
         }),
-      cancelTriggerNotifications: async () => system().waiting.clear(),
+      cancelTriggerNotifications: async (ids) => {
+        const { waiting, lateDeletions } = system();
+        if (ids) ids.forEach((id) => waiting.delete(id));
+        else lateDeletions.push(() => waiting.clear());
+      },
       getTriggerNotificationIds: async () => [...system().waiting.keys()],
       getDisplayedNotifications: async () =>
         [...system().statusBar.values()].map((notification) => ({ notification })),

@@ -8,7 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { useTheme } from '@/assets/theme';
 import { SnackHost } from '@/components/common/Snack';
-import { useRainAlerts } from '@/hooks/alerts/use-rain-alerts';
+import { useAlerts } from '@/hooks/alerts/use-alerts';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { loadFirstForecasts } from '@/network/forecast';
 import { queryClient } from '@/network/query-client';
@@ -20,7 +20,7 @@ const Running = (): ReactElement => {
   const { dark } = useTheme();
   useRefreshSchedule();
   useCyclonePrefetch();
-  useRainAlerts();
+  useAlerts();
   return (
     <>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />

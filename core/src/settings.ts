@@ -29,6 +29,12 @@ export type Settings = { -readonly [Name in keyof Choices]: Choices[Name][number
   /** `HH:MM` in the phone's zone. */
   quietStart: string | null;
   quietEnd: string | null;
+  /** The times to go back to when quiet hours are turned on again. */
+  keptQuietStart: string | null;
+  keptQuietEnd: string | null;
+  warningAlerts: boolean;
+  /** Alerts of danger to life sound in quiet hours. */
+  wakeForDanger: boolean;
   pushToken: string | null;
 };
 
@@ -49,6 +55,10 @@ export const DEFAULT_SETTINGS: Settings = {
   cacheMaxMb: 100,
   quietStart: null,
   quietEnd: null,
+  keptQuietStart: null,
+  keptQuietEnd: null,
+  warningAlerts: true,
+  wakeForDanger: true,
   pushToken: null,
 };
 
@@ -62,6 +72,7 @@ export const isValidSetting = (name: keyof Settings, value: unknown): boolean =>
     const { min, max } = SETTING_RANGES[name];
     return typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
   }
+  if (typeof DEFAULT_SETTINGS[name] === 'boolean') return typeof value === 'boolean';
   if (value === null) return true;
   return typeof value === 'string' && (name === 'pushToken' || CLOCK_TIME_PATTERN.test(value));
 };

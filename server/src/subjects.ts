@@ -27,7 +27,7 @@ export const createSubjects = (services: Services): Subject[] => {
     forecast,
     warnings,
     townPageSubject(services, warnings, cyclones, forecast),
-    alertsSubject(services, forecast),
+    alertsSubject(services, forecast, warnings),
   ];
 
   const sources = subjects.flatMap((subject) => subject.sources);

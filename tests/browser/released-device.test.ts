@@ -143,6 +143,6 @@ test('a place alerted to rain five minutes ago is not alerted again', async ({ p
 
   // This place has no alert time and is checked after Virac, so its alert marks a check of both.
   await open(page, 'menu/places');
-  await page.getByRole('switch', { name: /Rain alerts for Bahay ni Lola/ }).click();
+  await page.getByRole('switch', { name: /Alerts for Bahay ni Lola/ }).click();
   await expect.poll(rainAlerts).toEqual([expect.stringContaining('Bahay ni Lola')]);
 });

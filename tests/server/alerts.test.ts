@@ -167,16 +167,19 @@ describe('pushing', () => {
     },
   );
 
-  test('once the gateway refuses the key, phones are told to check for themselves', async () => {
-    const token = newToken();
-    gateway.refusals.set(token, { status: 403, reason: 'InvalidProviderToken' });
-    await post(token);
-    await check();
-    expect((await post(newToken())).push).toBe(false);
-    gateway.refusals.delete(token);
-    await check();
-    expect((await post(newToken())).push).toBe(true);
-  });
+  test.each(['InvalidProviderToken', 'BadEnvironmentKeyInToken'])(
+    'once the gateway refuses the key as %s, phones are told to check for themselves',
+    async (reason) => {
+      const token = newToken();
+      gateway.refusals.set(token, { status: 403, reason });
+      await post(token);
+      await check();
+      expect((await post(newToken())).push).toBe(false);
+      gateway.refusals.delete(token);
+      await check();
+      expect((await post(newToken())).push).toBe(true);
+    },
+  );
 });
 
 describe('refusing', () => {

@@ -1,5 +1,5 @@
-import { ALERT_GAP_MS, type LastAlerts, mergeLastAlerts } from '@tfm/core/alerts/last-alerts';
-import { PUSH_GRACE_MS } from '@tfm/core/alerts/plan';
+import { type LastAlerts, mergeLastAlerts } from '@tfm/core/alerts/last-alerts';
+import { isRemembered, type ToldLevel, withLevels } from '@tfm/core/alerts/told-levels';
 
 import { demoOffsetRecord, nowMs } from '@/store/clock';
 import { defineRecord } from '@/store/record';
@@ -14,8 +14,7 @@ interface ScheduledAlert {
 interface AlertRecord {
   lastAlerts: LastAlerts;
   scheduled: ScheduledAlert[];
-  /** Since when the server that pushes to this phone has been out of reach. */
-  contactLostMs: number | null;
+  levels: ToldLevel[];
   /** The clock that these times are on; see `demoOffsetRecord`. */
   demoOffsetMs: number | null;
 }
@@ -23,18 +22,29 @@ interface AlertRecord {
 const EMPTY: AlertRecord = {
   lastAlerts: {},
   scheduled: [],
-  contactLostMs: null,
+  levels: [],
   demoOffsetMs: null,
 };
 
 const timeOrNull = (value: unknown): number | null => (typeof value === 'number' ? value : null);
+
+const isToldLevel = (told: ToldLevel | null): boolean =>
+  typeof told?.[0] === 'string' && Number.isInteger(told[1]) && Number.isInteger(told[2]);
+
+/** When the system last woke the app for a check, in real time. */
+export const backgroundCheckRecord = defineRecord<number | null>({
+  name: 'background-check',
+  initial: null,
+  quiet: true,
+  salvage: (stored) => ({ value: timeOrNull(stored), whole: true }),
+});
 
 export const alertRecord = defineRecord<AlertRecord>({
   name: 'alerts',
   initial: EMPTY,
   quiet: true,
   salvage: (stored) => {
-    const { lastAlerts, scheduled, contactLostMs, demoOffsetMs } = stored as AlertRecord;
+    const { lastAlerts, scheduled, levels, demoOffsetMs } = stored as AlertRecord;
     const value = {
       lastAlerts: Object.fromEntries(
         Object.entries(lastAlerts ?? {}).filter(([, atMs]) => Number.isFinite(atMs)),
@@ -42,7 +52,7 @@ export const alertRecord = defineRecord<AlertRecord>({
       scheduled: Array.isArray(scheduled)
         ? scheduled.filter((one) => Number.isFinite(one?.atMs))
         : [],
-      contactLostMs: timeOrNull(contactLostMs),
+      levels: Array.isArray(levels) ? levels.filter(isToldLevel) : [],
       demoOffsetMs: timeOrNull(demoOffsetMs),
     };
     return { value, whole: true };
@@ -65,9 +75,13 @@ export const changeAlertRecord = async (
   if (JSON.stringify(changed(held)) !== JSON.stringify(held)) await alertRecord.update(changed);
 };
 
-/** Kept a little past the gap, since a phone behind push looks back by the grace period. */
 export const withAlerts = (record: AlertRecord, ...alerts: LastAlerts[]): LastAlerts =>
-  mergeLastAlerts([record.lastAlerts, ...alerts], nowMs(), ALERT_GAP_MS + PUSH_GRACE_MS);
+  mergeLastAlerts([record.lastAlerts, ...alerts], nowMs());
 
 export const noteAlerts = (...alerts: LastAlerts[]): Promise<void> =>
   changeAlertRecord((record) => ({ lastAlerts: withAlerts(record, ...alerts) }));
+
+export const noteLevels = (told: ToldLevel[]): Promise<void> =>
+  changeAlertRecord(({ levels }) => ({
+    levels: withLevels(levels, told).filter((one) => isRemembered(one, nowMs())),
+  }));

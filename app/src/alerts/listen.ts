@@ -1,22 +1,24 @@
 import { readNoticeData } from '@tfm/core/alerts/notice';
 
-import { showForecast } from '@/navigators/navigation';
+import { showForecast, showSensor } from '@/navigators/navigation';
 import { background } from '@/platform/background';
 import { notifications } from '@/platform/notifications';
 import { nowMs } from '@/store/clock';
 import { loadRecords } from '@/store/record';
 
-import { isDemo, noteAlerts } from './alert-record';
-import { checkRainAlerts } from './check';
+import { backgroundCheckRecord, isDemo, noteAlerts } from './alert-record';
+import { checkAlerts } from './check';
 import { type AlertMessage, pushChannel } from './push-channel';
 
-const hear = async ({ kind, key, atMs, demo, lat, lon }: AlertMessage): Promise<void> => {
-  if (kind === 'tapped') showForecast({ lat, lon });
+const hear = async (message: AlertMessage): Promise<void> => {
+  const { kind, isRain, key, atMs, untilMs, demo, lat, lon, sensorId } = message;
+  if (kind === 'tapped' && sensorId) showSensor(sensorId);
+  else if (kind === 'tapped') showForecast({ lat, lon });
   await loadRecords();
-  if (demo !== isDemo()) return;
-  // An alarm may ring late, and the 6 h run from when it did.
-  await noteAlerts({ [key]: kind === 'shown' ? nowMs() : atMs });
-  if (kind === 'shown') await checkRainAlerts();
+  if (!isRain || demo !== isDemo()) return;
+  // An alarm may ring late, and the 6 h run from when it did. One whose rain is over is withdrawn.
+  await noteAlerts({ [key]: kind === 'shown' && nowMs() < untilMs ? nowMs() : atMs });
+  if (kind === 'shown') await checkAlerts();
 };
 
 let listening = false;
@@ -26,10 +28,13 @@ export const listenForAlerts = (): void => {
   if (listening) return;
   listening = true;
   pushChannel.onMessage(hear);
-  background.define(checkRainAlerts);
+  background.define(async () => {
+    await backgroundCheckRecord.update(() => Date.now());
+    await checkAlerts();
+  });
 };
 
-/** If a tap on an alert is what opened the app, goes to that forecast. */
+/** If a tap on an alert is what opened the app, goes to its screen. */
 export const followOpeningTap = async (): Promise<void> => {
   const notice = readNoticeData(await notifications.openedBy());
   if (notice) await hear({ ...notice, kind: 'tapped' });

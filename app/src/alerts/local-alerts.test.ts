@@ -93,6 +93,31 @@ test('the 6 h run from when a late alarm rang', async () => {
   expect(phone.shownAt()).toEqual([0, 400, 760]);
 });
 
+test('an alarm that rings at boot, after its rain is over, is dated and withdrawn', async () => {
+  phone.server.chances = [0, 0, 0, 70, 0, 0];
+  await phone.watch();
+  await phone.check();
+  jest.setSystemTime(START_MS + 50 * HOUR_MS);
+  phone.system.ring();
+  await phone.restart();
+  const [notification] = phone.system.shown;
+  await phone.system.listeners.background({ type: 3, detail: { notification } });
+  expect(notification.android.timestamp).toBe(START_MS + 185 * MINUTE_MS);
+  expect([...phone.system.statusBar]).toEqual([]);
+  expect(require('./alert-record').alertRecord.get().lastAlerts).toEqual({});
+});
+
+test('an alarm that replaces another is not deleted along with it', async () => {
+  phone.server.chances = [0, 0, 0, 70, 0, 0];
+  await phone.watch();
+  await phone.check();
+  phone.server.chances = [0, 0, 0, 0, 70, 0];
+  phone.pass(10 * MINUTE_MS);
+  await phone.check();
+  phone.pass(7 * HOUR_MS);
+  expect(phone.shownAt()).toEqual([365]);
+});
+
 test('the schedule follows the forecast and the settings', async () => {
   phone.server.chances = [0, 0, 0, 70, 0, 0];
   const waitingAfterCheck = async () => (await phone.check(), phone.system.waiting.size > 0);

@@ -1,41 +1,105 @@
-import { alertKeyOf, type AlertPlace } from '@tfm/core/alerts/last-alerts';
-import { noticeIdOf, readNoticeData, wordNotice } from '@tfm/core/alerts/notice';
-import { planAlerts, planBehindPush } from '@tfm/core/alerts/plan';
+import type { KeyedPlace } from '@tfm/core/alerts/last-alerts';
+import { type AlertNotice, readNoticeData, wordNotice } from '@tfm/core/alerts/notice';
+import { planAlerts } from '@tfm/core/alerts/plan';
 import { type RainOutlook, toRainOutlook } from '@tfm/core/alerts/rain-alert';
+import { alertsDue, silentChanges, type Situation } from '@tfm/core/alerts/rules';
+import { isRemembered } from '@tfm/core/alerts/told-levels';
+import { boardOf } from '@tfm/core/alerts/warning-board';
+import { dataTimeOf } from '@tfm/core/freshness';
+import type { AlertFeed } from '@tfm/core/schemas/alerts';
 import type { Forecast } from '@tfm/core/schemas/forecast';
+import { HOUR_MS } from '@tfm/core/time';
 
 import { currentLanguage, i18next } from '@/assets/translations';
 import { forecastEndpoint } from '@/network/forecast';
 import { notifications } from '@/platform/notifications';
 import type { StatusNotice } from '@/platform/notifications.types';
 import { demoOffsetRecord, nowMs } from '@/store/clock';
-import { loadCopy } from '@/store/copies';
+import { type Copy, loadCopy } from '@/store/copies';
 import { settingsRecord } from '@/store/settings';
 
-import { alertRecord, changeAlertRecord, isDemo, noteAlerts, withAlerts } from './alert-record';
+import {
+  alertRecord,
+  changeAlertRecord,
+  isDemo,
+  noteAlerts,
+  noteLevels,
+  withAlerts,
+} from './alert-record';
+import { withShores } from './watched-places';
 
 /** iOS keeps no more than 64 waiting. */
 const MOST_SCHEDULED = 60;
+/** Android rings an inexact alarm up to this late. */
+const ALARM_SLACK_MS = HOUR_MS;
 
-type Watched = { place: AlertPlace; outlook: RainOutlook };
 type TimedNotice = StatusNotice & { atMs: number };
 
 let lastSchedule: string | undefined;
 
 const utcOffsetMinAt = (ms: number): number => -new Date(ms).getTimezoneOffset();
 
-const withSavedForecast = async (place: AlertPlace): Promise<Watched[]> => {
-  const forecast = (await loadCopy<Forecast>(forecastEndpoint(place).path))?.body;
-  if (!forecast) return [];
-  return [{ place, outlook: toRainOutlook(Date.parse(forecast.issuedAt), forecast.slots) }];
+const named = (notice: AlertNotice): StatusNotice => ({
+  ...notice,
+  channelName: i18next.t(`alerts:kinds.${notice.channel}`),
+});
+
+const show = (notice: AlertNotice): Promise<boolean> =>
+  notifications.show(named(notice)).then(
+    () => true,
+    () => false,
+  );
+
+const situationOf = (
+  places: KeyedPlace[],
+  known: Partial<Pick<Situation, 'outlookAt' | 'board'>>,
+): Situation => {
+  const { lastAlerts, levels } = alertRecord.get();
+  const atMs = nowMs();
+  return {
+    wishes: { ...settingsRecord.get(), language: currentLanguage(), places },
+    outlookAt: () => null,
+    board: null,
+    ...known,
+    lastRainAlertMs: (key) => lastAlerts[key],
+    levels: levels.filter((told) => isRemembered(told, atMs)),
+    nowMs: atMs,
+    utcOffsetMin: utcOffsetMinAt(atMs),
+    demo: isDemo(),
+  };
+};
+
+/** Shows the warnings that are due, and resolves to whether there were any. */
+export const raiseWarningAlerts = async (
+  places: KeyedPlace[],
+  feed: Copy<AlertFeed> | null,
+): Promise<boolean> => {
+  if (!feed?.body.warnings) return false;
+  const { warnings } = feed.body;
+  const shored = await withShores(places, warnings);
+  // The fetch may have changed the clock, which drops all that was noted on the other.
+  await noteLevels([]);
+  const board = boardOf(warnings, dataTimeOf(feed.dating), nowMs());
+  const situation = situationOf(shored, { board });
+  const due = alertsDue(situation);
+  await noteLevels(silentChanges(situation));
+  for (const { notice, levels } of due) if (await show(notice)) await noteLevels(levels);
+  return due.length > 0;
+};
+
+/** Android sets every missed alarm again when it starts, so one can ring days late. */
+const isPastRain = (data: unknown): boolean => {
+  const notice = readNoticeData(data);
+  return !!notice?.isRain && notice.demo === isDemo() && notice.untilMs <= nowMs();
 };
 
 /** Counts toward the 6 h what the system showed without us: scheduled alerts, and pushes. */
 export const noteShownAlerts = async (): Promise<void> => {
   const waitingIds = (await notifications.schedule?.waitingIds()) ?? [];
-  const inStatusBar = (await notifications.inStatusBar())
-    .flatMap((data) => readNoticeData(data) ?? [])
-    .filter(({ demo }) => demo === isDemo());
+  const displayed = await notifications.inStatusBar();
+  const inStatusBar = displayed
+    .flatMap(({ data }) => readNoticeData(data) ?? [])
+    .filter(({ isRain, demo }) => isRain && demo === isDemo());
   await changeAlertRecord((record) => {
     // An alarm can be late. One that still waits has not been shown, whatever its time.
     const waiting = record.scheduled.filter(({ id }) => waitingIds.includes(id));
@@ -44,33 +108,33 @@ export const noteShownAlerts = async (): Promise<void> => {
       .map(({ key, atMs }) => ({ [key]: atMs }));
     return { scheduled: waiting, lastAlerts: withAlerts(record, ...shown) };
   });
+  for (const { data, withdraw } of displayed) if (isPastRain(data)) await withdraw();
 };
 
-const planNotices = ({ place, outlook }: Watched, checkMs: number): TimedNotice[] => {
-  const settings = settingsRecord.get();
-  const { lastAlerts, contactLostMs } = alertRecord.get();
-  const key = alertKeyOf(place);
-  const question = {
+const savedOutlook = async (place: KeyedPlace): Promise<RainOutlook | null> => {
+  const forecast = (await loadCopy<Forecast>(forecastEndpoint(place).path))?.body;
+  return forecast ? toRainOutlook(Date.parse(forecast.issuedAt), forecast.slots) : null;
+};
+
+const laterNotices = (place: KeyedPlace, situation: Situation): TimedNotice[] => {
+  const { wishes, demo, nowMs: checkMs } = situation;
+  const outlook = situation.outlookAt(place);
+  if (!outlook) return [];
+  const plan = planAlerts({
     outlook,
-    rules: settings,
-    lastAlertMs: lastAlerts[key],
+    rules: wishes,
+    lastAlertMs: situation.lastRainAlertMs(place.key),
     nowMs: checkMs,
     utcOffsetMinAt,
-  };
-  const plan =
-    settings.pushToken === null ? planAlerts(question) : planBehindPush(question, contactLostMs);
-  return plan.map(({ atMs, ...alert }) => ({
-    ...wordNotice({ ...place, key }, alert, {
-      language: currentLanguage(),
-      rainUnit: settings.rainUnit,
-      demo: isDemo(),
-      atMs,
-      utcOffsetMin: utcOffsetMinAt(atMs),
-    }),
-    id: atMs === checkMs ? noticeIdOf(key) : `${noticeIdOf(key)}-${atMs}`,
-    kindName: i18next.t('alerts:title'),
-    atMs,
-  }));
+    lateByMs: notifications.system === 'android' ? ALARM_SLACK_MS : 0,
+  });
+  return plan
+    .filter(({ atMs }) => atMs > checkMs)
+    .map(({ atMs, ...alert }) => {
+      const options = { ...wishes, demo, atMs, utcOffsetMin: utcOffsetMinAt(atMs) };
+      const notice = named(wordNotice(place, alert, options));
+      return { ...notice, id: `${notice.id}-${atMs}`, atMs };
+    });
 };
 
 const reschedule = async (notices: TimedNotice[]): Promise<void> => {
@@ -88,23 +152,19 @@ const reschedule = async (notices: TimedNotice[]): Promise<void> => {
 };
 
 /** Noted first, so that being killed in between cannot show it twice. */
-const showNow = async (notice: TimedNotice): Promise<void> => {
-  const { key } = notice.data;
-  await noteAlerts({ [key]: notice.atMs });
-  await notifications
-    .show(notice)
-    .catch(() =>
-      changeAlertRecord(({ lastAlerts: { [key]: _unshown, ...lastAlerts } }) => ({ lastAlerts })),
-    );
+const showRain = async (notice: AlertNotice): Promise<void> => {
+  const { key, atMs } = notice.data;
+  await noteAlerts({ [key]: Number(atMs) });
+  if (await show(notice)) return;
+  await changeAlertRecord(({ lastAlerts: { [key]: _unshown, ...lastAlerts } }) => ({ lastAlerts }));
 };
 
 /** Shows what the saved forecasts make due now, and schedules what they will make due later. */
-export const raiseLocalAlerts = async (places: AlertPlace[]): Promise<void> => {
-  const watched = (await Promise.all(places.map(withSavedForecast))).flat();
+export const raiseRainAlerts = async (places: KeyedPlace[]): Promise<void> => {
+  const outlooks = await Promise.all(places.map(savedOutlook));
   await noteShownAlerts();
-  const checkMs = nowMs();
-  const notices = watched.flatMap((one) => planNotices(one, checkMs));
-  const later = notices.filter(({ atMs }) => atMs > checkMs).sort((a, b) => a.atMs - b.atMs);
-  await reschedule(later.slice(0, MOST_SCHEDULED));
-  for (const notice of notices.filter(({ atMs }) => atMs === checkMs)) await showNow(notice);
+  const situation = situationOf(places, { outlookAt: (place) => outlooks[places.indexOf(place)] });
+  const later = places.flatMap((place) => laterNotices(place, situation));
+  await reschedule(later.sort((a, b) => a.atMs - b.atMs).slice(0, MOST_SCHEDULED));
+  for (const { notice } of alertsDue(situation)) await showRain(notice);
 };

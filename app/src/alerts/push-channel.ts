@@ -8,7 +8,7 @@ export interface AlertMessage extends NoticeData {
   kind: NoticeEvent['kind'];
 }
 
-/** How rain alerts reach this device. */
+/** How alerts reach this device. */
 interface PushChannel {
   /** The token by which a server can push here. Null leaves the device to check for itself. */
   register(): Promise<string | null>;

@@ -1,4 +1,5 @@
-import { alertKeyOf, type AlertPlace } from '@tfm/core/alerts/last-alerts';
+import type { KeyedPlace } from '@tfm/core/alerts/last-alerts';
+import { MOST_LEVELS } from '@tfm/core/alerts/told-levels';
 import type { Device } from '@tfm/core/schemas/devices';
 import { MINUTE_MS, toIso } from '@tfm/core/time';
 
@@ -9,12 +10,12 @@ import { systemPush } from '@/platform/push';
 import { nowMs } from '@/store/clock';
 import { changeSettings, settingsRecord } from '@/store/settings';
 
-import { alertRecord, changeAlertRecord, withAlerts } from './alert-record';
+import { alertRecord, noteAlerts, noteLevels } from './alert-record';
 import { pushChannel } from './push-channel';
 import { within } from './within';
 
 const TOKEN_WAIT_MS = 5000;
-const REPLY_WAIT_MS = 15_000;
+const REPLY_WAIT_MS = 8000;
 /** An unchanged record is posted this often, to learn of pushes and that the server still sends. */
 const REPEAT_AFTER_MS = 10 * MINUTE_MS;
 
@@ -24,9 +25,10 @@ const retryWaitMs = (): number => (1 + Math.random()) * MINUTE_MS;
 let retry: ReturnType<typeof setTimeout> | undefined;
 let lastPost: { text: string; atMs: number } | undefined;
 
-const describeDevice = (token: string, timeZone: string, places: AlertPlace[]): Device => {
-  const { rainAlertPct, quietStart, quietEnd, rainUnit } = settingsRecord.get();
-  const { lastAlerts } = alertRecord.get();
+const describeDevice = (token: string, timeZone: string, places: KeyedPlace[]): Device => {
+  const { rainAlertPct, quietStart, quietEnd, rainUnit, windUnit, warningAlerts, wakeForDanger } =
+    settingsRecord.get();
+  const { lastAlerts, levels } = alertRecord.get();
   return {
     token,
     rainAlertPct,
@@ -34,9 +36,13 @@ const describeDevice = (token: string, timeZone: string, places: AlertPlace[]): 
     quietEnd,
     timeZone,
     rainUnit,
+    windUnit,
+    warningAlerts,
+    wakeForDanger,
+    levels: levels.slice(-MOST_LEVELS),
     language: currentLanguage(),
-    places: places.map((place) => {
-      const atMs: number | undefined = lastAlerts[alertKeyOf(place)];
+    places: places.map(({ key, nearSea, ...place }) => {
+      const atMs: number | undefined = lastAlerts[key];
       return { ...place, lastAlertAt: atMs === undefined ? null : toIso(atMs) };
     }),
   };
@@ -45,7 +51,6 @@ const describeDevice = (token: string, timeZone: string, places: AlertPlace[]): 
 /** `pushToken` is set for as long as the server may hold a record, and so may push. */
 const setRegistered = async (pushToken: string | null): Promise<void> => {
   if (pushToken !== settingsRecord.get().pushToken) await changeSettings({ pushToken });
-  await changeAlertRecord(() => ({ contactLostMs: null }));
 };
 
 const unregister = async (): Promise<void> => {
@@ -63,31 +68,29 @@ const register = async (device: Device): Promise<void> => {
   lastPost = undefined;
 
   if (device.token !== settingsRecord.get().pushToken) await unregister();
-  const { push, lastAlerts } = await postDevice(device);
+  const { push, lastAlerts, levels = [] } = await postDevice(device);
   lastPost = { text, atMs: nowMs() };
   const told = Object.entries(lastAlerts).map(([key, at]) => ({ [key]: Date.parse(at) }));
-  await changeAlertRecord((record) => ({ lastAlerts: withAlerts(record, ...told) }));
+  await noteAlerts(...told);
+  await noteLevels(levels);
   await setRegistered(push ? device.token : null);
 };
 
-/** Resolves to whether the server answered. */
-const tellServer = async (device: Device | null, tryAgain: () => void): Promise<boolean> => {
+const tellServer = async (device: Device | null, tryAgain: () => void): Promise<void> => {
   clearTimeout(retry);
   try {
     await (device ? register(device) : unregister());
-    return true;
   } catch (error) {
-    if (!(error instanceof RequestError)) return false;
+    if (!(error instanceof RequestError)) return;
     // The server would go on pushing by its older record, so withdraw that and check here instead.
     if (error.failure === 'rejected' && device) return tellServer(null, tryAgain);
     if (error.failure === 'unavailable') retry = setTimeout(tryAgain, retryWaitMs());
-    return error.status === 429;
   }
 };
 
 /** Brings the server's record up to date, where push is possible. With no places, deletes it. */
 export const syncRegistration = async (
-  places: AlertPlace[],
+  places: KeyedPlace[],
   tryAgain: () => void,
 ): Promise<void> => {
   if (!systemPush) return;
@@ -97,10 +100,5 @@ export const syncRegistration = async (
       : ((await within(TOKEN_WAIT_MS, pushChannel.register(), null)) ??
         settingsRecord.get().pushToken);
   const device = token === null ? null : describeDevice(token, systemPush.timeZone(), places);
-  const answered = await within(REPLY_WAIT_MS, tellServer(device, tryAgain), false);
-  if (!answered && settingsRecord.get().pushToken !== null) {
-    await changeAlertRecord(({ contactLostMs }) => ({
-      contactLostMs: Math.min(contactLostMs ?? Infinity, nowMs()),
-    }));
-  }
+  await within(REPLY_WAIT_MS, tellServer(device, tryAgain), undefined);
 };

@@ -42,6 +42,11 @@ export const showForecast = (place?: Position): void => {
   goToForecast(place);
 };
 
+export const showSensor = (id: string): void =>
+  whenReady(() =>
+    navigationRef.navigate('HazardsTab', { screen: 'Sensor', params: { id }, initial: false }),
+  );
+
 export const showFix = (fix: Fix): void => {
   void fixRecord.update(() => fix);
   goToForecast(fix);

@@ -15,49 +15,50 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
-import type { NotificationPermission, Notifications, StatusNotice } from './notifications.types';
+import type { NotificationPermission, Notifications, ShownNotice } from './notifications.types';
 
-const CHANNEL_ID = 'rain-alerts';
 /** Notifee refuses a time that has passed by the moment that it looks. */
 const SOONEST_MS = 5000;
+const DANGER_VIBRATION_MS = [300, 900, 300, 900, 300, 900];
 
 /** On Android, Notifee reads titles and bodies as HTML. A place's label must stay text. */
 const asText = (text: string): string =>
   Platform.OS === 'android' ? text.replace(/[&<>]/g, (char) => `&#${char.charCodeAt(0)};`) : text;
 
-const toNotifee = async ({
-  id,
-  title,
-  body,
-  data,
-  kindName,
-}: StatusNotice): Promise<Notification> => {
+const toNotifee = async (
+  { id, title, body, data, channel, channelName }: ShownNotice,
+  timestamp = Date.now(),
+): Promise<Notification> => {
+  const channelId = `${channel}-alerts`;
+  const isDanger = channel === 'danger';
   await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: kindName,
+    id: channelId,
+    name: channelName,
     importance: AndroidImportance.HIGH,
     sound: 'default',
+    ...(isDanger && { vibrationPattern: DANGER_VIBRATION_MS }),
   });
   return {
     id,
     title: asText(title),
     body: asText(body),
-    data,
+    ...(data && { data }),
     android: {
-      channelId: CHANNEL_ID,
+      channelId,
       smallIcon: 'ic_stat_alert',
+      timestamp,
       showTimestamp: true,
       style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
       pressAction: { id: 'default', launchActivity: 'default' },
     },
-    ios: { sound: 'default' },
+    ios: { sound: 'default', interruptionLevel: isDanger ? 'timeSensitive' : 'active' },
   };
 };
 
-const toPermission = async ({ status }: NotificationsResponse): Promise<NotificationPermission> => {
+/** A channel that the user has blocked silences its own kind alone, so it is no refusal. */
+const toPermission = ({ status }: NotificationsResponse): NotificationPermission => {
   if (status === 'denied' || status === 'blocked') return status;
-  if (status === 'unavailable') return 'unsupported';
-  return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'blocked' : 'granted';
+  return status === 'unavailable' ? 'unsupported' : 'granted';
 };
 
 export const notifications: Notifications = {
@@ -67,18 +68,24 @@ export const notifications: Notifications = {
   openSettings: () => openSettings('notifications'),
   show: async (notice) => void (await notifee.displayNotification(await toNotifee(notice))),
   inStatusBar: async () =>
-    (await notifee.getDisplayedNotifications()).map(({ notification }) => notification.data),
+    (await notifee.getDisplayedNotifications()).map(({ id, notification }) => ({
+      data: notification.data,
+      withdraw: () => notifee.cancelDisplayedNotification(notification.id ?? id ?? ''),
+    })),
   schedule: {
     replace: async (notices) => {
-      await notifee.cancelTriggerNotifications();
+      const waitingIds = await notifee.getTriggerNotificationIds();
       for (const notice of notices) {
-        await notifee.createTriggerNotification(await toNotifee(notice), {
+        await notifee.createTriggerNotification(await toNotifee(notice, notice.realMs), {
           type: TriggerType.TIMESTAMP,
           timestamp: Math.max(notice.realMs, Date.now() + SOONEST_MS),
           // An exact alarm needs a permission that a weather app should not ask for.
           alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
         });
       }
+      // Notifee deletes its rows after it has answered, so "cancel all" would take the new ones too.
+      const unwanted = waitingIds.filter((id) => !notices.some((notice) => notice.id === id));
+      if (unwanted.length > 0) await notifee.cancelTriggerNotifications(unwanted);
     },
     waitingIds: () => notifee.getTriggerNotificationIds(),
   },

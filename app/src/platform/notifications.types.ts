@@ -4,9 +4,16 @@ import type { AlertNotice } from '@tfm/core/alerts/notice';
 export type NotificationPermission = 'granted' | 'denied' | 'blocked' | 'unsupported';
 
 export interface StatusNotice extends AlertNotice {
-  id: string;
-  /** What the system's settings call this kind of notification. */
-  kindName: string;
+  /** What the system's settings call its channel. */
+  channelName: string;
+}
+
+/** A test alert has no data, and so opens nothing. */
+export type ShownNotice = Omit<StatusNotice, 'data'> & Partial<Pick<StatusNotice, 'data'>>;
+
+export interface NoticeInStatusBar {
+  data: unknown;
+  withdraw(): Promise<void>;
 }
 
 export interface NoticeEvent {
@@ -23,9 +30,9 @@ export interface Notifications {
   ask(): Promise<NotificationPermission>;
   /** Null where an app cannot open them. */
   openSettings: (() => Promise<void>) | null;
-  show(notice: StatusNotice): Promise<void>;
-  /** The `data` of the notices that are still in the status bar, pushed ones included. */
-  inStatusBar(): Promise<unknown[]>;
+  show(notice: ShownNotice): Promise<void>;
+  /** Pushed ones included. */
+  inStatusBar(): Promise<NoticeInStatusBar[]>;
   /** Null where nothing outlives the app. */
   schedule: {
     /** Cancels whatever is waiting, and sets these to show at their real times. */

@@ -23,9 +23,15 @@ export const notifications: Notifications = {
     return permission();
   },
   openSettings: null,
-  show: async ({ id, title, body, data }) => {
+  show: async ({ id, channel, title, body, data }) => {
     // Two open tabs raise the same alert, which one tag shows once. The next alert reads differently.
-    const options = { body, data, tag: `${id} ${body}`, icon: '/icon.svg' };
+    const options = {
+      body,
+      data,
+      tag: `${id} ${title} ${body}`,
+      icon: '/icon.svg',
+      requireInteraction: channel === 'danger',
+    };
     // Chrome on Android shows only a service worker's, whose taps public/notice-taps.js passes on.
     const worker = await activeWorker();
     if (worker) return worker.showNotification(title, options);
@@ -37,7 +43,10 @@ export const notifications: Notifications = {
     });
   },
   inStatusBar: async () =>
-    (await (await activeWorker())?.getNotifications())?.map(({ data }) => data) ?? [],
+    (await (await activeWorker())?.getNotifications())?.map((shown) => ({
+      data: shown.data,
+      withdraw: async () => shown.close(),
+    })) ?? [],
   schedule: null,
   listen: (onEvent) => {
     relay = onEvent;
@@ -45,6 +54,6 @@ export const notifications: Notifications = {
       if (message?.tappedNotice) void onEvent({ kind: 'tapped', data: message.tappedNotice });
     });
   },
-  // The service worker opens the forecast's own address.
+  // The service worker opens the screen's own address.
   openedBy: async () => null,
 };

@@ -19,22 +19,26 @@ const hourOfDay = (hour: number, halfOfDay: string): number | null => {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-/** Reads a time as people type it (`22:00`, `2200`, `10 pm`, `6.30am`, `12mn`) into `HH:MM`. */
-export const readClockTime = (typed: string): string | null => {
+/**
+ * Reads a time as people type it (`22:00`, `2200`, `10 pm`, `6.30am`, `12mn`) into `HH:MM`. It gives
+ * both readings of one that may be AM or PM (`10`, `9:30`), and none of what is no time.
+ */
+export const readClockTime = (typed: string): string[] => {
   const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const match = TYPED_TIME.exec(text);
-  if (!match) return NAMED_TIMES.get(text) ?? null;
+  if (!match) return NAMED_TIMES.has(text) ? [NAMED_TIMES.get(text)!] : [];
 
   const [hour, minute] = [Number(match[1]), Number(match[2] ?? 0)];
+  if (minute > 59 || hour * 60 + minute > 24 * 60) return [];
+  const at = (hour24: number): string => `${twoDigits(hour24)}:${twoDigits(minute)}`;
+  const isTwelveHour = hour >= 1 && hour <= 12;
   const halfOfDay = match[3].replace(/\./g, '');
-  if (minute > 59 || hour * 60 + minute > 24 * 60) return null;
-  let hour24: number | null = hour % 24;
-  if (halfOfDay !== '') {
-    const meant = hourOfDay(hour % 12 || 12, halfOfDay);
-    const isTwelveHour = hour >= 1 && hour <= 12;
-    hour24 = isTwelveHour || meant === hour24 ? meant : null;
+  if (halfOfDay === '') {
+    const isOpen = isTwelveHour && !/^0|h/.test(text);
+    return isOpen ? [at(hour % 12), at((hour % 12) + 12)] : [at(hour % 24)];
   }
-  return hour24 === null ? null : `${twoDigits(hour24)}:${twoDigits(minute)}`;
+  const meant = hourOfDay(hour % 12 || 12, halfOfDay);
+  return meant !== null && (isTwelveHour || meant === hour % 24) ? [at(meant)] : [];
 };
 
 /** `22:00` as `10:00 PM`. */

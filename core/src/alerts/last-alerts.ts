@@ -2,7 +2,7 @@ import type { Position } from '../geo/position';
 import { MAX_SAVED_PLACES } from '../places/saved-place';
 import { HOUR_MS } from '../time';
 
-/** The least time between two alerts for one place. */
+/** The least time between two rain alerts for one place. */
 export const ALERT_GAP_MS = 6 * HOUR_MS;
 
 /** Room for a full list of places to be replaced three times within the gap. */
@@ -12,6 +12,10 @@ export interface AlertPlace extends Position {
   /** As the user labelled it. */
   name: string;
   stationId: string | null;
+  /** Found before the position was rounded. Null outside the Philippines. */
+  townId: string | null;
+  /** Within `SURGE_REACH_KM`. */
+  nearSea: boolean;
 }
 
 /** With its `alertKeyOf`, worked out once. */
@@ -23,21 +27,21 @@ export interface KeyedPlace extends AlertPlace {
 export type LastAlerts = Record<string, number>;
 
 /** Not the entry's id, so that deleting a place and adding it again does not restart the gap. */
-export const alertKeyOf = ({ lat, lon, stationId }: Omit<AlertPlace, 'name'>): string =>
+export const alertKeyOf = ({
+  lat,
+  lon,
+  stationId,
+}: Position & Pick<AlertPlace, 'stationId'>): string =>
   stationId === null ? `${lat.toFixed(3)},${lon.toFixed(3)}` : `station:${stationId}`;
 
 /**
  * The later time for each place, less those that have lapsed. A time in the future counts as now,
  * so that a wrong clock cannot silence a place for longer than the gap.
  */
-export const mergeLastAlerts = (
-  records: LastAlerts[],
-  nowMs: number,
-  keepMs = ALERT_GAP_MS,
-): LastAlerts => {
+export const mergeLastAlerts = (records: LastAlerts[], nowMs: number): LastAlerts => {
   const merged = new Map<string, number>();
   for (const [key, atMs] of records.flatMap((record) => Object.entries(record))) {
-    if (nowMs - atMs < keepMs) {
+    if (nowMs - atMs < ALERT_GAP_MS) {
       merged.set(key, Math.min(nowMs, Math.max(atMs, merged.get(key) ?? atMs)));
     }
   }

@@ -60,6 +60,8 @@ test("a station's alert says that it is about rain at that spot", () => {
 
 test('its data reads back, and other data does not', () => {
   expect(readNoticeData(word().data)).toEqual({
+    isRain: true,
+    untilMs: at('20:00'),
     key: '14.650,121.100',
     lat: 14.65,
     lon: 121.1,
@@ -72,5 +74,7 @@ test('its data reads back, and other data does not', () => {
 });
 
 test("an id is plain ASCII within the gateway's 64 bytes", () => {
-  expect(noticeIdOf(`station:${'Sto. Niño\n'.repeat(10)}`)).toMatch(/^[\w.-]{1,64}$/);
+  expect(noticeIdOf('rainfall-warning', `station:${'Sto. Niño\n'.repeat(10)}`)).toMatch(
+    /^[\w.-]{1,64}$/,
+  );
 });

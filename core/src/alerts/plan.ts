@@ -1,9 +1,7 @@
 import { OVERDUE_AFTER_MS } from '../freshness';
 import { floorTo, MINUTE_MS } from '../time';
+import { msUntilQuiet } from './quiet-hours';
 import { type AlertQuestion, type RainAlert, rainAlertDue } from './rain-alert';
-
-/** How long the phone leaves an alert to the server. A push has expired by then. */
-export const PUSH_GRACE_MS = 15 * MINUTE_MS;
 
 const PLAN_STEP_MS = 5 * MINUTE_MS;
 
@@ -13,15 +11,19 @@ interface PlannedAlert extends RainAlert {
 
 interface PlanQuestion extends Omit<AlertQuestion, 'utcOffsetMin'> {
   utcOffsetMinAt(ms: number): number;
+  /** How late the system may ring an alarm. None is set that could slip into quiet hours. */
+  lateByMs?: number;
 }
 
 const dueAt = (question: PlanQuestion, atMs: number): PlannedAlert | null => {
   const utcOffsetMin = question.utcOffsetMinAt(atMs);
+  const { rules, nowMs, lateByMs = 0 } = question;
+  if (atMs > nowMs && msUntilQuiet(rules, atMs, utcOffsetMin) < lateByMs) return null;
   const alert = rainAlertDue({ ...question, nowMs: atMs, utcOffsetMin });
   return alert && { ...alert, atMs };
 };
 
-/** Every alert that one forecast will raise, from now until it is overdue. */
+/** Every rain alert that one forecast will raise, from now until it is overdue. */
 export const planAlerts = (question: PlanQuestion): PlannedAlert[] => {
   const { nowMs } = question;
   const plan: PlannedAlert[] = [];
@@ -38,19 +40,4 @@ export const planAlerts = (question: PlanQuestion): PlannedAlert[] => {
     }
   }
   return plan;
-};
-
-/**
- * What a phone that the server pushes to may show by itself: only an alert that has been due, with
- * contact lost, for longer than its push could wait at the gateway. Nothing is planned ahead, since
- * the signal may return while the app is closed.
- */
-export const planBehindPush = (
-  question: PlanQuestion,
-  contactLostMs: number | null,
-): PlannedAlert[] => {
-  const graceStartMs = question.nowMs - PUSH_GRACE_MS;
-  if (contactLostMs === null || contactLostMs > graceStartMs) return [];
-  const alert = dueAt(question, graceStartMs) && dueAt(question, question.nowMs);
-  return alert ? [alert] : [];
 };

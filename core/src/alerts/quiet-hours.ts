@@ -18,3 +18,11 @@ export const isQuiet = (hours: QuietHours, nowMs: number, utcOffsetMin: number):
   const end = minuteOfDay(hours.quietEnd);
   return start < end ? minute >= start && minute < end : minute >= start || minute < end;
 };
+
+/** How long until a notification would fall in quiet hours: 0 within them, Infinity with none. */
+export const msUntilQuiet = (hours: QuietHours, nowMs: number, utcOffsetMin: number): number => {
+  if (!hasQuietHours(hours)) return Infinity;
+  if (isQuiet(hours, nowMs, utcOffsetMin)) return 0;
+  const sinceMidnightMs = (nowMs + utcOffsetMin * MINUTE_MS) % DAY_MS;
+  return (minuteOfDay(hours.quietStart) * MINUTE_MS - sinceMidnightMs + DAY_MS) % DAY_MS;
+};

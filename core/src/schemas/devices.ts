@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MOST_LEVELS } from '../alerts/told-levels';
 import { MAX_LABEL_CHARS, MAX_SAVED_PLACES, readLabel } from '../places/saved-place';
 import { CLOCK_TIME_PATTERN, DEFAULT_SETTINGS, SETTING_CHOICES } from '../settings';
 import { isoTime, latitude, longitude } from './common';
@@ -25,8 +26,21 @@ const alertPlaceSchema = z.object({
   lat: latitude,
   lon: longitude,
   stationId: z.string().min(1).max(100).nullable().default(null),
-  lastAlertAt: isoTime.nullable().default(null).describe('The last alert that the phone knows of'),
+  townId: z
+    .string()
+    .regex(/^\d{10}$/, 'must be an id in /cities')
+    .nullish()
+    .describe('Its town, where the position is rounded. Left out, the town at the position'),
+  lastAlertAt: isoTime
+    .nullable()
+    .default(null)
+    .describe('The last rain alert that the phone knows of'),
 });
+
+const toldLevels = z
+  .array(z.tuple([z.string().max(120), z.number().int().min(0).max(5), z.number().int()]))
+  .max(MOST_LEVELS)
+  .describe('The warnings already told of, as [key, level, when last seen in ms]. Pass them back');
 
 export const deviceSchema = z.object({
   token,
@@ -40,6 +54,10 @@ export const deviceSchema = z.object({
   timeZone: z.string().max(64).default('Asia/Manila').describe('The IANA zone of the quiet hours'),
   language: z.enum(['en', 'fil']).default('en'),
   rainUnit: z.enum(SETTING_CHOICES.rainUnit).default(DEFAULT_SETTINGS.rainUnit),
+  windUnit: z.enum(SETTING_CHOICES.windUnit).default(DEFAULT_SETTINGS.windUnit),
+  warningAlerts: z.boolean().default(false).describe('Alert to official warnings as well as rain'),
+  wakeForDanger: z.boolean().default(false).describe('Danger to life sounds in quiet hours'),
+  levels: toldLevels.default([]),
 });
 export type Device = z.infer<typeof deviceSchema>;
 
@@ -52,7 +70,8 @@ export const registrationSchema = z.object({
   lastAlerts: z
     .record(z.string(), isoTime)
     .describe(
-      'Alerts of the last 6 h from either side, by "station:ID" or "LAT,LON" to 3 decimals',
+      'Rain alerts of the last 6 h from either side, by "station:ID" or "LAT,LON" to 3 decimals',
     ),
+  levels: toldLevels.optional(),
 });
 export type Registration = z.infer<typeof registrationSchema>;

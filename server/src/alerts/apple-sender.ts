@@ -1,21 +1,15 @@
 import { connect } from 'node:net';
 
 import apn, { type ResponseFailure } from '@parse/node-apn';
-import { noticeIdOf } from '@tfm/core/alerts/notice';
-import { PUSH_GRACE_MS } from '@tfm/core/alerts/plan';
 import { DAY_MS } from '@tfm/core/time';
 import { LRUCache } from 'lru-cache';
 
 import { causeOf } from '../cause';
 import type { AppleSettings } from './apple-settings';
 import type { Delivery, PushSender } from './sender';
-import { SWEEP_EVERY_MS } from './sweep';
-
-/** A push leaves up to one sweep after it falls due, and must expire before the phone steps in. */
-const PUSH_LIFE_MS = PUSH_GRACE_MS - SWEEP_EVERY_MS;
 
 const TOKEN_REFUSALS = ['BadDeviceToken', 'DeviceTokenNotForTopic'];
-const KEY_REFUSALS = ['InvalidProviderToken', 'BadTopic', 'TopicDisallowed'];
+const TOPIC_REFUSALS = ['BadTopic', 'TopicDisallowed'];
 
 /** Sends through Apple's push gateway. It connects at the first push. */
 export const createAppleSender = ({ gateway, topic, ...token }: AppleSettings): PushSender => {
@@ -39,22 +33,23 @@ export const createAppleSender = ({ gateway, topic, ...token }: AppleSettings): 
       refusedTokens.set(deviceToken, true);
       return { outcome: 'dead-token' };
     }
-    if (KEY_REFUSALS.includes(reason)) keyRefused = true;
+    if (status === 403 || TOPIC_REFUSALS.includes(reason)) keyRefused = true;
     const cause = response ? `the gateway answered ${status} ${reason}` : causeOf(error);
     return { outcome: 'failed', cause: cause.replaceAll(deviceToken, '[token]') };
   };
 
   return {
     reaches: (deviceToken) => !keyRefused && !refusedTokens.has(deviceToken),
-    send: async (deviceToken, { title, body, data }) => {
+    send: async (deviceToken, { id, channel, title, body, data }, lifeMs) => {
       const notification = new apn.Notification({
         topic,
         pushType: 'alert',
-        collapseId: noticeIdOf(data.key),
+        collapseId: id,
         // The gateway keeps real time, whatever this server's clock says.
-        expiry: Math.floor((Date.now() + PUSH_LIFE_MS) / 1000),
+        expiry: lifeMs > 0 ? Math.floor((Date.now() + lifeMs) / 1000) : 0,
         alert: { title, body },
         sound: 'default',
+        ...(channel === 'danger' && { interruptionLevel: 'time-sensitive' }),
         payload: { ...data },
       });
       const [failure] = (await provider.send(notification, deviceToken)).failed;

@@ -1,5 +1,7 @@
 import fastifyRateLimit from '@fastify/rate-limit';
-import { alertKeyOf } from '@tfm/core/alerts/last-alerts';
+import { SURGE_REACH_KM } from '@tfm/core/alerts/kinds';
+import { alertKeyOf, type KeyedPlace } from '@tfm/core/alerts/last-alerts';
+import { isNearSea, townAt } from '@tfm/core/places/outlines';
 import { problemSchema } from '@tfm/core/schemas/common';
 import {
   type Device,
@@ -47,8 +49,15 @@ const limitBy = (
   };
 };
 
+const locate = ({ lastAlertAt, townId, ...place }: Device['places'][number]): KeyedPlace => ({
+  ...place,
+  key: alertKeyOf(place),
+  townId: townId === undefined ? (townAt(place)?.id ?? null) : townId,
+  nearSea: isNearSea(place, SURGE_REACH_KM),
+});
+
 const register = ({ store, sender, clock }: Parts, device: Device): Registration => {
-  const { token, places, ...rules } = device;
+  const { token, places, levels, ...rules } = device;
   const timeZone = knownZone(device.timeZone);
   if (!timeZone) throw new HttpProblem(400, 'must be a zone such as Asia/Manila', 'timeZone');
 
@@ -58,14 +67,20 @@ const register = ({ store, sender, clock }: Parts, device: Device): Registration
   const record = {
     ...rules,
     timeZone,
-    places: places.map(({ lastAlertAt, ...place }) => ({ ...place, key: alertKeyOf(place) })),
+    places: places.map(locate),
   };
   // A phone that is told to check for itself must not be pushed to later, so nothing is kept of it.
   const push = places.length > 0 && sender !== null && sender.reaches(token);
-  const times = store.put(token, push ? record : null, Object.fromEntries(told), clock.nowMs());
+  const both = store.put(token, push ? record : null, clock.nowMs(), {
+    lastAlerts: Object.fromEntries(told),
+    levels,
+  });
   return {
     push,
-    lastAlerts: Object.fromEntries(Object.entries(times).map(([key, atMs]) => [key, toIso(atMs)])),
+    lastAlerts: Object.fromEntries(
+      Object.entries(both.lastAlerts).map(([key, atMs]) => [key, toIso(atMs)]),
+    ),
+    ...(both.levels.length > 0 && { levels: both.levels }),
   };
 };
 
@@ -89,7 +104,7 @@ export const deviceRoutes = (app: FastifyInstance, parts: Parts): void =>
         onRequest: limitBy(scope, 'address'),
         preHandler: limitBy(scope, 'token', { keyGenerator: tokenOf }),
         schema: {
-          summary: "Replaces a phone's rain alert places and rules",
+          summary: "Replaces a phone's alert places and rules",
           body: deviceSchema,
           response: { 200: registrationSchema, ...problems, 429: problemSchema },
         },
@@ -109,7 +124,7 @@ export const deviceRoutes = (app: FastifyInstance, parts: Parts): void =>
         },
       },
       (request, reply) => {
-        parts.store.put(tokenOf(request), null, {}, parts.clock.nowMs());
+        parts.store.put(tokenOf(request), null, parts.clock.nowMs());
         return reply.code(204).send();
       },
     );

@@ -11,7 +11,7 @@ export type Delivery =
 export interface PushSender {
   /** False once the gateway has refused the token or our key: the phone must then check for itself. */
   reaches(token: string): boolean;
-  /** Never rejects. */
-  send(token: string, notice: AlertNotice): Promise<Delivery>;
+  /** Never rejects. `lifeMs` is how long it may wait for a phone that is out of reach. */
+  send(token: string, notice: AlertNotice, lifeMs: number): Promise<Delivery>;
   close(): Promise<void>;
 }

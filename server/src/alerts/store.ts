@@ -1,39 +1,50 @@
 import { createHash } from 'node:crypto';
 
 import { type KeyedPlace, type LastAlerts, mergeLastAlerts } from '@tfm/core/alerts/last-alerts';
+import { mergeLevels, type ToldLevel, withLevels } from '@tfm/core/alerts/told-levels';
 import type { Device } from '@tfm/core/schemas/devices';
 
 import type { Database } from '../db/database';
 
 /** What a phone asked to be told. */
-export interface DeviceRecord extends Omit<Device, 'token' | 'places'> {
+export interface DeviceRecord extends Omit<Device, 'token' | 'places' | 'levels'> {
   places: KeyedPlace[];
 }
 
 /** `LastAlerts` as a map: objects with such varied keys slow a sweep down. */
 type AlertTimes = Map<string, number>;
 
+/** What a device has been alerted to. */
+interface Told {
+  lastAlerts: LastAlerts;
+  levels: ToldLevel[];
+}
+
 export interface StoredDevice {
   id: number;
-  /** Null once deleted: only the last alert times are left. */
+  /** Null once deleted: only what it was told is left. */
   registration: { token: string; record: DeviceRecord } | null;
   times: AlertTimes;
+  levels: ToldLevel[];
   seenMs: number;
 }
 
 export interface DeviceStore {
-  /** Replaces the record, or with null deletes it. Returns both sides' last alerts, merged. */
-  put(token: string, record: DeviceRecord | null, told: LastAlerts, nowMs: number): LastAlerts;
+  /** Replaces the record, or with null deletes it. Returns what both sides have told, merged. */
+  put(token: string, record: DeviceRecord | null, nowMs: number, told?: Told): Told;
   /** The next devices in order of id. */
   pageAfter(id: number, count: number): StoredDevice[];
-  setTimes(id: number, times: AlertTimes): void;
-  /** Takes back an alert that was noted but could not be sent. */
+  setTold(id: number, times: AlertTimes, levels: ToldLevel[]): void;
+  /** Notes warnings that have been sent. */
+  addLevels(id: number, levels: ToldLevel[]): void;
+  /** Takes back a rain alert that was noted but could not be sent. */
   unmark(token: string, key: string): void;
   erase(id: number): void;
   inOneWrite<Result>(work: () => Result): Result;
 }
 
-type Row = [id: number, token: string, record: string | null, times: string | null, seenMs: number];
+type Json = string | null;
+type Row = [id: number, token: string, record: Json, times: Json, levels: Json, seenMs: number];
 
 const WITH_TIMES = 'devices LEFT JOIN last_alerts ON device_id = id';
 
@@ -48,30 +59,69 @@ const writeRecord = ({ places, ...rules }: DeviceRecord): string =>
     rules.timeZone,
     rules.language,
     rules.rainUnit,
-    places.map(({ key, name, lat, lon, stationId }) => [key, name, lat, lon, stationId]),
+    places.map(({ key, name, lat, lon, stationId, townId, nearSea }) => [
+      key,
+      name,
+      lat,
+      lon,
+      stationId,
+      townId,
+      nearSea,
+    ]),
+    rules.windUnit,
+    rules.warningAlerts,
+    rules.wakeForDanger,
   ]);
 
-type StoredPlace = [key: string, name: string, lat: number, lon: number, stationId: string | null];
+type StoredPlace = [
+  key: string,
+  name: string,
+  lat: number,
+  lon: number,
+  stationId: string | null,
+  townId?: string | null,
+  nearSea?: boolean,
+];
 
+/** A record of 0.1.0 ends after its places, and asks for rain alerts alone. */
 const readRecord = (text: string): DeviceRecord => {
-  const [rainAlertPct, quietStart, quietEnd, timeZone, language, rainUnit, stored] =
-    JSON.parse(text);
-  const places = (stored as StoredPlace[]).map(([key, name, lat, lon, stationId]) => ({
-    key,
-    name,
-    lat,
-    lon,
-    stationId,
-  }));
-  return { rainAlertPct, quietStart, quietEnd, timeZone, language, rainUnit, places };
+  const list = JSON.parse(text);
+  const [rainAlertPct, quietStart, quietEnd, timeZone, language, rainUnit, stored] = list;
+  const places = (stored as StoredPlace[]).map(
+    ([key, name, lat, lon, stationId, townId = null, nearSea = false]) => ({
+      key,
+      name,
+      lat,
+      lon,
+      stationId,
+      townId,
+      nearSea,
+    }),
+  );
+  const [windUnit = 'kph', warningAlerts = false, wakeForDanger = false] = list.slice(7);
+  return {
+    rainAlertPct,
+    quietStart,
+    quietEnd,
+    timeZone,
+    language,
+    rainUnit,
+    places,
+    windUnit,
+    warningAlerts,
+    wakeForDanger,
+  };
 };
+
+const readLevels = (levels: Json = null): ToldLevel[] =>
+  levels === null ? [] : JSON.parse(levels);
 
 const readTimes = (times: string | null = null): AlertTimes =>
   new Map(times === null ? [] : JSON.parse(times));
 
 export const openDeviceStore = (db: Database): DeviceStore => {
-  const find = db.prepare<[Buffer], { id: number; times: string | null }>(
-    `SELECT id, times FROM ${WITH_TIMES} WHERE token_hash = ?`,
+  const find = db.prepare<[Buffer], { id: number; times: Json; levels: Json }>(
+    `SELECT id, times, levels FROM ${WITH_TIMES} WHERE token_hash = ?`,
   );
   const upsert = db.prepare<unknown[], { id: number }>(`
     INSERT INTO devices (token_hash, token, record, seen_ms) VALUES (?, ?, ?, ?)
@@ -80,48 +130,62 @@ export const openDeviceStore = (db: Database): DeviceStore => {
     RETURNING id`);
   const page = db
     .prepare<[number, number], Row>(
-      `SELECT id, token, record, times, seen_ms FROM ${WITH_TIMES} WHERE id > ? ORDER BY id LIMIT ?`,
+      `SELECT id, token, record, times, levels, seen_ms FROM ${WITH_TIMES} WHERE id > ? ORDER BY id LIMIT ?`,
     )
     .raw();
-  const writeTimes = db.prepare('REPLACE INTO last_alerts (device_id, times) VALUES (?, ?)');
-  const removeTimes = db.prepare('DELETE FROM last_alerts WHERE device_id = ?');
+  const findTold = db.prepare<[number], { times: Json; levels: Json }>(
+    `SELECT times, levels FROM ${WITH_TIMES} WHERE id = ?`,
+  );
+  const writeTold = db.prepare('REPLACE INTO last_alerts VALUES (?, ?, ?)');
+  const removeTold = db.prepare('DELETE FROM last_alerts WHERE device_id = ?');
   const remove = db.prepare('DELETE FROM devices WHERE id = ?');
 
-  const setTimes: DeviceStore['setTimes'] = (id, times) => {
-    if (times.size > 0) writeTimes.run(id, JSON.stringify([...times]));
-    else removeTimes.run(id);
+  const setTold: DeviceStore['setTold'] = (id, times, levels) => {
+    if (times.size + levels.length === 0) removeTold.run(id);
+    else writeTold.run(id, JSON.stringify([...times]), JSON.stringify(levels));
   };
 
-  const put: DeviceStore['put'] = (token, record, told, nowMs) => {
+  const put: DeviceStore['put'] = (token, record, nowMs, told = { lastAlerts: {}, levels: [] }) => {
     const hash = hashOf(token);
     const held = find.get(hash);
-    const lastAlerts = mergeLastAlerts([Object.fromEntries(readTimes(held?.times)), told], nowMs);
+    const heldAlerts = Object.fromEntries(readTimes(held?.times));
+    const lastAlerts = mergeLastAlerts([heldAlerts, told.lastAlerts], nowMs);
+    const levels = mergeLevels([readLevels(held?.levels), told.levels], nowMs);
     const times = new Map(Object.entries(lastAlerts));
-    if (record || (held && times.size > 0)) {
+    // A row is erased by the sweep alone, so that its id holds while a push to it is on its way.
+    if (record || held) {
       const { id } = upsert.get(hash, record && token, record && writeRecord(record), nowMs)!;
-      setTimes(id, times);
-    } else if (held) {
-      remove.run(held.id);
+      setTold(id, times, levels);
     }
-    return lastAlerts;
+    return { lastAlerts, levels };
   };
 
   return {
     put: db.transaction(put),
     pageAfter: (afterId, count) =>
-      page.all(afterId, count).map(([id, token, record, times, seenMs]) => ({
+      page.all(afterId, count).map(([id, token, record, times, levels, seenMs]) => ({
         id,
         registration: record === null ? null : { token, record: readRecord(record) },
         times: readTimes(times),
+        levels: readLevels(levels),
         seenMs,
       })),
-    setTimes,
+    setTold,
+    addLevels: (id, levels) => {
+      const held = findTold.get(id);
+      if (!held) return;
+      writeTold.run(
+        id,
+        held.times ?? '[]',
+        JSON.stringify(withLevels(readLevels(held.levels), levels)),
+      );
+    },
     unmark: (token, key) => {
       const held = find.get(hashOf(token));
       if (!held) return;
       const times = readTimes(held.times);
       times.delete(key);
-      setTimes(held.id, times);
+      setTold(held.id, times, readLevels(held.levels));
     },
     erase: (id) => void remove.run(id),
     inOneWrite: (work) => db.transaction(work)(),

@@ -1,8 +1,10 @@
 import { alertKeyOf } from '@tfm/core/alerts/last-alerts';
+import type { Warning } from '@tfm/core/schemas/warnings';
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { signal } from '../../../tests/support/made-up-warnings';
 import { openDatabase } from '../db/database';
 import type { Delivery } from './sender';
 import { type DeviceRecord, openDeviceStore } from './store';
@@ -10,7 +12,14 @@ import { sweepDevices } from './sweep';
 
 const SLOT_MS = 3 * HOUR_MS;
 const PLACES = [10, 12, 14].map((lat) => {
-  const place = { name: `Town ${lat}`, lat, lon: 121, stationId: null };
+  const place = {
+    name: `Town ${lat}`,
+    lat,
+    lon: 121,
+    stationId: null,
+    townId: `${lat}`,
+    nearSea: false,
+  };
   return { ...place, key: alertKeyOf(place) };
 });
 const RECORD: DeviceRecord = {
@@ -21,6 +30,9 @@ const RECORD: DeviceRecord = {
   timeZone: 'Asia/Manila',
   language: 'en',
   rainUnit: 'mm',
+  windUnit: 'kph',
+  warningAlerts: true,
+  wakeForDanger: true,
 };
 
 /** The real store and sweep, with the weather, the clock and the gateway in the test's hands. */
@@ -29,6 +41,7 @@ const createWorld = () => {
   const world = {
     nowMs: Date.parse('2026-11-15T14:00:00+08:00'),
     chances: [90],
+    warnings: [] as Warning[],
     store: openDeviceStore(db),
     outcome: 'sent' as Delivery['outcome'] | 'crash',
     sent: [] as { token: string; key: string; atMs: number }[],
@@ -37,12 +50,14 @@ const createWorld = () => {
         .prepare('SELECT token, record, times FROM devices FULL JOIN last_alerts ON device_id = id')
         .all(),
     restart: () => void (world.store = openDeviceStore(db)),
-    put: (record: DeviceRecord | null, token = 'aa') =>
-      world.store.put(token, record, {}, world.nowMs),
+    put: (record: DeviceRecord | null, token = 'aa') => world.store.put(token, record, world.nowMs),
     sweep: () =>
       sweepDevices({
         store: world.store,
         demo: false,
+        warnings: {
+          current: () => ({ body: world.warnings, dataTimeMs: world.nowMs, staleAfterMs: null }),
+        },
         clock: { offsetMs: 0, nowMs: () => world.nowMs },
         settledClock: { nowMs: () => world.nowMs },
         rain: {
@@ -80,6 +95,23 @@ test('every device is reached, over many pages', async () => {
   expect(await world.sweep()).toEqual({ devices: 450, sent: 1350, failed: 0, dropped: 0 });
   expect((await world.sweep()).sent).toBe(0);
 });
+
+test.each(['crash', 'failed'] as const)(
+  'a warning is sent again after a push: %s',
+  async (outcome) => {
+    const world = createWorld();
+    Object.assign(world, {
+      chances: [0],
+      warnings: [signal(3, { townIds: ['10', '12'] })],
+      outcome,
+    });
+    world.put(RECORD);
+    await world.sweep().catch(world.restart);
+    world.outcome = 'sent';
+    expect((await world.sweep()).sent).toBe(1);
+    expect((await world.sweep()).sent).toBe(0);
+  },
+);
 
 test('a device silent for 90 days is dropped', async () => {
   const world = createWorld();

@@ -1,14 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { ALERT_GAP_MS } from '@tfm/core/alerts/last-alerts';
-import { type AlertNotice, wordNotice } from '@tfm/core/alerts/notice';
-import { rainAlertDue, type RainOutlook, toRainOutlook } from '@tfm/core/alerts/rain-alert';
+import { msUntilQuiet } from '@tfm/core/alerts/quiet-hours';
+import { type RainOutlook, toRainOutlook } from '@tfm/core/alerts/rain-alert';
+import { alertsDue, type DueAlert, silentChanges, type Situation } from '@tfm/core/alerts/rules';
+import { isRemembered, type ToldLevel, withLevels } from '@tfm/core/alerts/told-levels';
+import { boardOf } from '@tfm/core/alerts/warning-board';
 import type { Position } from '@tfm/core/geo/position';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
 import type { SettledClock } from '../db/settled-clock';
 import type { RainFinder } from '../forecast';
+import type { WarningList } from '../warnings';
+import { knownWarnings } from './feed';
 import type { PushSender } from './sender';
 import type { DeviceStore, StoredDevice } from './store';
 import { utcOffsetMinIn } from './zones';
@@ -20,10 +25,13 @@ const SILENT_FOR_MS = 90 * DAY_MS;
 const PAGE_DEVICES = 100;
 /** Slots beyond these cannot come within an alert's reach during one sweep. */
 const NEAR_SLOTS = 4;
+/** A phone that asks for rain alone may run 0.1.0, which steps in for a push after 15 minutes. */
+const RAIN_ONLY_LIFE_MS = 15 * MINUTE_MS - SWEEP_EVERY_MS;
 
 export interface SweepParts {
   store: DeviceStore;
   rain: RainFinder;
+  warnings: Pick<WarningList, 'current'>;
   clock: Clock;
   settledClock: SettledClock;
   /** Without one, a sweep only clears out what has lapsed. */
@@ -42,9 +50,13 @@ export interface SweepTally {
 
 type OutlookAt = (position: Position) => RainOutlook | null;
 
+type Weather = Pick<Situation, 'outlookAt' | 'board'>;
+
 interface Push {
+  id: number;
   token: string;
-  notice: AlertNotice;
+  alert: DueAlert;
+  lifeMs: number;
 }
 
 /** Many places share a grid point, whose slots are read once. */
@@ -61,38 +73,66 @@ const outlooksFrom = (rain: RainFinder): OutlookAt => {
   };
 };
 
-/** Finds what a device is due and notes it as sent, so that a crash cannot send it twice. */
+const weatherNow = ({ rain, warnings, clock }: SweepParts): Weather => {
+  const known = knownWarnings(warnings);
+  const nowMs = clock.nowMs();
+  return {
+    outlookAt: outlooksFrom(rain),
+    board: known && boardOf(known.body, known.dataTimeMs ?? nowMs, nowMs),
+  };
+};
+
+/** How long a push may wait for a phone with no signal: while it is true, and may still sound. */
+const lifeMsOf = ({ notice }: DueAlert, situation: Situation, isWarned: boolean): number => {
+  const { wishes, nowMs, utcOffsetMin } = situation;
+  const trueForMs = Number(notice.data.untilMs) - nowMs;
+  if (notice.channel === 'danger') return trueForMs;
+  // The gateway holds one push for each phone, and rain must not take a warning's place there.
+  if (notice.channel === 'rain' && isWarned) return 0;
+  const mostMs = wishes.warningAlerts ? trueForMs : RAIN_ONLY_LIFE_MS;
+  return Math.min(mostMs, msUntilQuiet(wishes, nowMs, utcOffsetMin));
+};
+
+/** Finds what a device is due. Rain is noted as sent here, so that a crash cannot send it twice. */
 const claimPushes = (
   { store, demo }: SweepParts,
-  { id, registration, times, seenMs }: StoredDevice,
-  outlookAt: OutlookAt,
+  { id, registration, times, levels: heldLevels, seenMs }: StoredDevice,
+  { outlookAt, board }: Weather,
   { nowMs, settledMs }: { nowMs: number; settledMs: number },
 ): Push[] => {
-  const heldCount = times.size;
+  const heldCount = times.size + heldLevels.length;
   for (const [key, atMs] of times) if (settledMs - atMs >= ALERT_GAP_MS) times.delete(key);
-  if (registration ? settledMs - seenMs >= SILENT_FOR_MS : times.size === 0) {
+  const levels = heldLevels.filter((told) => isRemembered(told, settledMs));
+  const keptCount = times.size + levels.length;
+  if (registration ? settledMs - seenMs >= SILENT_FOR_MS : keptCount === 0) {
     store.erase(id);
     return [];
   }
-
-  const pushes: Push[] = [];
-  if (registration) {
-    const { token, record } = registration;
-    const { language, rainUnit } = record;
-    const utcOffsetMin = utcOffsetMinIn(record.timeZone, nowMs);
-    for (const place of record.places) {
-      const outlook = outlookAt(place);
-      const lastAlertMs = times.get(place.key);
-      const alert =
-        outlook && rainAlertDue({ outlook, rules: record, lastAlertMs, nowMs, utcOffsetMin });
-      if (!alert) continue;
-      times.set(place.key, nowMs);
-      const options = { language, rainUnit, demo, atMs: nowMs, utcOffsetMin };
-      pushes.push({ token, notice: wordNotice(place, alert, options) });
-    }
+  if (!registration) {
+    if (keptCount !== heldCount) store.setTold(id, times, levels);
+    return [];
   }
-  if (pushes.length > 0 || times.size !== heldCount) store.setTimes(id, times);
-  return pushes;
+
+  const { token, record: wishes } = registration;
+  const situation: Situation = {
+    wishes,
+    outlookAt,
+    board,
+    lastRainAlertMs: (key) => times.get(key),
+    levels,
+    nowMs,
+    utcOffsetMin: utcOffsetMinIn(wishes.timeZone, nowMs),
+    demo,
+  };
+  const due = alertsDue(situation);
+  const rain = due.filter(({ notice }) => notice.channel === 'rain');
+  for (const { notice } of rain) times.set(notice.data.key, nowMs);
+  const changes = silentChanges(situation);
+  if (rain.length + changes.length > 0 || keptCount !== heldCount) {
+    store.setTold(id, times, withLevels(levels, changes));
+  }
+  const isWarned = due.length > rain.length || levels.some(([, level]) => level > 0);
+  return due.map((alert) => ({ id, token, alert, lifeMs: lifeMsOf(alert, situation, isWarned) }));
 };
 
 const deliver = async (
@@ -102,31 +142,35 @@ const deliver = async (
   tally: SweepTally,
 ): Promise<void> => {
   const deliveries = await Promise.all(
-    pushes.map(({ token, notice }) => sender.send(token, notice)),
+    pushes.map(({ token, alert, lifeMs }) => sender.send(token, alert.notice, lifeMs)),
   );
-  store.inOneWrite(() =>
+  store.inOneWrite(() => {
+    const sentLevels = new Map<number, ToldLevel[]>();
     deliveries.forEach((delivery, index) => {
-      const { token, notice } = pushes[index];
+      const { id, token, alert } = pushes[index];
       if (delivery.outcome === 'sent') {
         tally.sent += 1;
+        if (alert.levels.length > 0)
+          sentLevels.set(id, alert.levels.concat(sentLevels.get(id) ?? []));
         return;
       }
-      store.unmark(token, notice.data.key);
+      if (alert.notice.channel === 'rain') store.unmark(token, alert.notice.data.key);
       if (delivery.outcome === 'dead-token') {
-        store.put(token, null, {}, clock.nowMs());
+        store.put(token, null, clock.nowMs());
         tally.dropped += 1;
       } else {
         tally.failed += 1;
         tally.cause = delivery.cause;
       }
-    }),
-  );
+    });
+    sentLevels.forEach((levels, id) => store.addLevels(id, levels));
+  });
 };
 
 /** Checks every device once, a page at a time. What could not be sent is due again next time. */
 export const sweepDevices = async (parts: SweepParts, stop?: AbortSignal): Promise<SweepTally> => {
-  const { store, rain, clock, settledClock, sender } = parts;
-  const outlookAt = sender ? outlooksFrom(rain) : () => null;
+  const { store, clock, settledClock, sender } = parts;
+  const weather = sender ? weatherNow(parts) : { outlookAt: () => null, board: null };
   const tally: SweepTally = { devices: 0, sent: 0, failed: 0, dropped: 0 };
   let lastId = 0;
   while (!stop?.aborted) {
@@ -137,7 +181,7 @@ export const sweepDevices = async (parts: SweepParts, stop?: AbortSignal): Promi
 
     const time = { nowMs: clock.nowMs(), settledMs: settledClock.nowMs() };
     const pushes = store.inOneWrite(() =>
-      page.flatMap((device) => claimPushes(parts, device, outlookAt, time)),
+      page.flatMap((device) => claimPushes(parts, device, weather, time)),
     );
     if (sender && pushes.length > 0) await deliver(parts, sender, pushes, tally);
     await nextTurn();

@@ -39,7 +39,7 @@ export const places = wording(
     },
     saved: {
       empty: 'No saved places yet',
-      emptyDetail: 'Tap the star on a forecast or a station to keep it here and get rain alerts.',
+      emptyDetail: 'Tap the star on a forecast or a station to keep it here and get alerts.',
       toForecast: 'Go to City Forecast',
       add: 'Add a place',
       edit: 'Edit',
@@ -105,7 +105,7 @@ export const places = wording(
     saved: {
       empty: 'Wala pang naka-save na lugar',
       emptyDetail:
-        'I-tap ang bituin sa isang lugar o istasyon para maitabi ito rito at makatanggap ng alerto sa ulan.',
+        'I-tap ang bituin sa isang lugar o istasyon para maitabi ito rito at makatanggap ng mga alerto.',
       toForecast: 'Pumunta sa taya ng panahon',
       add: 'Magdagdag ng lugar',
       edit: 'Ayusin',

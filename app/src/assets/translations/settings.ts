@@ -6,7 +6,7 @@ export const settings = wording(
       look: 'Appearance',
       units: 'Units',
       loop: 'Animation',
-      alerts: 'Rain alerts',
+      alerts: 'Alerts',
       data: 'Data and storage',
     },
     name: {
@@ -40,7 +40,7 @@ export const settings = wording(
       licences: 'Licences',
       privacy: 'Privacy',
       privacyText:
-        'There are no accounts and no tracking. Your location is rounded to about 1 km before it leaves this device. Saved places stay here, apart from the positions and names of those with rain alerts on, where the server sends the alerts.',
+        'There are no accounts and no tracking. Your location is rounded to about 1 km before it leaves this device. Saved places stay here, apart from the positions and names of those with alerts on, where the server sends the alerts.',
       translation: "The Filipino text has not had a native speaker's review.",
     },
     source: {
@@ -66,7 +66,7 @@ export const settings = wording(
       look: 'Anyo',
       units: 'Mga yunit',
       loop: 'Animasyon',
-      alerts: 'Mga alerto sa ulan',
+      alerts: 'Mga alerto',
       data: 'Datos at imbakan',
     },
     name: {
@@ -101,7 +101,7 @@ export const settings = wording(
       licences: 'Mga lisensiya',
       privacy: 'Privacy',
       privacyText:
-        'Walang account at walang pagsubaybay. Nira-round off nang mga 1 km ang lokasyon mo bago ito lumabas sa device. Nananatili rito ang mga naka-save na lugar, maliban sa posisyon at pangalan ng mga may alerto sa ulan kapag ang server ang nagpapadala ng alerto.',
+        'Walang account at walang pagsubaybay. Nira-round off nang mga 1 km ang lokasyon mo bago ito lumabas sa device. Nananatili rito ang mga naka-save na lugar, maliban sa posisyon at pangalan ng mga may alerto kapag ang server ang nagpapadala ng alerto.',
       translation: 'Hindi pa nasusuri ng katutubong tagapagsalita ang tekstong Filipino.',
     },
     source: {

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@tfm/core/settings';
 import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
 
-import { changeAlertRecord } from '@/alerts/alert-record';
+import { backgroundCheckRecord } from '@/alerts/alert-record';
 import { changePlace, placesRecord, useSavedPlaces } from '@/store/places';
 import { changeSettings, settingsRecord } from '@/store/settings';
 
@@ -42,7 +42,7 @@ test('turning an alert on asks for permission; refused, a banner links to system
   await show('denied');
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
   requestNotifications.mockResolvedValue({ status: 'blocked' });
-  await press('switch', /Rain alerts for Marikina/);
+  await press('switch', /Alerts for Marikina/);
 
   expect(screen.getByText('On, but notifications are not allowed')).toBeTruthy();
   expect(screen.getByText(/Notifications are off for this app/)).toBeTruthy();
@@ -52,7 +52,7 @@ test('turning an alert on asks for permission; refused, a banner links to system
 
 test("a station's switch says that it means rain at that spot", async () => {
   await show('granted', { ...MARIKINA, kind: 'station', stationId: 'st-101' });
-  expect(screen.getByText(/For rain at this spot/)).toBeTruthy();
+  expect(screen.getByText(/rain at this spot, not the station/)).toBeTruthy();
 });
 
 test('says which channel is in use', async () => {
@@ -61,8 +61,32 @@ test('says which channel is in use', async () => {
   expect(screen.getByText(/This phone checks for itself/)).toBeTruthy();
   await act(() => changeSettings({ pushToken: 'ab' }));
   expect(screen.getByText(/The server sends them through Apple/)).toBeTruthy();
-  await act(() => changeAlertRecord(() => ({ contactLostMs: 1 })));
-  expect(screen.getByText(/The server cannot be reached/)).toBeTruthy();
+});
+
+test('says when the phone last checked in the background, and sends a test alert', async () => {
+  await show('granted');
+  await act(() => changePlace(placesRecord.get()[0].id, { alertsOn: true }));
+  expect(screen.getByText('Not yet checked in the background')).toBeTruthy();
+  await act(() => backgroundCheckRecord.update(() => Date.parse('2020-11-15T02:10:00+08:00')));
+  expect(screen.getByText('Last checked in the background: 15 Nov, 2:10 AM')).toBeTruthy();
+
+  requestNotifications.mockResolvedValue({ status: 'granted' });
+  await press('button', /Send a test alert/);
+  expect(global.phoneSystem.shown).toMatchObject([
+    { title: 'Test alert', ios: { interruptionLevel: 'timeSensitive' } },
+  ]);
+});
+
+test('a time that may be AM or PM asks which, and off and on keeps the times', async () => {
+  await show('granted');
+  await press('switch', /Quiet hours/);
+  await type('Quiet from', '9:30');
+  expect(settingsRecord.get().quietStart).toBe('22:00');
+  await press('button', '9:30 PM');
+  await press('switch', /Quiet hours/);
+  expect(settingsRecord.get()).toMatchObject({ quietStart: null, quietEnd: null });
+  await press('switch', /Quiet hours/);
+  expect(settingsRecord.get()).toMatchObject({ quietStart: '21:30', quietEnd: '06:00' });
 });
 
 test('quiet hours take a time as typed, and a bad one loses nothing', async () => {

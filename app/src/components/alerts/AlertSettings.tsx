@@ -2,14 +2,14 @@ import { SETTING_CHOICES } from '@tfm/core/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { alertRecord } from '@/alerts/alert-record';
 import { ListRow } from '@/components/common/ListRow';
+import { ToggleRow } from '@/components/common/ToggleRow';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
 import { useStack } from '@/navigators/navigation';
-import { notifications } from '@/platform/notifications';
 import { useSavedPlaces } from '@/store/places';
-import { useSetting } from '@/store/settings';
+import { changeSettings, useSetting } from '@/store/settings';
 
+import { AlertDelivery } from './AlertDelivery';
 import { PermissionBanner } from './PermissionBanner';
 import { QuietHours } from './QuietHours';
 
@@ -17,9 +17,8 @@ export const AlertSettings = (): ReactElement => {
   const { t } = useTranslation('alerts');
   const stack = useStack();
   const amount = useSavedPlaces().filter(({ alertsOn }) => alertsOn).length;
-  const registered = useSetting('pushToken') !== null;
-  const contactLost = alertRecord.use(({ contactLostMs }) => contactLostMs !== null);
-  const pushState = contactLost ? 'pushLost' : 'push';
+  const warningAlerts = useSetting('warningAlerts');
+  const wakeForDanger = useSetting('wakeForDanger');
   return (
     <>
       <PermissionBanner wanted={amount > 0} />
@@ -28,6 +27,12 @@ export const AlertSettings = (): ReactElement => {
         detail={amount > 0 ? t('rule') : t('choosePlaces')}
         onPress={() => stack.navigate('SavedPlaces')}
       />
+      <ToggleRow
+        title={t('warnings.title')}
+        detail={t('warnings.detail')}
+        on={warningAlerts}
+        onChange={(on) => void changeSettings({ warningAlerts: on })}
+      />
       <ChoiceSetting
         name="rainAlertPct"
         title={t('threshold')}
@@ -35,12 +40,15 @@ export const AlertSettings = (): ReactElement => {
         labelOf={(pct) => `${pct}%`}
       />
       <QuietHours />
-      {amount > 0 && (
-        <ListRow
-          title={t('channel.title')}
-          detail={t(`channel.${registered ? pushState : notifications.system}`)}
+      {warningAlerts && (
+        <ToggleRow
+          title={t('wake.title')}
+          detail={t('wake.detail')}
+          on={wakeForDanger}
+          onChange={(on) => void changeSettings({ wakeForDanger: on })}
         />
       )}
+      <AlertDelivery anyOn={amount > 0} />
     </>
   );
 };

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { textStyleOf } from '@/assets/text-styles';
 import { RADIUS, TOUCH_TARGET, useTheme } from '@/assets/theme';
+import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 
 interface Props {
@@ -19,15 +20,19 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
   const { t } = useTranslation('alerts');
   const { colors } = useTheme();
   const [typed, setTyped] = useState<string | null>(null);
-  const [unreadable, setUnreadable] = useState(false);
+  const [readings, setReadings] = useState<string[] | null>(null);
+  const unreadable = readings?.length === 0;
 
+  const keep = (time: string): void => {
+    setTyped(null);
+    setReadings(null);
+    onChange(time);
+  };
   const finish = (): void => {
     if (typed === null) return;
-    const time = readClockTime(typed);
-    setUnreadable(time === null);
-    if (time === null) return;
-    setTyped(null);
-    onChange(time);
+    const times = readClockTime(typed);
+    if (times.length === 1) keep(times[0]);
+    else setReadings(times);
   };
   // Going back with the keyboard open does not blur the field.
   const leave = useEffectEvent(finish);
@@ -59,6 +64,26 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
           },
         ]}
       />
+      {readings?.length === 2 && (
+        <>
+          <ThemedText role="alert" variant="caption">
+            {t('quiet.which')}
+          </ThemedText>
+          <View style={styles.choices}>
+            {readings.map((time) => (
+              <Tappable
+                key={time}
+                onPress={() => keep(time)}
+                style={[styles.choice, { borderColor: colors.accent }]}
+              >
+                <ThemedText bold color="accent">
+                  {writeClockTime(time)}
+                </ThemedText>
+              </Tappable>
+            ))}
+          </View>
+        </>
+      )}
       {unreadable && (
         <ThemedText role="alert" variant="caption" color="error">
           {t('quiet.unreadable')}
@@ -70,6 +95,8 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 140, gap: 4 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: { paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
   input: {
     width: '100%',
     minHeight: TOUCH_TARGET,

@@ -9,27 +9,37 @@ import { changeSettings, settingsRecord, useSetting } from '@/store/settings';
 
 import { ClockTimeField } from './ClockTimeField';
 
-const NIGHT = { quietStart: '22:00', quietEnd: '06:00' };
-const NONE = { quietStart: null, quietEnd: null };
+const NIGHT = { start: '22:00', end: '06:00' };
+const KEPT_AS = { quietStart: 'keptQuietStart', quietEnd: 'keptQuietEnd' };
+
+const turn = (on: boolean): void => {
+  const { quietStart, quietEnd, keptQuietStart, keptQuietEnd } = settingsRecord.get();
+  void changeSettings(
+    on
+      ? { quietStart: keptQuietStart ?? NIGHT.start, quietEnd: keptQuietEnd ?? NIGHT.end }
+      : { quietStart: null, quietEnd: null, keptQuietStart: quietStart, keptQuietEnd: quietEnd },
+  );
+};
 
 /** A field reports what was left in it as it goes away, also when the switch is what removed it. */
-const changeTime = (name: keyof typeof NIGHT, time: string): void => {
-  if (settingsRecord.get()[name] !== null) void changeSettings({ [name]: time });
-};
+const changeTime = (name: keyof typeof KEPT_AS, time: string): void =>
+  void changeSettings({ [settingsRecord.get()[name] === null ? KEPT_AS[name] : name]: time });
 
 export const QuietHours = (): ReactElement => {
   const { t } = useTranslation('alerts');
   const { colors } = useTheme();
   const start = useSetting('quietStart');
   const end = useSetting('quietEnd');
+  const warns = useSetting('warningAlerts');
+  const wakes = useSetting('wakeForDanger') && warns;
   const on = start !== null && end !== null;
   return (
     <>
       <ToggleRow
         title={t('quiet.title')}
-        detail={t('quiet.detail')}
+        detail={t(wakes ? 'quiet.detailWithDanger' : 'quiet.detail')}
         on={on}
-        onChange={(wanted) => void changeSettings(wanted ? NIGHT : NONE)}
+        onChange={turn}
       />
       {on && (
         <View style={[styles.times, { borderColor: colors.hairline }]}>

@@ -10,7 +10,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { i18next } from '@/assets/translations';
-import { savePlace, useSavedPlaces } from '@/store/places';
+import { turnAlertsOn } from '@/components/alerts/turn-alerts-on';
+import { placesRecord, savePlace, useSavedPlaces } from '@/store/places';
 
 import { GlyphButton } from './GlyphButton';
 import { showSnack } from './Snack';
@@ -33,7 +34,15 @@ export const SaveButton = ({ place, label, look }: Props): ReactElement => {
   const saved = findSaved(useSavedPlaces(), place) !== undefined;
   const save = (): void => {
     const refusal = savePlace(place);
-    showSnack(refusal ? refusalText(refusal) : t('saving.saved', { name: place.name }));
+    if (refusal) return showSnack(refusalText(refusal));
+    const { name } = place;
+    showSnack(t('saving.saved', { name }), {
+      label: i18next.t('alerts:offer'),
+      onPress: async () => {
+        const id = findSaved(placesRecord.get(), place)?.id;
+        if (id && (await turnAlertsOn(id))) showSnack(i18next.t('alerts:turnedOn', { name }));
+      },
+    });
   };
   return (
     <GlyphButton

@@ -7,7 +7,7 @@ import { ChoicePills } from '@/components/common/ChoicePills';
 import { ThemedText } from '@/components/common/ThemedText';
 import { changeSettings, useSetting } from '@/store/settings';
 
-type Choice<Name extends keyof Settings> = NonNullable<Settings[Name]>;
+type Choice<Name extends keyof Settings> = Settings[Name] & (string | number);
 
 interface Props<Name extends keyof Settings> {
   name: Name;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tfm/core/time';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { checkRainAlerts } from '@/alerts/check';
+import { checkAlerts } from '@/alerts/check';
 import { followOpeningTap, listenForAlerts } from '@/alerts/listen';
 import { usePermission } from '@/alerts/permission';
 import { device } from '@/platform/device';
@@ -10,20 +10,20 @@ import { watchCopies } from '@/store/copies';
 import { placesRecord } from '@/store/places';
 import { settingsRecord } from '@/store/settings';
 
-const CHECK_EVERY_MS = 5 * MINUTE_MS;
+const CHECK_EVERY_MS = 2 * MINUTE_MS;
 /** Changes come in bursts, and the first screen should not share the start with a check. */
 const SETTLE_MS = 1000;
 
 const hasWork = (): boolean => placesRecord.get().some(({ alertsOn }) => alertsOn);
 
-/** Checks for rain while the app lives, and again whenever a forecast, place or setting changes. */
-export const useRainAlerts = (): void => {
+/** Checks for alerts while the app lives, and again whenever a forecast, place or setting changes. */
+export const useAlerts = (): void => {
   useEffect(() => {
     let soon: ReturnType<typeof setTimeout> | undefined;
     const checkNow = (): void => {
       clearTimeout(soon);
       soon = undefined;
-      void checkRainAlerts();
+      void checkAlerts();
     };
     const checkSoon = (): void => void (soon ??= setTimeout(checkNow, SETTLE_MS));
 

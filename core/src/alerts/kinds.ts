@@ -1,0 +1,85 @@
+import type { Warning } from '../schemas/warnings';
+import { DAY_MS, HOUR_MS } from '../time';
+import { rankOf } from '../warnings/severity';
+import type { AlertPlace } from './last-alerts';
+
+/** How an official product becomes alerts. */
+export interface WarningKind {
+  /** A place is alerted whenever this rises. 0 is not worth an alert. */
+  levelOf(warning: Warning): number;
+  /** From this level life is at risk, and the alert may sound in quiet hours. */
+  dangerFrom: number;
+  /** The towns or the gauge that a warning covers, and the place's own id among those. */
+  areasOf(warning: Warning): readonly string[];
+  areaOf(place: AlertPlace): string | null;
+  /** Present where each cyclone is counted by itself. */
+  eventOf?(warning: Warning): string | undefined;
+  /** How long the level must stay lower before a return to it is news. */
+  settlesAfterMs: number;
+  /** How long a level is remembered once it is no longer seen, as on a phone with no signal. */
+  rememberedMs: number;
+  screen: 'town' | 'gauge';
+}
+
+const BY_TOWN: Pick<WarningKind, 'areasOf' | 'areaOf' | 'screen'> = {
+  areasOf: ({ townIds }) => townIds,
+  areaOf: ({ townId }) => townId,
+  screen: 'town',
+};
+
+/** A surge warning names whole provinces, but threatens only places this close to the sea. */
+export const SURGE_REACH_KM = 10;
+
+const RIVER_LEVELS = { alert: 0, alarm: 1, critical: 2 };
+
+/** By product. Where several are due at once they go out in this order, so the last is on top. */
+export const WARNING_KINDS = {
+  'rainfall-warning': {
+    ...BY_TOWN,
+    levelOf: ({ severity }) => Math.max(0, rankOf(severity) - rankOf('moderate')),
+    dangerFrom: 2,
+    settlesAfterMs: 0,
+    rememberedMs: 12 * HOUR_MS,
+  },
+  river: {
+    levelOf: ({ sustained }) => RIVER_LEVELS[sustained ?? 'alert'],
+    dangerFrom: RIVER_LEVELS.critical,
+    areasOf: ({ sensorId }) => (sensorId ? [sensorId] : []),
+    areaOf: ({ stationId }) => stationId,
+    // A river that laps at a threshold crosses it again and again.
+    settlesAfterMs: 3 * HOUR_MS,
+    rememberedMs: 12 * HOUR_MS,
+    screen: 'gauge',
+  },
+  'storm-surge': {
+    ...BY_TOWN,
+    levelOf: ({ severity }) => (rankOf(severity) >= rankOf('severe') ? 2 : 1),
+    dangerFrom: 2,
+    areaOf: ({ townId, nearSea }) => (nearSea ? townId : null),
+    eventOf: ({ typhoonId }) => typhoonId,
+    settlesAfterMs: Infinity,
+    rememberedMs: 3 * DAY_MS,
+  },
+  'wind-signal': {
+    ...BY_TOWN,
+    levelOf: ({ signal }) => signal ?? 0,
+    dangerFrom: 3,
+    settlesAfterMs: 0,
+    rememberedMs: DAY_MS,
+  },
+} satisfies Record<string, WarningKind>;
+
+export type WarningKindId = keyof typeof WARNING_KINDS;
+export type AlertKind = WarningKindId | 'rain';
+
+export const WARNING_KIND_IDS = Object.keys(WARNING_KINDS) as WarningKindId[];
+
+const KINDS_BY_PRODUCT = new Map<string, WarningKind>(Object.entries(WARNING_KINDS));
+
+export const kindOf = (product: string): WarningKind | undefined => KINDS_BY_PRODUCT.get(product);
+
+export const isWorthAlert = (warning: Warning): boolean =>
+  (kindOf(warning.product)?.levelOf(warning) ?? 0) > 0;
+
+/** An Android channel. Danger has its own, which a user can let through Do Not Disturb. */
+export type AlertChannel = AlertKind | 'danger';

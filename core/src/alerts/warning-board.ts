@@ -1,0 +1,81 @@
+import { createFormat } from '../format';
+import { OVERDUE_AFTER_MS } from '../freshness';
+import type { Warning } from '../schemas/warnings';
+import { DEFAULT_SETTINGS, type Language } from '../settings';
+import { floorTo } from '../time';
+import { statusOf } from '../warnings/status';
+import { kindOf } from './kinds';
+import { levelKeyOf } from './told-levels';
+import { type WarningWording, wordingOf } from './warning-notice';
+
+export interface BoardEntry {
+  key: string;
+  level: number;
+  warning: Warning;
+  /** An expired one raises nothing, but is no sign that the level fell. */
+  isExpired: boolean;
+  /** The area's level went up with this very issue. */
+  isRaised: boolean;
+}
+
+/** The country's warnings, laid out once so that each place costs a few look-ups. */
+export interface WarningBoard {
+  /** When they were read, on the server's clock. */
+  asOfMs: number;
+  /** The highest level under each key. */
+  byKey: Map<string, BoardEntry>;
+  /** By product, and then by town or gauge. */
+  byArea: Map<string, Map<string, BoardEntry[]>>;
+  wordingOf(warning: Warning, language: Language, windUnit: WindUnit): WarningWording;
+}
+
+type WindUnit = (typeof DEFAULT_SETTINGS)['windUnit'];
+
+export const boardOf = (
+  warnings: readonly Warning[],
+  readMs: number,
+  nowMs: number,
+): WarningBoard => {
+  const isFresh = nowMs - readMs <= OVERDUE_AFTER_MS.page;
+  const byKey: WarningBoard['byKey'] = new Map();
+  const byArea: WarningBoard['byArea'] = new Map();
+
+  const highestFirst = warnings
+    .map((warning) => ({ warning, level: kindOf(warning.product)?.levelOf(warning) ?? 0 }))
+    .filter(({ level }) => level > 0)
+    .sort((a, b) => b.level - a.level);
+  for (const { warning, level } of highestFirst) {
+    const status = statusOf(warning, isFresh, nowMs);
+    if (status === 'upcoming') continue;
+    const { product } = warning;
+    const kind = kindOf(product)!;
+    const raised = new Set(warning.raisedTownIds);
+    const areas = byArea.get(product) ?? new Map<string, BoardEntry[]>();
+    byArea.set(product, areas);
+    for (const area of kind.areasOf(warning)) {
+      const key = levelKeyOf(product, area, kind.eventOf?.(warning));
+      if (byKey.has(key)) continue;
+      const isExpired = status === 'expired';
+      const entry = { key, level, warning, isExpired, isRaised: raised.has(area) };
+      byKey.set(key, entry);
+      if (!areas.get(area)?.push(entry)) areas.set(area, [entry]);
+    }
+  }
+
+  const wordings = new Map(warnings.map((one) => [one, new Map<string, WarningWording>()]));
+  return {
+    // A phone learns this time from a header, which holds whole seconds.
+    asOfMs: floorTo(readMs, 1000),
+    byKey,
+    byArea,
+    wordingOf: (warning, language, windUnit) => {
+      const known = wordings.get(warning)!;
+      const voice = language + windUnit;
+      if (!known.has(voice)) {
+        const format = createFormat(language, { ...DEFAULT_SETTINGS, windUnit });
+        known.set(voice, wordingOf(warning, { language, format, nowMs }));
+      }
+      return known.get(voice)!;
+    },
+  };
+};
