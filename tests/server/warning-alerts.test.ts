@@ -60,7 +60,8 @@ test("a storm's bulletins give one notice at each rise on its track, and none of
   expect(
     onTrack.pushes('wind-signal').map(({ payload }) => payload.aps['interruption-level']),
   ).toEqual(rises.map((level) => (level >= 3 ? 'time-sensitive' : undefined)));
-  expect(onTrack.pushes('storm-surge')).toHaveLength(1);
+  const surges = onTrack.pushes('storm-surge').map(({ payload }) => payload.aps.alert.body);
+  expect(surges.map((body) => body.includes('danger to life'))).toEqual([false, true]);
   expect([...offTrack.pushes(), ...rainOnly.pushes()]).toEqual([]);
 }, 180_000);
 

@@ -13,6 +13,7 @@ const ENGLISH = {
   alarm: (gauge: string) => `Alarm water level at ${gauge}`,
   critical: (gauge: string) => `Critical water level at ${gauge}`,
   river: 'The gauge has reached this level on two readings running.',
+  severeSurge: 'This can be a danger to life.',
   advice: 'Follow your local officials.',
 };
 
@@ -28,6 +29,7 @@ const WORDS: Record<Language, typeof ENGLISH> = {
     alarm: (gauge) => `Nasa alarm level ang tubig sa ${gauge}`,
     critical: (gauge) => `Nasa critical level ang tubig sa ${gauge}`,
     river: 'Umabot dito ang dalawang magkasunod na sukat.',
+    severeSurge: 'Maaari itong maging panganib sa buhay.',
     advice: 'Sundin ang mga lokal na opisyal.',
   },
 };
@@ -49,7 +51,8 @@ export const wordingOf = (warning: Warning, speaker: Speaker): WarningWording =>
     ? format.time(nowMs)
     : format.when(Date.parse(warning.issuedAt), nowMs);
   const meaning = product === 'river' ? [words.river] : meaningOf(warning, speaker);
-  const body = [...meaning, words.advice].join(' ');
+  const isSevereSurge = product === 'storm-surge' && warning.severity !== 'moderate';
+  const body = [...meaning, ...(isSevereSurge ? [words.severeSurge] : []), words.advice].join(' ');
 
   const headline = (places: string, isRaised: boolean): string => {
     if (product === 'wind-signal') return (isRaised ? words.raised : words.inForce)(name, places);
