@@ -21,8 +21,8 @@ import { MapKeyRow } from './MapKeyRow';
 import { MapLabels } from './MapLabels';
 import { PlayerBar } from './PlayerBar';
 
-/** With room for the player from the start, so that the map does not shift when it comes. */
-const PADDING: Padding = { top: 20, right: MARGIN.map, bottom: 84, left: MARGIN.map };
+/** Clear of the buttons, and of the player even before it comes, so that the map does not shift. */
+const PADDING: Padding = { top: 20, right: 56, bottom: 84, left: MARGIN.map };
 /** With less height than this, the zoom buttons give way to pinching. */
 const ZOOM_NEEDS_HEIGHT = 560;
 /** From this width the buttons stand beside the player, not above it. */
