@@ -135,7 +135,7 @@ test('markers with no picture are dated, and turn Stale by themselves', async ({
   await seedLayers(page, ['stream-gauges', 'sensors']);
   await openMap(page, site.url);
   const chip = page.getByTestId('shapes-time-chip');
-  await expect(chip).toHaveText(/^Lines and markers\d+:\d\d PM · \d+ min ago$/);
+  await expect(chip).toHaveText(/^Lines and markers\d+:\d\d PM PHT · \d+ min ago$/);
   await page.clock.fastForward(3 * HOUR_MS);
   await expect(chip).toContainText('Stale · 3 h ago');
 });

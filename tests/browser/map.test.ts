@@ -85,7 +85,7 @@ test('a fresh install shows the PAR and the newest frame, with its time and lege
   await openMap(page, site.url);
 
   await expectShown(page, newest);
-  await expect(timeChip(page)).toHaveText(/^Satellite, transparent2:10 PM · \d+ min ago$/);
+  await expect(timeChip(page)).toHaveText(/^Satellite, transparent2:10 PM PHT · \d+ min ago$/);
   await expect(legend(page)).toHaveText('Cloud tops, not rain<−8520+ °C');
   await expect(legend(page)).toHaveAccessibleName(/Cloud-top temperature.*JMA/);
   const { place, color } = await solidCloud();

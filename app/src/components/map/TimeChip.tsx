@@ -1,5 +1,6 @@
 import { dataTimeOf, type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
+import { isAbroad } from '@tfm/core/time';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,7 +46,8 @@ const TimeLine = ({
 }): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const time = useFormat().when(timeMs, useNowMs());
+  const nowMs = useNowMs();
+  const time = useFormat().when(timeMs, nowMs) + (isAbroad(nowMs) ? ' PHT' : '');
   const doubtful = state !== 'fresh';
   return (
     <ThemedText
@@ -127,7 +129,7 @@ export const ShapesTimeChip = ({
 };
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 1 },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 7 },
   marked: {
     alignSelf: 'flex-start',
     marginHorizontal: -4,

@@ -63,7 +63,7 @@ export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => 
   const player = usePlayer(raster?.layerId ?? null, def, (raster?.opacity ?? 1) * fade);
   const { shown, frames } = player;
   const measure = def && scaleOf(def);
-  const overRain = def !== undefined && !def.typhoonId && measure !== 'cloud';
+  const overRain = def !== undefined && !def.cycloneName && measure !== 'cloud';
   const choice = useChosenTown(viewport);
   const spotlit = useSpotlight(spotlight);
 
