@@ -32,6 +32,7 @@ import { useUnchangedShapes } from './use-unchanged-shapes';
 setWorkerUrl(workerUrl);
 
 const TAP_REACH = 12;
+const DOUBLE_TAP_MS = 300;
 /** Keeps the square edges of the bundled land out of sight. */
 const EDGE_DEG = 0.5;
 
@@ -179,7 +180,15 @@ export const BrowserMap = (props: Props): ReactElement => {
           (shape) => shape.onPress && ids.includes(shape.id),
         );
         if (hit) hit.onPress?.();
-        else onPress?.({ lat: lngLat.lat, lon: lngLat.lng });
+        else if (onPress) {
+          // A double tap is a zoom, which has begun by then.
+          const zoom = map.getZoom();
+          const press = (): unknown =>
+            map.getZoom() === zoom &&
+            !map.isZooming() &&
+            onPress({ lat: lngLat.lat, lon: lngLat.lng });
+          if (originalEvent.detail < 2) setTimeout(press, DOUBLE_TAP_MS);
+        }
       }).unsubscribe,
     [map, lines, polygons, onPress],
   );
