@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from './time';
 /** How long after its data time a product counts as overdue. */
 export const OVERDUE_AFTER_MS = {
   satellite: 60 * MINUTE_MS,
+  rapidScan: 30 * MINUTE_MS,
   radar: 45 * MINUTE_MS,
   gauge: 2 * HOUR_MS,
   /** Counted from the time at which the bulletin promised its successor. */

@@ -11,6 +11,7 @@ export type LayerGroup = (typeof LAYER_GROUPS)[number];
 /** What a raster's colours can stand for. */
 export const LAYER_MEASURES = [
   'cloud',
+  'sunlight',
   'radar',
   'gauges',
   'rain-rate',
@@ -40,7 +41,29 @@ export const VECTOR_LAYER = {
 export const SATELLITE_OPAQUE = 'satellite-opaque';
 export const SATELLITE_TRANSPARENT = 'satellite-transparent';
 
-export const closeUpLayerId = (cycloneId: string): string => `close-up-${cycloneId}`;
+/** The views of a cyclone that exist only while JMA aims its satellite's target area at it. */
+export const TARGET_VIEWS = ['rapid', 'daylight'] as const;
+export type TargetView = (typeof TARGET_VIEWS)[number];
+export type CycloneView = 'close-up' | TargetView;
+
+export const MISSING_VIEW_CAUSES = ['elsewhere', 'night', 'unavailable'] as const;
+export type MissingViewCause = (typeof MISSING_VIEW_CAUSES)[number];
+
+export const viewLayerId = (view: CycloneView, cycloneId: string): string => `${view}-${cycloneId}`;
+
+export const closeUpLayerId = (cycloneId: string): string => viewLayerId('close-up', cycloneId);
+
+/** The cyclone on which each of a layer's frames is centred. */
+export const followedCycloneId = (def: {
+  typhoonId?: string;
+  cycloneView?: { cycloneId: string };
+}): string | undefined => def.typhoonId ?? def.cycloneView?.cycloneId;
+
+export const RAPID_STEP_MIN = 2.5;
+
+/** A rapid scan is watched for its pace, so its loop has every frame, whatever step is chosen. */
+export const isRapidId = (layerId: string | null): boolean =>
+  layerId?.startsWith(viewLayerId('rapid', '')) ?? false;
 
 /** The choices of time between the frames of a loop. */
 export const FRAME_STEPS_MIN = [10, 30, 60] as const;

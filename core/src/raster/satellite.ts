@@ -1,6 +1,11 @@
-import type { ColorScale, ScaleClass } from './scale';
-
-type Anchor = [tempC: number, color: string, alpha: number];
+import {
+  type Anchor,
+  classBetween,
+  type ColorScale,
+  type ScaleClass,
+  stepsOf,
+  UNKNOWN_VEIL,
+} from './scale';
 
 /**
  * Low and middle cloud is a blue-grey that lightens with height, so it reads as cloud when solid
@@ -34,34 +39,15 @@ const COLD_STEP_C = 2.5;
 const WARM_STEP_C = 5;
 const WARM_FROM_C = -20;
 
-const channelsOf = ([, color, alpha]: Anchor): number[] => [
-  ...[1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)),
-  alpha,
-];
+const classAt = (from: number): ScaleClass => classBetween(ANCHORS, from);
 
-const classAt = (from: number): ScaleClass => {
-  const next = Math.max(
-    1,
-    ANCHORS.findIndex(([tempC]) => tempC >= from),
-  );
-  const [colder, warmer] = [ANCHORS[next - 1], ANCHORS[next]];
-  const share = (from - colder[0]) / (warmer[0] - colder[0]);
-  const ends = channelsOf(warmer);
-  const mixed = channelsOf(colder).map((start, i) => Math.round(start + share * (ends[i] - start)));
-  const hex = mixed.slice(0, 3).map((value) => value.toString(16).padStart(2, '0'));
-  return { from, color: `#${hex.join('').toUpperCase()}`, alpha: mixed[3] };
-};
-
-const stepsOf = (first: number, end: number, step: number): number[] =>
-  Array.from({ length: (end - first) / step }, (_, i) => first + i * step);
-
-/** Cloud-top temperature in °C. No data is a sand-coloured veil, a hue that no cloud has. */
+/** Cloud-top temperature in °C. */
 export const CLOUD_TOP_SCALE: ColorScale = {
   classes: [
     ...stepsOf(-90, WARM_FROM_C, COLD_STEP_C),
     ...stepsOf(WARM_FROM_C, 35, WARM_STEP_C),
   ].map(classAt),
-  noData: { color: '#A8844C', alpha: 115 },
+  noData: UNKNOWN_VEIL,
 };
 
 /** Every turn of colour; the scale has too many classes to list. */

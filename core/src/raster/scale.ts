@@ -32,6 +32,33 @@ export const paletteIndex = ({ classes }: ColorScale, value: number): number => 
 export const legendStopsOf = ({ classes }: ColorScale): { value: number; color: string }[] =>
   classes.filter(({ alpha }) => alpha > 0).map(({ from, color }) => ({ value: from, color }));
 
+/** For a satellite picture with no data: sand, a hue that no cloud has. */
+export const UNKNOWN_VEIL = { color: '#A8844C', alpha: 115 };
+
+export type Anchor = [value: number, color: string, alpha: number];
+
+const channelsOf = ([, color, alpha]: Anchor): number[] => [
+  ...[1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)),
+  alpha,
+];
+
+/** A class whose colour is mixed from the anchors either side of it. */
+export const classBetween = (anchors: readonly Anchor[], from: number): ScaleClass => {
+  const next = Math.max(
+    1,
+    anchors.findIndex(([value]) => value >= from),
+  );
+  const [lower, upper] = [anchors[next - 1], anchors[next]];
+  const share = (from - lower[0]) / (upper[0] - lower[0]);
+  const ends = channelsOf(upper);
+  const mixed = channelsOf(lower).map((start, i) => Math.round(start + share * (ends[i] - start)));
+  const hex = mixed.slice(0, 3).map((value) => value.toString(16).padStart(2, '0'));
+  return { from, color: `#${hex.join('').toUpperCase()}`, alpha: mixed[3] };
+};
+
+export const stepsOf = (first: number, end: number, step: number): number[] =>
+  Array.from({ length: (end - first) / step }, (_, i) => first + i * step);
+
 /** Rain from light to extreme, as drawn on maps and in the light theme. */
 export const RAIN_COLORS = [
   '#ABF4F4',

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { FRAME_STEPS_MIN, LAYER_GROUPS, LAYER_MEASURES } from '../layers';
+import {
+  FRAME_STEPS_MIN,
+  LAYER_GROUPS,
+  LAYER_MEASURES,
+  MISSING_VIEW_CAUSES,
+  TARGET_VIEWS,
+} from '../layers';
 import { boundsSchema, isoTime, latitude, longitude, queryNumber } from './common';
 
 export const layerDefSchema = z.object({
@@ -27,7 +33,15 @@ export const layerDefSchema = z.object({
     .optional()
     .describe("A radar station's range ring"),
   typhoonId: z.string().optional().describe('The cyclone that a close-up follows'),
-  cycloneName: z.string().optional().describe('What that cyclone is called'),
+  cycloneView: z
+    .object({ cycloneId: z.string(), view: z.enum(TARGET_VIEWS) })
+    .optional()
+    .describe('The cyclone that a rapid scan or a daylight picture follows'),
+  cycloneName: z.string().optional().describe('What the cyclone that it follows is called'),
+  missingViews: z
+    .array(z.object({ view: z.enum(TARGET_VIEWS), cause: z.enum(MISSING_VIEW_CAUSES) }))
+    .optional()
+    .describe("On a close-up: why each of its cyclone's other views is not listed"),
 });
 export type LayerDef = z.infer<typeof layerDefSchema>;
 

@@ -5,17 +5,29 @@ import type { Services } from '../services';
 import type { FileReader, Subject } from '../subject';
 import { RADAR_LAYERS } from './radar/layers';
 import { createCloseUps } from './satellite/close-ups';
-import { closeUpLayer, SATELLITE_LAYERS } from './satellite/layers';
+import { SATELLITE_LAYERS } from './satellite/layers';
 import { himawariSource } from './sources/himawari/source';
+import { targetSource } from './sources/himawari-target/source';
 import { describeMosaic } from './sources/radar/describe';
 import { readMosaic } from './sources/radar/mosaic';
 import { radarSource } from './sources/radar/source';
+import { cycloneLayers } from './target/layers';
+import { openTargetStore } from './target/store';
 
 export const imagerySubject = (services: Services, cyclones: CycloneFinder): Subject => {
   const closeUps = createCloseUps(services, cyclones);
+  const target = openTargetStore(services);
   return {
-    sources: [himawariSource(services, closeUps.catchUp), radarSource(services)],
-    layers: () => [...SATELLITE_LAYERS, ...closeUps.cyclones().map(closeUpLayer), ...RADAR_LAYERS],
+    sources: [
+      himawariSource(services, closeUps.catchUp),
+      targetSource(services, cyclones, target),
+      radarSource(services),
+    ],
+    layers: () => [
+      ...SATELLITE_LAYERS,
+      ...closeUps.cyclones().flatMap((cyclone) => cycloneLayers(target, cyclone)),
+      ...RADAR_LAYERS,
+    ],
     start: closeUps.start,
     stop: closeUps.stop,
   };

@@ -55,7 +55,7 @@ export const openFrameStore = (db: Database): FrameStore => {
   });
 
   const put: FrameStore['put'] = (product, { timeMs, dataTimeMs = timeMs, bounds, png }) => {
-    const stamp = new Date(timeMs).toISOString().replace(/:\d\d\.\d+|[-:]/g, '');
+    const stamp = new Date(timeMs).toISOString().replace(/(:00)?\.\d+|[-:]/g, '');
     const name = `${product}-${stamp}-${hash('sha1', png).slice(0, 10)}.png`;
     upsert.run(product, timeMs, dataTimeMs, name, JSON.stringify(bounds), png);
     lists.delete(product);

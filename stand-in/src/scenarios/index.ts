@@ -11,6 +11,7 @@ import replayNepartak from './replay-nepartak';
 import replayTwoStorms from './replay-two-storms';
 import riverRising from './river-rising';
 import satelliteGap from './satellite-gap';
+import targetElsewhere from './target-elsewhere';
 import thunderstorms from './thunderstorms';
 import twoStorms from './two-storms';
 import typhoon from './typhoon';
@@ -28,6 +29,7 @@ export const SCENARIOS = new Map<string, Scenario>([
   ['replay-two-storms', replayTwoStorms],
   ['river-rising', riverRising],
   ['satellite-gap', satelliteGap],
+  ['target-elsewhere', targetElsewhere],
   ['thunderstorms', thunderstorms],
   ['two-storms', twoStorms],
   ['typhoon', typhoon],

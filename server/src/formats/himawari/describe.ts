@@ -2,7 +2,7 @@ import { positionSeenAt, viewPointOf } from '@tfm/core/geo/geostationary';
 import type { Position } from '@tfm/core/geo/position';
 import { toIso } from '@tfm/core/time';
 
-import { kelvinOf } from './calibration';
+import { valueOf } from './calibration';
 import type { Scan } from './scan';
 
 interface Pixel {
@@ -11,7 +11,8 @@ interface Pixel {
   count: number;
   lat: number | null;
   lon: number | null;
-  kelvin: number | null;
+  kelvin?: number | null;
+  albedoPercent?: number | null;
 }
 
 export interface ScanDescription extends Pick<
@@ -32,8 +33,9 @@ const pixelOf = (scan: Scan, index: number): Pixel => {
   const [x, y] = [index % scan.columns, Math.floor(index / scan.columns)];
   const { lat, lon } = positionSeenAt(scan.view, { column: x + 1, line: y + scan.firstLine });
   const count = scan.counts[index];
-  const kelvin = rounded(kelvinOf(scan.calibration, count), 2);
-  return { x, y, count, lat: rounded(lat, 4), lon: rounded(lon, 4), kelvin };
+  const measure = scan.calibration.kind === 'infrared' ? 'kelvin' : 'albedoPercent';
+  const value = rounded(valueOf(scan.calibration, count), 2);
+  return { x, y, count, lat: rounded(lat, 4), lon: rounded(lon, 4), [measure]: value };
 };
 
 const indexAt = (scan: Scan, position: Position): number => {
@@ -48,14 +50,14 @@ const indexAt = (scan: Scan, position: Position): number => {
 /** What `read himawari` prints: the header, the coldest pixel, and the one nearest a place. */
 export const describeScan = (scan: Scan, at?: Position): ScanDescription => {
   const { satellite, area, band, segment, segments, columns, lines } = scan;
-  const kelvins = Float64Array.from({ length: 2 ** 16 }, (_, count) =>
-    kelvinOf(scan.calibration, count),
+  const values = Float64Array.from({ length: 2 ** 16 }, (_, count) =>
+    valueOf(scan.calibration, count),
   );
   let missingPixels = 0;
-  let coldest = { index: -1, kelvin: Infinity };
+  let lowest = { index: -1, value: Infinity };
   scan.counts.forEach((count, index) => {
-    if (Number.isNaN(kelvins[count])) missingPixels += 1;
-    else if (kelvins[count] < coldest.kelvin) coldest = { index, kelvin: kelvins[count] };
+    if (Number.isNaN(values[count])) missingPixels += 1;
+    else if (values[count] < lowest.value) lowest = { index, value: values[count] };
   });
   return {
     satellite,
@@ -68,7 +70,8 @@ export const describeScan = (scan: Scan, at?: Position): ScanDescription => {
     columns,
     lines,
     missingPixels,
-    coldest: coldest.index < 0 ? null : pixelOf(scan, coldest.index),
+    coldest:
+      lowest.index < 0 || scan.calibration.kind === 'visible' ? null : pixelOf(scan, lowest.index),
     ...(at && { at: pixelOf(scan, indexAt(scan, at)) }),
   };
 };

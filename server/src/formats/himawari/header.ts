@@ -87,16 +87,27 @@ const viewOf = (block: Buffer): GeostationaryView => {
   return view;
 };
 
-const calibrationOf = (block: Buffer): Calibration => ({
-  wavelengthM: block.readDoubleLE(5) * 1e-6,
-  noDataCounts: [block.readUInt16LE(15), block.readUInt16LE(17)],
-  gain: block.readDoubleLE(19),
-  offset: block.readDoubleLE(27),
-  correction: [block.readDoubleLE(35), block.readDoubleLE(43), block.readDoubleLE(51)],
-  lightSpeed: block.readDoubleLE(83),
-  planck: block.readDoubleLE(91),
-  boltzmann: block.readDoubleLE(99),
-});
+const calibrationOf = (block: Buffer, band: number): Calibration => {
+  const doubleAt = (at: number): number => block.readDoubleLE(at);
+  const noDataCounts = [block.readUInt16LE(15), block.readUInt16LE(17)];
+  if (band < FIRST_INFRARED_BAND) {
+    // The sensor dims with age, so newer files have a second gain and offset. Older ones have zeros.
+    const at = doubleAt(51) || doubleAt(59) ? 51 : 19;
+    const [gain, offset] = [doubleAt(at), doubleAt(at + 8)];
+    return { kind: 'visible', noDataCounts, gain, offset, albedoPerRadiance: doubleAt(35) };
+  }
+  return {
+    kind: 'infrared',
+    wavelengthM: doubleAt(5) * 1e-6,
+    noDataCounts,
+    gain: doubleAt(19),
+    offset: doubleAt(27),
+    correction: [doubleAt(35), doubleAt(43), doubleAt(51)],
+    lightSpeed: doubleAt(83),
+    planck: doubleAt(91),
+    boltzmann: doubleAt(99),
+  };
+};
 
 /** Reads the header of an unpacked Himawari Standard Data file, and checks the file against it. */
 export const readScanHeader = (file: Buffer): ScanHeader => {
@@ -106,7 +117,6 @@ export const readScanHeader = (file: Buffer): ScanHeader => {
   const [basic, data, projection, , calibration, , segment] = blocks;
   if (data[9] !== 0) throw new Error('Himawari data with inner compression is not supported');
   const band = calibration.readUInt16LE(3);
-  if (band < FIRST_INFRARED_BAND) throw new Error(`band ${band} is not an infrared band`);
 
   const headerBytes = blocks.reduce((sum, block) => sum + block.length, 0);
   const [columns, lines] = [data.readUInt16LE(5), data.readUInt16LE(7)];
@@ -135,7 +145,7 @@ export const readScanHeader = (file: Buffer): ScanHeader => {
     columns,
     lines,
     view: viewOf(projection),
-    calibration: calibrationOf(calibration),
+    calibration: calibrationOf(calibration, band),
     headerBytes,
   };
 };

@@ -80,7 +80,6 @@ test('a file cut exactly between two streams is refused', async () => {
 test.each([
   ['other data', Buffer.from('GRIB'), 'not Himawari standard data'],
   ['half a header', tiny().subarray(0, 700), 'header is cut off'],
-  ['a visible band', tiny({ band: 3 }), 'band 3 is not an infrared band'],
   ['big-endian data', changed((file) => (file[5] = 1)), 'big-endian'],
   ['inner compression', changed((file) => (file[282 + 9] = 2)), 'inner compression'],
   ['a huge declared size', changed((file) => file.fill(255, 287, 291)), 'sizes'],

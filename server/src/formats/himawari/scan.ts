@@ -1,8 +1,8 @@
 import { unpackBzip2 } from '../bzip2';
 import { readScanHeader, type ScanHeader } from './header';
 
-/** An infrared segment of the full disk unpacks to 6.05 MB. */
-const MAX_UNPACKED_BYTES = 6_200_000;
+/** An infrared segment of the full disk unpacks to 6.05 MB, and a daylight target scan to 8. */
+const MAX_UNPACKED_BYTES = 8_100_000;
 
 /** One file of Himawari Standard Data: a segment of the full disk, or a whole small scan. */
 export interface Scan extends ScanHeader {

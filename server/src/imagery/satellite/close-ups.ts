@@ -1,4 +1,3 @@
-import type { Bounds } from '@tfm/core/geo/position';
 import { closeUpLayerId } from '@tfm/core/layers';
 import pLimit from 'p-limit';
 
@@ -6,18 +5,11 @@ import { causeOf } from '../../cause';
 import type { CycloneFinder } from '../../cyclones';
 import type { StoredFrame } from '../../raster/store';
 import type { Services } from '../../services';
+import { type Cyclone, holdsCentred } from './centred';
 import { closeUpAround, type Cutout, isInRange } from './grids';
 import { DETAIL_PRODUCT } from './store';
 
 const LOOK_EVERY_MS = 3000;
-
-/** A first bulletin's page places a storm only roughly, and its PDF or a later one corrects that. */
-const RECUT_BEYOND_DEG = 0.2;
-
-const isNear = (held: Bounds, wanted: Bounds): boolean =>
-  Math.hypot(held.north - wanted.north, held.west - wanted.west) <= RECUT_BEYOND_DEG;
-
-type Cyclone = ReturnType<CycloneFinder['activeCyclones']>[number];
 
 /**
  * Close-ups are cut from the stored detail pictures, so a storm that becomes known late still gets
@@ -47,8 +39,7 @@ export const createCloseUps = (
       const centre = cyclone.centreAt(timeMs);
       if (!centre || !isInRange(centre)) return [];
       const cutout = closeUpAround(centre);
-      const held = frames.list(product).find((frame) => frame.timeMs === timeMs);
-      return held && isNear(held.bounds, cutout.bounds) ? [] : { product, cutout };
+      return holdsCentred(frames, product, timeMs, cutout.bounds) ? [] : { product, cutout };
     });
 
   const cutSlot = async (cyclones: Cyclone[], { timeMs, name }: StoredFrame): Promise<void> => {

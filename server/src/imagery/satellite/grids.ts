@@ -15,7 +15,7 @@ export const DETAIL_GRID = mercatorGrid({ north: 32, south: 0.25, east: 150, wes
 
 const CLOSE_UP_REACH_KM = 500;
 
-/** A part of the detail grid. */
+/** A part of a larger grid. */
 export interface Cutout extends MercatorGrid {
   left: number;
   top: number;
@@ -23,14 +23,14 @@ export interface Cutout extends MercatorGrid {
 
 export const isInRange = (centre: Position): boolean => isWithin(OVERVIEW_GRID.bounds, centre);
 
-/** Whole pixels of the detail grid, so that cloud does not shimmer as the window follows a storm. */
-export const closeUpAround = (centre: Position): Cutout => {
-  const { bounds, width, height } = DETAIL_GRID;
+/** Whole pixels of the grid, so that cloud does not shimmer as the window follows a storm. */
+export const cutoutAround = (grid: MercatorGrid, centre: Position, reachKm: number): Cutout => {
+  const { bounds, width, height } = grid;
   const columnDeg = (bounds.east - bounds.west) / width;
   const rowDeg = (mercatorY(bounds.north) - mercatorY(bounds.south)) / height;
   const pixelKm = columnDeg * KM_PER_DEGREE * Math.cos((centre.lat * Math.PI) / 180);
-  const reach = Math.round(CLOSE_UP_REACH_KM / pixelKm);
-  const { x, y } = pixelAt(DETAIL_GRID, centre);
+  const reach = Math.round(reachKm / pixelKm);
+  const { x, y } = pixelAt(grid, centre);
   const [left, right] = [Math.max(0, x - reach), Math.min(width, x + reach + 1)];
   const [top, bottom] = [Math.max(0, y - reach), Math.min(height, y + reach + 1)];
   const latOf = (row: number): number => mercatorLat(mercatorY(bounds.north) - row * rowDeg);
@@ -43,3 +43,6 @@ export const closeUpAround = (centre: Position): Cutout => {
     bounds: { north: latOf(top), south: latOf(bottom), east: lonOf(right), west: lonOf(left) },
   };
 };
+
+export const closeUpAround = (centre: Position): Cutout =>
+  cutoutAround(DETAIL_GRID, centre, CLOSE_UP_REACH_KM);

@@ -5,12 +5,13 @@ import { CLOUD_TOP_LEGEND } from '@tfm/core/raster/satellite';
 import { legendStopsOf } from '@tfm/core/raster/scale';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 
-import { type Layer, rasterLayer } from '../../raster/layer';
+import { type Layer, rasterLayer, type RasterOrigin } from '../../raster/layer';
 import { OVERVIEW_PRODUCT, RAIN_RATE_PRODUCT } from './store';
 
-const satelliteLayer = (
+export const satelliteLayer = (
   product: string,
   def: Pick<LayerDef, 'id' | 'name'> & Partial<LayerDef>,
+  origin?: Omit<RasterOrigin, 'product'>,
 ): Layer =>
   rasterLayer(
     {
@@ -23,7 +24,7 @@ const satelliteLayer = (
       credit: 'Himawari data: JMA, distributed by NOAA; processed',
       ...def,
     },
-    { product, sourceIds: ['himawari'], overdueAfterMs: OVERDUE_AFTER_MS.satellite },
+    { product, sourceIds: ['himawari'], overdueAfterMs: OVERDUE_AFTER_MS.satellite, ...origin },
   );
 
 export const SATELLITE_LAYERS = [
@@ -43,10 +44,14 @@ export const SATELLITE_LAYERS = [
   }),
 ];
 
-export const closeUpLayer = ({ id, name }: { id: string; name: string }): Layer =>
+export const closeUpLayer = (
+  { id, name }: { id: string; name: string },
+  missingViews: LayerDef['missingViews'],
+): Layer =>
   satelliteLayer(closeUpLayerId(id), {
     id: closeUpLayerId(id),
     name: `${name} close-up`,
     typhoonId: id,
     cycloneName: name,
+    missingViews,
   });

@@ -6,13 +6,7 @@ import { NO_DATA_INDEX, paletteIndex } from '@tfm/core/raster/scale';
 import { decodePalettePng, encodePalettePng } from '../../formats/palette-png';
 import { type Cutout, DETAIL_GRID, OVERVIEW_GRID } from './grids';
 import { estimateRainRates } from './rain-rate';
-import {
-  CENTI,
-  NO_READING,
-  reprojectAveraged,
-  reprojectRow,
-  type ThermalImage,
-} from './thermal-image';
+import { CENTI, NO_READING, reprojectAveraged, reprojectRow, type ScanImage } from './scan-image';
 
 const FREEZING_CENTI_KELVIN = 27_315;
 
@@ -33,7 +27,7 @@ const encodeCloudTops = (grid: MercatorGrid, indices: Uint8Array): Buffer =>
   encodePalettePng(grid, indices, CLOUD_TOP_SCALE, 'textured');
 
 /** For a grid as fine as the instrument. Row by row, since the temperatures would take 10 MB. */
-export const paintDetail = (image: ThermalImage, grid: MercatorGrid): Buffer => {
+export const paintDetail = (image: ScanImage, grid: MercatorGrid): Buffer => {
   const { width, height } = grid;
   const row = new Uint16Array(width);
   const indices = new Uint8Array(width * height);
@@ -44,7 +38,7 @@ export const paintDetail = (image: ThermalImage, grid: MercatorGrid): Buffer => 
   return encodeCloudTops(grid, indices);
 };
 
-export const paintSlot = (image: ThermalImage): SlotPictures => {
+export const paintSlot = (image: ScanImage): SlotPictures => {
   const readings = reprojectAveraged(image, OVERVIEW_GRID);
   if (readings.every((reading) => reading === NO_READING)) {
     throw new Error('the scan is blank over the whole area');

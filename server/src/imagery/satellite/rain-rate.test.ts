@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { curveRateMmH, estimateRainRates } from './rain-rate';
-import { CENTI } from './thermal-image';
+import { CENTI } from './scan-image';
 
 const SIZE = 21;
 const MIDDLE = 10;

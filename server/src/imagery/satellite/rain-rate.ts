@@ -1,4 +1,4 @@
-import { CENTI, NO_READING } from './thermal-image';
+import { CENTI, NO_READING } from './scan-image';
 
 const MAX_RATE_MM_H = 72;
 /** The curve gives under 0.2 mm/h from here. */

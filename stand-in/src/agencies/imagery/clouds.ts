@@ -12,7 +12,7 @@ const WINDING = 2.1;
 const TURN_PER_HOUR = 0.22;
 
 /** 0 below `from`, 1 above `to`, and smooth between. */
-const ramp = (value: number, from: number, to: number): number => {
+export const ramp = (value: number, from: number, to: number): number => {
   const share = Math.min(1, Math.max(0, (value - from) / (to - from)));
   return share * share * (3 - 2 * share);
 };
@@ -50,6 +50,10 @@ const cycloneHeight = (
   const eye = ramp(cyclone.windKph, 105, 160) * ramp(km, 36, 8);
   return textured * (1 - 0.9 * eye) * ramp(km, CYCLONE_REACH_KM, 0.7 * CYCLONE_REACH_KM);
 };
+
+/** From 0 at the sea to 1 at the tropopause. */
+export const heightOfTop = (kelvin: number): number =>
+  (SEA_KELVIN - kelvin) / (SEA_KELVIN - TROPOPAUSE_KELVIN);
 
 /** Cloud-top temperature in kelvin at a time, as a function of place. */
 export const cloudFieldAt = (

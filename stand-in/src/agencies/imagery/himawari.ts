@@ -6,7 +6,7 @@ import type { World } from '../../world';
 import { himawariBuckets, type Holdings, type SegmentId } from './buckets';
 import { packJoined } from './bzip2';
 import { cloudFieldAt } from './clouds';
-import { countOf, ERROR_COUNT, FULL_DISK, type Instrument, writeSegment } from './hsd';
+import { FULL_DISK, type Instrument, roughCountOf, writeSegment } from './hsd';
 
 const COARSENESS = 2.5;
 
@@ -44,8 +44,6 @@ const places = new LRUCache<number, Float32Array>({
   },
 });
 
-const COUNT_OF_HALF_KELVIN = new Uint16Array(700).map((_, halves) => countOf(halves / 2));
-
 /** A packed segment that shows a field of temperatures in kelvin; NaN is a faulty pixel. */
 export const madeUpSegment = (
   id: SegmentId & { band?: number },
@@ -55,7 +53,7 @@ export const madeUpSegment = (
   const counts = new Uint16Array(pairs.length / 2);
   for (let at = 0; at < counts.length; at += 1) {
     const kelvin = Number.isNaN(pairs[2 * at]) ? NaN : kelvinAt(pairs[2 * at], pairs[2 * at + 1]);
-    counts[at] = Number.isNaN(kelvin) ? ERROR_COUNT : COUNT_OF_HALF_KELVIN[Math.round(kelvin * 2)];
+    counts[at] = roughCountOf(kelvin);
   }
   return packJoined(writeSegment({ ...id, instrument: INSTRUMENT, counts }), STREAM_BYTES);
 };

@@ -2,7 +2,7 @@ import type { GeostationaryView } from '@tfm/core/geo/geostationary';
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 import moment from 'moment';
 
-/** The layout of the ten segments of a scan. */
+/** The layout of a scan's segments. */
 export interface Instrument {
   view: GeostationaryView;
   columns: number;
@@ -45,6 +45,26 @@ export const countOf = (kelvin: number): number => {
   return Math.round((radiance / 1e6 - OFFSET) / GAIN);
 };
 
+const COUNT_OF_HALF_KELVIN = new Uint16Array(700).map((_, halves) => countOf(halves / 2));
+
+/** To half a kelvin, and quick. NaN is a faulty pixel. */
+export const roughCountOf = (kelvin: number): number =>
+  Number.isNaN(kelvin) ? ERROR_COUNT : COUNT_OF_HALF_KELVIN[Math.round(kelvin * 2)];
+
+/** Made up, but of the size of band 3's. The second gain is the one that allows for the sensor's age. */
+const VISIBLE = {
+  um: 0.64,
+  albedoPerRadiance: 0.0019,
+  first: [0.305, -6.1],
+  updated: [0.31, -6.2],
+};
+
+/** The count at which the made-up calibration of band 3 gives an albedo, from 0 to about 1.2. */
+export const countOfAlbedo = (albedo: number): number => {
+  const [gain, offset] = VISIBLE.updated;
+  return Math.min(2047, Math.round((albedo / VISIBLE.albedoPerRadiance - offset) / gain));
+};
+
 export interface Segment {
   satellite: number;
   slotMs: number;
@@ -52,6 +72,8 @@ export interface Segment {
   instrument: Instrument;
   counts: Uint16Array;
   band?: number;
+  /** 1 to 4 for one of a slot's scans of the target area, which is a single segment. */
+  turn?: number;
   /** A real file's block 5, to go with its counts. */
   calibrationBlock?: Buffer;
 }
@@ -59,9 +81,9 @@ export interface Segment {
 const writeDoubles = (block: Buffer, at: number, values: number[]): void =>
   values.forEach((value, i) => block.writeDoubleLE(value, at + 8 * i));
 
-/** A full-disk segment as Himawari Standard Data, not yet packed. */
+/** A segment as Himawari Standard Data, not yet packed. */
 export const writeSegment = (fields: Segment): Buffer => {
-  const { satellite, slotMs, segment, counts, band = 13 } = fields;
+  const { satellite, slotMs, segment, counts, band = 13, turn } = fields;
   const { view, columns, segmentLines } = fields.instrument;
   const blocks = BLOCK_BYTES.map((length, index) => {
     const block = Buffer.alloc(length);
@@ -69,15 +91,16 @@ export const writeSegment = (fields: Segment): Buffer => {
     block.writeUInt16LE(length, 1);
     return block;
   });
-  const [basic, data, projection, , calibration, , place] = blocks;
+  const [basic, data, projection, navigation, calibration, , place] = blocks;
   const daysOf = (minutes: number): number =>
     (slotMs + minutes * MINUTE_MS) / DAY_MS + UNIX_EPOCH_DAYS;
 
   basic.writeUInt16LE(blocks.length, 3);
   basic.write(`Himawari-${satellite}`, 6);
-  basic.write('FLDK', 38);
+  basic.write(turn ? `R30${turn}` : 'FLDK', 38);
   basic.writeUInt16LE(Number(moment.utc(slotMs).format('HHmm')), 44);
-  writeDoubles(basic, 46, [daysOf(segment - 0.7), daysOf(segment)]);
+  const scanMinutes = turn ? [turn * 2.5 - 0.25, turn * 2.5 - 0.2] : [segment - 0.7, segment];
+  writeDoubles(basic, 46, scanMinutes.map(daysOf));
   basic.writeUInt32LE(Buffer.concat(blocks).length, 70);
   basic.writeUInt32LE(counts.byteLength, 74);
 
@@ -92,15 +115,24 @@ export const writeSegment = (fields: Segment): Buffer => {
   projection.writeFloatLE(view.nadirLine, 23);
   writeDoubles(projection, 27, [view.orbitKm, view.equatorKm, view.poleKm]);
 
+  writeDoubles(navigation, 11, [view.subLon, 0, view.orbitKm, view.subLon, 0]);
+
+  const isVisible = band === 3;
   calibration.writeUInt16LE(band, 3);
-  calibration.writeDoubleLE(WAVELENGTH_UM, 5);
-  calibration.writeUInt16LE(12, 13);
+  calibration.writeDoubleLE(isVisible ? VISIBLE.um : WAVELENGTH_UM, 5);
+  calibration.writeUInt16LE(isVisible ? 11 : 12, 13);
   calibration.writeUInt16LE(ERROR_COUNT, 15);
   calibration.writeUInt16LE(ERROR_COUNT - 1, 17);
-  writeDoubles(calibration, 19, [GAIN, OFFSET, 0, 1, 0, 0, 1, 0, LIGHT_SPEED, PLANCK, BOLTZMANN]);
+  writeDoubles(
+    calibration,
+    19,
+    isVisible
+      ? [...VISIBLE.first, VISIBLE.albedoPerRadiance, daysOf(0), ...VISIBLE.updated]
+      : [GAIN, OFFSET, 0, 1, 0, 0, 1, 0, LIGHT_SPEED, PLANCK, BOLTZMANN],
+  );
   fields.calibrationBlock?.copy(calibration);
 
-  place[3] = 10;
+  place[3] = turn ? 1 : 10;
   place[4] = segment;
   place.writeUInt16LE((segment - 1) * segmentLines + 1, 5);
 

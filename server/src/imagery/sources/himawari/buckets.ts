@@ -1,23 +1,27 @@
 import type { FeedClient } from '../../../feeds/client';
 import type { Workers } from '../../../workers/pool';
-import { listingRequest, type Satellite, SATELLITES, segmentKey, SEGMENTS } from './requests';
+import { listingRequest, type Satellite, SATELLITES } from './requests';
 
-/** Gives the satellite whose bucket has all of a slot's segments, or null if neither has. */
-export type SlotFinder = (feed: FeedClient, slotMs: number) => Promise<Satellite | null>;
+/** Gives the satellite whose bucket has all the files, which are of one slot and band; null if neither has. */
+export type BucketFinder = (
+  feed: FeedClient,
+  keysOf: (satellite: Satellite) => string[],
+) => Promise<Satellite | null>;
 
 /**
  * The satellite that delivered last is asked first, and only its failure is an error: the spare's
  * bucket may be empty or gone for years.
  */
-export const createSlotFinder = (workers: Workers): SlotFinder => {
+export const createBucketFinder = (workers: Workers): BucketFinder => {
   let serving: Satellite = SATELLITES[0];
-  return async (feed, slotMs) => {
+  return async (feed, keysOf) => {
     let failure: unknown;
     for (const satellite of new Set([serving, ...SATELLITES])) {
       try {
-        const listing = await feed.get(listingRequest(satellite, slotMs));
+        const wanted = keysOf(satellite);
+        const listing = await feed.get(listingRequest(satellite, wanted[0]));
         const keys = await workers.run('imagery', 'readListing', listing);
-        if (SEGMENTS.every((segment) => keys.includes(segmentKey(satellite, slotMs, segment)))) {
+        if (wanted.every((key) => keys.includes(key))) {
           serving = satellite;
           return satellite;
         }

@@ -18,17 +18,30 @@ const MAX_LISTING_BYTES = 200_000;
 export const hostOf = (satellite: Satellite): string =>
   `noaa-himawari${satellite}.s3.amazonaws.com`;
 
-const prefixOf = (satellite: Satellite, slotMs: number): string =>
-  moment
-    .utc(slotMs)
-    .format(`[AHI-L1b-FLDK]/YYYY/MM/DD/HHmm/[HS_H0${satellite}]_YYYYMMDD_HHmm_[B${BAND}]`);
+/** A key as far as its band, which is also the prefix that lists that band's files of a slot. */
+export const keyStart = (
+  satellite: Satellite,
+  folder: 'FLDK' | 'Target',
+  slotMs: number,
+  band: number,
+): string => {
+  const slot = moment.utc(slotMs).format(`YYYY/MM/DD/HHmm/[HS_H0${satellite}]_YYYYMMDD_HHmm`);
+  return `AHI-L1b-${folder}/${slot}_B${String(band).padStart(2, '0')}`;
+};
 
 export const segmentKey = (satellite: Satellite, slotMs: number, segment: number): string =>
-  `${prefixOf(satellite, slotMs)}_FLDK_R20_S0${segment}10.DAT.bz2`;
+  `${keyStart(satellite, 'FLDK', slotMs, BAND)}_FLDK_R20_S0${segment}10.DAT.bz2`;
 
-export const listingRequest = (satellite: Satellite, slotMs: number): FeedRequest => ({
-  url: `https://${hostOf(satellite)}/?list-type=2&prefix=${prefixOf(satellite, slotMs)}`,
+/** Lists the files of the same slot and band as a key. */
+export const listingRequest = (satellite: Satellite, key: string): FeedRequest => ({
+  url: `https://${hostOf(satellite)}/?list-type=2&prefix=${key.replace(/(_B\d\d)_.*/, '$1')}`,
   maxBytes: MAX_LISTING_BYTES,
+  once: true,
+});
+
+export const fileRequest = (satellite: Satellite, key: string, maxBytes: number): FeedRequest => ({
+  url: `https://${hostOf(satellite)}/${key}`,
+  maxBytes,
   once: true,
 });
 
@@ -36,8 +49,4 @@ export const segmentRequest = (
   satellite: Satellite,
   slotMs: number,
   segment: number,
-): FeedRequest => ({
-  url: `https://${hostOf(satellite)}/${segmentKey(satellite, slotMs, segment)}`,
-  maxBytes: MAX_SEGMENT_BYTES,
-  once: true,
-});
+): FeedRequest => fileRequest(satellite, segmentKey(satellite, slotMs, segment), MAX_SEGMENT_BYTES);

@@ -3,34 +3,27 @@ import { HOUR_MS } from '@tfm/core/time';
 
 import { causeOf } from '../../../cause';
 import type { FeedClient } from '../../../feeds/client';
-import { asksToWait } from '../../../feeds/feed-error';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
 import { SATELLITE_KEPT_MS, satelliteStore } from '../../satellite/store';
-import { createSlotFinder } from './buckets';
-import { hostOf, type Satellite, SATELLITES, segmentRequest, SEGMENTS } from './requests';
-import type { SegmentFile } from './segments';
+import { createBacklog, gapIn, type Outcome } from './backlog';
+import { createBucketFinder } from './buckets';
 import {
-  dueSlots,
-  type Retry,
-  retryFailed,
-  retryMissing,
-  SCAN_EVERY_MS,
-  untilNextSlotMs,
-} from './slots';
+  hostOf,
+  type Satellite,
+  SATELLITES,
+  segmentKey,
+  segmentRequest,
+  SEGMENTS,
+} from './requests';
+import type { SegmentFile } from './segments';
+import { dueSlots, SCAN_EVERY_MS, untilNextSlotMs } from './slots';
 
-/** A poll ends at whichever comes first, so that a new slot never waits behind old ones. */
 const PER_POLL = { made: 3, failed: 2, asked: 24 };
 /** The longest loop at 10-minute steps is filled at once, and the rest of the day at leisure. */
 const URGENT_MS = 4.5 * HOUR_MS;
 const URGENT_PAUSE_MS = 50;
 const BACKFILL_PAUSE_MS = 5000;
-
-interface Attempt {
-  slotMs: number;
-  outcome: 'made' | 'held' | 'missing' | 'failed';
-  error?: unknown;
-}
 
 const download = async (
   feed: FeedClient,
@@ -46,18 +39,21 @@ const download = async (
 export const himawariSource = (services: Services, onSlots: () => Promise<void>): Source => {
   const { clock, workers } = services;
   const store = satelliteStore(services);
-  const findSlot = createSlotFinder(workers);
-  const retries = new Map<number, Retry>();
+  const findBucket = createBucketFinder(workers);
+
+  const findSlot = (feed: FeedClient, slotMs: number): Promise<Satellite | null> =>
+    findBucket(feed, (satellite) =>
+      SEGMENTS.map((segment) => segmentKey(satellite, slotMs, segment)),
+    );
 
   const unfilledSlots = (nowMs: number): number[] => {
     const held = new Set(store.slotsMs());
     return dueSlots(nowMs, SATELLITE_KEPT_MS).filter((slotMs) => !held.has(slotMs));
   };
 
-  const wantedSlots = (nowMs: number): number[] =>
-    unfilledSlots(nowMs).filter((slotMs) => (retries.get(slotMs)?.atMs ?? 0) <= nowMs);
+  const backlog = createBacklog(unfilledSlots, PER_POLL);
 
-  const take = async (feed: FeedClient, slotMs: number): Promise<Attempt['outcome']> => {
+  const take = async (feed: FeedClient, slotMs: number): Promise<Outcome> => {
     const satellite = await findSlot(feed, slotMs);
     if (store.slotsMs().includes(slotMs)) return 'held';
     if (!satellite) return 'missing';
@@ -69,55 +65,22 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     return 'made';
   };
 
-  /** The newest slot is always looked up, so that every poll shows whether the feed answers. */
-  const takeNewest = async (feed: FeedClient, signal: AbortSignal): Promise<Attempt[]> => {
-    const nowMs = clock.nowMs();
-    const slots = new Set([dueSlots(nowMs, HOUR_MS)[0], ...wantedSlots(nowMs)]);
-    const attempts: Attempt[] = [];
-    const count = (outcome: Attempt['outcome']): number =>
-      attempts.filter((attempt) => attempt.outcome === outcome).length;
-    for (const slotMs of [...slots].slice(0, PER_POLL.asked)) {
-      try {
-        attempts.push({ slotMs, outcome: await take(feed, slotMs) });
-      } catch (error) {
-        if (signal.aborted || asksToWait(error)) throw error;
-        attempts.push({ slotMs, outcome: 'failed', error });
-      }
-      if (count('made') === PER_POLL.made || count('failed') === PER_POLL.failed) break;
-    }
-    return attempts;
-  };
-
-  const planRetries = (attempts: Attempt[], nowMs: number): void => {
-    for (const { slotMs, outcome } of attempts) {
-      if (outcome === 'missing') retries.set(slotMs, retryMissing(slotMs, nowMs));
-      if (outcome === 'failed') retries.set(slotMs, retryFailed(nowMs, retries.get(slotMs)));
-    }
-    const unfilled = new Set(unfilledSlots(nowMs));
-    for (const slotMs of retries.keys()) if (!unfilled.has(slotMs)) retries.delete(slotMs);
-  };
-
   const pauseMs = (nowMs: number): number => {
-    const [wanted] = wantedSlots(nowMs);
+    const [wanted] = backlog.wanted(nowMs);
     if (wanted) return nowMs - wanted < URGENT_MS ? URGENT_PAUSE_MS : BACKFILL_PAUSE_MS;
-    return Math.min(
-      untilNextSlotMs(nowMs),
-      ...[...retries.values()].map(({ atMs }) => atMs - nowMs),
-    );
+    return Math.min(untilNextSlotMs(nowMs), backlog.untilRetryMs(nowMs));
   };
 
   const poll = async (feed: FeedClient, signal: AbortSignal): Promise<PollResult> => {
-    const attempts = await takeNewest(feed, signal);
+    // The newest slot is always looked up, so that every poll shows whether the feed answers.
+    const slotsMs = [dueSlots(clock.nowMs(), HOUR_MS)[0], ...backlog.wanted(clock.nowMs())];
+    const attempts = await backlog.attempt(slotsMs, (slotMs) => take(feed, slotMs), signal);
     const newestMs = store.slotsMs().at(-1) ?? null;
-    const failed = attempts.find(({ outcome }) => outcome === 'failed');
-    // A fault behind the newest frame leaves a gap in the loop; one at its head stops the feed.
-    const madeAny = attempts.some(({ outcome }) => outcome === 'made');
-    if (failed && !madeAny && failed.slotMs >= Math.min(newestMs ?? 0, attempts[0].slotMs))
-      throw failed.error;
+    const failed = gapIn(attempts, newestMs);
 
     const nowMs = clock.nowMs();
-    planRetries(attempts, nowMs);
-    if (newestMs === null && wantedSlots(nowMs).length === 0) {
+    backlog.planRetries(attempts, nowMs);
+    if (newestMs === null && backlog.wanted(nowMs).length === 0) {
       throw new Error('neither satellite has a scan from the last 24 hours');
     }
     store.prune();

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { readScan } from '../../formats/himawari/scan';
 import { OVERVIEW_GRID } from './grids';
 import { paintSlot } from './paint';
-import { CENTI, NO_READING, reprojectAveraged, thermalImageOf } from './thermal-image';
+import { CENTI, NO_READING, reprojectAveraged, imageOf } from './scan-image';
 
 const scansOf = (segments: number[], kelvinAt: (lat: number, lon: number) => number) =>
   Promise.all(
@@ -17,7 +17,7 @@ const scansOf = (segments: number[], kelvinAt: (lat: number, lon: number) => num
 test('every pixel shows its own place, across the joins of the segments too', async () => {
   // Waves this steep put a slip of 4 km past the allowed error.
   const field = (lat: number, lon: number) => 265 + 12 * Math.sin(lat * 4) + 12 * Math.sin(lon * 4);
-  const image = thermalImageOf(await scansOf([3, 4, 5], field));
+  const image = imageOf(await scansOf([3, 4, 5], field));
   const { width } = OVERVIEW_GRID;
   const worstKelvin = reprojectAveraged(image, OVERVIEW_GRID).reduce((worst, reading, at) => {
     const lat = rowLat(OVERVIEW_GRID, Math.floor(at / width));
@@ -28,7 +28,7 @@ test('every pixel shows its own place, across the joins of the segments too', as
 });
 
 test('missing pixels stay missing, and do not cool their neighbours', async () => {
-  const image = thermalImageOf(await scansOf([4], (_, lon) => (lon < 125 ? NaN : 290)));
+  const image = imageOf(await scansOf([4], (_, lon) => (lon < 125 ? NaN : 290)));
   const grid = mercatorGrid({ north: 25, south: 12, east: 130, west: 120 }, 300);
   const kelvins = new Set(
     reprojectAveraged(image, grid).map((reading) => Math.round(reading / CENTI)),
@@ -38,10 +38,10 @@ test('missing pixels stay missing, and do not cool their neighbours', async () =
 
 test('segments that are not neighbours are refused', async () => {
   const scans = await scansOf([3, 5], () => 290);
-  expect(() => thermalImageOf(scans)).toThrow('segment 5 does not join');
+  expect(() => imageOf(scans)).toThrow('segment 5 does not join');
 });
 
 test('a blank scan makes no frame', async () => {
-  const image = thermalImageOf(await scansOf([3, 4, 5], () => NaN));
+  const image = imageOf(await scansOf([3, 4, 5], () => NaN));
   expect(() => paintSlot(image)).toThrow('blank');
 });

@@ -3,15 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import { type GeostationaryView, viewPointOf } from '@tfm/core/geo/geostationary';
 import { columnLon, type MercatorGrid, rowLat } from '@tfm/core/geo/mercator';
 
-import { kelvinOf } from '../../formats/himawari/calibration';
+import { valueOf } from '../../formats/himawari/calibration';
 import type { Scan } from '../../formats/himawari/scan';
 
-/** Temperatures are held in hundredths of a kelvin, which halves the memory of floats. */
+/** Readings are held in hundredths of a kelvin or of a per cent, which halves the memory of floats. */
 export const CENTI = 100;
 export const NO_READING = 0;
 
-/** Temperatures as the satellite sees them, by row from north to south. */
-export interface ThermalImage {
+/** Readings as the satellite sees them, by row from north to south. */
+export interface ScanImage {
   view: GeostationaryView;
   firstLine: number;
   columns: number;
@@ -22,7 +22,7 @@ export interface ThermalImage {
 const EXACT_EVERY = 16;
 
 /** Joins neighbouring segments, given from north to south. Their counts are overwritten. */
-export const thermalImageOf = (scans: Scan[]): ThermalImage => {
+export const imageOf = (scans: Scan[]): ScanImage => {
   const [{ view, firstLine, columns }] = scans;
   const rows: Uint16Array[] = [];
   for (const scan of scans) {
@@ -32,7 +32,7 @@ export const thermalImageOf = (scans: Scan[]): ThermalImage => {
     }
     const { counts, calibration } = scan;
     const table = new Uint16Array(2 ** 16).map(
-      (_, count) => Math.round(kelvinOf(calibration, count) * CENTI) || NO_READING,
+      (_, count) => Math.max(1, Math.round(valueOf(calibration, count) * CENTI)) || NO_READING,
     );
     for (let i = 0; i < counts.length; i += 1) counts[i] = table[counts[i]];
     for (let at = 0; at < counts.length; at += columns)
@@ -42,7 +42,7 @@ export const thermalImageOf = (scans: Scan[]): ThermalImage => {
 };
 
 /** Bilinear; next to missing data, the nearest pixel, so that a gap never blends into a cold top. */
-const readingAt = ({ rows, columns }: ThermalImage, x: number, y: number): number => {
+const readingAt = ({ rows, columns }: ScanImage, x: number, y: number): number => {
   if (!(x >= 0 && y >= 0 && x < columns - 1 && y < rows.length - 1)) {
     const isOnRim = x > -0.5 && y > -0.5 && x < columns - 0.5 && y < rows.length - 0.5;
     return isOnRim ? rows[(y + 0.5) | 0][(x + 0.5) | 0] : NO_READING;
@@ -64,9 +64,9 @@ const readingAt = ({ rows, columns }: ThermalImage, x: number, y: number): numbe
   return (north + (c + (d - c) * east - north) * south + 0.5) | 0;
 };
 
-/** Fills `row` with the temperatures at the pixel centres of one row of a Web Mercator grid. */
+/** Fills `row` with the readings at the pixel centres of one row of a Web Mercator grid. */
 export const reprojectRow = (
-  image: ThermalImage,
+  image: ScanImage,
   grid: MercatorGrid,
   y: number,
   row: Uint16Array,
@@ -88,7 +88,7 @@ export const reprojectRow = (
 };
 
 /** For a grid coarser than the instrument: each pixel is the mean of its four quarters. */
-export const reprojectAveraged = (image: ThermalImage, grid: MercatorGrid): Uint16Array => {
+export const reprojectAveraged = (image: ScanImage, grid: MercatorGrid): Uint16Array => {
   const { width, height } = grid;
   const fine = { ...grid, width: 2 * width, height: 2 * height };
   const [upper, lower] = [new Uint16Array(fine.width), new Uint16Array(fine.width)];
