@@ -1,3 +1,4 @@
+import { isRapidId } from '@tfm/core/layers';
 import { type DatedFrame, dateFrames, restingFrame } from '@tfm/core/map/loop';
 import { isWholePng, type Look } from '@tfm/core/raster/palette-alpha';
 import type { Frame } from '@tfm/core/schemas/layers';
@@ -16,9 +17,10 @@ import { type Endpoint, fetchCopy, type Resource, useResource } from './resource
 const framesEndpoint = (
   layerId: string,
   { frameCount, frameStepMin }: Pick<Settings, 'frameCount' | 'frameStepMin'>,
-): Endpoint<Frame[]> => ({
-  path: `/layers/${encodeURIComponent(layerId)}/frames?limit=${frameCount}&stepMin=${frameStepMin}`,
-});
+): Endpoint<Frame[]> => {
+  const step = isRapidId(layerId) ? '' : `&stepMin=${frameStepMin}`;
+  return { path: `/layers/${encodeURIComponent(layerId)}/frames?limit=${frameCount}${step}` };
+};
 
 export const useFrameList = (layerId: string | null): Resource<Frame[]> => {
   const loop = { frameCount: useSetting('frameCount'), frameStepMin: useSetting('frameStepMin') };

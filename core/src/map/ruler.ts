@@ -13,7 +13,7 @@ export interface Tick {
 /** A long outage is drawn shortened, so that the frames either side stay within reach. */
 const MOST_MARKS_PER_GAP = 5;
 const TICKS_PER_LABEL = 3;
-const LABEL_STEPS_MS = [30, 60, 120, 180, 360, 720, 1440].map((minutes) => minutes * MINUTE_MS);
+const LABEL_STEPS_MS = [10, 30, 60, 120, 180, 360, 720, 1440].map((minutes) => minutes * MINUTE_MS);
 
 /** The shortest time between frames: the step of a layer that has a pace of its own. */
 export const paceMs = (timesMs: readonly number[]): number =>

@@ -1,6 +1,7 @@
 import { isThreat } from '../cyclones/state';
 import { centreAt, latestFix } from '../cyclones/track';
 import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
+import { followedCycloneId } from '../layers';
 import type { Cyclone } from '../schemas/cyclones';
 import type { LayerDef } from '../schemas/layers';
 
@@ -47,7 +48,11 @@ export const surroundsOf = ({ north, south, east, west }: Bounds): Bounds => {
 };
 
 /** Past its own detail a picture is a blur that hides the streets. This is the share of it to draw. */
-export const fadeAt = (zoom: number, def: Pick<LayerDef, 'range' | 'typhoonId'>): number => {
-  const blursFromZoom = def.range ? 10 : def.typhoonId ? 9 : 7.75;
+export const fadeAt = (
+  zoom: number,
+  def: Pick<LayerDef, 'range' | 'typhoonId' | 'cycloneView'>,
+): number => {
+  const isKilometre = def.range || def.cycloneView?.view === 'daylight';
+  const blursFromZoom = isKilometre ? 10 : followedCycloneId(def) ? 9 : 7.75;
   return zoom < blursFromZoom ? 1 : zoom < blursFromZoom + 1 ? 0.55 : 0.25;
 };

@@ -90,6 +90,11 @@ export const map = wording(
         meaning:
           'An infrared picture, by day and night. The colder a cloud top, the taller the cloud, and the tallest are often storms. It does not measure rain: low, warm cloud can rain hard. A sand-coloured veil means no data.',
       },
+      sunlight: {
+        title: 'Sunlight reflected, {{unit}} (not rain)',
+        meaning:
+          'A picture in visible light, evened out for the height of the sun. The thicker the cloud, the whiter it is. It does not measure rain. A sand-coloured veil means no data.',
+      },
       radar: {
         title: 'National mosaic. Blank can mean no radar.',
         meaning:
@@ -169,6 +174,25 @@ export const map = wording(
       none: 'No satellite close-up of this storm',
       why: 'It is outside the area that our pictures cover, or its first one has not arrived yet.',
       unavailable: 'The satellite close-up is unavailable',
+      views: 'Satellite views, with the size of each loop',
+      view: { 'close-up': 'Close-up', rapid: 'Rapid scan', daylight: 'Daylight' },
+      viewOf: { rapid: 'Rapid scan: {{cyclone}}', daylight: 'By daylight: {{cyclone}}' },
+      size: '{{kilobytes}} kB',
+      about: {
+        rapid: 'The satellite takes this picture every 2½ minutes.',
+        daylight: 'This is the storm in sunlight, in twice the detail.',
+      },
+      missing: {
+        elsewhere: {
+          brief: 'Elsewhere',
+          said: 'The satellite’s rapid scan is aimed elsewhere, so this is the close-up.',
+        },
+        night: { brief: 'Night', said: 'It is too dark over the storm, so this is the close-up.' },
+        unavailable: {
+          brief: 'Unavailable',
+          said: 'No recent picture of this kind has arrived, so this is the close-up.',
+        },
+      },
     },
     info: {
       title: 'About this map',
@@ -275,6 +299,11 @@ export const map = wording(
         meaning:
           'Larawang infrared, araw man o gabi. Kapag mas malamig ang tuktok, mas mataas ang ulap, at madalas na may unos ang pinakamatataas. Hindi nito sinusukat ang ulan: maaaring bumuhos nang malakas ang mababang ulap. Walang datos ang bahaging kulay-buhangin.',
       },
+      sunlight: {
+        title: 'Sinag na tumatalbog, {{unit}} (hindi ulan)',
+        meaning:
+          'Larawang kuha sa liwanag ng araw, na iniayon sa taas ng araw. Kapag mas makapal ang ulap, mas maputi ito. Hindi nito sinusukat ang ulan. Walang datos ang bahaging kulay-buhangin.',
+      },
       radar: {
         title: 'Pambansang mosaic. Ang blangko ay maaaring walang radar.',
         meaning:
@@ -356,6 +385,28 @@ export const map = wording(
       none: 'Walang malapitang kuha ng satellite sa bagyong ito',
       why: 'Nasa labas ito ng sakop ng aming mga larawan, o wala pa ang unang kuha nito.',
       unavailable: 'Hindi makuha ang malapitang kuha ng satellite',
+      views: 'Mga kuha ng satellite, at ang laki ng bawat loop',
+      view: { 'close-up': 'Malapitan', rapid: 'Mabilisan', daylight: 'Sa liwanag' },
+      viewOf: { rapid: 'Mabilisang kuha: {{cyclone}}', daylight: 'Kuha sa liwanag: {{cyclone}}' },
+      size: '{{kilobytes}} kB',
+      about: {
+        rapid: 'Kinukunan ito ng satellite tuwing 2½ minuto.',
+        daylight: 'Ito ang bagyo sa liwanag ng araw, na doble ang linaw.',
+      },
+      missing: {
+        elsewhere: {
+          brief: 'Nasa iba',
+          said: 'Sa ibang lugar nakatutok ang mabilisang kuha ng satellite, kaya malapitang kuha ito.',
+        },
+        night: {
+          brief: 'Gabi',
+          said: 'Madilim sa kinaroroonan ng bagyo, kaya malapitang kuha ito.',
+        },
+        unavailable: {
+          brief: 'Wala pa',
+          said: 'Walang dumating na bagong kuha na ganito, kaya malapitang kuha ito.',
+        },
+      },
     },
     info: {
       title: 'Tungkol sa mapang ito',

@@ -12,12 +12,14 @@ interface Props<Value> {
   choices: readonly Value[];
   value: Value;
   labelOf(choice: Value): string;
+  /** A second line. Pills that have one share the row's whole width. */
+  detailOf?(choice: Value): string;
   onChange(choice: Value): void;
 }
 
 /** One choice from a few, as a row of pills that wraps. */
 export const ChoicePills = <Value extends string | number>(props: Props<Value>): ReactElement => {
-  const { label, choices, value, labelOf, onChange } = props;
+  const { label, choices, value, labelOf, detailOf, onChange } = props;
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -32,9 +34,9 @@ export const ChoicePills = <Value extends string | number>(props: Props<Value>):
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(choice)}
-            style={styles.choice}
+            style={[styles.choice, detailOf && styles.wide]}
           >
-            <View style={[styles.pill, paint]}>
+            <View style={[styles.pill, detailOf && styles.twoLines, paint]}>
               <ThemedText
                 variant="caption"
                 center
@@ -43,6 +45,11 @@ export const ChoicePills = <Value extends string | number>(props: Props<Value>):
               >
                 {labelOf(choice)}
               </ThemedText>
+              {detailOf && (
+                <ThemedText variant="small" center color={chosen ? 'onAccent' : 'secondary'}>
+                  {detailOf(choice)}
+                </ThemedText>
+              )}
             </View>
           </Tappable>
         );
@@ -54,5 +61,7 @@ export const ChoicePills = <Value extends string | number>(props: Props<Value>):
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, flexShrink: 1 },
   choice: { maxWidth: '100%', paddingVertical: 4 },
+  wide: { flexGrow: 1 },
+  twoLines: { paddingHorizontal: 8, paddingVertical: 3 },
   pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: RADIUS.pill, borderWidth: 1 },
 });

@@ -1,4 +1,4 @@
-import { closeUpLayerId } from '@tfm/core/layers';
+import type { CycloneView } from '@tfm/core/layers';
 import { NO_PADDING } from '@tfm/core/map/camera';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import NoPictureIcon from 'lucide-static/icons/satellite.svg';
@@ -12,6 +12,7 @@ import { MARGIN, RADIUS, useTheme } from '@/assets/theme';
 import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
 import { mergeShapes } from '@/hooks/map/merge-shapes';
+import { useCycloneViews } from '@/hooks/map/use-cyclone-views';
 import { useParShapes, usePlaceShapes } from '@/hooks/map/use-guide-shapes';
 import { usePlayer } from '@/hooks/map/use-player';
 import type { MapSnapshot } from '@/hooks/share/subject';
@@ -25,6 +26,7 @@ import { Legend } from './Legend';
 import { PlayerBar } from './PlayerBar';
 import { ProblemChip } from './ProblemChip';
 import { TimeChip } from './TimeChip';
+import { ViewPills } from './ViewPills';
 
 const WIDEST = 480;
 
@@ -105,7 +107,11 @@ const CloseUpLoop = ({
           />
         )}
         <View style={styles.chips}>
-          <TimeChip name={t('closeUp.title')} def={def} player={player} />
+          <TimeChip
+            name={t(def.cycloneView ? `closeUp.view.${def.cycloneView.view}` : 'closeUp.title')}
+            def={def}
+            player={player}
+          />
           {frames.unavailable && <ProblemChip text={t('unavailable')} onRetry={frames.retry} />}
         </View>
       </View>
@@ -117,17 +123,28 @@ const CloseUpLoop = ({
   );
 };
 
-/** One cyclone's 2 km satellite loop on a map of its own, in a card that brings its own margins. */
+/** One cyclone's satellite views on a map of their own, in a card that brings its own margins. */
 export const CycloneCloseUp = ({ cycloneId, ...loop }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const defs = useLayerDefs();
-  const def = defs.data?.find(({ id }) => id === closeUpLayerId(cycloneId));
+  const views = useCycloneViews(cycloneId, defs);
+  const [chosen, choose] = useState<CycloneView>('close-up');
+  const def = views[chosen].def ?? views['close-up'].def;
   return (
     <View style={styles.margins}>
+      {views['close-up'].def?.missingViews && (
+        <View style={styles.column}>
+          <ViewPills views={views} chosen={chosen} onChoose={choose} />
+        </View>
+      )}
       <View
         testID="close-up"
-        style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.hairline }]}
+        style={[
+          styles.column,
+          styles.card,
+          { backgroundColor: colors.raised, borderColor: colors.hairline },
+        ]}
       >
         {def ? (
           <CloseUpLoop key={def.id} def={def} {...loop} />
@@ -145,9 +162,8 @@ export const CycloneCloseUp = ({ cycloneId, ...loop }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   margins: { alignItems: 'center', paddingHorizontal: MARGIN.page, paddingVertical: MAP_GAP },
+  column: { width: '100%', maxWidth: WIDEST },
   card: {
-    width: '100%',
-    maxWidth: WIDEST,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     overflow: 'hidden',

@@ -17,7 +17,6 @@ import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import type { Player } from '@/hooks/map/use-player';
 import { BYTES_PER_MB } from '@/store/cache';
-import { useSetting } from '@/store/settings';
 
 import { LoopSettings } from './LoopSettings';
 import { TimeRuler } from './TimeRuler';
@@ -114,9 +113,8 @@ const SettingsButton = ({ player }: Pick<Props, 'player'>): ReactElement => {
 export const PlayerBar = ({ player, basis, button }: Props): ReactElement => {
   const { colors } = useTheme();
   const { shown, wanted, playing, seek } = player;
-  const { all, usable, held } = player.frames;
+  const { all, usable, held, stepMin } = player.frames;
   const isModel = basis === 'model';
-  const stepMin = useSetting('frameStepMin');
 
   const ticks = useMemo(() => {
     const frames = all.map((frame) => ({

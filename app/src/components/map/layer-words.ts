@@ -20,10 +20,17 @@ const isKnown = (id: string): id is Known => id in map.en.layer;
  */
 export const layerName = (
   t: Translate,
-  { id, group, name, cycloneName }: Partial<LayerDef> & { id: string; group: LayerGroup },
+  {
+    id,
+    group,
+    name,
+    cycloneName,
+    cycloneView,
+  }: Partial<LayerDef> & { id: string; group: LayerGroup },
 ): string => {
   if (isKnown(id)) return t(`layer.${id}`);
   if (group === 'doppler') return name ? t('doppler', { station: name }) : t('group.doppler');
+  if (cycloneView) return t(`closeUp.viewOf.${cycloneView.view}`, { cyclone: cycloneName });
   if (cycloneName) return t('closeUp.of', { cyclone: cycloneName });
   return name ?? t('closeUp.title');
 };

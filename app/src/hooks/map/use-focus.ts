@@ -1,4 +1,5 @@
 import type { Bounds } from '@tfm/core/geo/position';
+import { followedCycloneId } from '@tfm/core/layers';
 import type { DatedFrame } from '@tfm/core/map/loop';
 import { COUNTRY_BOUNDS, holds, homeBounds } from '@tfm/core/map/views';
 import type { LayerDef } from '@tfm/core/schemas/layers';
@@ -34,7 +35,7 @@ export const useFocus = (
   viewport: MapViewport | null,
 ): Focus => {
   const { cyclones } = useCyclones();
-  const closeUpId = def?.typhoonId;
+  const closeUpId = def && followedCycloneId(def);
   const framedId = useRef<string | undefined>(undefined);
   useEffect(() => {
     if (framedId.current === closeUpId || (closeUpId && !resting)) return;

@@ -1,3 +1,4 @@
+import { isRapidId, RAPID_STEP_MIN } from '@tfm/core/layers';
 import { type DatedFrame, dateFrames, restingFrame } from '@tfm/core/map/loop';
 import type { Frame, LayerDef } from '@tfm/core/schemas/layers';
 import { MINUTE_MS } from '@tfm/core/time';
@@ -18,6 +19,8 @@ const FIRST_RETRY_MS = 15_000;
 
 export interface LoopFrames {
   list: Resource<Frame[]>;
+  /** The time between observed frames. */
+  stepMin: number;
   /** What the ruler shows, oldest first. */
   all: DatedFrame[];
   /** Those that are on the device or can be expected to arrive. The rest are gaps. */
@@ -87,6 +90,7 @@ export const useLoopFrames = (layerId: string | null, def: LayerDef | undefined)
   const offline = useIsOffline();
   const nowMs = useNowMs();
   const frameCount = useSetting('frameCount');
+  const stepMin = useSetting('frameStepMin');
   const { data, dating, failure, unreadSources, refresh } = list;
   const isModel = def?.basis === 'model';
   const animated = def?.animated ?? true;
@@ -122,6 +126,7 @@ export const useLoopFrames = (layerId: string | null, def: LayerDef | undefined)
   return {
     ...frames,
     list,
+    stepMin: isRapidId(layerId) ? RAPID_STEP_MIN : stepMin,
     held,
     unavailable:
       unreadSources.length > 0 || isLayerUnavailable(failed ? cause : null, mayHavePicture),

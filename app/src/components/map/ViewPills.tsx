@@ -1,0 +1,48 @@
+import { type CycloneView, TARGET_VIEWS } from '@tfm/core/layers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoicePills } from '@/components/common/ChoicePills';
+import { ThemedText } from '@/components/common/ThemedText';
+import type { CycloneViews } from '@/hooks/map/use-cyclone-views';
+
+const VIEWS = ['close-up', ...TARGET_VIEWS] as const;
+const BYTES_PER_KB = 1000;
+
+interface Props {
+  views: CycloneViews;
+  chosen: CycloneView;
+  onChoose(view: CycloneView): void;
+}
+
+/** Each view with the size of its loop. One that is missing can still be chosen, to learn why. */
+export const ViewPills = ({ views, chosen, onChoose }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const detailOf = (view: CycloneView): string => {
+    const { def, loopBytes, cause } = views[view];
+    if (!def) return t(`closeUp.missing.${cause}.brief`);
+    if (loopBytes === null) return '–';
+    return t('closeUp.size', { kilobytes: Math.ceil(loopBytes / BYTES_PER_KB) });
+  };
+  const { def, cause } = views[chosen];
+  return (
+    <View style={styles.views}>
+      <ChoicePills
+        label={t('closeUp.views')}
+        choices={VIEWS}
+        value={chosen}
+        labelOf={(view) => t(`closeUp.view.${view}`)}
+        detailOf={detailOf}
+        onChange={onChoose}
+      />
+      {chosen !== 'close-up' && (
+        <ThemedText variant="caption" role="status">
+          {t(def ? `closeUp.about.${chosen}` : `closeUp.missing.${cause}.said`)}
+        </ThemedText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ views: { gap: 2, paddingBottom: 4 } });

@@ -1,0 +1,41 @@
+import { type CycloneView, type MissingViewCause, viewLayerId } from '@tfm/core/layers';
+import type { LayerDef } from '@tfm/core/schemas/layers';
+
+import { useFrameList } from '@/network/frames';
+import type { Resource } from '@/network/resource';
+
+export interface OfferedView {
+  /** Absent where the server does not list it. */
+  def?: LayerDef;
+  /** Of the whole loop; null until its list has arrived. */
+  loopBytes: number | null;
+  /** Why it is not listed. */
+  cause: MissingViewCause;
+}
+
+export type CycloneViews = Record<CycloneView, OfferedView>;
+
+const useView = (
+  view: CycloneView,
+  cycloneId: string,
+  { data: defs, failure }: Resource<LayerDef[]>,
+): OfferedView => {
+  const defOf = (of: CycloneView): LayerDef | undefined =>
+    defs?.find(({ id }) => id === viewLayerId(of, cycloneId));
+  const def = defOf(view);
+  const frames = useFrameList(def?.id ?? null).data;
+  const missing = defOf('close-up')?.missingViews?.find((one) => one.view === view);
+  return {
+    def,
+    loopBytes: frames?.reduce((sum, { bytes }) => sum + bytes, 0) ?? null,
+    // A saved list may say "night" at noon.
+    cause: missing && failure === null ? missing.cause : 'unavailable',
+  };
+};
+
+/** A cyclone's three views. It fetches their lists of frames, and no picture. */
+export const useCycloneViews = (cycloneId: string, defs: Resource<LayerDef[]>): CycloneViews => ({
+  'close-up': useView('close-up', cycloneId, defs),
+  rapid: useView('rapid', cycloneId, defs),
+  daylight: useView('daylight', cycloneId, defs),
+});
