@@ -8,7 +8,7 @@ import { imageryReaders } from '@tfm/server/imagery/index';
 import { closeUpAround } from '@tfm/server/imagery/satellite/grids';
 import { readListing } from '@tfm/server/imagery/sources/himawari/listing';
 import { segmentKey, SEGMENTS } from '@tfm/server/imagery/sources/himawari/requests';
-import { cutCloseUps, paintSegments } from '@tfm/server/imagery/tasks';
+import { cutCloseUps, paintSegments, paintTargetFile } from '@tfm/server/imagery/tasks';
 import { packJoined, unpackFirstStream } from '@tfm/stand-in/agencies/imagery/bzip2';
 import { NEPARTAK_FILE, NEPARTAK_SLOT_MS } from '@tfm/stand-in/agencies/imagery/nepartak';
 import { mosaicUrl, radarIndex } from '@tfm/stand-in/agencies/imagery/radar';
@@ -16,6 +16,7 @@ import { RECORDED_DIR, recordedFile } from '@tfm/stand-in/recorded';
 import replayNepartak from '@tfm/stand-in/scenarios/replay-nepartak';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
+import { NOON_SLOT_MS, realSizedDaylightScan } from '../../bench/support/real-sized-daylight';
 import { tiledSegment } from '../../bench/support/tiled-nepartak';
 import { newestPicture } from '../support/pictures';
 import { startStack } from '../support/stack';
@@ -68,6 +69,31 @@ describe('the Nepartak scan', () => {
     expect(distanceKm(picture.eyeNear(EYE), EYE)).toBeLessThan(7);
     expect(classAt(19.4625, 128.4437).from).toBeLessThan(-80);
     expect(picture.indexAt({ lat: 10, lon: 120 })).toBe(0);
+  });
+
+  test('replayed as a rapid scan, shows its eye within 7 km in a frame of at most 75 kB', async () => {
+    const stack = await startStack({ scenario: replayNepartak });
+    onTestFinished(stack.close);
+    await stack.poll('cyclone-bulletins', 'cyclone-track', 'himawari-target');
+    const id = `rapid-${(await stack.json('/typhoons'))[0].id}`;
+    expect(await stack.json(`/layers/${id}/frames`)).toMatchObject([
+      { time: '2016-07-06T16:02:30+08:00' },
+    ]);
+    const picture = await newestPicture(stack, id);
+    expect(distanceKm(picture.eyeNear(EYE), EYE)).toBeLessThan(7);
+    expect(picture.indices).not.toContain(0);
+    expect(picture.png.length).toBeLessThanOrEqual(75_000);
+  });
+
+  test('made into a daylight scan of real size, gives a frame of at most 200 kB', async () => {
+    const bytes = await realSizedDaylightScan();
+    const { pngs } = await paintTargetFile({
+      view: 'daylight',
+      timeMs: NOON_SLOT_MS,
+      bytes,
+      centres: [EYE],
+    });
+    expect(pngs[0]!.length).toBeLessThanOrEqual(200_000);
   });
 
   test('tiled over the whole area, makes frames within their size limits', async () => {

@@ -47,7 +47,7 @@ export const settings = wording(
       pagasa:
         'Cyclone bulletins, warnings, flood advisories (CC BY 4.0), outlooks, radar, weather stations and their positions, and gauges, some of them run by MMDA.',
       noaa: 'GEFS and GFS model runs, processed by us. These figures are model guidance, not a PAGASA forecast. NOAA does not endorse this app.',
-      jma: 'Himawari infrared data, distributed by NOAA and processed by us.',
+      jma: 'Himawari satellite data, distributed by NOAA and processed by us.',
       namria:
         'Tide gauges, through the IOC Sea Level Station Monitoring Facility. Not for commercial use.',
       psa: 'Names and codes of cities, municipalities and barangays (PSGC).',
@@ -108,7 +108,7 @@ export const settings = wording(
       pagasa:
         'Mga bulletin ng bagyo, babala, abiso sa baha (CC BY 4.0), taya ng panahon, radar, istasyon ng panahon at posisyon ng mga ito, at panukat, na ang ilan ay sa MMDA.',
       noaa: 'Mga model run ng GEFS at GFS na pinroseso namin. Gabay ng modelo ang mga ito, hindi taya ng PAGASA. Hindi ineendorso ng NOAA ang app na ito.',
-      jma: 'Infrared na datos ng Himawari, ipinamamahagi ng NOAA at pinroseso namin.',
+      jma: 'Datos ng satellite na Himawari, ipinamamahagi ng NOAA at pinroseso namin.',
       namria:
         'Mga panukat ng taas ng dagat, sa pamamagitan ng IOC Sea Level Station Monitoring Facility. Hindi para sa komersiyal na gamit.',
       psa: 'Mga pangalan at code ng mga lungsod, bayan at barangay (PSGC).',

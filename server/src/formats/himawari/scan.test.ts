@@ -50,6 +50,20 @@ test('a joined file gives its header, temperatures and places', async () => {
   });
 });
 
+test('a visible band gives albedo, by its updated gain where the header has one', () => {
+  const albedoOf = (file: Buffer) => describeScan(readUnpackedScan(file), { lat: 0, lon: 140.7 });
+  const visible = () =>
+    tiny({ band: 3, counts: Uint16Array.of(1020, 0, 0, 0, 0, 0, 0, ERROR_COUNT) });
+  expect(albedoOf(visible())).toMatchObject({
+    missingPixels: 1,
+    coldest: null,
+    at: { albedoPercent: 58.9 },
+  });
+  const calibrationAt = 282 + 50 + 127 + 139;
+  const older = visible().fill(0, calibrationAt + 43, calibrationAt + 67);
+  expect(albedoOf(older).at).toMatchObject({ albedoPercent: 57.95 });
+});
+
 test('a scan that starts after midnight keeps the slot of the day before', () => {
   const late = changed((file) => file.writeDoubleLE(file.readDoubleLE(46) + 9 / 1440, 46));
   expect(readUnpackedScan(late).slotMs).toBe(SCAN_SLOT_MS);
