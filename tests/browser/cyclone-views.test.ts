@@ -59,6 +59,11 @@ for (const theme of ['light', 'dark'] as const) {
       expect(fetched.some((url) => url.includes(`/frames/${view}`))).toBe(view === 'close-up');
       await pill(page, name).click();
       await expectShown(page, frames.at(-1)!);
+      const card = page.getByTestId('close-up');
+      await expect(card.getByText('Legazpi')).toBeVisible();
+      await expect(card.getByRole('img', { name: /centre at/ })).toHaveCount(
+        view === 'daylight' ? 0 : 1,
+      );
       await screenshot(page, `view-${view}-${theme}`);
     }
 

@@ -138,6 +138,7 @@ export const map = wording(
       heavy: 'Heavy',
       caution: {
         cloud: 'Cloud tops, not rain',
+        sunlight: 'Cloud, not rain',
         radar: 'Blank can mean no radar',
         gauges: 'Blank can mean no gauge',
       },
@@ -349,6 +350,7 @@ export const map = wording(
       heavy: 'Malakas',
       caution: {
         cloud: 'Ulap, hindi ulan',
+        sunlight: 'Ulap, hindi ulan',
         radar: 'Blangko: baka walang radar',
         gauges: 'Blangko: baka walang panukat',
       },

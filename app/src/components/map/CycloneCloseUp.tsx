@@ -59,7 +59,8 @@ const CloseUpLoop = ({
   const { lines, markers } = mergeShapes([
     useParShapes(),
     usePlaceShapes(),
-    shapesAt(shown?.timeMs ?? null),
+    // The track would run through the eye, whose shape is what daylight shows.
+    def.cycloneView?.view === 'daylight' ? {} : shapesAt(shown?.timeMs ?? null),
   ]);
 
   const format = useFormat();

@@ -50,7 +50,8 @@ export const Legend = memo(({ def, thin }: Props): ReactElement => {
     </View>
   );
   if (thin) {
-    const caution = scale === 'cloud' || scale === 'radar' || scale === 'gauges';
+    const caution =
+      scale === 'cloud' || scale === 'sunlight' || scale === 'radar' || scale === 'gauges';
     const word = { ...SMALL, maxScale: 1, numberOfLines: 1 };
     return (
       <View {...spoken} style={styles.thin}>

@@ -139,11 +139,11 @@ const albedoFieldAt = (world: World, timeMs: number): Field => {
   return (lat, lon) => {
     const height = heightOfTop(kelvinAt(lat, lon));
     const puffs = noiseAt(lon * 70 + drift, lat * 70);
-    const top = height + 0.014 * puffs;
+    const top = height + 0.02 * puffs;
     const rise = lon > before.lon ? top - before.top : 0;
     before = { lon, top };
-    const cloud = ramp(height + 0.1 * puffs, 0.02, 0.5) * (0.5 + 0.36 * height);
-    return 0.05 + cloud * (1 + 0.4 * Math.tanh(9 * rise));
+    const cloud = ramp(height + 0.16 * puffs, 0.06, 0.62) * (0.36 + 0.5 * height);
+    return 0.05 + cloud * (1 + 0.3 * Math.tanh(24 * rise));
   };
 };
 
