@@ -15,17 +15,22 @@ import { fetchPicture, newestPicture } from '../support/pictures';
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
 
 const TARGET = 'himawari-target';
+const CYCLONE_SOURCES = ['cyclone-bulletins', 'cyclone-track'];
 const [CLOSE_UP, RAPID, DAYLIGHT] = ['close-up', 'rapid', 'daylight'].map(
   (view) => `${view}-2026-halimbawa`,
 );
 
-const start = async (options?: StackOptions) => {
-  const stack = await startStack(options);
-  await stack.poll('cyclone-bulletins', 'cyclone-track');
-  return stack;
-};
+/** A store that knows of the typhoon, so that its bulletins are read once. */
+let database: Uint8Array;
+beforeAll(async () => {
+  const stack = await startStack();
+  await stack.poll(...CYCLONE_SOURCES);
+  database = stack.server.services.db.serialize();
+  await stack.close();
+});
+
 const open = async (options?: StackOptions) => {
-  const stack = await start(options);
+  const stack = await startStack({ database, ...options });
   onTestFinished(stack.close);
   return stack;
 };
@@ -58,7 +63,7 @@ const trueCentreAt = (time: string) =>
 describe('with the target area on the typhoon', () => {
   let stack: Stack;
   beforeAll(async () => {
-    stack = await start();
+    stack = await startStack({ database });
   });
   afterAll(() => stack.close());
 
@@ -140,7 +145,7 @@ describe('with the target area on the typhoon', () => {
     const daylights = downloadsOf(stack, 'B03').length;
     stack.standIn.play(aiming({}));
     stack.skip(5 * HOUR_MS);
-    await stack.poll('cyclone-bulletins', TARGET);
+    await stack.poll(TARGET);
     expect(await causesOf(stack)).toEqual({ daylight: 'night' });
     expect(downloadsOf(stack, 'B03')).toHaveLength(daylights);
     const kept = stack.server.services.db.prepare('SELECT product FROM frames').pluck();
@@ -159,7 +164,7 @@ describe('with the target area on the typhoon', () => {
 });
 
 test.each([
-  ['no cyclone', { scenario: calm }],
+  ['no cyclone', { scenario: calm, database: undefined }],
   ['the satellite switched off', { env: { SOURCES_OFF: 'himawari' } }],
 ])('with %s nothing is asked for', async (_, options) => {
   const stack = await open(options);
@@ -191,7 +196,7 @@ test('scans from before the target arrived make no frame, and are read once', as
 
 test('of two storms, only the one in the target area has the views', async () => {
   const stack = await open({ scenario: twoStorms });
-  await stack.poll(TARGET);
+  await stack.poll(...CYCLONE_SOURCES, TARGET);
   const views = await viewsOf(stack);
   expect(views.map(({ id }) => id).toSorted()).toEqual(
     [CLOSE_UP, RAPID, DAYLIGHT, 'close-up-2026-pagsubok'].toSorted(),
