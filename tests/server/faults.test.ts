@@ -17,16 +17,11 @@ afterAll(() => stack.close());
 const states = () => Object.fromEntries(stack.sourceIds.map((id) => [id, stack.status(id).state]));
 const all = (state: string) => Object.fromEntries(stack.sourceIds.map((id) => [id, state]));
 const products = () => Promise.all(PRODUCT_PATHS.map(stack.json));
-<<<<<<< HEAD
 /** An old message that was never read before may be a misdated new one, and is shown as doubtful. */
-const stateless = (warnings: { timeInDoubt?: boolean }[]) =>
-  warnings.filter(({ timeInDoubt }) => !timeInDoubt).map((one) => ({ ...one, state: null }));
-=======
 const soundlyDated = (warnings: Warning[]) =>
   warnings
     .filter(({ timeInDoubt }) => !timeInDoubt)
     .map((warning) => ({ ...warning, state: null }));
->>>>>>> 7448c37 (Let the fault test allow for an old message shown in doubt)
 const dataTimes = () =>
   Promise.all(
     PRODUCT_PATHS.map(async (path) =>
