@@ -1,19 +1,28 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-import { commands } from 'react-native-maps';
 
 import { config } from '@/config';
 import { changeSettings } from '@/store/settings';
 
+import { placeBitmap } from '../../jest/marker-bitmap';
 import { MapSurface } from './MapSurface';
 
+const { phoneMap } = global;
+const HIDDEN = { includeHiddenElements: true };
 const bounds = { north: 28, south: 1, east: 145, west: 110 };
 const picture = (name) => ({ uri: `file:///${name}.png`, url: name, bounds });
-const track = [
+const points = [
   { lat: 12, lon: 130 },
   { lat: 14, lon: 125 },
+  { lat: 16, lon: 129 },
 ];
+const TRACK = { id: 'track', points, color: '#FF0000', width: 3 };
+const AREA = { id: 'area', points, color: '#00FF00', fillOpacity: 0.4 };
+const MARKER = { id: 'marker', ...points[0], color: '#00FF00', label: 'Marker' };
+const LUZON = { north: 15, south: 14, east: 122, west: 120 };
+const GROUND = { latitude: 14, longitude: 121 };
 
 const BASE = {
   label: 'Map',
@@ -26,139 +35,273 @@ const BASE = {
   onPictureShown: jest.fn(),
 };
 
-const show = (props = {}, testID = 'map') => {
-  render(<MapSurface {...BASE} {...props} />);
-  fireEvent(screen.getByTestId(testID), 'layout', {
-    nativeEvent: { layout: { width: 360, height: 640 } },
-  });
+let inFront;
+const tabListeners = new Set();
+const tab = {
+  isFocused: () => inFront,
+  addListener: (_event, listener) => {
+    tabListeners.add(listener);
+    return () => tabListeners.delete(listener);
+  },
+};
+const wrapper = ({ children }) => <NavigationContext value={tab}>{children}</NavigationContext>;
+
+const layOut = () =>
+  screen
+    .queryAllByTestId(/^(flat-)?map$/)
+    .forEach((map) =>
+      fireEvent(map, 'layout', { nativeEvent: { layout: { width: 360, height: 640 } } }),
+    );
+const show = (system, props = {}) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  render(<MapSurface {...BASE} {...props} />, { wrapper });
+  layOut();
   return (more) => screen.rerender(<MapSurface {...BASE} {...props} {...more} />);
 };
-const handed = (testID) => screen.getByTestId(testID).props;
+const bringTab = (toFront) => {
+  inFront = toFront;
+  act(() => {
+    tabListeners.forEach((listener) => listener());
+    if (toFront) phoneMap.attach();
+    else phoneMap.detach();
+  });
+  layOut();
+};
+const allDrawn = (kind) => screen.getAllByTestId(`native-${kind}`).map(({ props }) => props);
+const drawn = (kind) => allDrawn(kind).at(-1);
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
+const picturesReported = () =>
+  BASE.onPictureShown.mock.calls.flatMap(([shown]) => shown?.url ?? []);
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  inFront = true;
+  phoneMap.startsAtOnce = true;
 });
 afterEach(() => jest.restoreAllMocks());
 
-test('the overlay is handed its north-east corner, then its south-west, latitude first', () => {
-  show();
-  expect(handed('native-overlay').bounds).toEqual([
-    [28, 145],
-    [1, 110],
-  ]);
-});
-
-test('a fast scrub reaches one mounted overlay as its first picture and its last', () => {
-  const update = show();
-  const overlay = screen.getByTestId('native-overlay');
-  for (const name of ['a', 'b', 'c', 'd']) {
-    update({ picture: picture(name) });
-    pass(10);
-  }
-  expect(handed('native-overlay').image.uri).toBe('file:///a.png');
-  pass(100);
-  expect(screen.getByTestId('native-overlay')).toBe(overlay);
-  expect(handed('native-overlay').image.uri).toBe('file:///d.png');
-  expect(BASE.onPictureShown.mock.calls.map(([{ url }]) => url)).toEqual(['first', 'a', 'd']);
-});
-
-test("the coast and the lines are stacked above the picture, and lifted again on Apple's map", () => {
-  const update = show({ lines: [{ id: 'track', points: track, color: '#FF0000', width: 3 }] });
-  const lines = () => screen.getAllByTestId('native-polyline').map(({ props }) => props);
-  expect(lines().length).toBeGreaterThan(30);
-  expect(lines().every(({ zIndex }) => zIndex > 0)).toBe(true);
-  pass(1000);
-
-  const before = lines()[0].miterLimit;
-  update({ picture: picture('next') });
-  pass(100);
-  expect(lines().filter(({ miterLimit }) => miterLimit === before)).toEqual([]);
-});
-
-test('shapes keep their colour, dashes and taps', () => {
-  const onPress = jest.fn();
-  show({
-    picture: null,
-    lines: [{ id: 'l', points: track, color: '#FF0000', width: 3, dashed: true, onPress }],
-    polygons: [{ id: 'a', points: track, color: '#00FF00', fillOpacity: 0.4, onPress }],
-    markers: [{ id: 'm', ...track[0], form: 'dot', color: '#FFB700', label: 'Gauge', onPress }],
+describe('the picture', () => {
+  test('is placed by its north-east corner, then its south-west, latitude first', () => {
+    show('android');
+    expect(drawn('overlay').bounds).toEqual([
+      [28, 145],
+      [1, 110],
+    ]);
   });
-  const line = screen.getAllByTestId('native-polyline').at(-1).props;
-  expect(line).toMatchObject({ tappable: true, lineDashPattern: expect.any(Array) });
-  expect(line.coordinates[0]).toEqual({ latitude: 12, longitude: 130 });
-  expect(handed('native-polygon').fillColor).toBe('#00FF0066');
-  expect(handed('native-marker').accessibilityLabel).toBe('Gauge');
-  [line, handed('native-polygon'), handed('native-marker')].forEach((shape) => shape.onPress());
-  expect(onPress).toHaveBeenCalledTimes(3);
-  pass(1000);
-  expect(handed('native-marker').tracksViewChanges).toBe(false);
+
+  test('of a fast scrub reaches one mounted overlay as its first and its last', () => {
+    const update = show('android');
+    const overlay = screen.getByTestId('native-overlay');
+    for (const name of ['a', 'b', 'c', 'd']) {
+      update({ picture: picture(name) });
+      pass(10);
+    }
+    expect(drawn('overlay').image.uri).toBe('file:///a.png');
+    pass(100);
+    expect(screen.getByTestId('native-overlay')).toBe(overlay);
+    expect(drawn('overlay').image.uri).toBe('file:///d.png');
+    expect(picturesReported()).toEqual(['first', 'a', 'd']);
+  });
+
+  test.each(['android', 'ios'])('lies under every area and line on %s', (system) => {
+    const update = show(system, { lines: [TRACK], polygons: [AREA] });
+    pass(2000);
+    update({ picture: picture('next') });
+    pass(100);
+    pass(2000);
+    const shapes = [...allDrawn('polygon'), ...allDrawn('polyline')];
+    expect(shapes.length).toBeGreaterThan(30);
+    expect(Math.min(...shapes.map(({ stacking }) => stacking))).toBeGreaterThan(
+      drawn('overlay').stacking,
+    );
+  });
+
+  test('of a loop on iOS lifts the track and the long coasts, and leaves the small islands', () => {
+    const update = show('ios', { lines: [TRACK] });
+    pass(2000);
+    for (const name of ['a', 'b', 'c']) {
+      const before = phoneMap.additions;
+      update({ picture: picture(name) });
+      pass(400);
+      expect(phoneMap.additions - before).toBeLessThan(20);
+      const above = allDrawn('polyline').filter(
+        (line) => line.stacking > drawn('overlay').stacking,
+      );
+      expect(above.at(-1).strokeColor).toBe(TRACK.color);
+      // Luzon, Mindanao, Samar and Palawan.
+      for (const [lat, lon] of [
+        [18.5, 121],
+        [6, 125.5],
+        [12.3, 125.3],
+        [8.5, 117.3],
+      ])
+        expect(
+          above
+            .flatMap(({ coordinates }) => coordinates)
+            .some(({ latitude, longitude }) => Math.hypot(latitude - lat, longitude - lon) < 0.4),
+        ).toBe(true);
+    }
+  });
 });
 
-test("a polygon keeps its holes, and a tap on the ground gives its position, but a marker's does not", () => {
-  const onPress = jest.fn();
-  const area = { id: 'a', points: track, holes: [track], color: '#00FF00', fillOpacity: 0.4 };
-  show({ polygons: [{ ...area, edgeColor: '#000000', edgeWidth: 3 }], onPress });
-  expect(handed('native-polygon')).toMatchObject({ strokeColor: '#000000', strokeWidth: 3 });
-  expect(handed('native-polygon').holes[0][1]).toEqual({ latitude: 14, longitude: 125 });
-  const coordinate = { latitude: 14, longitude: 121 };
-  for (const action of ['marker-press', 'press', undefined])
-    handed('native-map').onPress({ nativeEvent: { action, coordinate } });
-  expect(onPress.mock.calls).toEqual(Array(2).fill([{ lat: 14, lon: 121 }]));
+describe('after another tab was in front on Android', () => {
+  test('the map shows the newest picture, track and areas', () => {
+    const update = show('android', { lines: [TRACK], polygons: [AREA] });
+    update({
+      picture: picture('next'),
+      lines: [{ ...TRACK, points: points.slice(1) }],
+      polygons: [{ ...AREA, color: '#FF0000' }],
+    });
+    pass(100);
+    bringTab(false);
+    bringTab(true);
+    expect(drawn('overlay').image.uri).toBe('file:///next.png');
+    expect(drawn('polyline').coordinates[0]).toEqual({ latitude: 14, longitude: 125 });
+    expect(drawn('polygon').fillColor).toBe('#FF000066');
+  });
+
+  test('it goes to a focus that was set meanwhile, and otherwise stays where it was', () => {
+    const ref = createRef();
+    const update = show('android', { ref });
+    bringTab(false);
+    update({ focus: LUZON });
+    bringTab(true);
+    expect(drawn('map').region.longitude).toBeCloseTo(121);
+
+    act(() => ref.current.zoomBy(1));
+    bringTab(false);
+    bringTab(true);
+    expect(drawn('map').region.longitudeDelta).toBeCloseTo(1);
+  });
+
+  test('a map that was left before it had started still draws', () => {
+    phoneMap.startsAtOnce = false;
+    show('android');
+    bringTab(false);
+    bringTab(true);
+    act(phoneMap.start);
+    expect(drawn('overlay').image.uri).toBe('file:///first.png');
+  });
+});
+
+describe('a marker on Android', () => {
+  test.each([
+    ...['right', 'left', 'above', 'below', 'above-right', 'below-left'].map((side) => [
+      `a cyclone with its caption ${side}`,
+      { form: 'cyclone', text: 'Halimbawa\n155 km/h', sides: [side], lat: 15, lon: 125 },
+    ]),
+    ['a cluster', { form: 'badge', text: '12', onPress: jest.fn() }],
+    ['a name', { form: 'name', text: 'Dingalan' }],
+    ['the user', { form: 'you', text: 'You' }],
+  ])('is whole and centred on its position: %s', (_name, marker) => {
+    show('android', { markers: [{ ...MARKER, ...marker }] });
+    expect(screen.getByText(marker.text, HIDDEN)).toBeTruthy();
+    expect(placeBitmap(screen.getByTestId('native-marker'))).toEqual({
+      eastPt: 0,
+      southPt: 0,
+      cut: false,
+    });
+  });
+
+  test('changes colour when its gauges go critical', () => {
+    const cluster = { ...MARKER, form: 'badge', text: '3' };
+    const update = show('android', { markers: [cluster] });
+    pass(1000);
+    update({ markers: [{ ...cluster, color: '#CC0000' }] });
+    pass(1000);
+    expect(JSON.stringify(screen.toJSON())).toContain('"backgroundColor":"#CC0000"');
+  });
+
+  test("for the user passes a tap on to the user's town", () => {
+    const onPress = jest.fn();
+    show('android', { markers: [{ ...MARKER, form: 'you' }], onPress });
+    drawn('marker').tap();
+    expect(onPress.mock.calls).toEqual([[points[0]]]);
+  });
+});
+
+describe.each(['android', 'ios'])('on %s', (system) => {
+  test("a forecast track's gaps are wider than the line", () => {
+    show(system, { lines: [{ ...TRACK, dashed: true }] });
+    expect(Math.min(...drawn('polyline').dashesPt)).toBeGreaterThan(2 * TRACK.width);
+  });
+
+  test('a tap on a track opens it and chooses no town, and a tap on the ground chooses one', () => {
+    const [onPress, open] = [jest.fn(), jest.fn()];
+    show(system, { lines: [{ ...TRACK, onPress: open }], onPress });
+    drawn('polyline').tap(GROUND);
+    expect(open).toHaveBeenCalledTimes(1);
+    expect(onPress).not.toHaveBeenCalled();
+    pass(1000);
+    drawn('map').tap(GROUND);
+    expect(onPress.mock.calls).toEqual([[{ lat: 14, lon: 121 }]]);
+  });
+
+  test('a town inside a warned area is left clear until it is warned too', () => {
+    const update = show(system, { polygons: [{ ...AREA, holes: [points] }] });
+    pass(1000);
+    expect(drawn('polygon').holes).toHaveLength(1);
+    update({ polygons: [AREA] });
+    pass(1000);
+    expect(drawn('polygon').holes).toEqual([]);
+  });
+
+  test('a map that opened dark turns light with the theme', async () => {
+    await changeSettings({ theme: 'dark' });
+    show(system);
+    const isDark = () => {
+      const { userInterfaceStyle, customMapStyle } = drawn('map');
+      return userInterfaceStyle === 'dark' || (system === 'android' && customMapStyle.length > 0);
+    };
+    expect(isDark()).toBe(true);
+    await act(() => changeSettings({ theme: 'light' }));
+    expect(isDark()).toBe(false);
+  });
 });
 
 test('a new focus moves the map, and the map reports its zoom', () => {
   const onViewport = jest.fn();
-  const update = show({ onViewport });
-  update({ focus: { north: 15, south: 14, east: 122, west: 120 } });
-  const [region] = commands.animateToRegion.mock.lastCall;
-  expect(region.longitude).toBeCloseTo(121);
-  expect(region.longitudeDelta).toBeCloseTo(2);
-  act(() => handed('native-map').onRegionChangeComplete(region));
+  show('ios', { onViewport })({ focus: LUZON });
+  expect(drawn('map').region.longitude).toBeCloseTo(121);
   expect(onViewport.mock.lastCall[0].zoom).toBeCloseTo(7.98, 1);
 });
 
 test("the map keeps its maker's notices above the player, and frames its focus there", () => {
-  show({ padding: { ...BASE.padding, bottom: 280 } });
-  expect(handed('native-map').mapPadding.bottom).toBe(280);
-  expect(handed('native-map').initialRegion.latitudeDelta).toBeCloseTo(20);
+  show('ios', { padding: { ...BASE.padding, bottom: 280 } });
+  expect(drawn('map').mapPadding.bottom).toBe(280);
+  expect(drawn('map').region.latitudeDelta).toBeCloseTo(20);
 });
 
-test('the theme and the base map reach the map', async () => {
-  show();
-  expect(handed('native-map')).toMatchObject({ mapType: 'standard', customMapStyle: [] });
-  await act(() => changeSettings({ theme: 'dark', baseMap: 'satellite' }));
-  expect(handed('native-map')).toMatchObject({ mapType: 'hybrid', userInterfaceStyle: 'dark' });
-  expect(handed('native-map').customMapStyle).not.toEqual([]);
-});
+describe('the flat map', () => {
+  test("stands in while Google's does not start, and gives way if it does", async () => {
+    phoneMap.startsAtOnce = false;
+    const [ref, onViewport] = [createRef(), jest.fn()];
+    show('android', { ref, onViewport });
+    pass(5000);
+    expect(picturesReported()).toEqual([]);
+    layOut();
+    fireEvent(screen.getByTestId('flat-picture', HIDDEN), 'load');
+    expect(picturesReported()).toEqual(['first']);
+    expect(onViewport.mock.lastCall[0].rigid).toBe(true);
+    expect(await ref.current.snapshot()).toBeNull();
 
-test.each([
-  ['android', 'file:///snapshot.png'],
-  ['ios', null],
-])("on %s, the map's own snapshot is %s", async (os, uri) => {
-  jest.replaceProperty(Platform, 'OS', os);
-  const ref = createRef();
-  show({ ref });
-  expect(await ref.current.snapshot()).toBe(uri);
-});
+    act(phoneMap.start);
+    expect(screen.queryByTestId('flat-map')).toBeNull();
+    expect(drawn('overlay').image.uri).toBe('file:///first.png');
+    expect(onViewport.mock.lastCall[0].rigid).toBeFalsy();
+    expect(await ref.current.snapshot()).toBe('file:///snapshot.png');
+  });
 
-test('Android with no key mounts no map, and still shows the picture', () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.replaceProperty(config, 'hasGoogleMapsKey', false);
-  show({}, 'flat-map');
-  expect(screen.queryByTestId('native-map')).toBeNull();
-  fireEvent(screen.getByTestId('flat-picture', { includeHiddenElements: true }), 'load');
-  expect(BASE.onPictureShown).toHaveBeenLastCalledWith(BASE.picture);
-});
-
-test('the flat map gives the position of a tap, and asks for zoom buttons', () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.replaceProperty(config, 'hasGoogleMapsKey', false);
-  const [onPress, onViewport] = [jest.fn(), jest.fn()];
-  show({ onPress, onViewport }, 'flat-map');
-  handed('flat-ground').onResponderRelease({ nativeEvent: { locationX: 90, locationY: 320 } });
-  expect(onPress.mock.lastCall[0].lon).toBeCloseTo(120);
-  expect(onPress.mock.lastCall[0].lat).toBeCloseTo(15.2, 1);
-  expect(onViewport.mock.lastCall[0].rigid).toBe(true);
+  test('is all that Android mounts with no key, and gives the position of a tap', () => {
+    jest.replaceProperty(config, 'hasGoogleMapsKey', false);
+    const onPress = jest.fn();
+    show('android', { onPress });
+    expect(screen.queryByTestId('native-map')).toBeNull();
+    screen
+      .getByTestId('flat-ground')
+      .props.onResponderRelease({ nativeEvent: { locationX: 90, locationY: 320 } });
+    expect(onPress.mock.lastCall[0].lon).toBeCloseTo(120);
+    expect(onPress.mock.lastCall[0].lat).toBeCloseTo(15.2, 1);
+  });
 });

@@ -1,16 +1,50 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { config } from '@/config';
+import { useScreenShown } from '@/hooks/common/use-screen-shown';
 
 import { FlatMap } from './map/FlatMap';
 import { PhoneMap } from './map/PhoneMap';
 import type { MapSurfaceProps } from './MapSurface.types';
+
+/** With no Play Services, Google's map never starts, and reports no error. */
+const START_WITHIN_MS = 3000;
+
+/** The flat map covers a native one that is late, until that starts. */
+const CoveredIfLate = (props: MapSurfaceProps): ReactElement => {
+  const onScreen = useScreenShown();
+  const [state, setState] = useState<'starting' | 'late' | 'ready'>('starting');
+  useEffect(() => {
+    if (state !== 'starting' || !onScreen) return;
+    const timer = setTimeout(
+      () => setState((now) => (now === 'ready' ? now : 'late')),
+      START_WITHIN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [state, onScreen]);
+
+  const late = state === 'late';
+  return (
+    <>
+      {/* A Google map that leaves the screen before it is ready never draws its children. */}
+      {(onScreen || state === 'ready') && (
+        <PhoneMap
+          {...props}
+          ref={late ? undefined : props.ref}
+          onViewport={late ? undefined : props.onViewport}
+          onReady={() => setState('ready')}
+        />
+      )}
+      {late && <FlatMap {...props} />}
+    </>
+  );
+};
 
 /** Google's map crashes an Android app that was built with no key. Apple's needs none. */
 export const MapSurface = (props: MapSurfaceProps): ReactElement =>
   Platform.OS === 'android' && !config.hasGoogleMapsKey ? (
     <FlatMap {...props} />
   ) : (
-    <PhoneMap {...props} />
+    <CoveredIfLate {...props} />
   );

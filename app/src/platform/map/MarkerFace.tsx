@@ -1,3 +1,4 @@
+import type { Size } from '@tfm/core/map/camera';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -13,12 +14,37 @@ const CYCLONE =
   'M27 2C15 2 8 9 8 18a10 10 0 0 0 7.500 9.700C14 30.500 12 32.500 9 34c12 0 19-7 19-16a10 10 0 0 0-7.500-9.700C22 5.500 24 3.500 27 2ZM18 12a6 6 0 1 1 0 12 6 6 0 0 1 0-12Z';
 const ALIGN = ['right', 'center', 'left'] as const;
 const YOU_DOT = 16;
+/** A caption's width is an estimate, so its text has this much more, away from the marker. */
+const CAPTION_SLACK = 0.5;
+/** A count may be wider than its badge. */
+const COUNT_WIDTHS = 2;
+
+type Caption = NonNullable<PlacedMarker['caption']>;
+
+/** Measured, like the caption, from the marker's middle to its own. */
+const textBoxOf = ({ x, y, width, height }: Caption): Caption => ({
+  x: x + (Math.sign(x) * CAPTION_SLACK * width) / 2,
+  y,
+  width: (1 + CAPTION_SLACK) * width,
+  height,
+});
+
+/** The least box, centred on the marker, that holds all of its face. */
+export const faceSizeOf = ({ form, size, caption }: PlacedMarker): Size => {
+  const box = caption && textBoxOf(caption);
+  const symbolWidth = form === 'badge' ? COUNT_WIDTHS * size : size;
+  return {
+    width: Math.max(symbolWidth, box ? 2 * Math.abs(box.x) + box.width : 0),
+    height: Math.max(size, box ? 2 * Math.abs(box.y) + box.height : 0),
+  };
+};
 
 /** A marker's symbol and caption, centred in whatever holds it. */
 export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement => {
   const { form, color, size, text, caption } = marker;
   const { colors } = useTheme();
   const map = useMapColors();
+  const box = caption && textBoxOf(caption);
   const edge = colors[inkOn(color)];
   return (
     <View aria-hidden style={[styles.face, { width: size, height: size }]}>
@@ -75,13 +101,13 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
             textStyleOf('small', 1),
             styles.bold,
             styles.count,
-            { color: edge, width: 2 * size },
+            { color: edge, width: COUNT_WIDTHS * size },
           ]}
         >
           {text}
         </Text>
       )}
-      {caption && (
+      {box && (
         <Text
           maxFontSizeMultiplier={MARKER_TEXT_SCALE}
           style={[
@@ -89,12 +115,11 @@ export const MarkerFace = ({ marker }: { marker: PlacedMarker }): ReactElement =
             form === 'cyclone' && styles.bold,
             styles.caption,
             {
-              // The width is an estimate, so the text has twice that, away from the marker.
-              width: 2 * caption.width,
-              left:
-                size / 2 + caption.x - caption.width + (Math.sign(caption.x) * caption.width) / 2,
-              top: (size - caption.height) / 2 + caption.y,
-              textAlign: ALIGN[Math.sign(caption.x) + 1],
+              width: box.width,
+              height: box.height,
+              left: (size - box.width) / 2 + box.x,
+              top: (size - box.height) / 2 + box.y,
+              textAlign: ALIGN[Math.sign(box.x) + 1],
               color: form === 'name' ? color : map.text,
               textShadowColor: map.textHalo,
             },

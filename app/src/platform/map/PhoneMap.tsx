@@ -11,6 +11,7 @@ import {
 } from '@tfm/core/map/camera';
 import type { CoveredCorners } from '@tfm/core/map/captions';
 import {
+  Fragment,
   type ReactElement,
   useEffect,
   useImperativeHandle,
@@ -28,13 +29,17 @@ import { useSetting } from '@/store/settings';
 import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
 import { usePlacedMarkers } from './marker-layout';
 import { PhoneMarker } from './PhoneMarker';
-import { PhoneCoast, PhoneLine, PhonePolygon } from './PhoneShapes';
+import { PhoneCoast, PhoneLine, PhonePolygon, STACKING } from './PhoneShapes';
 
 /** Android decodes every picture that it is handed, however fast they come. */
 const LEAST_MS_PER_PICTURE = 90;
 /** The map does not say when it has loaded a picture. This is the time allowed for it. */
 const LIFT_AFTER_MS = 80;
+/** A picture that stays this long is not one of a playing loop. */
+const AT_REST_AFTER_MS = 1300;
 const MOVE_MS = 400;
+/** A tap that a shape took is reported again straight after, as one on the ground. */
+const SAME_TAP_MS = 250;
 
 const regionOf = ({ north, south, east, west }: Bounds): Region => ({
   latitude: (north + south) / 2,
@@ -67,16 +72,17 @@ const useThrottled = (picture: MapPicture | null): MapPicture | null => {
   return handed;
 };
 
-/** Counts up shortly after each change of picture, on Apple's map only. */
-const useLifts = (uri: string | undefined): number => {
+/**
+ * Counts the pictures that have stayed for a while, on Apple's map only. To lift a line is to add it
+ * to the map again, which is too much for every islet at every frame.
+ */
+const useLifts = (uri: string | undefined, afterMs: number): number => {
   const [lifts, setLifts] = useState(0);
   useEffect(() => {
     if (Platform.OS !== 'ios' || !uri) return;
-    const timers = [LIFT_AFTER_MS, 10 * LIFT_AFTER_MS].map((delayMs) =>
-      setTimeout(() => setLifts((count) => count + 1), delayMs),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [uri]);
+    const timer = setTimeout(() => setLifts((count) => count + 1), afterMs);
+    return () => clearTimeout(timer);
+  }, [uri, afterMs]);
   return lifts;
 };
 
@@ -89,7 +95,13 @@ const coveredAbove = (footHeight: number, covered: CoveredCorners = {}): Covered
     ]),
   );
 
-interface SizedProps extends MapSurfaceProps {
+const miterLimitAfter = (lifts: number): number => 10 + (lifts % 3);
+
+interface Props extends MapSurfaceProps {
+  onReady(): void;
+}
+
+interface SizedProps extends Props {
   /** Of the part that the map's regions refer to: all but `footHeight`. */
   size: Size;
   footHeight: number;
@@ -111,22 +123,29 @@ const SizedMap = (props: SizedProps): ReactElement => {
     onPress,
     covered,
     footHeight,
+    onReady,
   } = props;
   const { dark } = useTheme();
   const colors = useMapColors();
   const baseMap = useSetting('baseMap');
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
+  // Android's map starts again each time its screen comes back, with its shapes as they were first
+  // mounted and its camera as it was left.
+  const [starts, setStarts] = useState(0);
+  const ready = starts > 0;
   const [camera, setCamera] = useState<Camera>(() => cameraFor(focus, size, padding));
   const [initialRegion] = useState(() => regionOf(boundsSeenBy(camera, size)));
   const framed = useRef<Bounds | null>(null);
+  const moving = useRef(false);
+  const shapeTappedAtMs = useRef(0);
 
   useEffect(() => {
-    if (!ready || framed.current === focus) return;
+    if (starts === 0 || framed.current === focus) return;
     framed.current = focus;
+    moving.current = true;
     const region = regionOf(boundsSeenBy(cameraFor(focus, size, padding), size));
     map.current?.animateToRegion(region, fixed ? 0 : MOVE_MS);
-  }, [ready, focus, size, padding, fixed]);
+  }, [starts, focus, size, padding, fixed]);
 
   const viewport = useMemo(() => viewportOf(camera, size), [camera, size]);
   useEffect(() => onViewport?.(viewport), [viewport, onViewport]);
@@ -144,8 +163,11 @@ const SizedMap = (props: SizedProps): ReactElement => {
   }));
 
   const picture = useThrottled(props.picture);
-  useEffect(() => onPictureShown(picture), [picture, onPictureShown]);
-  const miterLimit = 10 + (useLifts(picture?.uri) % 2);
+  useEffect(() => {
+    if (ready) onPictureShown(picture);
+  }, [ready, picture, onPictureShown]);
+  const restingLifts = useLifts(picture?.uri, AT_REST_AFTER_MS);
+  const miterLimit = miterLimitAfter(useLifts(picture?.uri, LIFT_AFTER_MS) + restingLifts);
   const corners = useMemo(() => coveredAbove(footHeight, covered), [footHeight, covered]);
   const placed = usePlacedMarkers(markers, viewport, corners);
 
@@ -157,7 +179,8 @@ const SizedMap = (props: SizedProps): ReactElement => {
       initialRegion={initialRegion}
       mapPadding={{ ...NO_PADDING, bottom: footHeight }}
       mapType={baseMap === 'satellite' ? 'hybrid' : 'standard'}
-      userInterfaceStyle={dark ? 'dark' : 'light'}
+      // Android reads this once, so there only the custom style makes the map dark.
+      userInterfaceStyle={dark && Platform.OS === 'ios' ? 'dark' : 'light'}
       customMapStyle={dark ? darkStyleIn(colors) : []}
       scrollEnabled={!fixed}
       zoomEnabled={!fixed}
@@ -165,41 +188,52 @@ const SizedMap = (props: SizedProps): ReactElement => {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => {
+        if (moving.current) framed.current = null;
+        setStarts((count) => count + 1);
+        onReady();
+      }}
       onPress={({ nativeEvent: { action, coordinate } }) => {
-        // The map hears of taps on its markers and shapes too.
-        if (!action?.endsWith('-press'))
+        if (action?.endsWith('-press')) shapeTappedAtMs.current = Date.now();
+        else if (Math.abs(Date.now() - shapeTappedAtMs.current) > SAME_TAP_MS)
           onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}
-      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
-        setCamera({ lat: latitude, lon: longitude, zoom: zoomShowing(longitudeDelta, size.width) })
-      }
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) => {
+        moving.current = false;
+        setCamera({ lat: latitude, lon: longitude, zoom: zoomShowing(longitudeDelta, size.width) });
+      }}
     >
-      {picture && (
-        <Overlay
-          image={{ uri: picture.uri }}
-          bounds={[
-            [picture.bounds.north, picture.bounds.east],
-            [picture.bounds.south, picture.bounds.west],
-          ]}
-        />
+      {ready && (
+        <Fragment key={starts}>
+          {picture && (
+            <Overlay
+              style={{ zIndex: STACKING.picture }}
+              image={{ uri: picture.uri }}
+              bounds={[
+                [picture.bounds.north, picture.bounds.east],
+                [picture.bounds.south, picture.bounds.west],
+              ]}
+            />
+          )}
+          {picture && <PhoneCoast part="short" miterLimit={miterLimitAfter(restingLifts)} />}
+          {picture && <PhoneCoast part="long" miterLimit={miterLimit} />}
+          {polygons.map((polygon) => (
+            <PhonePolygon key={polygon.id} polygon={polygon} miterLimit={miterLimit} />
+          ))}
+          {lines.map((line) => (
+            <PhoneLine key={line.id} line={line} miterLimit={miterLimit} />
+          ))}
+          {placed.map((marker) => (
+            <PhoneMarker key={marker.id} marker={marker} onPressGround={onPress} />
+          ))}
+        </Fragment>
       )}
-      {picture && <PhoneCoast miterLimit={miterLimit} />}
-      {polygons.map((polygon) => (
-        <PhonePolygon key={polygon.id} polygon={polygon} miterLimit={miterLimit} />
-      ))}
-      {lines.map((line) => (
-        <PhoneLine key={line.id} line={line} miterLimit={miterLimit} />
-      ))}
-      {placed.map((marker) => (
-        <PhoneMarker key={marker.id} marker={marker} />
-      ))}
     </MapView>
   );
 };
 
 /** The map opens on its focus, so it waits to know its size. */
-export const PhoneMap = (props: MapSurfaceProps): ReactElement => {
+export const PhoneMap = (props: Props): ReactElement => {
   const [whole, setWhole] = useState<Size | null>(null);
   // The map is told of the controls at its foot, so that they do not cover its maker's notices.
   const coveredHeight = Math.max(props.padding.bottom, props.covered?.bottomLeft?.height ?? 0);

@@ -1,41 +1,42 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Position } from '@tfm/core/geo/position';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { useMapColors } from '@/assets/map-theme';
 import { TOUCH_TARGET } from '@/assets/theme';
 
 import { MARKER_STACKING, type PlacedMarker } from './marker-layout';
-import { MarkerFace } from './MarkerFace';
+import { faceSizeOf, MarkerFace } from './MarkerFace';
 
 const CENTRE = { x: 0.5, y: 0.5 };
-const REDRAW_MS = 500;
 
-export const PhoneMarker = ({ marker }: { marker: PlacedMarker }): ReactElement => {
+interface Props {
+  marker: PlacedMarker;
+  onPressGround?(position: Position): void;
+}
+
+export const PhoneMarker = ({ marker, onPressGround }: Props): ReactElement => {
   const { lat, lon, label, form, color, text, size, caption, onPress } = marker;
-  // Android copies a marker's view to a bitmap many times a second for as long as it is tracked.
+  // Android draws the view to a bitmap, and again only if its size changes. A new look is a new marker.
   const look = JSON.stringify([form, color, text, size, caption, useMapColors().text]);
-  const [drawnLook, setDrawnLook] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawnLook(look), REDRAW_MS);
-    return () => clearTimeout(timer);
-  }, [look]);
 
-  // The map cuts off whatever leaves the view, and places the view by its middle.
-  const least = Math.max(size, onPress ? TOUCH_TARGET : 0);
-  const room = {
-    width: Math.max(least, caption ? 2 * Math.abs(caption.x) + 1.3 * caption.width : 0),
-    height: Math.max(least, caption ? 2 * Math.abs(caption.y) + caption.height : 0),
-  };
+  // The bitmap is placed by its middle, and grows to one side if anything leaves the view.
+  const face = faceSizeOf(marker);
+  const least = onPress ? TOUCH_TARGET : 0;
+  const room = { width: Math.max(least, face.width), height: Math.max(least, face.height) };
+  // On Android every marker takes taps, and the user's would hide the user's own town.
+  const passesTaps = Platform.OS === 'android' && form === 'you';
+  const press = onPress ?? (passesTaps ? () => onPressGround?.({ lat, lon }) : undefined);
   return (
     <Marker
+      key={look}
       coordinate={{ latitude: lat, longitude: lon }}
       anchor={CENTRE}
       zIndex={MARKER_STACKING[form]}
-      tracksViewChanges={drawnLook !== look}
       accessibilityLabel={label}
       stopPropagation
-      onPress={onPress && (() => onPress())}
+      onPress={press && (() => press())}
     >
       <View collapsable={false} style={[styles.room, room]}>
         <MarkerFace marker={marker} />
