@@ -1,6 +1,6 @@
 // The native file system, played by a real temporary folder.
 jest.mock('@dr.pogodin/react-native-fs', () => {
-  const { mkdtempSync, rmSync } = require('node:fs');
+  const { existsSync, mkdtempSync, renameSync, rmSync } = require('node:fs');
   const fs = require('node:fs/promises');
   const { tmpdir } = require('node:os');
   const { join } = require('node:path');
@@ -11,19 +11,24 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
   return {
     DocumentDirectoryPath: global.phoneDisk,
     CachesDirectoryPath: global.phoneDisk,
+    ExternalCachesDirectoryPath: join(global.phoneDisk, 'no-card'),
     mkdir: (path) => fs.mkdir(path, { recursive: true }),
     readFile: (path, encoding) => fs.readFile(path, encoding),
     writeFile: jest.fn((path, text, encoding) => fs.writeFile(path, text, encoding)),
-    moveFile: (from, to) => fs.rename(from, to),
+    // ReactNativeFs.mm will not move a file onto another. ReactNativeFsModule.kt replaces it at once.
+    moveFile: jest.fn(async (from, to) => {
+      if (require('react-native').Platform.OS === 'ios' && existsSync(to))
+        throw new Error('An item with the same name already exists');
+      renameSync(from, to);
+    }),
     unlink: (path) => fs.rm(path, { recursive: true }),
     exists: (path) => fs.stat(path).then(Boolean, () => false),
     readDir: async (dir) =>
       Promise.all(
-        (await fs.readdir(dir)).map(async (name) => ({
-          name,
-          path: join(dir, name),
-          size: (await fs.stat(join(dir, name))).size,
-        })),
+        (await fs.readdir(dir)).map(async (name) => {
+          const { size, mtime } = await fs.stat(join(dir, name));
+          return { name, path: join(dir, name), size, mtime };
+        }),
       ),
   };
 });

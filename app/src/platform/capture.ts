@@ -1,3 +1,10 @@
+import {
+  CachesDirectoryPath,
+  ExternalCachesDirectoryPath,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { DAY_MS } from '@tfm/core/time';
 import { toByteArray } from 'base64-js';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -18,10 +25,23 @@ const sizeFor = (view: View, widthPx: number): Promise<{ width: number; height: 
     }),
   );
 
+/** The files that this library and the map's write on Android, and leave there. */
+const CAPTURE_NAME = /^(ReactNative-snapshot-image|AirMapSnapshot)/;
+
+/** The app that a picture was shared with may read it much later, so each is kept for a day. */
+const removeOldCaptures = async (dir: string): Promise<void> => {
+  for (const { name, path, mtime } of await readDir(dir))
+    if (CAPTURE_NAME.test(name) && Date.now() - Number(mtime) > DAY_MS) await unlink(path);
+};
+
 export const capture: Capture = {
   picture: async (view, widthPx) => {
     const size = widthPx === undefined ? {} : await sizeFor(view, widthPx);
     const path = await captureRef(view, { format: 'png', result: 'tmpfile', ...size });
+    if (Platform.OS === 'android')
+      await Promise.allSettled(
+        [CachesDirectoryPath, ExternalCachesDirectoryPath].map(removeOldCaptures),
+      );
     return path.startsWith('file://') ? path : `file://${path}`;
   },
   isBlank: async (_uri, shownIn) => {

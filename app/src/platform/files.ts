@@ -9,6 +9,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 
 import type { Files } from './files.types';
 
@@ -35,27 +36,40 @@ const open = (): Promise<void> =>
     throw error;
   }));
 
-let writes = 0;
+const lastTurns = new Map<string, Promise<unknown>>();
+
+/** A write takes several native calls, so whatever else touches that file waits for it. */
+const inTurn = <Result>(name: string, work: () => Promise<Result>): Promise<Result> => {
+  const result = lastTurns.get(name)?.then(work) ?? work();
+  const end = (): void => {
+    if (lastTurns.get(name) === turn) lastTurns.delete(name);
+  };
+  const turn = result.then(end, end);
+  lastTurns.set(name, turn);
+  return result;
+};
+
+const write: Files['write'] = async (name, content) => {
+  await open();
+  const partial = `${name}${PARTIAL}`;
+  try {
+    if (typeof content === 'string') await writeFile(pathOf(partial), content, 'utf8');
+    else await writeFile(pathOf(partial), fromByteArray(content), 'base64');
+    // iOS will not move a file onto another. Android replaces it in one step.
+    if (Platform.OS === 'ios') await remove(name);
+    await moveFile(pathOf(partial), pathOf(name));
+  } catch (error) {
+    await remove(partial);
+    throw error;
+  }
+};
 
 export const files: Files = {
-  write: async (name, content) => {
-    await open();
-    const partial = `${name}.${(writes += 1)}${PARTIAL}`;
-    try {
-      if (typeof content === 'string') await writeFile(pathOf(partial), content, 'utf8');
-      else await writeFile(pathOf(partial), fromByteArray(content), 'base64');
-      // iOS will not move a file onto another.
-      await remove(name);
-      await moveFile(pathOf(partial), pathOf(name));
-    } catch (error) {
-      await remove(partial);
-      throw error;
-    }
-  },
-  readText: (name) => readFile(pathOf(name), 'utf8'),
-  readBytes: async (name) => toByteArray(await readFile(pathOf(name), 'base64')),
+  write: (name, content) => inTurn(name, () => write(name, content)),
+  readText: (name) => inTurn(name, () => readFile(pathOf(name), 'utf8')),
+  readBytes: (name) => inTurn(name, () => readFile(pathOf(name), 'base64')).then(toByteArray),
   uriOf: async (name) => `file://${pathOf(name)}`,
-  remove,
+  remove: (name) => inTurn(name, () => remove(name)),
   list: async () => {
     await open();
     return (await readDir(DIR))

@@ -21,7 +21,12 @@ export const location: Location = {
       Geolocation.getCurrentPosition(
         ({ coords }) => resolve(exactFixOf(coords)),
         ({ code }) => resolve(code === PERMISSION_DENIED ? 'denied' : 'unavailable'),
-        { ...LOCATION_TIMING, accuracy: { android: 'balanced', ios: 'kilometer' } },
+        {
+          ...LOCATION_TIMING,
+          accuracy: { android: 'balanced', ios: 'kilometer' },
+          // Otherwise a no to Google's own accuracy service ends the request, even with location on.
+          forceRequestLocation: true,
+        },
       ),
     );
   },
