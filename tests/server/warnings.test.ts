@@ -130,6 +130,26 @@ test('a river warns the towns within 2 km, is sustained by two readings, and tel
   expect(changes).toHaveLength(levelsM.length);
 });
 
+test('a gauge that is lost in a flood leaves the rivers unknown, while the others report', async () => {
+  stack = await startStack({ scenario: riverAt((minute) => (minute < 5 ? 14.5 : NaN)) });
+  const standing = async () => {
+    await stack.poll('stream-gauges');
+    const reply = await stack.get('/warnings');
+    return {
+      states: (await reply.json())
+        .filter(({ sensorId }) => sensorId === 'stream-90000201')
+        .map(({ state }) => state),
+      isUnknown: reply.headers.get('x-unread-sources')!.includes('stream-gauges'),
+    };
+  };
+  expect(await standing()).toEqual({ states: ['in-force'], isUnknown: false });
+  stack.skip(6 * HOUR_MS);
+  expect(await standing()).toEqual({ states: [], isUnknown: true });
+  expect(stack.status('stream-gauges').state).toBe('ok');
+  stack.skip(72 * HOUR_MS);
+  expect(await standing()).toEqual({ states: [], isUnknown: false });
+});
+
 test('a warning that had run out before its page was first read leaves its office unknown', async () => {
   const misdated = warningMessage({
     office: 'visprsd',

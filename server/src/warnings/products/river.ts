@@ -3,13 +3,15 @@ import type { Position } from '@tfm/core/geo/position';
 import { townsWithin } from '@tfm/core/places/outlines';
 import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
 import { thresholdReached } from '@tfm/core/sensors/status';
-import { toIso } from '@tfm/core/time';
+import { DAY_MS, toIso } from '@tfm/core/time';
 
 import type { StreamGauge, StreamGaugeFinder } from '../../sensors';
-import { type Issued, type Issuer, RENEWAL_WAIT_MS } from '../lifetime';
+import { dueMsOf, type Issued, type Issuer, RENEWAL_WAIT_MS } from '../lifetime';
 
 const [SOURCE_ID] = SENSOR_SOURCES.stream;
 const REACH_KM = 2;
+/** A flood is over by then, and a gauge that is still silent is broken. */
+const DOUBTED_FOR_MS = 3 * DAY_MS;
 const STATUSES = {
   alert: { severity: 'moderate', label: 'Alert water level' },
   alarm: { severity: 'severe', label: 'Alarm water level' },
@@ -51,7 +53,17 @@ const warningOf = (gauge: StreamGauge): Issued[] => {
 };
 
 /** Each stream gauge at or over a threshold warns the towns around it. */
-export const riverIssuer = (sensors: StreamGaugeFinder): Issuer => ({
-  sourceId: SOURCE_ID,
-  issued: () => sensors.streamGauges().flatMap(warningOf),
-});
+export const riverIssuer = (sensors: StreamGaugeFinder): Issuer => {
+  const issued = (): Issued[] => sensors.streamGauges().flatMap(warningOf);
+  return {
+    sourceId: SOURCE_ID,
+    issued,
+    doubtAt: (nowMs) => {
+      const lost = issued().find((one) => {
+        const lapsedMs = nowMs - dueMsOf(one) - one.awaitedForMs;
+        return lapsedMs >= 0 && lapsedMs < DOUBTED_FOR_MS;
+      });
+      return lost && `${lost.warning.sensorId} fell silent over a threshold`;
+    },
+  };
+};
