@@ -3,11 +3,22 @@ import { describe, expect, it } from 'vitest';
 
 import { scoreSchema } from '../schemas/score';
 import { DAY_MS, HOUR_MS } from '../time';
-import { type ForecastCase, scoreOf } from './score';
+import { scoreOf } from './score';
+import { tallyOf } from './tally';
 
 const NOW_MS = Date.parse('2026-11-15T14:25+08:00');
 const FROM_MS = Date.parse('2026-10-16T14:00+08:00');
 const [STATIONS, SLOTS] = [115, 240];
+
+/** The cases are those of the one-day lead. */
+const scored = (...groups) => {
+  const cases = groups.flat();
+  return scoreOf(
+    (atMs, leadDays) =>
+      tallyOf(leadDays === 1 ? cases.filter(({ startMs }) => startMs === atMs) : []),
+    NOW_MS,
+  );
+};
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
@@ -16,7 +27,7 @@ const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0)
  * it. Half the cases are wet, so the reference Brier score is 1/4. The forecast temperature is
  * 1.5° too warm, give or take up to 3°, which makes its mean error 1.875°.
  */
-const monthOf = (say: (truth: number, unrelated: number) => number): ForecastCase[] => {
+const monthOf = (say: (truth: number, unrelated: number) => number) => {
   const options = { seed: 14, numRuns: 5 * STATIONS * SLOTS };
   const draws = fc.sample(fc.noBias(fc.nat(999_999)), options).map((draw) => draw / 1e6);
   return Array.from({ length: STATIONS * SLOTS }, (_, nth) => {
@@ -39,7 +50,7 @@ describe.each([
   ['the opposite of the truth', (truth: number) => 1 - truth, -1],
 ])('a month of forecasts that give %s', (_, say, trueSkill) => {
   const month = monthOf(say);
-  const score = scoreOf((leadDays) => (leadDays === 1 ? month : []), NOW_MS);
+  const score = scored(month);
   const [lead] = score.leads;
   const pairs = month
     .filter(({ chancePct, measuredRainMm }) => chancePct !== null && measuredRainMm !== null)
@@ -87,7 +98,6 @@ const repeated = (chancePct: number, measuredRainMm: number, length: number, day
     measuredRainMm,
     measuredTempC: null,
   }));
-const scored = (...cases: ForecastCase[][]) => scoreOf(() => cases.flat(), NOW_MS);
 
 it('has no skill to give where it never rained, always rained, or nothing was measured', () => {
   for (const cases of [repeated(10, 0, 5), repeated(90, 4, 5), []]) {

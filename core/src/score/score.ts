@@ -1,28 +1,17 @@
-import { shownChancePct, WET_SLOT_MM } from '../forecast/chance';
-import { SLOT_MS } from '../forecast/timeline';
+import { SLOT_MS, SLOTS_A_DAY } from '../forecast/timeline';
 import type { LeadScore, ReliabilityRow, Score } from '../schemas/score';
 import { DAY_MS, floorTo, phDayStartMs, toIso } from '../time';
 import { roundTo } from '../units';
+import { type Errors, SHOWN_CHANCES_PCT, type Tally } from './tally';
 
 export const LEAD_DAYS = [1, 3, 5] as const;
 export const SCORED_DAYS = 30;
 
-const SHOWN_CHANCES_PCT = Array.from({ length: 11 }, (_, tenths) => tenths * 10);
 /** The example by which the app explains a chance. */
 const QUOTED_CHANCE_PCT = 70;
 const ENOUGH_CASES = 100;
 /** One storm can wet a hundred stations in a slot, and is still one trial. */
 const ENOUGH_DAYS = 7;
-
-/** What was forecast for one station and slot, and what the station then measured. */
-export interface ForecastCase {
-  startMs: number;
-  chancePct: number | null;
-  rainMm: number | null;
-  tempC: number | null;
-  measuredRainMm: number | null;
-  measuredTempC: number | null;
-}
 
 /** The slot that stands for a lead: the last of a forecast's first, third or fifth 24 hours. */
 export const leadSlotStartMs = (leadDays: number, nowMs: number): number =>
@@ -35,58 +24,47 @@ export const scoredFromMs = (nowMs: number): number =>
 const meanOf = (total: number, count: number, decimals: number): number | null =>
   count === 0 ? null : roundTo(total / count, decimals);
 
-const errorTally = () => {
-  let [count, total, totalSize] = [0, 0, 0];
-  return {
-    add: (forecast: number | null, measured: number | null): void => {
-      if (forecast === null || measured === null) return;
-      count += 1;
-      total += forecast - measured;
-      totalSize += Math.abs(forecast - measured);
-    },
-    result: () => ({ count, bias: meanOf(total, count, 2), error: meanOf(totalSize, count, 2) }),
-  };
+const sumOf = <Key extends string>(rows: readonly Record<Key, number>[], key: Key): number =>
+  rows.reduce((sum, row) => sum + row[key], 0);
+
+const meanErrorsOf = (errors: readonly Errors[]): [number, number | null, number | null] => {
+  const count = sumOf(errors, 'count');
+  return [
+    count,
+    meanOf(sumOf(errors, 'total'), count, 2),
+    meanOf(sumOf(errors, 'totalSize'), count, 2),
+  ];
 };
 
-const leadScoreOf = (leadDays: number, cases: Iterable<ForecastCase>): LeadScore => {
-  const [temperature, amount] = [errorTally(), errorTally()];
-  const rows = SHOWN_CHANCES_PCT.map(() => ({ count: 0, wet: 0, days: new Set<number>() }));
-  let [count, wet, squares] = [0, 0, 0];
-  for (const { startMs, chancePct, rainMm, tempC, measuredRainMm, measuredTempC } of cases) {
-    temperature.add(tempC, measuredTempC);
-    amount.add(rainMm, measuredRainMm);
-    if (chancePct === null || measuredRainMm === null) continue;
-    const outcome = measuredRainMm >= WET_SLOT_MM ? 1 : 0;
-    count += 1;
-    wet += outcome;
-    squares += (chancePct / 100 - outcome) ** 2;
-    const row = rows[SHOWN_CHANCES_PCT.indexOf(shownChancePct(chancePct))];
-    row.count += 1;
-    row.wet += outcome;
-    row.days.add(phDayStartMs(startMs));
-  }
-
+const leadScoreOf = (leadDays: number, slots: (Tally & { dayMs: number })[]): LeadScore => {
+  const chances = slots.flatMap((slot) => slot.chances);
+  const [count, wet, squares] = [
+    sumOf(chances, 'count'),
+    sumOf(chances, 'wet'),
+    sumOf(chances, 'squares'),
+  ];
   // What always forecasting the sample's own frequency would have scored.
   const referenceSquares = (wet * (count - wet)) / count;
-  const [temperatureErrors, amountErrors] = [temperature.result(), amount.result()];
+  const [temperatureCount, biasC, errorC] = meanErrorsOf(slots.map((slot) => slot.temperature));
+  const [amountCount, biasMm, errorMm] = meanErrorsOf(slots.map((slot) => slot.amount));
   return {
     leadDays,
     count,
     rainedPct: meanOf(100 * wet, count, 1),
     brier: meanOf(squares, count, 4),
     brierSkill: referenceSquares > 0 ? roundTo(1 - squares / referenceSquares, 3) : null,
-    reliability: rows.map((row, nth) => ({
-      chancePct: SHOWN_CHANCES_PCT[nth],
-      count: row.count,
-      days: row.days.size,
-      rainedPct: meanOf(100 * row.wet, row.count, 1),
-    })),
-    temperature: {
-      count: temperatureErrors.count,
-      biasC: temperatureErrors.bias,
-      errorC: temperatureErrors.error,
-    },
-    amount: { count: amountErrors.count, biasMm: amountErrors.bias, errorMm: amountErrors.error },
+    reliability: SHOWN_CHANCES_PCT.map((chancePct, nth) => {
+      const said = slots.filter((slot) => slot.chances[nth].count > 0);
+      const rows = said.map((slot) => slot.chances[nth]);
+      return {
+        chancePct,
+        count: sumOf(rows, 'count'),
+        days: new Set(said.map(({ dayMs }) => dayMs)).size,
+        rainedPct: meanOf(100 * sumOf(rows, 'wet'), sumOf(rows, 'count'), 1),
+      };
+    }),
+    temperature: { count: temperatureCount, biasC, errorC },
+    amount: { count: amountCount, biasMm, errorMm },
   };
 };
 
@@ -97,13 +75,21 @@ const headlineOf = (rows: readonly ReliabilityRow[]): ReliabilityRow | null => {
   return enough.sort((a, b) => gapOf(a) - gapOf(b))[0] ?? null;
 };
 
-/** `casesOf` gives one lead's cases from a time on. A figure that lacks either side is left out. */
-export const scoreOf = (
-  casesOf: (leadDays: number, fromMs: number) => Iterable<ForecastCase>,
-  nowMs: number,
-): Score => {
+export type TallyAt = (startMs: number, leadDays: number) => Tally;
+
+/** The score of the slots that ended in the last 30 days, from each one's tally at each lead. */
+export const scoreOf = (tallyAt: TallyAt, nowMs: number): Score => {
   const fromMs = scoredFromMs(nowMs);
-  const leads = LEAD_DAYS.map((leadDays) => leadScoreOf(leadDays, casesOf(leadDays, fromMs)));
+  const starts = Array.from(
+    { length: SCORED_DAYS * SLOTS_A_DAY },
+    (_, nth) => fromMs + nth * SLOT_MS,
+  );
+  const leads = LEAD_DAYS.map((leadDays) =>
+    leadScoreOf(
+      leadDays,
+      starts.map((startMs) => ({ ...tallyAt(startMs, leadDays), dayMs: phDayStartMs(startMs) })),
+    ),
+  );
   return {
     from: toIso(fromMs),
     to: toIso(floorTo(nowMs, SLOT_MS)),

@@ -1,8 +1,10 @@
-import { SLOT_MS } from '@tfm/core/forecast/timeline';
+import { SLOT_MS, SLOTS_A_DAY } from '@tfm/core/forecast/timeline';
 import { type Score, scoreSchema } from '@tfm/core/schemas/score';
 import { MAX_READING_HOURS } from '@tfm/core/schemas/sensors';
-import { scoredFromMs } from '@tfm/core/score/score';
+import { LEAD_DAYS, SCORED_DAYS, scoredFromMs, scoreOf } from '@tfm/core/score/score';
+import type { Tally } from '@tfm/core/score/tally';
 import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { LRUCache } from 'lru-cache';
 
 import { causeOf } from '../../cause';
 import { productRoute } from '../../http/product-route';
@@ -11,7 +13,7 @@ import type { Services } from '../../services';
 import type { Subject } from '../../subject';
 import type { ModelRuns } from '../store';
 import { forecastsAt, measure } from './cases';
-import { openCaseStore, readScore } from './store';
+import { openCaseStore } from './store';
 
 const KEEP_EVERY_MS = 10 * MINUTE_MS;
 const MAX_AGE_S = 600;
@@ -28,6 +30,12 @@ export const createScoreKeeper = (
   stations: StationRecords,
 ): ScoreKeeper => {
   const store = openCaseStore(db);
+  /** By slot, one for each lead. Reading a month's cases would hold up every other request. */
+  const tallies = new LRUCache<number, Map<number, Tally>>({
+    max: (SCORED_DAYS + 1) * SLOTS_A_DAY,
+    memoMethod: (startMs) =>
+      new Map(LEAD_DAYS.map((leadDays) => [leadDays, store.tallyAt(startMs, leadDays)])),
+  });
   /** Good until a case is settled or the 30 days move on by a slot. */
   let held: { fromMs: number; score: Score } | undefined;
   let timer: NodeJS.Timeout | undefined;
@@ -37,23 +45,33 @@ export const createScoreKeeper = (
     if (run) store.add(forecastsAt(stations, run, nowMs));
     // A slot is tried for as long as its readings are kept: they can be late, or the server down.
     const ended = store.unsettled(settledMs - MAX_READING_HOURS * HOUR_MS, nowMs - SLOT_MS);
-    if (store.settle(measure(stations, ended))) held = undefined;
-    store.prune(scoredFromMs(settledMs));
-  };
-
-  const keepOrLog = (): void => {
-    try {
-      keepScore();
-    } catch (error) {
-      log.error({ cause: causeOf(error) }, "the forecast's score could not be kept");
+    for (const { startMs } of store.settle(measure(stations, ended))) {
+      tallies.delete(startMs);
+      held = undefined;
     }
+    store.prune(scoredFromMs(settledMs));
   };
 
   const score = (): Score => {
     const nowMs = clock.nowMs();
     const fromMs = scoredFromMs(nowMs);
-    if (held?.fromMs !== fromMs) held = { fromMs, score: readScore(db, nowMs) };
+    if (held?.fromMs !== fromMs) {
+      held = {
+        fromMs,
+        score: scoreOf((startMs, leadDays) => tallies.memo(startMs).get(leadDays)!, nowMs),
+      };
+    }
     return held.score;
+  };
+
+  const keepOrLog = (): void => {
+    try {
+      keepScore();
+      // So that no request waits for the month to be read.
+      score();
+    } catch (error) {
+      log.error({ cause: causeOf(error) }, "the forecast's score could not be kept");
+    }
   };
 
   return {

@@ -1,6 +1,7 @@
 import type { Slot } from '@tfm/core/schemas/forecast';
 import type { Score } from '@tfm/core/schemas/score';
-import { type ForecastCase, scoreOf } from '@tfm/core/score/score';
+import { scoreOf, type TallyAt } from '@tfm/core/score/score';
+import { type ForecastCase, tallyOf } from '@tfm/core/score/tally';
 
 import type { Database } from '../../db/database';
 
@@ -19,9 +20,10 @@ export interface CaseStore {
   add(forecasts: readonly Forecasted[]): void;
   /** The slots starting within these times that still lack a measurement, oldest first. */
   unsettled(fromMs: number, toMs: number): StationSlot[];
-  /** Fills in what was lacking, for every lead. Says whether anything was. */
-  settle(measurements: readonly Measured[]): boolean;
+  /** Fills in what was lacking, for every lead. Gives the measurements that were news. */
+  settle(measurements: readonly Measured[]): Measured[];
   prune(beforeMs: number): void;
+  tallyAt: TallyAt;
 }
 
 export const openCaseStore = (db: Database): CaseStore => {
@@ -41,6 +43,11 @@ export const openCaseStore = (db: Database): CaseStore => {
        AND (measured_rain_mm IS NULL AND @measuredRainMm IS NOT NULL
          OR measured_temp_c IS NULL AND @measuredTempC IS NOT NULL)`,
   );
+  const selectCases = db.prepare<[number, number], ForecastCase>(
+    `SELECT chance_pct AS chancePct, rain_mm AS rainMm, temp_c AS tempC,
+       measured_rain_mm AS measuredRainMm, measured_temp_c AS measuredTempC
+     FROM forecast_cases WHERE start_ms = ? AND lead_days = ?`,
+  );
   const remove = db.prepare('DELETE FROM forecast_cases WHERE start_ms < ?');
 
   return {
@@ -48,23 +55,16 @@ export const openCaseStore = (db: Database): CaseStore => {
       forecasts.forEach((forecast) => insert.run(forecast)),
     ),
     unsettled: (fromMs, toMs) => selectUnsettled.all(fromMs, toMs),
-    settle: db.transaction(
-      (measurements: readonly Measured[]) =>
-        measurements.reduce((changes, measured) => changes + fill.run(measured).changes, 0) > 0,
+    settle: db.transaction((measurements: readonly Measured[]) =>
+      measurements.filter((measured) => fill.run(measured).changes > 0),
     ),
     prune: (beforeMs) => void remove.run(beforeMs),
+    tallyAt: (startMs, leadDays) => tallyOf(selectCases.all(startMs, leadDays)),
   };
 };
 
 /** Only reads, so it serves for a database that is not yet migrated, which has no cases. */
 export const readScore = (db: Database, nowMs: number): Score => {
-  if (!db.prepare("SELECT 1 FROM sqlite_schema WHERE name = 'forecast_cases'").get()) {
-    return scoreOf(() => [], nowMs);
-  }
-  const select = db.prepare<[number, number], ForecastCase>(
-    `SELECT start_ms AS startMs, chance_pct AS chancePct, rain_mm AS rainMm, temp_c AS tempC,
-       measured_rain_mm AS measuredRainMm, measured_temp_c AS measuredTempC
-     FROM forecast_cases WHERE lead_days = ? AND start_ms >= ?`,
-  );
-  return scoreOf((leadDays, fromMs) => select.iterate(leadDays, fromMs), nowMs);
+  const migrated = db.prepare("SELECT 1 FROM sqlite_schema WHERE name = 'forecast_cases'").get();
+  return scoreOf(migrated ? openCaseStore(db).tallyAt : () => tallyOf([]), nowMs);
 };
