@@ -109,7 +109,7 @@ test.describe('one storm', () => {
     await expect(button(page, /centre at/)).toHaveCount(0);
     const before = await viewOf(page);
 
-    await button(page, 'Typhoon Halimbawa is inside the PAR · Up to Signal No. 4').click();
+    await button(page, 'Typhoon Halimbawa is inside the PAR · Signal No. 4 in some areas').click();
     await expect(page).toHaveURL(/typhoon/);
     await button(page, 'Show on the map').click();
     await expect(button(page, /centre at 2:/)).toBeVisible();
@@ -234,7 +234,7 @@ test.describe('two storms', () => {
       await screenshot(page, `storm-two-${theme}`);
       await expectAccessible(page);
       await screen(page).getByRole('radio', { name: 'Halimbawa' }).click();
-      await expect(text(page, 'Up to Signal No. 4')).toBeVisible();
+      await expect(text(page, 'Signal No. 4 in some areas')).toBeVisible();
     });
   }
 
@@ -242,7 +242,7 @@ test.describe('two storms', () => {
     held.site.standIn.play(calm);
     await held.site.poll('cyclone-bulletins');
     await page.goto(`${held.site.url}/app/map`);
-    await expect(button(page, /Up to Signal No. 4 · unconfirmed/)).toBeVisible();
+    await expect(button(page, /Signal No. 4 in some areas · unconfirmed/)).toBeVisible();
     await page.goto(`${held.site.url}/app/map/typhoon`);
     await expect(text(page, /Treat it and its signals as still in force/)).toBeVisible();
     await screenshot(page, 'storm-unconfirmed');

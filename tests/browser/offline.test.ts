@@ -62,7 +62,7 @@ test('during a storm, screens never visited are there after a 503 and 72 hours o
     page,
     /^typhoons/,
     /^news/,
-    /^hazard/,
+    /^warnings/,
     /^cities/,
     /^forecast_lat_14/,
     /^forecast_lat_13/,
@@ -70,7 +70,7 @@ test('during a storm, screens never visited are there after a 503 and 72 hours o
   );
   await installed(page);
 
-  await context.route(/\/(forecast\?|typhoons|news|hazard-areas|layers)/, (route) =>
+  await context.route(/\/(forecast\?|typhoons|news|warnings|layers)/, (route) =>
     route.fulfill({ status: 503 }),
   );
   await page.reload();

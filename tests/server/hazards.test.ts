@@ -1,5 +1,4 @@
 import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
-import { covers } from '@tfm/core/hazards/standing';
 import { type HazardArea, hazardAreaSchema } from '@tfm/core/schemas/hazards';
 import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import { TOWNS } from '@tfm/server/places/towns';
@@ -98,7 +97,9 @@ test('a page that is down names its region, and costs no other', async () => {
 test.each(['#Iloilo(Oton, IloiloCity)', '#Iloilo'])('%s reaches Iloilo City', async (places) => {
   stack = await startStack({ scenario: saying({ visayas: redWarning(places) }) });
   const [city] = await stack.json('/cities?q=iloilo+city');
-  const here = (await listed()).areas.filter((area) => covers(area, city));
+  const here = (await listed()).areas.filter(({ scope, province, townId }) =>
+    scope === 'province' ? province === city.province : townId === city.id,
+  );
   expect(here.map(({ hazard }) => hazard)).toEqual(['flood', 'landslide']);
 });
 

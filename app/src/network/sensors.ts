@@ -4,10 +4,16 @@ import { type SensorType, typeOfSensor } from '@tfm/core/sensors/kinds';
 
 import { useCopy } from '@/store/copies';
 
-import { type Resource, useResource } from './resource';
+import { type Endpoint, type Resource, useResource } from './resource';
 
 const listPath = (type: SensorType | undefined): string => `/sensors?type=${type}`;
 const pathOf = (id: string): string => `/sensors/${encodeURIComponent(id)}`;
+
+export const sensorEndpoint = (id: string): Endpoint<Sensor> => ({ path: pathOf(id) });
+
+export const readingsEndpoint = (id: string): Endpoint<Reading[]> => ({
+  path: `${pathOf(id)}/readings?hours=24`,
+});
 
 /** With null, it fetches nothing. */
 export const useSensors = (type: SensorType | null): Resource<Sensor[]> =>
@@ -15,7 +21,7 @@ export const useSensors = (type: SensorType | null): Resource<Sensor[]> =>
 
 /** Takes the map's copy where that is newer, so that a marker opens at once, and offline. */
 export const useSensor = (id: string): Resource<Sensor> => {
-  const own = useResource<Sensor>({ path: pathOf(id) });
+  const own = useResource(sensorEndpoint(id));
   const list = useCopy<Sensor[]>(listPath(typeOfSensor(id)));
   const listed = list?.body.find((sensor) => sensor.id === id);
   if (!list || !listed) return own;
@@ -32,5 +38,4 @@ export const useSensor = (id: string): Resource<Sensor> => {
   };
 };
 
-export const useReadings = (id: string): Resource<Reading[]> =>
-  useResource({ path: `${pathOf(id)}/readings?hours=24` });
+export const useReadings = (id: string): Resource<Reading[]> => useResource(readingsEndpoint(id));

@@ -7,16 +7,19 @@ import { citiesEndpoint } from './cities';
 import { cyclonesEndpoint } from './cyclones';
 import { forecastEndpoint } from './forecast';
 import { prefetchNewestFrame } from './frames';
-import { hazardAreasEndpoint } from './hazards';
 import { newsEndpoint } from './news';
 import { fetchCopy, useResource } from './resource';
+import { readingsEndpoint, sensorEndpoint } from './sensors';
 import { warningsEndpoint } from './warnings';
 
 /** One at a time and most needed first, so that a weak signal is left to the screen in front. */
 const prefetch = async (cycloneIds: string[]): Promise<void> => {
   await fetchCopy(warningsEndpoint);
-  await fetchCopy(hazardAreasEndpoint);
-  for (const place of placesRecord.get()) await fetchCopy(forecastEndpoint(place));
+  const places = placesRecord.get();
+  const stationIds = places.flatMap(({ stationId }) => stationId ?? []);
+  for (const id of stationIds) await fetchCopy(sensorEndpoint(id));
+  for (const place of places) await fetchCopy(forecastEndpoint(place));
+  for (const id of stationIds) await fetchCopy(readingsEndpoint(id));
   await prefetchNewestFrame(SATELLITE_TRANSPARENT);
   await fetchCopy(newsEndpoint);
   for (const id of cycloneIds) await prefetchNewestFrame(closeUpLayerId(id));

@@ -11,10 +11,11 @@ import { type Copy, loadCopy, useCopy } from '@/store/copies';
 
 import { citiesEndpoint } from './cities';
 import { cyclonesEndpoint } from './cyclones';
-import { hazardAreasEndpoint } from './hazards';
 import { type Endpoint, type Resource, useResource } from './resource';
 
 export const warningsEndpoint: Endpoint<Warning[]> = { path: '/warnings', essential: true };
+
+const hazardAreasEndpoint: Endpoint<HazardArea[]> = { path: '/hazard-areas' };
 
 /** Reads what the device holds of an address, and never asks the server for it. */
 const useHeldCopy = <Body>({ path }: Endpoint<Body>, wanted: boolean): Copy<Body> | null => {

@@ -1,6 +1,4 @@
-import { groupHazards } from '@tfm/core/hazards/groups';
-import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -8,35 +6,43 @@ import { useTheme } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
 import { usePullToRefresh } from '@/components/common/PageScroll';
 import { CycloneCards } from '@/components/cyclones/CycloneCards';
-import { HazardRow } from '@/components/hazards/HazardRow';
 import { HazardSummary } from '@/components/hazards/HazardSummary';
+import { ProvinceEntry } from '@/components/hazards/ProvinceEntry';
 import { BesideMap, useHasRoomForMap } from '@/components/map/BesideMap';
 import { ShareButton } from '@/components/share/ShareButton';
-import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
 import { useHazardSubject } from '@/hooks/hazards/use-hazard-subject';
-import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
-import { useHazardAreas } from '@/network/hazards';
+import { useNationalStanding } from '@/hooks/hazards/use-national-standing';
+import { useProvinceList } from '@/hooks/hazards/use-province-list';
 import { refreshShown } from '@/network/query-client';
+import { useWarnings } from '@/network/warnings';
+
+/** A filter that leaves this few provinces shows them unfolded. */
+const MOST_UNFOLDED = 3;
 
 export const HazardsScreen = (): ReactElement => {
-  const { t } = useTranslation(['common', 'hazards']);
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const words = useHazardWords();
   const view = useRef<View>(null);
-  const resource = useHazardAreas();
-  const standing = useHazardStanding(resource);
-  const groups = useMemo(() => groupHazards(standing?.inForce ?? []), [standing]);
-  const subject = useHazardSubject(
-    groups,
-    standing?.unknownSources ?? HAZARD_SOURCE_IDS,
-    resource.dating?.dataTimeMs ?? null,
-  );
+  const { dating } = useWarnings();
+  const standing = useNationalStanding();
+  const [filter, setFilter] = useState('');
+  const list = useProvinceList(standing, useDeferredValue(filter));
+  const subject = useHazardSubject(standing, list.all ?? [], dating);
   const refreshControl = usePullToRefresh(refreshShown);
+
+  // Held here, since the list forgets an entry that is scrolled far off.
+  const [opened, setOpened] = useState(new Map<string | null, boolean>());
+  const toggle = useCallback(
+    (province: string | null, open: boolean) =>
+      setOpened((before) => new Map(before).set(province, open)),
+    [],
+  );
+  const isNarrow = list.sought !== null && list.shown.length <= MOST_UNFOLDED;
 
   return (
     <Page
       title={t('screen.Hazards')}
-      dating={resource.dating}
+      dating={dating}
       fullWidth={useHasRoomForMap()}
       actions={<ShareButton subject={subject} view={view} />}
     >
@@ -47,21 +53,31 @@ export const HazardsScreen = (): ReactElement => {
           style={[styles.fill, { backgroundColor: colors.page }]}
         >
           <FlatList
-            data={groups}
-            keyExtractor={({ id }) => id}
+            data={list.shown}
+            keyExtractor={({ province }) => String(province)}
+            initialNumToRender={6}
+            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
             ListHeaderComponent={
               <>
-                <CycloneCards />
-                <HazardSummary resource={resource} standing={standing} />
+                {/* They make room for what is found, above the keyboard. */}
+                {filter === '' && <CycloneCards />}
+                <HazardSummary
+                  standing={standing}
+                  list={list}
+                  filter={filter}
+                  onFilter={setFilter}
+                />
               </>
             }
             renderItem={({ item }) => (
-              <HazardRow
-                group={item}
-                title={item.province ?? t('hazards:otherPlaces')}
-                lines={[words.places(item), words.risk(item)]}
+              <ProvinceEntry
+                entry={item}
+                isOwn={list.ownProvinces.has(item.province)}
+                markedIds={list.markedIds}
+                open={opened.get(item.province) ?? isNarrow}
+                onToggle={toggle}
               />
             )}
           />

@@ -1,28 +1,19 @@
-import { highestSignal, isThreat } from '../cyclones/state';
+import { isThreat } from '../cyclones/state';
 import type { Cyclone } from '../schemas/cyclones';
-import type { HazardLevel } from '../schemas/hazards';
-import { type HazardStanding, LEVEL_RANK, worstLevel } from './standing';
+import type { JudgedWarning, NationalStanding } from './national';
 
-type WorstInForce =
-  | { kind: 'areas' | 'cyclone'; level: HazardLevel }
-  | { kind: 'signal'; level: HazardLevel; signal: number }
-  | { kind: 'unknown' };
+type Badge = ({ kind: 'warning' } & JudgedWarning) | { kind: 'cyclone' | 'unknown' };
 
-/** Only to choose a colour: PAGASA's signals have numbers, not levels. */
-const levelOfSignal = (signal: number): HazardLevel =>
-  signal >= 4 ? 'high' : signal === 3 ? 'moderate' : 'low';
-
-/** The one thing that the Hazards tab's badge says; null if all is known to be clear. */
-export const worstInForce = (
-  areas: HazardStanding,
+/**
+ * The one thing that the Hazards tab's badge says; null if all is known to be clear. Some minor
+ * advisory is out on most days, so one never hides a cyclone, or that something is not known.
+ */
+export const badgeOf = (
+  { entries, holding, unknownSources }: NationalStanding,
   cyclones: { cyclones: readonly Cyclone[]; isUnknown: boolean },
-): WorstInForce | null => {
-  const level = worstLevel(areas.inForce);
-  const signal = Math.max(0, ...cyclones.cyclones.map(highestSignal));
-  if (signal > 0 && (!level || LEVEL_RANK[levelOfSignal(signal)] > LEVEL_RANK[level])) {
-    return { kind: 'signal', level: levelOfSignal(signal), signal };
-  }
-  if (level) return { kind: 'areas', level };
-  if (cyclones.cyclones.some(isThreat)) return { kind: 'cyclone', level: 'low' };
-  return cyclones.isUnknown || areas.unknownSources.length > 0 ? { kind: 'unknown' } : null;
+): Badge | null => {
+  const worst = holding > 0 ? ({ kind: 'warning', ...entries[0] } as const) : null;
+  if (worst && worst.warning.severity !== 'minor') return worst;
+  if (cyclones.cyclones.some(isThreat)) return { kind: 'cyclone' };
+  return cyclones.isUnknown || unknownSources.length > 0 ? { kind: 'unknown' } : worst;
 };

@@ -1,12 +1,7 @@
-import { officeOf, OFFICES, warningsSourceId } from '../warnings/offices';
+import { OFFICES, warningsSourceId } from '../warnings/offices';
 import { FLOOD_ADVISORIES } from '../warnings/products';
 
+/** The sources behind `/hazard-areas`. */
 export const HAZARD_SOURCE_IDS = [FLOOD_ADVISORIES, ...OFFICES.map(warningsSourceId)];
 
 export const HAZARD_CREDIT = 'DOST-PAGASA (flood advisories CC BY 4.0)';
-
-/** The sources that must all be read before a province can be called clear. */
-export const sourcesCovering = (province: string): string[] => [
-  FLOOD_ADVISORIES,
-  warningsSourceId(officeOf(province)),
-];

@@ -94,7 +94,7 @@ const readingsOf = (query: string): string[][] => {
  * Indexes towns for search as one types. The best match comes first; equal matches keep the order of
  * `cities`, which the server gives with cities and larger places first.
  */
-export const createPlaceSearch = <T extends City>(
+export const createPlaceSearch = <T extends Pick<City, 'name' | 'province' | 'otherNames'>>(
   cities: readonly T[],
 ): ((query: string, limit?: number) => (T & Pick<CityMatch, 'guess'>)[]) => {
   const townTerms: Term[] = [];

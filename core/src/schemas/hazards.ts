@@ -12,11 +12,14 @@ const geometrySchema = z.discriminatedUnion('type', [
 ]);
 export type HazardGeometry = z.infer<typeof geometrySchema>;
 
+/** Mildest first. */
+export const HAZARD_LEVELS = ['low', 'moderate', 'high'] as const;
+
 export const hazardAreaSchema = z.object({
   id: z.string(),
   name: z.string(),
   hazard: z.enum(['flood', 'landslide']).describe("Landslide: PAGASA's text names landslides"),
-  level: z.enum(['low', 'moderate', 'high']),
+  level: z.enum(HAZARD_LEVELS),
   validFrom: isoTime,
   validTo: isoTime,
   geometry: geometrySchema

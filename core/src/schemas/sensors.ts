@@ -38,6 +38,11 @@ export const sensorSchema = z.object({
   lastHourMm: measure
     .optional()
     .describe('Rain gauges only: the rain in the hour up to `latest`; null if incomplete'),
+  lastHourRiseM: measure
+    .optional()
+    .describe(
+      'Stream gauges only: the rise in the hour up to `latest`, negative for a fall; null with no reading from an hour before',
+    ),
   stepMin: z.number().int().describe('The longest time between readings that is not a gap'),
   approximate: z.boolean().describe('The position is that of the town in its name'),
   credit: z.string(),

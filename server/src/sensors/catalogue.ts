@@ -9,6 +9,7 @@ import {
   type SensorType,
 } from '@tfm/core/sensors/kinds';
 import { rainTotalMm, withoutOverlaps } from '@tfm/core/sensors/rain-total';
+import { lastHourRiseM, RISE_SLACK_MS } from '@tfm/core/sensors/rise';
 import { STATION_SITES } from '@tfm/core/sensors/station-sites';
 import { streamStatus } from '@tfm/core/sensors/status';
 import { HOUR_MS, toIso } from '@tfm/core/time';
@@ -61,6 +62,10 @@ export const createCatalogue = (
       endMs: latest.timeMs,
     });
 
+  const riseM = ({ id, latest }: PlacedSensor): number | null =>
+    latest &&
+    lastHourRiseM(store.samples(id, 'level', latest.timeMs - HOUR_MS - 2 * RISE_SLACK_MS), latest);
+
   return {
     list: (type) =>
       store.all().flatMap((sensor) => (type && sensor.type !== type ? [] : (placed(sensor) ?? []))),
@@ -77,7 +82,10 @@ export const createCatalogue = (
         unit: FIELD_UNITS[field],
         thresholds,
         latest,
-        ...(type === 'stream' && { status: streamStatus({ type, thresholds, latest }, nowMs) }),
+        ...(type === 'stream' && {
+          status: streamStatus({ type, thresholds, latest }, nowMs),
+          lastHourRiseM: riseM(sensor),
+        }),
         ...(type === 'rain' && { lastHourMm: lastHourMm(sensor) }),
         stepMin,
         approximate,

@@ -1,7 +1,6 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
-import { LEVEL_RANK } from '@tfm/core/hazards/standing';
-import type { HazardArea } from '@tfm/core/schemas/hazards';
+import { HAZARD_LEVELS, type HazardArea } from '@tfm/core/schemas/hazards';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import { toIso } from '@tfm/core/time';
 import { worstFirst } from '@tfm/core/warnings/order';
@@ -100,7 +99,7 @@ export const createWarningList = (
       const isLate = (one: Current): boolean => dueMsOf(one) <= clock.nowMs();
       const areas = drawn
         .flatMap((one) => areasOf(isLate(one) ? untilWaitEnds(one) : one))
-        .sort((a, b) => LEVEL_RANK[b.level] - LEVEL_RANK[a.level]);
+        .sort((a, b) => HAZARD_LEVELS.indexOf(b.level) - HAZARD_LEVELS.indexOf(a.level));
       // This shape has no state, and its readers take an advisory's stray name to mean no town.
       const unsure = drawn.filter(
         (one) => isLate(one) || one.drawing?.unmatched?.some(({ province }) => province === null),

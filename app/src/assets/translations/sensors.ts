@@ -62,6 +62,17 @@ export const sensors = wording(
       summary: '{{title}}. In the last 24 hours, lowest {{low}} and highest {{high}}.',
       empty: 'No readings in the last 24 hours.',
     },
+    rise: {
+      up: 'Up {{amount}} in the last hour',
+      down: 'Down {{amount}} in the last hour',
+      steady: 'No change in the last hour',
+      unknown: 'The change in the last hour is not known',
+    },
+    next: {
+      below: '{{amount}} below {{status}}',
+      above: '{{amount}} above {{status}}',
+      at: 'At the {{status}} level',
+    },
     lastDay: 'Last 24 hours',
     total: '24-hour rainfall: {{amount}}',
     incomplete: 'incomplete',
@@ -142,6 +153,17 @@ export const sensors = wording(
       summary:
         '{{title}}. Sa nakaraang 24 na oras, pinakamababa ang {{low}} at pinakamataas ang {{high}}.',
       empty: 'Walang sukat sa nakaraang 24 na oras.',
+    },
+    rise: {
+      up: 'Tumaas nang {{amount}} sa nakaraang oras',
+      down: 'Bumaba nang {{amount}} sa nakaraang oras',
+      steady: 'Walang pagbabago sa nakaraang oras',
+      unknown: 'Hindi alam ang pagbabago sa nakaraang oras',
+    },
+    next: {
+      below: '{{amount}} na lang bago ang {{status}}',
+      above: 'Lampas nang {{amount}} sa {{status}}',
+      at: 'Nasa antas na {{status}}',
     },
     lastDay: 'Nakaraang 24 na oras',
     total: 'Ulan sa loob ng 24 na oras: {{amount}}',

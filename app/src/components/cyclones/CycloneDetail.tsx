@@ -12,8 +12,9 @@ import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
 import { BulletinCard } from './BulletinCard';
 import { CycloneFigures } from './CycloneFigures';
 import { CycloneHeading } from './CycloneHeading';
-import { PlaceApproaches } from './PlaceApproaches';
+import { OwnPlaces } from './OwnPlaces';
 import { Remark } from './Rows';
+import { Statements } from './Statements';
 import { ForecastRows, HistoryRows } from './TrackRows';
 import { WindSignals } from './WindSignals';
 
@@ -31,15 +32,16 @@ export const CycloneDetail = ({ cyclone, dating, pictured, closeUpMap }: Props):
   const shapesAt = useCycloneShapes(useMemo(() => [cyclone], [cyclone]));
   return (
     <>
+      <View style={styles.heading}>
+        <CycloneHeading cyclone={cyclone} withWind />
+      </View>
+      <OwnPlaces cyclone={cyclone} />
+      <Statements cyclone={cyclone} />
       <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
-        <View style={styles.heading}>
-          <CycloneHeading cyclone={cyclone} withWind />
-        </View>
         <CycloneCloseUp cycloneId={cyclone.id} shapesAt={shapesAt} handle={closeUpMap} />
         <CycloneFigures cyclone={cyclone} />
       </View>
       <BulletinCard cyclone={cyclone} dating={dating} />
-      <PlaceApproaches cyclone={cyclone} />
       <WindSignals cyclone={cyclone} />
       <ForecastRows cyclone={cyclone} />
       <HistoryRows cyclone={cyclone} />
@@ -49,5 +51,5 @@ export const CycloneDetail = ({ cyclone, dating, pictured, closeUpMap }: Props):
 };
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 4 },
+  heading: { paddingHorizontal: MARGIN.page, paddingVertical: 12 },
 });

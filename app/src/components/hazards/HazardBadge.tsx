@@ -1,45 +1,47 @@
-import { worstInForce } from '@tfm/core/hazards/badge';
-import { LEVEL_RANK } from '@tfm/core/hazards/standing';
+import { badgeOf } from '@tfm/core/hazards/badge';
+import { SEVERITY_COLORS } from '@tfm/core/warnings/colors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LEVEL_COLORS } from '@/assets/level-colors';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useCyclones } from '@/hooks/cyclones/use-cyclones';
-import { useHazardStanding } from '@/hooks/hazards/use-hazard-standing';
-import { useHazardAreas } from '@/network/hazards';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
+import { useNationalStanding } from '@/hooks/hazards/use-national-standing';
 
-const UNKNOWN = { fill: 'unknown', ink: 'black' } as const;
-const LOADING = { inForce: [], unknownSources: [] };
+const LOADING = { entries: [], holding: 0, unknownSources: [] };
+const MARKS = { minor: 'i', moderate: '!', severe: '!!', extreme: '!!!' };
 
-/** The worst level in force, as a colour and as one to three marks; a question mark if not known. */
+/** The country's worst warning, as a colour and as marks; a question mark if that is not known. */
 export const HazardBadge = (): ReactElement | null => {
   const { t } = useTranslation('hazards');
   const { colors } = useTheme();
-  const standing = useHazardStanding(useHazardAreas());
+  const words = useHazardWords();
   const { cyclones, state, bulletinsUnread, isStale } = useCyclones();
-  const worst = worstInForce(standing ?? LOADING, {
+  const badge = badgeOf(useNationalStanding() ?? LOADING, {
     cyclones,
     isUnknown: state === 'unknown' || bulletinsUnread || isStale(),
   });
-  if (!worst) return null;
+  if (!badge) return null;
 
-  const level = worst.kind === 'unknown' ? null : worst.level;
-  const { fill, ink } = level ? LEVEL_COLORS[level] : UNKNOWN;
-  const label =
-    worst.kind === 'signal'
-      ? t('badge.signal', { signal: worst.signal })
-      : t(`badge.${worst.kind === 'areas' ? worst.level : worst.kind}`);
+  const severity = badge.kind === 'warning' ? badge.warning.severity : 'moderate';
+  const { fill, ink, mark } =
+    badge.kind === 'unknown'
+      ? ({ fill: colors.unknown, ink: 'black', mark: '?' } as const)
+      : { ...SEVERITY_COLORS[severity], mark: MARKS[severity] };
   return (
     <View
       role="img"
-      aria-label={label}
-      style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors.raised }]}
+      aria-label={
+        badge.kind === 'warning'
+          ? t('badge.warning', { name: words.name(badge) })
+          : t(`badge.${badge.kind}`)
+      }
+      style={[styles.badge, { backgroundColor: fill, borderColor: colors.raised }]}
     >
       <ThemedText variant="small" bold center color={ink} maxScale={1}>
-        {level ? '!'.repeat(LEVEL_RANK[level]) : '?'}
+        {mark}
       </ThemedText>
     </View>
   );

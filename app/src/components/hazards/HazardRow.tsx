@@ -1,74 +1,91 @@
-import { boundsOfAreas } from '@tfm/core/hazards/geometry';
-import type { HazardGroup } from '@tfm/core/hazards/groups';
-import { VECTOR_LAYER } from '@tfm/core/layers';
+import type { ProvinceWarning } from '@tfm/core/hazards/provinces';
+import { PHRASES } from '@tfm/core/warnings/phrases';
+import { isKnownProduct } from '@tfm/core/warnings/products';
+import { caveatOf, meaningOf, timesOf } from '@tfm/core/warnings/words';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LEVEL_COLORS } from '@/assets/level-colors';
-import { MARGIN, useTheme } from '@/assets/theme';
+import { useCoreSpeaker } from '@/assets/format';
 import { Glyph } from '@/components/common/Glyph';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
+import { WarningMark } from '@/components/warnings/WarningMark';
+import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
-import { showOnMap } from '@/navigators/navigation';
-import { switchLayer } from '@/store/layers';
-
-const LAYER_OF = { flood: VECTOR_LAYER.floodAreas, landslide: VECTOR_LAYER.landslideAreas };
+import { showWarningOnMap } from '@/navigators/navigation';
 
 interface Props {
-  group: HazardGroup;
-  title: string;
-  /** Under the title, above the kind of message and its window. */
-  lines: string[];
+  part: ProvinceWarning;
+  province: string | null;
+  /** These towns are named first, in bold. */
+  markedIds: ReadonlySet<string>;
 }
 
-/** A warning with its severity bar. Tapping it shows the area on the map, if it could be placed. */
-export const HazardRow = ({ group, title, lines }: Props): ReactElement => {
+/** One warning in one province. Tapping it shows the area on the map, if it could be placed. */
+export const HazardRow = ({ part, province, markedIds }: Props): ReactElement => {
   const { t } = useTranslation('hazards');
-  const { colors } = useTheme();
-  const words = useHazardWords();
-  const [kind, window] = [words.kind(group), words.window(group)];
-  const bounds = boundsOfAreas(group.places);
-  const shared = {
-    'aria-label': `${[title, ...lines, `${kind}, ${window}`].join('. ')}.`,
-    style: [styles.row, { borderColor: colors.hairline }],
-  };
+  const speaker = useCoreSpeaker();
+  const cramped = useIsCramped();
+  const name = useHazardWords().name(part);
+  const { warning, status, towns, isWhole, islands, strays } = part;
+
+  const namesOf = (isMarked: boolean): string[] =>
+    towns
+      .filter(({ id }) => !isWhole && markedIds.has(id) === isMarked)
+      .map((town) => town.name)
+      .sort();
+  const marked = namesOf(true).join(', ');
+  const others = isWhole
+    ? t('wholeProvince')
+    : [...namesOf(false), ...islands.map((island) => island.name)].join(', ');
+  const afterMarked = marked && others ? `, ${others}` : others;
+  const meaning = meaningOf(warning, speaker);
+  // Only the text says which gauge it is, or what a product that is newer than the app means.
+  const needsText =
+    !isKnownProduct(warning.product) ||
+    warning.product === 'river' ||
+    !(marked || others || strays.length > 0);
+  const notes = [
+    strays.length > 0 && t('unplaced', { names: strays.join(', ') }),
+    warning.product === 'storm-surge' && `${PHRASES[speaker.language].coasts}.`,
+    needsText ? warning.text : (warning.signal ? meaning.slice(0, 1) : meaning).join(' '),
+    `${timesOf(warning, status, speaker)}.`,
+    caveatOf(warning, status, speaker),
+  ].flatMap((note) => note || []);
+
+  const heading = [province, name, marked + afterMarked].filter(Boolean).join('. ');
+  const shared = { 'aria-label': `${heading}. ${notes.join(' ')}`, style: styles.row };
+  const mark = <WarningMark warning={warning} size={32} />;
   const content = (
     <>
-      <View style={[styles.bar, { backgroundColor: colors[LEVEL_COLORS[group.level].fill] }]} />
+      {!cramped && mark}
       <View style={styles.text}>
-        <ThemedText bold>{title}</ThemedText>
-        {lines.map((line) => (
-          <ThemedText key={line} variant="caption" color="text">
-            {line}
+        {cramped && mark}
+        <ThemedText bold>{name}</ThemedText>
+        {(marked || others) !== '' && (
+          <ThemedText variant="caption" color="text">
+            <ThemedText variant="caption" color="text" bold>
+              {marked}
+            </ThemedText>
+            {afterMarked}
           </ThemedText>
-        ))}
-        <View style={styles.terms}>
-          <ThemedText variant="caption" style={styles.term}>{`${kind},`}</ThemedText>
-          <ThemedText variant="caption" style={styles.term}>
-            {window}
-          </ThemedText>
-        </View>
+        )}
+        <ThemedText variant="caption">{notes.join('\n')}</ThemedText>
       </View>
     </>
   );
-  if (!bounds) {
-    return (
-      <View accessible role="group" {...shared}>
-        {content}
-      </View>
-    );
-  }
-
-  const show = (): void => {
-    for (const hazard of group.hazards)
-      void switchLayer({ id: LAYER_OF[hazard], group: 'hazards' }, true);
-    showOnMap(bounds);
-  };
-  return (
-    <Tappable {...shared} accessibilityHint={t('showOnMap')} onPress={show}>
+  return province === null || towns.length === 0 ? (
+    <View accessible role="group" {...shared}>
+      {content}
+    </View>
+  ) : (
+    <Tappable
+      {...shared}
+      accessibilityHint={t('showOnMap')}
+      onPress={() => showWarningOnMap(warning, province)}
+    >
       {content}
       <Glyph icon={ChevronIcon} size={20} />
     </Tappable>
@@ -76,16 +93,6 @@ export const HazardRow = ({ group, title, lines }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginHorizontal: MARGIN.page,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-  },
-  bar: { alignSelf: 'stretch', width: 8, borderRadius: 4 },
-  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
-  term: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 6 },
   text: { flex: 1, gap: 1 },
 });

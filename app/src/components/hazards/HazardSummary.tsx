@@ -1,8 +1,9 @@
+import type { NationalStanding } from '@tfm/core/hazards/national';
 import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
-import type { HazardStanding } from '@tfm/core/hazards/standing';
-import type { HazardArea } from '@tfm/core/schemas/hazards';
 import ClearIcon from 'lucide-static/icons/circle-check.svg';
 import UnknownIcon from 'lucide-static/icons/circle-help.svg';
+import FilterIcon from 'lucide-static/icons/search.svg';
+import EraseIcon from 'lucide-static/icons/x.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,31 +11,40 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { ExplainButton } from '@/components/common/ExplainButton';
+import { Glyph } from '@/components/common/Glyph';
+import { GlyphButton } from '@/components/common/GlyphButton';
 import { Loaded } from '@/components/common/Loaded';
+import { LoadingRows } from '@/components/common/LoadingRows';
 import { Notice } from '@/components/common/Notice';
 import { SectionBand } from '@/components/common/SectionBand';
 import { Strip } from '@/components/common/Strip';
+import { TextField } from '@/components/common/TextField';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
-import type { Resource } from '@/network/resource';
+import type { ProvinceList } from '@/hooks/hazards/use-province-list';
+import { useWarnings } from '@/network/warnings';
 
 interface Props {
-  resource: Resource<HazardArea[]>;
-  standing: HazardStanding | null;
+  standing: NationalStanding | null;
+  list: ProvinceList;
+  filter: string;
+  onFilter(filter: string): void;
 }
 
-/** What stands above the rows: the list's age and source, what is not known, or the all-clear. */
-export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
+/** What stands above the provinces: the list's age, what is not known, and the filter or the all-clear. */
+export const HazardSummary = ({ standing, list, filter, onFilter }: Props): ReactElement => {
   const { t } = useTranslation('hazards');
+  const resource = useWarnings();
   const unknown = useHazardWords().unknown(standing?.unknownSources ?? []);
-  const inForce = standing?.inForce ?? [];
+  const { all, shown, sought, canFilter } = list;
+  const whyNone = sought?.length === 0 ? 'noSuchPlace' : unknown ? 'noneListed' : 'noneInForce';
   return (
     <>
       <SectionBand title={t('title')}>
         <ExplainButton title={t('about.title')}>
+          <ThemedText>{t('about.order')}</ThemedText>
           <ThemedText>{t('about.levels')}</ThemedText>
           <ThemedText>{t('about.landslides')}</ThemedText>
-          <ThemedText>{t('about.outlines')}</ThemedText>
           <ThemedText variant="caption">{HAZARD_CREDIT}</ThemedText>
         </ExplainButton>
       </SectionBand>
@@ -47,12 +57,31 @@ export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
                 <AgeLabel dating={resource.dating} />
                 <ThemedText variant="caption">{t('from')}</ThemedText>
               </View>
-              {inForce.some(({ hazard }) => hazard === 'landslide') && (
-                <ThemedText variant="caption">{t('about.landslides')}</ThemedText>
+              {canFilter && (
+                <TextField
+                  label={t('filter.label')}
+                  value={filter}
+                  onChangeText={onFilter}
+                  returnKeyType="search"
+                  leading={<Glyph icon={FilterIcon} size={20} />}
+                  trailing={
+                    filter !== '' && (
+                      <GlyphButton
+                        icon={EraseIcon}
+                        label={t('filter.clear')}
+                        onPress={() => onFilter('')}
+                      />
+                    )
+                  }
+                />
               )}
             </View>
-            {!unknown && inForce.length === 0 && (
+            {all === null && <LoadingRows />}
+            {!unknown && all?.length === 0 && (
               <Notice icon={ClearIcon} title={t('none')} detail={t('noneDetail')} />
+            )}
+            {canFilter && shown.length === 0 && (
+              <Notice title={t(`filter.${whyNone}`, { filter: filter.trim() })} />
             )}
           </>
         )}
@@ -63,5 +92,5 @@ export const HazardSummary = ({ resource, standing }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   dated: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  notes: { gap: 4, paddingHorizontal: MARGIN.page, paddingTop: 10, paddingBottom: 4 },
+  notes: { gap: 8, paddingHorizontal: MARGIN.page, paddingTop: 10 },
 });

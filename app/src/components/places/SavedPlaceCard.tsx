@@ -10,13 +10,16 @@ import { Card } from '@/components/common/Card';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { SkySymbol } from '@/components/forecast/SkySymbol';
+import { WorstWarningLine } from '@/components/warnings/WorstWarningLine';
 import { useIsCramped } from '@/hooks/common/use-is-cramped';
 import { useNextRain } from '@/hooks/forecast/use-next-rain';
 import { useLocatedNote } from '@/hooks/places/use-located-note';
+import { usePlaceTown } from '@/hooks/places/use-place-town';
 import { showForecast, useStack } from '@/navigators/navigation';
 
 import { PlaceActions } from './PlaceActions';
 import { RenameForm } from './RenameForm';
+import { SavedReading } from './SavedReading';
 
 const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
   const { t } = useTranslation('places');
@@ -24,6 +27,7 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
   const stack = useStack();
   const cramped = useIsCramped();
   const { sky, tempC, text } = useNextRain(place);
+  const town = usePlaceTown(place);
   const { name, province, customLabel, stationId } = place;
   const townDetail = customLabel ? t('fullName', { name, province }) : province;
   const cityDetail = place.townId === null ? t('saved.outside') : townDetail;
@@ -51,6 +55,8 @@ const Summary = ({ place }: { place: SavedPlace }): ReactElement => {
           </ThemedText>
         )}
       </View>
+      {stationId !== null && <SavedReading stationId={stationId} />}
+      <WorstWarningLine town={town} />
       <ThemedText color={sky ? 'text' : 'secondary'}>{text}</ThemedText>
     </Tappable>
   );
@@ -63,7 +69,7 @@ interface Props {
   editing: boolean;
 }
 
-/** A saved place with its next rain, over its alert switch or, while editing, its actions. */
+/** A saved place with its worst warning and next rain, over its alert switch or, while editing, its actions. */
 export const SavedPlaceCard = ({ editing, ...position }: Props): ReactElement => {
   const { place } = position;
   const rule = { backgroundColor: useTheme().colors.hairline };

@@ -23,7 +23,7 @@ interface CycloneWords {
   side(cyclone: Cyclone): string;
   /** `Winds 175 km/h, gusts 215 km/h`; null where none is given. */
   winds(cyclone: Cyclone): string | null;
-  /** `Up to Signal No. 4`, for the worst of the cyclones; null only where none is known to be raised. */
+  /** `Signal No. 4 in some areas`, for the worst of the cyclones; null only where none is known to be raised. */
   signals(...cyclones: Cyclone[]): string | null;
   /** A sentence for each part of it that is unconfirmed, or comes from an earlier bulletin. */
   doubts(cyclone: Cyclone): string[];
@@ -65,7 +65,7 @@ export const useCycloneWords = (): CycloneWords => {
             }),
       signals: (...cyclones) => {
         const level = Math.max(0, ...cyclones.map(highestSignal));
-        if (level > 0) return t(level > 1 ? 'upToSignal' : 'signal', { level });
+        if (level > 0) return t('highestSignal', { level });
         return cyclones.some(({ signals }) => signals === null) ? t('signalsUnknown') : null;
       },
       doubts: ({ state, timeInDoubt, signalsIssuedAt, forecastIssuedAt }) =>

@@ -1,0 +1,152 @@
+import { type CycloneStanding, standingsUnder } from '@tfm/core/hazards/cyclone-standing';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { groupEntries, type TownWarning } from '@tfm/core/warnings/standing';
+import { lineOf, wordWarning } from '@tfm/core/warnings/words';
+import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { MARGIN, useTheme } from '@/assets/theme';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Glyph } from '@/components/common/Glyph';
+import { MoreButton } from '@/components/common/MoreButton';
+import { SectionBand } from '@/components/common/SectionBand';
+import { Tappable } from '@/components/common/Tappable';
+import { ThemedText } from '@/components/common/ThemedText';
+import { WarningMark } from '@/components/warnings/WarningMark';
+import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import { type OwnPlace, useOwnPlaces } from '@/hooks/places/use-own-places';
+import { useHeldWarnings } from '@/hooks/warnings/use-town-standing';
+import { showForecast, useStack } from '@/navigators/navigation';
+
+import { Remark } from './Rows';
+
+const FIRST_SHOWN = 3;
+const NOT_KNOWN: CycloneStanding = { signal: null, entries: [] };
+
+const isSignal = ({ warning }: TownWarning): boolean => warning.signal !== undefined;
+
+/** A signal that is not known may be any, so it comes before a place that is known to have none. */
+const rankOf = (standing: CycloneStanding | null): number =>
+  standing ? (standing.signal ?? 0.5) : -1;
+
+const Line = (props: {
+  entry?: TownWarning;
+  text: string;
+  detail?: string | null;
+}): ReactElement => (
+  <View style={styles.line}>
+    <WarningMark warning={props.entry?.warning} inDoubt={props.entry?.reach === 'doubt'} />
+    <View style={styles.fill}>
+      <ThemedText bold>{props.text}</ThemedText>
+      {props.detail ? <ThemedText variant="caption">{props.detail}</ThemedText> : null}
+    </View>
+  </View>
+);
+
+interface RowProps {
+  cyclone: Cyclone;
+  place: OwnPlace;
+  /** Null while it is on its way, and outside the Philippines. */
+  standing: CycloneStanding | null;
+}
+
+const PlaceRow = ({ cyclone, place, standing }: RowProps): ReactElement => {
+  const { t } = useTranslation('cyclones');
+  const { colors } = useTheme();
+  const speaker = useCoreSpeaker();
+  const stack = useStack();
+  const stale = useCyclones().isStale(cyclone);
+  const { now, closest } = useCycloneWords().approach(cyclone, place, speaker.nowMs, stale);
+  const { town, stationId } = place;
+  const entries = groupEntries(standing?.entries ?? [])
+    .map(([entry]) => entry)
+    .sort((a, b) => Number(isSignal(b)) - Number(isSignal(a)));
+  const isInDoubt = entries.some((entry) => isSignal(entry) && entry.reach === 'doubt');
+  return (
+    <Tappable
+      onPress={() =>
+        stationId ? stack.navigate('Sensor', { id: stationId }) : showForecast(place)
+      }
+      style={[styles.row, { borderColor: colors.hairline }]}
+    >
+      <View style={styles.line}>
+        <ThemedText bold color="ink" style={styles.fill}>
+          {place.label}
+        </ThemedText>
+        <Glyph icon={ChevronIcon} size={20} />
+      </View>
+      {standing?.signal === 0 && <ThemedText bold>{t('places.noSignal')}</ThemedText>}
+      {standing?.signal === null && !isInDoubt && <Line text={t('places.signalUnknown')} />}
+      {town &&
+        entries.map((entry) => {
+          const { text, detail = wordWarning(entry, town, speaker).raised } = lineOf(
+            entry,
+            town,
+            speaker,
+          );
+          return <Line key={entry.warning.id} entry={entry} text={text} detail={detail} />;
+        })}
+      <View>
+        {closest && (
+          <ThemedText variant="caption" color="text">
+            {closest}
+          </ThemedText>
+        )}
+        <ThemedText variant="caption">{now}</ThemedText>
+      </View>
+    </Tappable>
+  );
+};
+
+/** The user's places, highest signal first: what each is under, and how close the centre comes. */
+export const OwnPlaces = ({ cyclone }: { cyclone: Cyclone }): ReactElement => {
+  const { t } = useTranslation(['cyclones', 'hazards']);
+  const { nowMs } = useCoreSpeaker();
+  const held = useHeldWarnings();
+  const [open, setOpen] = useState(false);
+  const standingOf = held && standingsUnder(cyclone, held, nowMs);
+  const rows = useOwnPlaces()
+    .map((place) => ({
+      place,
+      standing:
+        !standingOf || place.town === null ? null : place.town ? standingOf(place.town) : NOT_KNOWN,
+    }))
+    .sort((a, b) => rankOf(b.standing) - rankOf(a.standing));
+
+  return (
+    <>
+      <SectionBand title={t('places.title')} />
+      {rows.slice(0, open ? undefined : FIRST_SHOWN).map((row) => (
+        <PlaceRow key={row.place.id} cyclone={cyclone} {...row} />
+      ))}
+      {rows.length > FIRST_SHOWN && (
+        <MoreButton
+          label={open ? t('hazards:fewer') : t('places.all', { amount: rows.length })}
+          open={open}
+          onPress={() => setOpen(!open)}
+          style={styles.inset}
+        />
+      )}
+      <Remark>{t(rows.length > 0 ? 'places.caution' : 'places.empty')}</Remark>
+      {rows.length === 0 && (
+        <ActionButton
+          label={t('places.add')}
+          onPress={() => showForecast()}
+          style={[styles.inset, styles.add]}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: 6, marginHorizontal: MARGIN.page, paddingVertical: 10, borderBottomWidth: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+  inset: { marginHorizontal: MARGIN.page },
+  add: { alignSelf: 'flex-start', marginBottom: 16 },
+});

@@ -1,0 +1,70 @@
+import type { WarnedProvince } from '@tfm/core/hazards/provinces';
+import StarIcon from 'lucide-static/icons/star.svg';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MARGIN, useTheme } from '@/assets/theme';
+import { Glyph } from '@/components/common/Glyph';
+import { MoreButton } from '@/components/common/MoreButton';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
+
+import { HazardRow } from './HazardRow';
+
+interface Props {
+  entry: WarnedProvince;
+  isOwn: boolean;
+  markedIds: ReadonlySet<string>;
+  open: boolean;
+  onToggle(province: string | null, open: boolean): void;
+}
+
+/** A province's worst warning and any red one, with the rest named on a button that unfolds them. */
+export const ProvinceEntry = memo(function ProvinceEntry(props: Props): ReactElement {
+  const { entry, isOwn, markedIds, open, onToggle } = props;
+  const { t } = useTranslation('hazards');
+  const { colors } = useTheme();
+  const words = useHazardWords();
+  const { province, warnings } = entry;
+  const title = province ?? t('otherPlaces');
+  const folded = warnings.filter(
+    ({ warning }, index) => index > 0 && warning.severity !== 'extreme',
+  );
+  const label = open
+    ? t('fewer')
+    : t('also', { names: [...new Set(folded.map(words.name))].join(', ') });
+  return (
+    <View style={[styles.entry, { borderColor: colors.hairline }]}>
+      <View style={styles.heading}>
+        <ThemedText variant="title" style={styles.shrink}>
+          {title}
+        </ThemedText>
+        {isOwn && (
+          <View role="img" aria-label={t('yours')}>
+            <Glyph icon={StarIcon} size={16} filled />
+          </View>
+        )}
+      </View>
+      {warnings
+        .filter((part) => open || !folded.includes(part))
+        .map((part) => (
+          <HazardRow key={part.warning.id} part={part} province={province} markedIds={markedIds} />
+        ))}
+      {folded.length > 0 && (
+        <MoreButton
+          label={label}
+          aria-label={`${title}. ${label}`}
+          open={open}
+          onPress={() => onToggle(province, !open)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  entry: { marginHorizontal: MARGIN.page, paddingTop: 12, paddingBottom: 6, borderBottomWidth: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import type { Warning } from '../schemas/warnings';
+import { worstFirst } from '../warnings/order';
+import { WARNING_SOURCE_IDS } from '../warnings/products';
+import type { HeldWarnings } from '../warnings/standing';
+import { statusOf, type WarningStatus } from '../warnings/status';
+
+export interface JudgedWarning {
+  warning: Warning;
+  status: WarningStatus;
+}
+
+/** What can be said of the whole country. Only both lists empty means all clear. */
+export interface NationalStanding {
+  /** Worst first, and then those that have not begun or are known to have run out. */
+  entries: JudgedWarning[];
+  /** How many of them are in force, or may have been renewed since an old copy. */
+  holding: number;
+  /** Sources that may have issued something that `entries` lacks. */
+  unknownSources: string[];
+}
+
+export const nationalStanding = (held: HeldWarnings, nowMs: number): NationalStanding => {
+  const holds = ({ status }: JudgedWarning): boolean =>
+    status !== 'upcoming' && (status !== 'expired' || !held.isFresh);
+  const entries = held.warnings
+    .map((warning) => ({ warning, status: statusOf(warning, held.isFresh, nowMs) }))
+    .sort(
+      (a, b) =>
+        Number(holds(b)) - Number(holds(a)) ||
+        worstFirst(a.warning, b.warning) ||
+        Date.parse(a.warning.validFrom) - Date.parse(b.warning.validFrom),
+    );
+  return {
+    entries,
+    holding: entries.filter(holds).length,
+    unknownSources: [
+      ...new Set([...(held.isFresh ? [] : WARNING_SOURCE_IDS), ...held.unreadSources]),
+    ],
+  };
+};

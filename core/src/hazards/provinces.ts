@@ -1,0 +1,90 @@
+import type { Town } from '../warnings/standing';
+import type { JudgedWarning } from './national';
+
+/** One warning's part in one province. */
+export interface ProvinceWarning extends JudgedWarning {
+  towns: Town[];
+  /** `towns` is every town that the province has. */
+  isWhole: boolean;
+  /** Islands that are named without the rest of their town. */
+  islands: { name: string; townId: string }[];
+  /** Names that could not be placed, so that any town of the province may be meant. */
+  strays: string[];
+}
+
+export interface WarnedProvince {
+  /** Null for what could be put in no province. */
+  province: string | null;
+  warnings: ProvinceWarning[];
+}
+
+/** Splits warnings by province, losing none. Provinces and their warnings keep the order given. */
+export const byProvince = (
+  entries: readonly JudgedWarning[],
+  towns: readonly Town[],
+): WarnedProvince[] => {
+  const townsById = new Map(towns.map((town) => [town.id, town]));
+  const sizes = new Map<string | null, number>();
+  for (const { province } of towns) sizes.set(province, (sizes.get(province) ?? 0) + 1);
+
+  const provinces = new Map<string | null, ProvinceWarning[]>();
+  for (const entry of entries) {
+    const parts = new Map<string | null, ProvinceWarning>();
+    const partIn = (province: string | null = null): ProvinceWarning => {
+      const part = parts.get(province) ?? {
+        ...entry,
+        ...{ towns: [], isWhole: false, islands: [], strays: [] },
+      };
+      parts.set(province, part);
+      return part;
+    };
+    const { townIds, townParts = [], unmatched } = entry.warning;
+    for (const id of new Set(townIds)) {
+      const town = townsById.get(id);
+      const part = partIn(town?.province);
+      if (town) part.towns.push(town);
+    }
+    for (const island of townParts) {
+      partIn(townsById.get(island.townId)?.province).islands.push(island);
+    }
+    for (const { name, province } of unmatched) partIn(province).strays.push(name);
+    if (parts.size === 0) partIn(null);
+
+    for (const province of [...parts.keys()].sort()) {
+      const part = partIn(province);
+      part.isWhole = part.towns.length === sizes.get(province);
+      if (!provinces.get(province)?.push(part)) provinces.set(province, [part]);
+    }
+  }
+  return [...provinces].map(([province, warnings]) => ({ province, warnings }));
+};
+
+/** Only what bears on these towns, which includes any name that may be one of theirs. */
+export const narrowedTo = (
+  provinces: readonly WarnedProvince[],
+  towns: readonly Town[],
+): WarnedProvince[] => {
+  const ids = new Set(towns.map(({ id }) => id));
+  const sought = new Set<string | null>(towns.map(({ province }) => province));
+  if (towns.length > 0) sought.add(null);
+  return provinces
+    .filter(({ province }) => sought.has(province))
+    .map(({ province, warnings }) => ({
+      province,
+      warnings: warnings.filter(
+        (part) =>
+          province === null ||
+          part.strays.length > 0 ||
+          part.towns.some(({ id }) => ids.has(id)) ||
+          part.islands.some(({ townId }) => ids.has(townId)),
+      ),
+    }))
+    .filter(({ warnings }) => warnings.length > 0);
+};
+
+/** Moves these provinces to the top. Each half keeps its order. */
+export const withFirst = (
+  provinces: readonly WarnedProvince[],
+  first: ReadonlySet<string | null>,
+): WarnedProvince[] =>
+  [...provinces].sort((a, b) => Number(first.has(b.province)) - Number(first.has(a.province)));

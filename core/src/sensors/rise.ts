@@ -1,0 +1,28 @@
+import type { Thresholds } from '../schemas/sensors';
+import { HOUR_MS, MINUTE_MS } from '../time';
+import { roundTo } from '../units';
+import type { Sample } from './kinds';
+import { THRESHOLD_NAMES } from './status';
+
+/** How far from an hour before the latest a reading may be, and still stand for that time. */
+export const RISE_SLACK_MS = 10 * MINUTE_MS;
+
+/** How far a level rose in the hour up to `latest`; null with no reading from about then. */
+export const lastHourRiseM = (samples: readonly Sample[], latest: Sample): number | null => {
+  const offMs = ({ timeMs }: Sample): number => Math.abs(latest.timeMs - HOUR_MS - timeMs);
+  const [before] = samples
+    .filter((sample) => offMs(sample) <= RISE_SLACK_MS)
+    .sort((a, b) => offMs(a) - offMs(b));
+  return before ? roundTo(latest.value - before.value, 2) : null;
+};
+
+/** The next threshold above a level and how far off it is; past the last, how far over that. */
+export const nextThreshold = (
+  thresholds: Thresholds,
+  levelM: number,
+): { name: keyof Thresholds; side: 'below' | 'above' | 'at'; distanceM: number } => {
+  const name = THRESHOLD_NAMES.find((each) => levelM < thresholds[each]) ?? 'critical';
+  const overM = levelM - thresholds[name];
+  const side = overM < 0 ? 'below' : overM > 0 ? 'above' : 'at';
+  return { name, side, distanceM: roundTo(Math.abs(overM), 2) };
+};
