@@ -1,16 +1,14 @@
 import { type ReactElement, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/assets/theme';
 import { Page } from '@/components/common/Page';
 import { usePullToRefresh } from '@/components/common/PageScroll';
 import { CycloneCards } from '@/components/cyclones/CycloneCards';
+import { HazardsShareButton } from '@/components/hazards/HazardsShareButton';
 import { HazardSummary } from '@/components/hazards/HazardSummary';
 import { ProvinceEntry } from '@/components/hazards/ProvinceEntry';
 import { BesideMap, useHasRoomForMap } from '@/components/map/BesideMap';
-import { ShareButton } from '@/components/share/ShareButton';
-import { useHazardSubject } from '@/hooks/hazards/use-hazard-subject';
 import { useNationalStanding } from '@/hooks/hazards/use-national-standing';
 import { useProvinceList } from '@/hooks/hazards/use-province-list';
 import { refreshShown } from '@/network/query-client';
@@ -21,13 +19,15 @@ const MOST_UNFOLDED = 3;
 
 export const HazardsScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const view = useRef<View>(null);
+  const scroller = useRef<FlatList>(null);
   const { dating } = useWarnings();
   const standing = useNationalStanding();
   const [filter, setFilter] = useState('');
   const list = useProvinceList(standing, useDeferredValue(filter));
-  const subject = useHazardSubject(standing, list.all ?? [], dating);
+  const changeFilter = (text: string): void => {
+    setFilter(text);
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   const refreshControl = usePullToRefresh(refreshShown);
 
   // Held here, since the list forgets an entry that is scrolled far off.
@@ -44,47 +44,42 @@ export const HazardsScreen = (): ReactElement => {
       title={t('screen.Hazards')}
       dating={dating}
       fullWidth={useHasRoomForMap()}
-      actions={<ShareButton subject={subject} view={view} />}
+      actions={<HazardsShareButton standing={standing} provinces={list.all} />}
     >
       <BesideMap about="warnings">
-        <View
-          ref={view}
-          collapsable={false}
-          style={[styles.fill, { backgroundColor: colors.page }]}
-        >
-          <FlatList
-            data={list.shown}
-            keyExtractor={({ province }) => String(province)}
-            initialNumToRender={6}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={
-              <>
-                {/* They make room for what is found, above the keyboard. */}
-                {filter === '' && <CycloneCards />}
-                <HazardSummary
-                  standing={standing}
-                  list={list}
-                  filter={filter}
-                  onFilter={setFilter}
-                />
-              </>
-            }
-            renderItem={({ item }) => (
-              <ProvinceEntry
-                entry={item}
-                isOwn={list.ownProvinces.has(item.province)}
-                markedIds={list.markedIds}
-                open={opened.get(item.province) ?? isNarrow}
-                onToggle={toggle}
+        <FlatList
+          ref={scroller}
+          data={list.shown}
+          keyExtractor={({ province }) => String(province)}
+          initialNumToRender={6}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <>
+              {/* They make room for what is found, above the keyboard. */}
+              {filter === '' && <CycloneCards />}
+              <HazardSummary
+                standing={standing}
+                list={list}
+                filter={filter}
+                onFilter={changeFilter}
               />
-            )}
-          />
-        </View>
+            </>
+          }
+          renderItem={({ item }) => (
+            <ProvinceEntry
+              entry={item}
+              isOwn={list.ownProvinces.has(item.province)}
+              markedIds={list.markedIds}
+              open={opened.get(item.province) ?? isNarrow}
+              onToggle={toggle}
+            />
+          )}
+        />
       </BesideMap>
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: 24 } });
+const styles = StyleSheet.create({ content: { paddingBottom: 24 } });

@@ -1,4 +1,4 @@
-import type { WarnedProvince } from '@tfm/core/hazards/provinces';
+import type { ProvinceWarning, WarnedProvince } from '@tfm/core/hazards/provinces';
 import StarIcon from 'lucide-static/icons/star.svg';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,8 @@ import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 
 import { HazardRow } from './HazardRow';
 
+const MOST_NAMED = 2;
+
 interface Props {
   entry: WarnedProvince;
   isOwn: boolean;
@@ -20,7 +22,7 @@ interface Props {
   onToggle(province: string | null, open: boolean): void;
 }
 
-/** A province's worst warning and any red one, with the rest named on a button that unfolds them. */
+/** A province's worst warning, any red one and a marked town's signal. A button unfolds the rest. */
 export const ProvinceEntry = memo(function ProvinceEntry(props: Props): ReactElement {
   const { entry, isOwn, markedIds, open, onToggle } = props;
   const { t } = useTranslation('hazards');
@@ -28,12 +30,14 @@ export const ProvinceEntry = memo(function ProvinceEntry(props: Props): ReactEle
   const words = useHazardWords();
   const { province, warnings } = entry;
   const title = province ?? t('otherPlaces');
+  const signalsMarked = ({ warning, towns }: ProvinceWarning): boolean =>
+    warning.signal !== undefined && towns.some(({ id }) => markedIds.has(id));
   const folded = warnings.filter(
-    ({ warning }, index) => index > 0 && warning.severity !== 'extreme',
+    (part, index) => index > 0 && part.warning.severity !== 'extreme' && !signalsMarked(part),
   );
-  const label = open
-    ? t('fewer')
-    : t('also', { names: [...new Set(folded.map(words.name))].join(', ') });
+  const names = folded.slice(0, MOST_NAMED).map(words.name).join(', ');
+  const amount = folded.length - MOST_NAMED;
+  const label = open ? t('fewer') : t(amount > 0 ? 'alsoAndMore' : 'also', { names, amount });
   return (
     <View style={[styles.entry, { borderColor: colors.hairline }]}>
       <View style={styles.heading}>

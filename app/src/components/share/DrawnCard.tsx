@@ -1,0 +1,97 @@
+import type { Caption } from '@tfm/core/share/caption';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, useTheme } from '@/assets/theme';
+import { TextScaleLimit, ThemedText } from '@/components/common/ThemedText';
+import { WarningMark } from '@/components/warnings/WarningMark';
+import { useCaptureOnce } from '@/hooks/share/use-capture-once';
+import { capture } from '@/platform/capture';
+import { SHARED_WIDTH_PX } from '@/platform/capture.types';
+
+interface Props {
+  caption: Caption;
+  subheading: string;
+  /** Above the small print. */
+  footing?: string;
+  /** With the URI of the card, or null if it could not be captured or is blank. */
+  onCaptured(uri: string | null): void;
+  children: ReactNode;
+}
+
+/** Facts drawn to be forwarded: nothing on it can be tapped. Once drawn, it captures itself. */
+export const DrawnCard = (props: Props): ReactElement => {
+  const { caption, subheading, footing, onCaptured, children } = props;
+  const { colors } = useTheme();
+  const card = useRef<View>(null);
+  const onDrawn = useCaptureOnce(async () => {
+    const uri = await capture.picture(card.current!, SHARED_WIDTH_PX);
+    return (await capture.isBlank(uri, card.current!)) ? null : uri;
+  }, onCaptured);
+  return (
+    <TextScaleLimit value={1}>
+      <View
+        ref={card}
+        collapsable={false}
+        onLayout={onDrawn}
+        style={[styles.card, { backgroundColor: colors.raised }]}
+      >
+        <View style={[styles.band, { backgroundColor: colors.brand }]}>
+          <ThemedText variant="alarm" color="white">
+            {caption.heading}
+          </ThemedText>
+          <ThemedText variant="caption" color="white">
+            {subheading}
+          </ThemedText>
+        </View>
+        <View style={[styles.body, { borderColor: colors.hairline }]}>{children}</View>
+        <View style={[styles.band, { backgroundColor: colors.tint }]}>
+          {footing !== undefined && (
+            <ThemedText variant="small" bold color="ink">
+              {footing}
+            </ThemedText>
+          )}
+          <ThemedText variant="small">
+            {[caption.time, ...caption.smallPrint].join('\n')}
+          </ThemedText>
+        </View>
+      </View>
+    </TextScaleLimit>
+  );
+};
+
+type LineProps = ComponentProps<typeof WarningMark> & { text: string; detail?: string };
+
+export const DrawnWarning = ({ text, detail, ...mark }: LineProps): ReactElement => (
+  <View style={styles.line}>
+    <WarningMark {...mark} size={26} />
+    <View style={styles.fill}>
+      <ThemedText variant="caption" bold color="text">
+        {text}
+      </ThemedText>
+      {detail !== undefined && <ThemedText variant="small">{detail}</ThemedText>}
+    </View>
+  </View>
+);
+
+/** That the facts are stale, or that some are not known. */
+export const DrawnDoubts = ({ doubts }: { doubts: string[] }): ReactElement | null => {
+  const { colors } = useTheme();
+  return doubts.length === 0 ? null : (
+    <View style={[styles.doubts, { backgroundColor: colors.noticeFill }]}>
+      <ThemedText variant="caption" color="noticeInk">
+        {doubts.join(' ')}
+      </ThemedText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { width: '100%', maxWidth: 360, alignSelf: 'center' },
+  band: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
+  body: { gap: 8, padding: 13, borderLeftWidth: 1, borderRightWidth: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+  doubts: { padding: 8, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,81 @@
+import { dataTimeOf } from '@tfm/core/freshness';
+import type { NationalStanding } from '@tfm/core/hazards/national';
+import type { WarnedProvince } from '@tfm/core/hazards/provinces';
+import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
+import type { Warning } from '@tfm/core/schemas/warnings';
+import type { Caption } from '@tfm/core/share/caption';
+import { timesOf } from '@tfm/core/warnings/words';
+import { useTranslation } from 'react-i18next';
+
+import { useCoreSpeaker } from '@/assets/format';
+import { useCycloneWords } from '@/hooks/cyclones/use-cyclone-words';
+import { useCyclones } from '@/hooks/cyclones/use-cyclones';
+import { useCaption } from '@/hooks/share/use-caption';
+import { useWarnings } from '@/network/warnings';
+
+import { useHazardWords } from './use-hazard-words';
+
+/** A red warning is named even where that makes more. */
+const MOST_WARNINGS = 6;
+
+interface HazardReport {
+  caption: Caption;
+  cyclones: string[];
+  /** That it is stale, and what is not known. */
+  doubts: string[];
+  /** Worst first. */
+  warnings: { warning: Warning; text: string; detail: string }[];
+  /** That there are more, or none. */
+  closing: string | null;
+}
+
+/** The country's cyclones and worst warnings in words, for a shared picture or text. */
+export const useHazardReport = (
+  { entries, unknownSources }: NationalStanding,
+  provinces: readonly WarnedProvince[],
+): HazardReport => {
+  const { t } = useTranslation(['hazards', 'cyclones']);
+  const speaker = useCoreSpeaker();
+  const words = useHazardWords();
+  const cycloneWords = useCycloneWords();
+  const { state, cyclones } = useCyclones();
+  const { dating } = useWarnings();
+  const caption = useCaption({
+    title: t('title'),
+    lines: [],
+    dataTimeMs: dating && dataTimeOf(dating),
+    dating,
+    credit: HAZARD_CREDIT,
+  });
+
+  const placesOf = (warning: Warning): string =>
+    provinces
+      .flatMap(({ province, warnings }) => {
+        const part = warnings.find((each) => each.warning === warning);
+        if (!part) return [];
+        if (province === null) return part.strays.length > 0 ? part.strays : t('otherPlaces');
+        return part.isWhole ? province : t('partOf', { province });
+      })
+      .join(', ');
+
+  const named = entries.filter(
+    ({ warning }, index) => index < MOST_WARNINGS || warning.severity === 'extreme',
+  );
+  const unknown = words.unknown(unknownSources);
+  const isClear = entries.length === 0 && !unknown;
+  return {
+    caption,
+    cyclones: cyclones.map((one) => `${cycloneWords.title(one)} · ${cycloneWords.issue(one)}`),
+    doubts: [
+      ...caption.lines,
+      unknown,
+      (state === 'unknown' || state === 'loading') && `${t('cyclones:unknown')}.`,
+    ].flatMap((line) => line || []),
+    warnings: named.map(({ warning, status }) => ({
+      warning,
+      text: words.name({ warning, status }),
+      detail: `${placesOf(warning)}. ${timesOf(warning, status, speaker)}.`,
+    })),
+    closing: named.length < entries.length ? t('more') : isClear ? t('none') : null,
+  };
+};
