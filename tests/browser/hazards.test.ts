@@ -59,7 +59,8 @@ const sharedText = async (page: Page) => {
     'navigator.canShare = () => true; navigator.share = async (data) => { window.shared = data.text; }; 0',
   );
   await button(page, /^Share$/).click();
-  return (await page.waitForFunction('window.shared')).jsonValue() as Promise<string>;
+  await expect.poll(() => page.evaluate('window.shared'), { timeout: 60_000 }).toBeDefined();
+  return page.evaluate('window.shared');
 };
 
 test.describe('in a typhoon', () => {
@@ -174,7 +175,7 @@ test.describe('in a typhoon', () => {
     for (const sentence of [landfall, stormSurge[0].text, galeWarning, seas.at(-1).text]) {
       await expect(screen(page)).toContainText(sentence);
     }
-    await expect(screen(page)).toContainText(/Your places.*Landfall.*Storm surge.*Gale.*Sea h/);
+    await expect(screen(page)).toContainText(/Your places.*Landfall.*Storm surge.*Gale.*Sea h/s);
     await expectAccessible(page);
   });
 

@@ -65,7 +65,10 @@ export const floodSystem = (world: World, marikinaLevelM?: (ms: number) => numbe
     if (marikinaLevelM && gauge === STREAM_GAUGES[0]) return marikinaLevelM(ms).toFixed(2);
     const hour = isSilent(gauge, ms) ? (gauge.silent?.[0] ?? 0) : hourOf(ms);
     const toRise = Math.sin((Math.PI / 2) * Math.min(1, Math.max(0, (-hour - 0.5) / 22))) ** 2;
-    const value = (gauge.levelM - gauge.riseM * toRise).toFixed(2);
+    // With no storm, a river stays where it would have risen from.
+    const value = (gauge.levelM - gauge.riseM * (world.cyclones.length > 0 ? toRise : 1)).toFixed(
+      2,
+    );
     if (!isSilent(gauge, ms)) return value;
     // The agency's two ways of having no reading.
     return gauge.silent?.[1] === Infinity ? `${value}(*)` : '0.00';
