@@ -78,6 +78,7 @@ test('background fetch is its only background mode', () => {
 test('the push token reaches JavaScript, and taps are left to Notifee', () => {
   expect(Object.keys(plist.parse(read(`${DIR}/${APP_JSON.name}.entitlements`)))).toEqual([
     'aps-environment',
+    'com.apple.developer.usernotifications.time-sensitive',
   ]);
   expect(read(`${DIR}/Bridging-Header.h`)).toContain('RNCPushNotificationIOS.h');
   expect(delegate).toContain('RNCPushNotificationIOS.didRegisterForRemoteNotifications');
