@@ -35,18 +35,35 @@ export const dataTimeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number =>
 export type Freshness =
   { state: 'fresh' | 'stale'; ageMs: number } | { state: 'age-unknown'; ageMs: null };
 
+const isUnrefreshed = ({ fetchedAtMs }: Dating, nowMs: number, refreshMin: number): boolean =>
+  nowMs - fetchedAtMs > 2 * refreshMin * MINUTE_MS;
+
 export const judgeFreshness = (dating: Dating, nowMs: number, refreshMin: number): Freshness => {
   const dataTimeMs = dataTimeOf(dating);
   if (isAhead(Math.max(dataTimeMs, dating.fetchedAtMs), nowMs)) {
     return { state: 'age-unknown', ageMs: null };
   }
-  const notFetched = nowMs - dating.fetchedAtMs > 2 * refreshMin * MINUTE_MS;
   const overdue = dating.staleAfterMs !== null && nowMs > dating.staleAfterMs;
   return {
-    state: notFetched || overdue ? 'stale' : 'fresh',
+    state: isUnrefreshed(dating, nowMs, refreshMin) || overdue ? 'stale' : 'fresh',
     ageMs: Math.max(0, nowMs - dataTimeMs),
   };
 };
+
+/** The moment at which what a copy holds is judged, and whether that moment is now too long ago. */
+export interface OwnTime {
+  atMs: number;
+  old: boolean;
+}
+
+/**
+ * A measurement is judged as of when its copy was made. Time spent offline makes the copy old; it
+ * does not silence a gauge or take rain out of a total.
+ */
+export const ownTimeOf = (dating: Dating | null, nowMs: number, refreshMin: number): OwnTime => ({
+  atMs: dating?.fetchedAtMs ?? nowMs,
+  old: dating !== null && isUnrefreshed(dating, nowMs, refreshMin),
+});
 
 /**
  * Whether a reply may take the place of the copy held. An older one may not, unless the copy's date

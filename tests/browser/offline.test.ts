@@ -128,6 +128,22 @@ test.describe('with no service worker in between', () => {
     await expect(screen(page)).toContainText(/\d mm/);
   });
 
+  test('when requests hang, it says Updating at once and Offline within seconds', async ({
+    page,
+  }) => {
+    await page.clock.install();
+    await page.goto(site.url);
+    await expect(chip(page)).toContainText('min ago');
+    await expect(screen(page)).not.toContainText('Updating');
+
+    await page.route('**/*', () => undefined);
+    await page.clock.fastForward(11 * MINUTE_MS);
+    await expect(screen(page)).toContainText('Updating');
+    await screenshot(page, 'updating-map');
+    await expect(screen(page)).toContainText('Offline – data as of', { timeout: 30_000 });
+    await expect(screen(page)).not.toContainText('Updating');
+  });
+
   test('waking after the refresh interval asks again, and nothing new is a 304', async ({
     page,
   }) => {

@@ -42,9 +42,11 @@ const openMap = async (page: Page, layerIds: string[], { url } = site) => {
 const marker = (page: Page, name: RegExp) => screen(page).getByRole('button', { name });
 
 const coloursOf = (page: Page, name: RegExp) =>
-  marker(page, name).evaluate((element) =>
-    [...element.querySelectorAll('*')].map((part) => getComputedStyle(part).backgroundColor),
-  );
+  marker(page, name)
+    .first()
+    .evaluate((element) =>
+      [...element.querySelectorAll('*')].map((part) => getComputedStyle(part).backgroundColor),
+    );
 
 test('acceptance check 6: a gauge at 12.5 m against 10/12/14 m is alarm, and its marker orange', async ({
   page,
@@ -115,17 +117,19 @@ test('all four layers are drawn, and sensors that share a spot can each be opene
   await openMap(page, ['stream-gauges', 'rain-gauges', 'weather-stations', 'tide-levels']);
   await expect(marker(page, /the worst at Critical/)).toBeVisible();
   await screenshot(page, 'sensors-map-all');
+  // By keyboard, since it may lie under one of the map's buttons.
   await marker(page, /^2 sensors\. Zoom in/)
     .last()
-    .click();
+    .press('Enter');
   await expect(marker(page, /AWS\. Rain gauge\./)).toBeInViewport();
   await screenshot(page, 'sensors-map-spread');
   await marker(page, /AWS\. Weather station\./).click();
   await expect(page.getByRole('img', { name: /In the last 24 hours/ })).toHaveCount(3);
+  await expect(screen(page)).toContainText(/Humidity: \d+%\s*Pressure: [\d.]+ hPa/);
   await screenshot(page, 'sensor-weather');
 });
 
-test('offline, a marker still opens, and its status lapses with time', async ({
+test('offline, a marker still opens, and keeps its last status, marked as old', async ({
   page,
   context,
 }) => {
@@ -137,9 +141,52 @@ test('offline, a marker still opens, and its status lapses with time', async ({
   await expect(screen(page).getByText('Status: Alarm')).toBeVisible();
   await expect(screen(page).getByText('Readings unavailable')).toBeVisible();
   await page.clock.fastForward(2 * HOUR_MS);
-  await expect(screen(page).getByText('No reading in the last 2 hours')).toBeVisible();
+  await expect(screen(page).getByText('Last known status: Alarm')).toBeVisible();
   await expect(screen(page).getByText('12.50 m')).toBeVisible();
   await screenshot(page, 'sensor-offline');
+
+  await screen(page).getByRole('button', { name: 'Back' }).click();
+  await expect(marker(page, /^Marikina Sample Bridge.*Alarm.*old data/)).toContainText(
+    'Alarm (old)',
+  );
+  expect(await coloursOf(page, /^Marikina Sample Bridge/)).toContain(ORANGE);
+  expect(await coloursOf(page, /Status: Normal.*old data/)).toContain(GREY);
+  await screenshot(page, 'sensors-map-old');
+});
+
+test('after 3, 13 and 26 hours offline, clusters, totals and charts are as they were, marked as old', async ({
+  page,
+  context,
+}) => {
+  await page.clock.install();
+  await openMap(page, ['stream-gauges']);
+  await expect(marker(page, /^7 sensors/)).toHaveText('7!!!');
+  const gauge = await context.newPage();
+  await openSensor(gauge, 'rain-90000101');
+  const total = gauge.getByText(/^24-hour rainfall/);
+  const chart = gauge.getByRole('img', { name: /^Rain per/ });
+  const [, amount] = (await total.innerText()).split(': ');
+  const drawn = await chart.getAttribute('aria-label');
+  await context.setOffline(true);
+
+  for (const hours of [3, 10, 13]) {
+    await page.clock.fastForward(hours * HOUR_MS);
+    await expect(total).toHaveText(new RegExp(`^24-hour rainfall up to .*PM: ${amount}$`));
+    await expect(chart).toHaveAttribute('aria-label', drawn!);
+    await expect(marker(page, /^7 sensors, the worst at Critical.*old data/)).toHaveText('7!!!');
+    await expect(screen(page)).toContainText('Sensor readings are old, from');
+  }
+  await screenshot(gauge, 'sensor-rain-old');
+});
+
+test('a total with hours missing is the least that fell', async ({ page }) => {
+  const readings = await site.json('/sensors/rain-90000101/readings');
+  await page.route('**/readings?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: readings.toSpliced(60, 12) }),
+  );
+  await openSensor(page, 'rain-90000101');
+  await expect(page.getByText(/^24-hour rainfall: at least [\d.]+ mm$/)).toBeVisible();
+  await screenshot(page, 'sensor-rain-at-least');
 });
 
 test("one source's failure is named, and leaves the other layers working", async ({ page }) => {

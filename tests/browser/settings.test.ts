@@ -80,6 +80,37 @@ test('clearing the cache leaves places and settings alone', async ({ page }) => 
   await expect(screen(page)).toContainText('Marikina');
 });
 
+test('while the server answers 502, clearing the cache asks first', async ({ page }) => {
+  const copy = 'forecast_lat_10.32_lon_123.89.json';
+  await page.goto(`${site.url}/app/forecast?lat=10.32&lon=123.89`);
+  await expect.poll(() => cachedFiles(page)).toContain(copy);
+  await page.goto(`${site.url}/app/menu/settings`);
+  await page.route('**/*', (route) => route.fulfill({ status: 502 }));
+  await page.getByRole('button', { name: 'Clear cache' }).click();
+  await expect(page.getByRole('alert')).toContainText('cannot be loaded again');
+  expect(await cachedFiles(page)).toContain(copy);
+  await screenshot(page, 'settings-clear-asks');
+  await page.getByRole('button', { name: 'Clear anyway' }).click();
+  await expect.poll(() => cachedFiles(page)).not.toContain(copy);
+});
+
+test('the privacy text owns to the saved positions and searches that are sent', async ({
+  page,
+}) => {
+  const place = savedCity();
+  await seedRecord(page, 'places', [place]);
+  const sent = [`/forecast?lat=${place.lat}`, '/cities?q=virac'].map((part) =>
+    page.waitForRequest((request) => request.url().includes(part)),
+  );
+  await page.goto(`${site.url}/app/forecast/search`);
+  await screen(page).getByRole('textbox').or(screen(page).getByRole('searchbox')).fill('virac');
+  await Promise.all(sent);
+  await openTab(page, 'Menu');
+  await page.getByRole('button', { name: 'About and sources' }).click();
+  await expect(screen(page)).toContainText(/sends the server the position.*have saved/);
+  await expect(screen(page)).toContainText('What you type in Search is sent');
+});
+
 test('About disclaims and credits, and the Menu opens the companion app', async ({ page }) => {
   await page.addInitScript(() => (window.open = (url) => void (window.opened = url)));
   await page.goto(`${site.url}/app/menu`);

@@ -127,3 +127,17 @@ for (const [name, fault] of Object.entries(CAPTURE_FAULTS)) {
     await expect.poll(() => shares).toEqual([{ text: expect.stringMatching(FULL_TIME) }]);
   });
 }
+
+for (const name of ['sensor', 'hazards']) {
+  test(`a stale ${name} view is shared with the Stale line`, async ({ page, context }) => {
+    const shares = await watchShares(page);
+    await page.clock.install();
+    await page.goto(`${site.url}/app/${await VIEWS[name].path()}`);
+    await expect(screen(page)).toContainText(VIEWS[name].ready);
+    await context.setOffline(true);
+    await page.clock.fastForward(DAY_MS / 8);
+    await expect(screen(page)).toContainText('Stale');
+    await tapShare(page);
+    await expect.poll(() => shares[0]?.text, { timeout: 60_000 }).toContain('Stale: this was');
+  });
+}

@@ -9,6 +9,8 @@ import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
 import { OutlinesLicence } from '@/components/places/OutlinesLicence';
 
+const PRIVACY = ['none', 'places', 'search', 'alerts', 'map'] as const;
+
 const SOURCES = [
   ['pagasa', 'DOST-PAGASA'],
   ['noaa', 'NOAA'],
@@ -38,7 +40,9 @@ export const AboutScreen = (): ReactElement => {
           </Card>
           <Card>
             <ThemedText variant="title">{t('about.privacy')}</ThemedText>
-            <ThemedText>{t('about.privacyText')}</ThemedText>
+            {PRIVACY.map((key) => (
+              <ThemedText key={key}>{t(`about.privacyText.${key}`)}</ThemedText>
+            ))}
           </Card>
         </CardGrid>
         <SectionBand title={t('about.sources')} />

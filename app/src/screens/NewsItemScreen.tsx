@@ -41,7 +41,7 @@ export const NewsItemScreen = ({ route, navigation }: ScreenProps<'NewsItem'>): 
     <Page title={t('common:screen.NewsItem')} dating={dating}>
       <PageScroll onRefresh={refresh}>
         <Loaded resource={resource} unavailable={t('unavailable')}>
-          {() => (item ? <NewsText item={item} /> : absence())}
+          {() => (item ? <NewsText item={item} dating={dating} /> : absence())}
         </Loaded>
       </PageScroll>
     </Page>

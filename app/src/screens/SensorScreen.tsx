@@ -22,7 +22,9 @@ export const SensorScreen = ({ route }: ScreenProps<'Sensor'>): ReactElement => 
     <Page
       title={data ? t(`type.${data.type}`) : t('common:screen.Sensor')}
       dating={dating}
-      actions={data && <SensorActions sensor={data} readings={readings.data} view={view} />}
+      actions={
+        data && <SensorActions sensor={data} dating={dating} readings={readings} view={view} />
+      }
     >
       <View ref={view} collapsable={false} style={[styles.fill, { backgroundColor: colors.page }]}>
         <PageScroll onRefresh={() => Promise.all([sensor.refresh(), readings.refresh()])}>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { MINUTE_MS } from '../time';
-import { rainTotalMm, withoutOverlaps } from './rain-total';
+import { hasRainGaps, rainTotalMm, withoutOverlaps } from './rain-total';
 
 const END = Date.parse('2026-11-15T14:00+08:00');
 
@@ -15,6 +15,21 @@ it('shows the total with 6 of 24 hours missing, and not with 7', () => {
   expect(rainTotalMm(steps(17, 60, 2), day(60))).toBeNull();
   expect(rainTotalMm(steps(18 * 6, 10, 0.1), day(10))).toBe(10.8);
   expect(rainTotalMm(steps(18 * 6 - 1, 10, 0.1), day(10))).toBeNull();
+});
+
+it('knows a total to be a floor when any part of its window went unmeasured', () => {
+  const whole = steps(24, 60, 2);
+  const after = (minutes) => ({ ...day(60), endMs: END + minutes * MINUTE_MS });
+  const tenMinutesLost = whole.map((step, at) => ({
+    ...step,
+    timeMs: step.timeMs - (at > 5 ? 10 * MINUTE_MS : 0),
+  }));
+  expect(hasRainGaps(whole, day(60))).toBe(false);
+  expect(hasRainGaps(whole, after(75))).toBe(false);
+  expect(hasRainGaps(whole, after(180))).toBe(true);
+  expect(hasRainGaps(whole.slice(0, -1), day(60))).toBe(true);
+  expect(hasRainGaps(tenMinutesLost, day(60))).toBe(true);
+  expect(hasRainGaps(steps(5, 10, 1), { stepMin: 10, hours: 1, endMs: END })).toBe(true);
 });
 
 it('tells a dry day from an unknown one', () => {

@@ -1,8 +1,18 @@
+import { CLOCK_SLACK_MS } from '../freshness';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { roundTo } from '../units';
 import type { Sample } from './kinds';
 
 const MOST_MISSING_SHARE = 0.25;
+
+/** How late a gauge's next value may be, by the feed's delay and ours, and still not be missing. */
+export const GAUGE_DELAY_MS = 20 * MINUTE_MS;
+
+interface Window {
+  stepMin: number;
+  hours: number;
+  endMs: number;
+}
 
 /**
  * A station gives the past hour's rain every few minutes. Counting back from the newest, this
@@ -19,18 +29,30 @@ export const withoutOverlaps = (samples: readonly Sample[], stepMin: number): Sa
   return kept.reverse();
 };
 
-/** The rain in the hours up to a time; null, for "incomplete", if over a quarter is missing. */
-export const rainTotalMm = (
-  samples: readonly Sample[],
-  { stepMin, hours, endMs }: { stepMin: number; hours: number; endMs: number },
-): number | null => {
-  const within = withoutOverlaps(
+const stepsIn = (samples: readonly Sample[], { stepMin, hours, endMs }: Window): Sample[] =>
+  withoutOverlaps(
     samples.filter(({ timeMs }) => timeMs > endMs - hours * HOUR_MS && timeMs <= endMs),
     stepMin,
   );
-  if (within.length * stepMin < hours * 60 * (1 - MOST_MISSING_SHARE)) return null;
+
+/** The rain in the hours up to a time; null, for "incomplete", if over a quarter is missing. */
+export const rainTotalMm = (samples: readonly Sample[], window: Window): number | null => {
+  const steps = stepsIn(samples, window);
+  if (steps.length * window.stepMin < window.hours * 60 * (1 - MOST_MISSING_SHARE)) return null;
   return roundTo(
-    within.reduce((sum, { value }) => sum + value, 0),
+    steps.reduce((sum, { value }) => sum + value, 0),
     1,
   );
+};
+
+/** Whether some of the window went unmeasured, so that its total is the least that fell. */
+export const hasRainGaps = (samples: readonly Sample[], window: Window): boolean => {
+  const stepMs = window.stepMin * MINUTE_MS;
+  // The window may be by another clock than the one that chose the samples.
+  let coveredToMs = window.endMs - window.hours * HOUR_MS + Math.min(CLOCK_SLACK_MS, stepMs / 2);
+  for (const { timeMs } of stepsIn(samples, window)) {
+    if (timeMs - stepMs > coveredToMs) return true;
+    coveredToMs = timeMs;
+  }
+  return window.endMs - coveredToMs > stepMs + GAUGE_DELAY_MS;
 };

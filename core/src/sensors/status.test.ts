@@ -32,14 +32,14 @@ it('has no status without thresholds, or without a reading in the last two hours
 });
 
 it('gives a group its worst status, and is never green while a gauge is unknown', () => {
-  expect(groupState([gauge(9), gauge(14), gauge(12), silent], NOW)).toBe('critical');
-  expect(groupState([gauge(9), gauge(10), silent], NOW)).toBe('alert');
-  expect(groupState([gauge(9), silent], NOW)).toBe('silent');
-  expect(groupState([gauge(9), { ...silent, type: 'tide' }], NOW)).toBe('normal');
+  expect(groupState([gauge(9), gauge(14), gauge(12), silent], () => NOW)).toBe('critical');
+  expect(groupState([gauge(9), gauge(10), silent], () => NOW)).toBe('alert');
+  expect(groupState([gauge(9), silent], () => NOW)).toBe('silent');
+  expect(groupState([gauge(9), { ...silent, type: 'tide' }], () => NOW)).toBe('normal');
 });
 
 it('greys a group with no stream gauge only when all of it is silent', () => {
   const dead = { ...silent, type: 'tide' as const };
-  expect(groupState([dead, gauge(1, { type: 'tide' })], NOW)).toBe('reporting');
-  expect(groupState([dead, dead], NOW)).toBe('silent');
+  expect(groupState([dead, gauge(1, { type: 'tide' })], () => NOW)).toBe('reporting');
+  expect(groupState([dead, dead], () => NOW)).toBe('silent');
 });

@@ -46,11 +46,16 @@ const LEAST_TO_MOST_PRESSING: readonly SensorState[] = [
 ];
 
 /** The state that a group of sensors shows: the worst among its stream gauges, if it has any. */
-export const groupState = (sensors: readonly Judged[], nowMs: number): SensorState => {
+export const groupState = <Member extends Judged>(
+  sensors: readonly Member[],
+  judgedAtMs: (sensor: Member) => number,
+): SensorState => {
   const gauges = sensors.filter(({ type }) => type === 'stream');
   if (gauges.length === 0) {
-    return sensors.every((sensor) => isSilent(sensor, nowMs)) ? 'silent' : 'reporting';
+    return sensors.every((sensor) => isSilent(sensor, judgedAtMs(sensor))) ? 'silent' : 'reporting';
   }
-  const ranks = gauges.map((gauge) => LEAST_TO_MOST_PRESSING.indexOf(sensorState(gauge, nowMs)));
+  const ranks = gauges.map((gauge) =>
+    LEAST_TO_MOST_PRESSING.indexOf(sensorState(gauge, judgedAtMs(gauge))),
+  );
   return LEAST_TO_MOST_PRESSING[Math.max(...ranks)];
 };

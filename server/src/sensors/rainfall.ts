@@ -1,7 +1,7 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { legendStopsOf } from '@tfm/core/raster/scale';
 import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
-import { rainTotalMm } from '@tfm/core/sensors/rain-total';
+import { GAUGE_DELAY_MS, rainTotalMm } from '@tfm/core/sensors/rain-total';
 import { type RainfallHours, rainfallScale } from '@tfm/core/sensors/rainfall-scale';
 import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import pLimit from 'p-limit';
@@ -19,9 +19,6 @@ const WINDOWS: { id: string; name: string; hours: RainfallHours }[] = [
   { id: 'rainfall-12h', name: '12-hour rainfall', hours: 12 },
   { id: 'rainfall-24h', name: '24-hour rainfall', hours: 24 },
 ];
-
-/** How late a gauge's next value may be, by the feed's delay and ours, and still not be missing. */
-const DELAY_MS = 20 * MINUTE_MS;
 
 export const RAINFALL_LAYERS: Layer[] = WINDOWS.map(({ id, name, hours }) =>
   rasterLayer(
@@ -51,7 +48,7 @@ export const rainfallPainter = (
   /** A gauge with an incomplete window is left out: its total would pass for less rain than fell. */
   const totalsAt = (timeMs: number, hours: number): GaugeTotal[] =>
     catalogue.list('rain').flatMap(({ id, position, latest, stepMin }) => {
-      const onTime = latest && timeMs - latest.timeMs <= stepMin * MINUTE_MS + DELAY_MS;
+      const onTime = latest && timeMs - latest.timeMs <= stepMin * MINUTE_MS + GAUGE_DELAY_MS;
       const endMs = onTime ? latest.timeMs : timeMs;
       const samples = store.samples(id, 'rain', endMs - hours * HOUR_MS);
       const rainMm = rainTotalMm(samples, { stepMin, hours, endMs });

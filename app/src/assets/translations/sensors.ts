@@ -17,7 +17,17 @@ export const sensors = wording(
       unrated: 'No status: this gauge has no alert levels',
       silent: 'No reading in the last 2 hours',
     },
+    oldState: {
+      normal: 'Last known status: Normal',
+      alert: 'Last known status: Alert',
+      alarm: 'Last known status: Alarm',
+      critical: 'Last known status: Critical',
+      silent: 'No reading in the 2 hours before this copy was saved',
+    },
+    oldMarkers: 'Sensor readings are old, from {{time}}',
     marker: {
+      old: '{{text}} (old)',
+      oldLabel: '{{label}}. This is old data',
       silent: 'No reading',
       label: '{{name}}. {{type}}. {{summary}}',
       lastHour: '{{amount}} in the last hour',
@@ -36,15 +46,14 @@ export const sensors = wording(
       stations: 'Rain gauges outside Metro Manila and Rizal could not be read.',
     },
     note: {
-      weather:
-        'Weather stations show their temperature. Most are drawn at the centre of their town.',
+      weather: 'Weather stations show their temperature.',
       stream:
         'Open stream gauges exist only for Metro Manila and Rizal. Elsewhere, no marker does not mean no flood.',
       marks:
         'A group of stream gauges shows the worst among them: ! is Alert, !! is Alarm, !!! is Critical and ? is not known.',
       rain: 'Rain gauges show the last hour of rain.',
       tide: 'Each tide gauge has a zero of its own, so their levels cannot be compared.',
-      grey: 'A grey sensor has sent no reading in the last 2 hours, or has no alert levels.',
+      grey: 'A grey sensor has sent no reading in the last 2 hours, or has no alert levels, or its copy on this device is old.',
     },
     latest: {
       level: 'Water level',
@@ -76,7 +85,15 @@ export const sensors = wording(
     lastDay: 'Last 24 hours',
     total: '24-hour rainfall: {{amount}}',
     incomplete: 'incomplete',
-    whyIncomplete: 'More than a quarter of the readings are missing.',
+    atLeast: 'at least {{amount}}',
+    oldTotal: '24-hour rainfall up to {{time}}: {{amount}}',
+    dayUpTo: '24 hours up to {{time}}',
+    other: '{{name}}: {{value}}',
+    otherAt: '{{name}}: {{value}} at {{time}}',
+    why: {
+      incomplete: 'More than a quarter of the readings are missing.',
+      atLeast: 'Some readings are missing, so more may have fallen.',
+    },
     about: {
       title: 'About these readings',
       gaps: 'A break in a line is a time with no reading. Readings are shown as the sensor sent them, and a faulty sensor can be wrong.',
@@ -108,7 +125,17 @@ export const sensors = wording(
       unrated: 'Hindi matukoy ang kalagayan: walang antas ng alerto ang panukat na ito',
       silent: 'Walang sukat sa nakaraang 2 oras',
     },
+    oldState: {
+      normal: 'Huling alam na kalagayan: Normal',
+      alert: 'Huling alam na kalagayan: Alerto',
+      alarm: 'Huling alam na kalagayan: Alarma',
+      critical: 'Huling alam na kalagayan: Kritikal',
+      silent: 'Walang sukat sa 2 oras bago na-save ang kopyang ito',
+    },
+    oldMarkers: 'Luma na ang mga sukat ng sensor, noong {{time}} pa',
     marker: {
+      old: '{{text}} (luma)',
+      oldLabel: '{{label}}. Luma na ang datos na ito',
       silent: 'Walang sukat',
       label: '{{name}}. {{type}}. {{summary}}',
       lastHour: '{{amount}} sa nakaraang oras',
@@ -127,15 +154,14 @@ export const sensors = wording(
       stations: 'Hindi mabasa ang mga panukat ng ulan sa labas ng Metro Manila at Rizal.',
     },
     note: {
-      weather:
-        'Temperatura ang ipinapakita ng mga istasyon ng panahon. Karamihan ay nakaguhit sa sentro ng kanilang bayan.',
+      weather: 'Temperatura ang ipinapakita ng mga istasyon ng panahon.',
       stream:
         'Sa Metro Manila at Rizal lang may bukas na datos ng mga panukat ng ilog. Sa ibang lugar, maaaring may baha kahit walang marka.',
       marks:
         'Ipinapakita ng grupo ng mga panukat ng ilog ang pinakamalala sa kanila: ang ! ay Alerto, ang !! ay Alarma, ang !!! ay Kritikal at ang ? ay hindi alam.',
       rain: 'Ulan sa nakaraang oras ang ipinapakita ng mga panukat ng ulan.',
       tide: 'May sariling zero ang bawat panukat ng dagat, kaya hindi mapaghahambing ang kanilang mga sukat.',
-      grey: 'Ang kulay-abong sensor ay walang sukat sa nakaraang 2 oras, o walang antas ng alerto.',
+      grey: 'Ang kulay-abong sensor ay walang sukat sa nakaraang 2 oras, o walang antas ng alerto, o luma na ang kopya nito sa device.',
     },
     latest: {
       level: 'Taas ng tubig',
@@ -168,7 +194,15 @@ export const sensors = wording(
     lastDay: 'Nakaraang 24 na oras',
     total: 'Ulan sa loob ng 24 na oras: {{amount}}',
     incomplete: 'hindi kumpleto',
-    whyIncomplete: 'Mahigit sangkapat ng mga sukat ang nawawala.',
+    atLeast: 'hindi bababa sa {{amount}}',
+    oldTotal: 'Ulan sa loob ng 24 na oras hanggang {{time}}: {{amount}}',
+    dayUpTo: '24 na oras hanggang {{time}}',
+    other: '{{name}}: {{value}}',
+    otherAt: '{{name}}: {{value}} noong {{time}}',
+    why: {
+      incomplete: 'Mahigit sangkapat ng mga sukat ang nawawala.',
+      atLeast: 'May mga nawawalang sukat, kaya maaaring higit pa rito ang bumuhos.',
+    },
     about: {
       title: 'Tungkol sa mga sukat na ito',
       gaps: 'Ang putol sa guhit ay panahong walang sukat. Ipinapakita ang mga sukat ayon sa ipinadala ng sensor, at maaaring magkamali ang sirang sensor.',

@@ -27,7 +27,8 @@ export const settings = wording(
     clearCache: 'Clear cache',
     cacheUse: '{{amount}} MB in use. Saved places and settings are kept.',
     cacheCleared: 'The cache is cleared.',
-    clearOffline: 'You are offline. Nothing can be loaded again until you are back online.',
+    clearOnlyCopy:
+      'You are offline, or the server is not answering. What you clear cannot be loaded again for now.',
     clearAnyway: 'Clear anyway',
     companion: 'Hazard maps',
     companionDetail: 'Opens the companion app: is your area prone to floods or landslides?',
@@ -39,8 +40,15 @@ export const settings = wording(
       sources: 'Sources',
       licences: 'Licences',
       privacy: 'Privacy',
-      privacyText:
-        'There are no accounts and no tracking. Your location is rounded to about 1 km before it leaves this device. Saved places stay here, apart from the positions and names of those with alerts on, where the server sends the alerts.',
+      privacyText: {
+        none: 'There are no accounts and no tracking. The server sees your internet address with each request. It logs no places or searches.',
+        places:
+          'To fetch forecasts and readings, the app sends the server the position or station of each place that you open or have saved, also at launch and in the background. Your own location is rounded to about 1 km first.',
+        search: 'What you type in Search is sent to the server, to find barangays.',
+        alerts:
+          'With alerts on, an iPhone also sends its push token, the names, towns and positions of those places, which alerts it has had, and your alert settings, units, language and time zone. The server keeps them to send your alerts, and deletes the last of them 3 days after you turn alerts off.',
+        map: 'On a phone, the base map comes from Google or Apple, who see the area that you look at.',
+      },
       translation: "The Filipino text has not had a native speaker's review.",
     },
     source: {
@@ -87,7 +95,8 @@ export const settings = wording(
     clearCache: 'Burahin ang cache',
     cacheUse: '{{amount}} MB ang nagagamit. Hindi mabubura ang mga naka-save na lugar at setting.',
     cacheCleared: 'Nabura na ang cache.',
-    clearOffline: 'Offline ka. Walang mailo-load muli hangga’t hindi ka online.',
+    clearOnlyCopy:
+      'Offline ka, o hindi sumasagot ang server. Hindi muna mailo-load muli ang buburahin mo.',
     clearAnyway: 'Burahin pa rin',
     companion: 'Mga mapa ng panganib',
     companionDetail:
@@ -100,8 +109,16 @@ export const settings = wording(
       sources: 'Mga pinagkunan',
       licences: 'Mga lisensiya',
       privacy: 'Privacy',
-      privacyText:
-        'Walang account at walang pagsubaybay. Nira-round off nang mga 1 km ang lokasyon mo bago ito lumabas sa device. Nananatili rito ang mga naka-save na lugar, maliban sa posisyon at pangalan ng mga may alerto kapag ang server ang nagpapadala ng alerto.',
+      privacyText: {
+        none: 'Walang account at walang pagsubaybay. Nakikita ng server ang internet address mo sa bawat hiling. Hindi nito itinatala sa log ang mga lugar o hinahanap mo.',
+        places:
+          'Para makuha ang mga taya at sukat, ipinapadala ng app sa server ang posisyon o istasyon ng bawat lugar na binubuksan o naka-save mo, pati sa pagbukas ng app at sa background. Nira-round off muna nang mga 1 km ang sarili mong lokasyon.',
+        search:
+          'Ipinapadala sa server ang tina-type mo sa paghahanap, para makahanap ng mga barangay.',
+        alerts:
+          'Kapag may naka-on na alerto, ipinapadala rin ng iPhone ang push token nito, ang pangalan, bayan at posisyon ng mga lugar na iyon, ang mga alertong natanggap na nito, at ang iyong mga setting ng alerto, yunit, wika at time zone. Itinatabi ng server ang mga ito para maipadala ang mga alerto, at burado na ang lahat 3 araw matapos mong patayin ang mga alerto.',
+        map: 'Sa telepono, galing sa Google o Apple ang mapa, at nakikita nila ang lugar na tinitingnan mo.',
+      },
       translation: 'Hindi pa nasusuri ng katutubong tagapagsalita ang tekstong Filipino.',
     },
     source: {

@@ -18,6 +18,7 @@ import { useIsDemo, useNowMs } from '@/store/clock';
 import { GlyphButton } from './GlyphButton';
 import { Strip } from './Strip';
 import { ThemedText } from './ThemedText';
+import { UpdatingTag } from './UpdatingTag';
 
 interface Props {
   /** With no title there is no title bar. */
@@ -61,7 +62,7 @@ const OfflineStrip = ({ dating }: Props): ReactElement => {
   return <Strip tone="notice" icon={OfflineIcon} text={text} />;
 };
 
-/** Every screen's frame: safe area, title bar, and the demo and offline strips. */
+/** Every screen's frame: safe area, title bar, the demo and offline strips, and the sign of updating. */
 export const Page = ({ title, actions, dating, fullWidth, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -82,6 +83,7 @@ export const Page = ({ title, actions, dating, fullWidth, children }: Props): Re
       {offline && <OfflineStrip dating={dating} />}
       <View style={[styles.fill, { backgroundColor: colors.page }]}>
         <View style={[styles.fill, !fullWidth && styles.column]}>{children}</View>
+        {!offline && <UpdatingTag />}
       </View>
     </KeyboardAvoidingView>
   );

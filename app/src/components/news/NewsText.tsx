@@ -1,3 +1,4 @@
+import type { Dating } from '@tfm/core/freshness';
 import type { NewsItem } from '@tfm/core/schemas/news';
 import { captionText } from '@tfm/core/share/caption';
 import OpenIcon from 'lucide-static/icons/external-link.svg';
@@ -20,7 +21,13 @@ import { useNowMs } from '@/store/clock';
 const isHeading = (paragraph: string): boolean => paragraph === paragraph.toUpperCase();
 
 /** An item as issued: plain text, and never translated. */
-export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
+export const NewsText = ({
+  item,
+  dating,
+}: {
+  item: NewsItem;
+  dating: Dating | null;
+}): ReactElement => {
   const { t } = useTranslation('news');
   const format = useFormat();
   const nowMs = useNowMs();
@@ -31,6 +38,7 @@ export const NewsText = ({ item }: { item: NewsItem }): ReactElement => {
     title: item.title,
     lines: [item.body],
     dataTimeMs: publishedMs,
+    dating,
     credit: item.credit,
   });
   return (

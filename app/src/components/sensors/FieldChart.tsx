@@ -9,7 +9,6 @@ import { lazyChart } from '@/components/common/lazy-chart';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useMeasures } from '@/hooks/sensors/appearance';
 import { samplesOf } from '@/hooks/sensors/use-sensor-summary';
-import { useNowMs } from '@/store/clock';
 
 import { ThresholdKey } from './ThresholdKey';
 
@@ -19,13 +18,14 @@ interface Props {
   sensor: Sensor;
   readings: Reading[];
   field: ReadingField;
+  endMs: number;
 }
 
-export const FieldChart = ({ sensor, readings, field }: Props): ReactElement => {
+export const FieldChart = ({ sensor, readings, field, endMs }: Props): ReactElement => {
   const { t } = useTranslation('sensors');
   const { unit, convert, write, axis } = useMeasures()[field];
   const { stepMin, thresholds } = sensor;
-  const series = daySeries(samplesOf(readings, field), stepMin, useNowMs());
+  const series = daySeries(samplesOf(readings, field), stepMin, endMs);
   const known = series.values.filter((value) => value !== null);
   const title = t(`chart.${field}`, { unit, minutes: stepMin });
   return (

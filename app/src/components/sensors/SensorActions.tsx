@@ -1,3 +1,4 @@
+import type { Dating } from '@tfm/core/freshness';
 import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,19 +6,22 @@ import type { View } from 'react-native';
 
 import { SaveButton } from '@/components/common/SaveButton';
 import { ShareButton } from '@/components/share/ShareButton';
-import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
+import { useReadingLines, useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
+import type { Resource } from '@/network/resource';
 
 interface Props {
   sensor: Sensor;
-  readings: Reading[] | undefined;
+  dating: Dating | null;
+  readings: Resource<Reading[]>;
   view: RefObject<View | null>;
 }
 
-export const SensorActions = ({ sensor, readings, view }: Props): ReactElement => {
+export const SensorActions = ({ sensor, dating, readings, view }: Props): ReactElement => {
   const { t } = useTranslation('sensors');
-  const { value, valueLine, stateLine, totalLine } = useSensorSummary(sensor, readings);
+  const { value, valueLine, stateLine } = useSensorSummary(sensor, dating);
+  const { lines: more } = useReadingLines(sensor, readings);
   const { id, type, name, lat, lon, latest, credit } = sensor;
-  const lines = [t(`type.${type}`), valueLine && `${valueLine}: ${value}`, stateLine, totalLine];
+  const lines = [t(`type.${type}`), valueLine && `${valueLine}: ${value}`, stateLine, ...more];
   return (
     <>
       <SaveButton place={{ kind: 'station', stationId: id, name, province: null, lat, lon }} />
@@ -27,6 +31,8 @@ export const SensorActions = ({ sensor, readings, view }: Props): ReactElement =
           title: name,
           lines: lines.filter((line) => line !== null),
           dataTimeMs: latest && Date.parse(latest.time),
+          dating,
+          otherDatings: [readings.dating],
           credit,
         }}
       />

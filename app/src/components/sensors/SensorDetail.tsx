@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/assets/format';
 import { MARGIN, useTheme } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { CardGrid } from '@/components/common/Card';
@@ -12,9 +13,10 @@ import { ExplainButton } from '@/components/common/ExplainButton';
 import { Loaded } from '@/components/common/Loaded';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
-import { STATE_COLORS } from '@/hooks/sensors/appearance';
-import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
+import { useOwnTime } from '@/hooks/common/use-freshness';
+import { useReadingLines, useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import type { Resource } from '@/network/resource';
+import { useNowMs } from '@/store/clock';
 
 import { FieldChart } from './FieldChart';
 
@@ -27,9 +29,12 @@ interface Props {
 export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement => {
   const { t } = useTranslation('sensors');
   const { colors } = useTheme();
-  const summary = useSensorSummary(sensor, readings.data);
-  const { state, value, valueLine, stateLine, totalLine, incomplete } = summary;
-  const dot = { backgroundColor: colors[STATE_COLORS[state]], borderColor: colors.secondary };
+  const format = useFormat();
+  const nowMs = useNowMs();
+  const { state, color, value, valueLine, stateLine } = useSensorSummary(sensor, dating);
+  const { lines, note } = useReadingLines(sensor, readings);
+  const { atMs, old } = useOwnTime(readings.dating);
+  const dot = { backgroundColor: colors[color], borderColor: colors.secondary };
   return (
     <>
       <View style={styles.latest}>
@@ -47,11 +52,15 @@ export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement 
             </ThemedText>
           </View>
         )}
-        {totalLine && <ThemedText bold>{totalLine}</ThemedText>}
-        {incomplete && <ThemedText variant="caption">{t('whyIncomplete')}</ThemedText>}
+        {lines.map((line) => (
+          <ThemedText key={line} bold>
+            {line}
+          </ThemedText>
+        ))}
+        {note && <ThemedText variant="caption">{note}</ThemedText>}
       </View>
 
-      <SectionBand title={t('lastDay')}>
+      <SectionBand title={old ? t('dayUpTo', { time: format.when(atMs, nowMs) }) : t('lastDay')}>
         <ExplainButton title={t('about.title')}>
           <ThemedText>{t(`about.${sensor.type}`)}</ThemedText>
           <ThemedText>{t('about.gaps')}</ThemedText>
@@ -61,7 +70,7 @@ export const SensorDetail = ({ sensor, dating, readings }: Props): ReactElement 
         {(data) => (
           <CardGrid>
             {SENSOR_FIELDS[sensor.type].map((field) => (
-              <FieldChart key={field} sensor={sensor} readings={data} field={field} />
+              <FieldChart key={field} sensor={sensor} readings={data} field={field} endMs={atMs} />
             ))}
           </CardGrid>
         )}

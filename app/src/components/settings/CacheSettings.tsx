@@ -8,7 +8,7 @@ import { Glyph } from '@/components/common/Glyph';
 import { ListRow } from '@/components/common/ListRow';
 import { showSnack } from '@/components/common/Snack';
 import { queryClient } from '@/network/query-client';
-import { useIsOffline } from '@/network/request';
+import { canReplaceCopies } from '@/network/resource';
 import { BYTES_PER_MB, useCacheBytes } from '@/store/cache';
 import { forgetCopies } from '@/store/copies';
 
@@ -19,15 +19,16 @@ const LIMITS_MB = [SETTING_RANGES.cacheMaxMb.min, 100, 250, SETTING_RANGES.cache
 export const CacheSettings = (): ReactElement => {
   const { t } = useTranslation('settings');
   const usedMb = roundTo(useCacheBytes() / BYTES_PER_MB, 1);
-  const offline = useIsOffline();
 
   const clear = async (): Promise<void> => {
     await forgetCopies();
     showSnack(t('cacheCleared'));
     await queryClient.invalidateQueries();
   };
-  const askFirst = (): void =>
-    showSnack(t('clearOffline'), { label: t('clearAnyway'), onPress: clear });
+  const clearOrAsk = async (): Promise<void> => {
+    if (await canReplaceCopies()) await clear();
+    else showSnack(t('clearOnlyCopy'), { label: t('clearAnyway'), onPress: clear });
+  };
 
   return (
     <>
@@ -41,7 +42,7 @@ export const CacheSettings = (): ReactElement => {
         title={t('clearCache')}
         detail={t('cacheUse', { amount: usedMb })}
         trailing={<Glyph icon={ClearIcon} />}
-        onPress={offline ? askFirst : clear}
+        onPress={clearOrAsk}
       />
     </>
   );

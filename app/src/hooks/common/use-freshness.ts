@@ -1,4 +1,10 @@
-import { type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
+import {
+  type Dating,
+  type Freshness,
+  judgeFreshness,
+  type OwnTime,
+  ownTimeOf,
+} from '@tfm/core/freshness';
 
 import { useNowMs } from '@/store/clock';
 import { useSetting } from '@/store/settings';
@@ -9,3 +15,6 @@ export const useFreshness = (dating: Dating | null): Freshness | null => {
   const refreshMin = useSetting('refreshMin');
   return dating && judgeFreshness(dating, nowMs, refreshMin);
 };
+
+export const useOwnTime = (dating: Dating | null): OwnTime =>
+  ownTimeOf(dating, useNowMs(), useSetting('refreshMin'));

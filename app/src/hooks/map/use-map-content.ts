@@ -108,6 +108,7 @@ export const useMapContent = ({ bounds, spotlight }: MapRequest): MapContent => 
       ].flatMap((line) => line || []),
       dataTimeMs: dating && dataTimeOf(dating),
       dating: player.dating ?? dating,
+      otherDatings: shapes.datings,
       credit: [...new Set([...(drawn ? [def.credit] : []), ...shapes.credits])].join('; '),
     },
   };

@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import type { ColorName } from '@/assets/theme';
 import { useSetting } from '@/store/settings';
 
-export const STATE_COLORS: Record<SensorState, ColorName> = {
+const STATE_COLORS: Record<SensorState, ColorName> = {
   normal: 'green',
   alert: 'yellow',
   alarm: 'orange',
@@ -16,6 +16,10 @@ export const STATE_COLORS: Record<SensorState, ColorName> = {
   unrated: 'unknown',
   reporting: 'chartLine',
 };
+
+/** An old warning keeps its colour. Old good news does not: the river may have risen since. */
+export const colorOfState = (state: SensorState, old: boolean): ColorName =>
+  old && (state === 'normal' || state === 'reporting') ? 'unknown' : STATE_COLORS[state];
 
 /** Each has a dash of its own, so that they differ in more than colour. The last looks solid. */
 export const THRESHOLD_LINES = {

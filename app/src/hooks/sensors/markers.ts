@@ -1,19 +1,21 @@
+import type { OwnTime } from '@tfm/core/freshness';
 import type { Sensor } from '@tfm/core/schemas/sensors';
-import { groupState, type SensorState, sensorState } from '@tfm/core/sensors/status';
+import { groupState, type SensorState } from '@tfm/core/sensors/status';
 import type { TFunction } from 'i18next';
 
 import { DASH } from '@/assets/format';
 import type { Theme } from '@/assets/theme';
 import type { MapMarker } from '@/platform/map/shapes';
 
-import { type Measures, STATE_COLORS } from './appearance';
+import { colorOfState, type Measures } from './appearance';
 import type { SensorGroup } from './clusters';
 
 interface Context {
   t: TFunction<'sensors'>;
   colors: Theme['colors'];
   measures: Measures;
-  nowMs: number;
+  /** Of the copy that the sensor came in. */
+  ownTimeFor(sensor: Sensor): OwnTime;
 }
 
 type Face = Pick<MapMarker, 'form' | 'text' | 'label' | 'size'>;
@@ -29,9 +31,12 @@ const MARKS: Partial<Record<SensorState, string>> = {
 };
 
 /** What is written beside a sensor, and what a screen reader says of it. */
-const wordsFor = (sensor: Sensor, { t, measures, nowMs }: Context): [string, string] => {
+const wordsFor = (
+  sensor: Sensor,
+  state: SensorState,
+  { t, measures }: Context,
+): [string, string] => {
   const { latest, type, lastHourMm = null } = sensor;
-  const state = sensorState(sensor, nowMs);
   if (!latest || state === 'silent') return [t('marker.silent'), t('state.silent')];
   if (type === 'rain') {
     const amount = lastHourMm === null ? null : measures.rain.write(lastHourMm);
@@ -44,7 +49,7 @@ const wordsFor = (sensor: Sensor, { t, measures, nowMs }: Context): [string, str
 
 const sensorFace = (sensor: Sensor, state: SensorState, context: Context): Face => {
   const { t } = context;
-  const [text, summary] = wordsFor(sensor, context);
+  const [text, summary] = wordsFor(sensor, state, context);
   const label = t('marker.label', { name: sensor.name, type: t(`type.${sensor.type}`), summary });
   return { form: 'dot', text, label, size: DOT_SIZES[state] };
 };
@@ -59,16 +64,28 @@ const clusterFace = (amount: number, state: SensorState, { t }: Context): Face =
   return { form: 'badge', text: `${amount}${MARKS[state] ?? ''}`, label, size: 34 };
 };
 
+const markedOld = (face: Face, state: SensorState, { t }: Context): Face => ({
+  ...face,
+  label: t('marker.oldLabel', { label: face.label }),
+  text:
+    face.form === 'dot'
+      ? t('marker.old', { text: face.text })
+      : `${face.text}${state === 'normal' ? MARKS.silent : ''}`,
+});
+
 export const markerOf = ({ lat, lon, sensors }: SensorGroup, context: Context): MapMarker => {
-  const state = groupState(sensors, context.nowMs);
+  const state = groupState(sensors, (sensor) => context.ownTimeFor(sensor).atMs);
+  const old = sensors.some((sensor) => context.ownTimeFor(sensor).old);
   const [first] = sensors;
+  const face =
+    sensors.length === 1
+      ? sensorFace(first, state, context)
+      : clusterFace(sensors.length, state, context);
   return {
     id: `sensors-${first.id}-${sensors.length}`,
     lat,
     lon,
-    color: context.colors[STATE_COLORS[state]],
-    ...(sensors.length === 1
-      ? sensorFace(first, state, context)
-      : clusterFace(sensors.length, state, context)),
+    color: context.colors[colorOfState(state, old)],
+    ...(old ? markedOld(face, state, context) : face),
   };
 };

@@ -1,3 +1,4 @@
+import { dataTimeOf, type OwnTime, ownTimeOf } from '@tfm/core/freshness';
 import { boundsAround, boundsOf, FORECAST_BOUNDS, KM_PER_DEGREE } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Sensor } from '@tfm/core/schemas/sensors';
@@ -6,6 +7,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
 import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
 import { showOnMap, useStack } from '@/navigators/navigation';
@@ -14,6 +16,7 @@ import { useSensors } from '@/network/sensors';
 import type { MapShapes, MapViewport } from '@/platform/map/shapes';
 import { useNowMs } from '@/store/clock';
 import { useLayerOn } from '@/store/layers';
+import { useSetting } from '@/store/settings';
 
 import { useMeasures } from './appearance';
 import { clusterSensors } from './clusters';
@@ -60,12 +63,14 @@ const zoomTo = (sensors: Sensor[]): void => {
   showOnMap(boundsOf(corners));
 };
 
-/** The four sensor layers, clustered together. Status goes by the app's clock, so a copy ages to grey. */
+/** The four sensor layers, clustered together. */
 export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
   const { t } = useTranslation('sensors');
   const { colors } = useTheme();
   const measures = useMeasures();
   const nowMs = useNowMs();
+  const refreshMin = useSetting('refreshMin');
+  const format = useFormat();
   const stack = useStack();
   const stream = useLayer(VECTOR_LAYER.streamGauges, 'stream');
   const rain = useLayer(VECTOR_LAYER.rainGauges, 'rain');
@@ -84,15 +89,25 @@ export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
     const [oldest = null] = layers
       .flatMap(({ dating }) => dating ?? [])
       .sort((a, b) => (a.dataTimeMs ?? Infinity) - (b.dataTimeMs ?? Infinity));
+    const ownTimeFor = ({ type }: { type: SensorType }): OwnTime =>
+      ownTimeOf(layers.find((layer) => layer.type === type)?.dating ?? null, nowMs, refreshMin);
+    const oldTimesMs = layers.flatMap((layer) =>
+      layer.dating && ownTimeFor(layer).old ? dataTimeOf(layer.dating) : [],
+    );
     return {
       markers: groupsIn(view).map((group) => ({
-        ...markerOf(group, { t, colors, measures, nowMs }),
+        ...markerOf(group, { t, colors, measures, ownTimeFor }),
         onPress: () =>
           group.sensors.length === 1
             ? stack.navigate('Sensor', { id: group.sensors[0].id })
             : zoomTo(group.sensors),
       })),
-      problems: layers.flatMap((layer) => problemsOf(layer, t)),
+      problems: [
+        ...layers.flatMap((layer) => problemsOf(layer, t)),
+        ...(oldTimesMs.length > 0
+          ? [t('oldMarkers', { time: format.when(Math.min(...oldTimesMs), nowMs) })]
+          : []),
+      ],
       notes: [
         ...layers.flatMap(({ type }) =>
           type === 'stream' ? [t('note.stream'), t('note.marks')] : t(`note.${type}`),
@@ -102,5 +117,5 @@ export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
       credit: [...new Set(sensors.map(({ credit }) => credit))].join('; ') || undefined,
       dating: oldest,
     };
-  }, [view, layers, sensors, groupsIn, t, colors, measures, nowMs, stack]);
+  }, [view, layers, sensors, groupsIn, t, colors, measures, nowMs, refreshMin, format, stack]);
 };

@@ -1,22 +1,25 @@
+import type { Dating } from '@tfm/core/freshness';
 import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
-import type { ReadingField, Sample } from '@tfm/core/sensors/kinds';
-import { rainTotalMm } from '@tfm/core/sensors/rain-total';
-import { type SensorState, sensorState } from '@tfm/core/sensors/status';
+import { type ReadingField, type Sample, SENSOR_FIELDS } from '@tfm/core/sensors/kinds';
+import { hasRainGaps, rainTotalMm } from '@tfm/core/sensors/rain-total';
+import { isSilent, type SensorState, sensorState } from '@tfm/core/sensors/status';
 import { useTranslation } from 'react-i18next';
 
 import { DASH, useFormat } from '@/assets/format';
+import type { ColorName } from '@/assets/theme';
+import { useOwnTime } from '@/hooks/common/use-freshness';
+import type { Resource } from '@/network/resource';
 import { useNowMs } from '@/store/clock';
 
-import { useMeasures } from './appearance';
+import { colorOfState, useMeasures } from './appearance';
 
 /** A sensor in words, for its screen and for sharing. A line that does not apply is null. */
 interface SensorSummary {
   state: SensorState;
+  color: ColorName;
   value: string;
   valueLine: string | null;
   stateLine: string | null;
-  totalLine: string | null;
-  incomplete: boolean;
 }
 
 export const samplesOf = (readings: readonly Reading[], field: ReadingField): Sample[] =>
@@ -24,25 +27,60 @@ export const samplesOf = (readings: readonly Reading[], field: ReadingField): Sa
     .filter((reading) => reading.field === field)
     .map(({ time, value }) => ({ timeMs: Date.parse(time), value }));
 
-export const useSensorSummary = (sensor: Sensor, readings?: Reading[]): SensorSummary => {
+export const useSensorSummary = (sensor: Sensor, dating: Dating | null): SensorSummary => {
+  const { t } = useTranslation('sensors');
+  const measures = useMeasures();
+  const { atMs, old } = useOwnTime(dating);
+  const { latest, stepMin } = sensor;
+  const state = sensorState(sensor, atMs);
+  return {
+    state,
+    color: colorOfState(state, old),
+    value: latest ? measures[latest.field].write(latest.value) : DASH,
+    valueLine: latest && t(`latest.${latest.field}`, { minutes: stepMin }),
+    stateLine:
+      state === 'reporting'
+        ? null
+        : t(old && state !== 'unrated' ? `oldState.${state}` : `state.${state}`),
+  };
+};
+
+/** What only the readings tell: a rain gauge's total, or a station's humidity and pressure. */
+export const useReadingLines = (
+  sensor: Sensor,
+  { data: readings, dating }: Resource<Reading[]>,
+): { lines: string[]; note: string | null } => {
   const { t } = useTranslation('sensors');
   const format = useFormat();
   const measures = useMeasures();
   const nowMs = useNowMs();
-  const { latest, stepMin, type } = sensor;
-  const state = sensorState(sensor, nowMs);
+  const { atMs, old } = useOwnTime(dating);
+  if (!readings) return { lines: [], note: null };
 
-  const rain = type === 'rain' && readings ? samplesOf(readings, 'rain') : null;
-  // A reading may be stamped a little ahead of the last tick of the phone's clock.
-  const endMs = Math.max(nowMs, rain?.[rain.length - 1]?.timeMs ?? 0);
-  const totalMm = rain && rainTotalMm(rain, { stepMin, hours: 24, endMs });
-  return {
-    state,
-    value: latest ? measures[latest.field].write(latest.value) : DASH,
-    valueLine: latest && t(`latest.${latest.field}`, { minutes: stepMin }),
-    stateLine: state === 'reporting' ? null : t(`state.${state}`),
-    totalLine:
-      rain && t('total', { amount: totalMm === null ? t('incomplete') : format.rain(totalMm) }),
-    incomplete: rain !== null && totalMm === null,
-  };
+  if (sensor.type === 'rain') {
+    const rain = samplesOf(readings, 'rain');
+    // A reading may be stamped a little ahead of the phone's clock.
+    const endMs = Math.max(atMs, rain.at(-1)?.timeMs ?? 0);
+    const day = { stepMin: sensor.stepMin, hours: 24, endMs };
+    const totalMm = rainTotalMm(rain, day);
+    const cover = totalMm === null ? 'incomplete' : hasRainGaps(rain, day) ? 'atLeast' : null;
+    const measured = format.rain(totalMm);
+    const amount = cover ? t(cover, { amount: measured }) : measured;
+    return {
+      lines: [t(old ? 'oldTotal' : 'total', { amount, time: format.when(endMs, nowMs) })],
+      note: cover && t(`why.${cover}`),
+    };
+  }
+
+  const lines = SENSOR_FIELDS[sensor.type].slice(1).map((field) => {
+    const name = t(`latest.${field}`, { minutes: sensor.stepMin });
+    const latest = readings.filter((reading) => reading.field === field).at(-1);
+    if (!latest || isSilent({ latest }, atMs)) return t('other', { name, value: DASH });
+    return t(latest.time === sensor.latest?.time ? 'other' : 'otherAt', {
+      name,
+      value: measures[field].write(latest.value),
+      time: format.when(Date.parse(latest.time), nowMs),
+    });
+  });
+  return { lines, note: null };
 };

@@ -5,8 +5,10 @@ import type { CaptionFacts } from '@tfm/core/share/caption';
 import type { MapKey } from '@/platform/map/shapes';
 
 export interface ShareSubject extends CaptionFacts {
-  /** With it, a share of stale data says so. */
-  dating?: Dating | null;
+  /** Of the copy that is shown; null if there is none. A share of stale data says so. */
+  dating: Dating | null;
+  /** Of other copies in the view. It is stale if any is. */
+  otherDatings?: (Dating | null)[];
 }
 
 /** A map's own picture has none of the labels that lie over it, so the card adds them. */

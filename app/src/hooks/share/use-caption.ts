@@ -1,14 +1,21 @@
+import { judgeFreshness } from '@tfm/core/freshness';
 import { type Caption, captionOf } from '@tfm/core/share/caption';
 
 import { useFormat, useLanguage } from '@/assets/format';
-import { useFreshness } from '@/hooks/common/use-freshness';
-import { useIsDemo } from '@/store/clock';
+import { useIsDemo, useNowMs } from '@/store/clock';
+import { useSetting } from '@/store/settings';
 
 import type { ShareSubject } from './subject';
 
-export const useCaption = (subject: ShareSubject): Caption =>
-  captionOf(
-    subject,
-    { demo: useIsDemo(), stale: useFreshness(subject.dating ?? null)?.state === 'stale' },
+export const useCaption = ({ dating, otherDatings = [], ...facts }: ShareSubject): Caption => {
+  const nowMs = useNowMs();
+  const refreshMin = useSetting('refreshMin');
+  const stale = [dating, ...otherDatings].some(
+    (each) => each && judgeFreshness(each, nowMs, refreshMin).state === 'stale',
+  );
+  return captionOf(
+    facts,
+    { demo: useIsDemo(), stale },
     { language: useLanguage(), format: useFormat() },
   );
+};

@@ -1,0 +1,48 @@
+import { useIsFetching } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, useTheme } from '@/assets/theme';
+import { queryClient } from '@/network/query-client';
+
+import { ThemedText } from './ThemedText';
+
+/** A reply quicker than this would only make the tag flash. */
+const UNNOTICED_MS = 400;
+
+/** Says that what is shown is being asked for. It lies over the page's foot, so nothing moves. */
+export const UpdatingTag = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const asking = useIsFetching({ type: 'active' }, queryClient) > 0;
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    if (!asking) return undefined;
+    const timer = setTimeout(() => setShown(true), UNNOTICED_MS);
+    return () => {
+      clearTimeout(timer);
+      setShown(false);
+    };
+  }, [asking]);
+
+  return shown ? (
+    <View style={[styles.tag, { backgroundColor: colors.noticeFill }]}>
+      <ThemedText variant="small" color="noticeInk" maxScale={1.5}>
+        {t('updating')}
+      </ThemedText>
+    </View>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  tag: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    paddingHorizontal: 10,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    pointerEvents: 'none',
+  },
+});
