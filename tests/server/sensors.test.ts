@@ -216,7 +216,10 @@ it('counts an hour of rain once, however often it is polled, and leaves a gap bl
   }
   const readings: Reading[] = await stack.json('/sensors/rain-5039/readings');
   expect(readings.map(({ value }) => value)).toEqual([20, 20, 20]);
-  expect((await stack.json('/sensors/rain-5039')).lastHourMm).toBe(20);
+  expect(await stack.json('/sensors/rain-5039')).toMatchObject({
+    lastHourMm: 20,
+    lastHourHasGaps: false,
+  });
 
   const { legendStops } = (await stack.json('/layers')).find(
     ({ id }: Sensor) => id === 'rainfall-3h',

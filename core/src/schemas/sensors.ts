@@ -35,6 +35,10 @@ export const sensorSchema = z.object({
     .nullable()
     .optional()
     .describe('Stream gauges only; null with no thresholds, or no reading in the last 2 hours'),
+  lastHourHasGaps: z
+    .boolean()
+    .optional()
+    .describe('Rain gauges only: readings are missing, so `lastHourMm` is the least that fell'),
   lastHourMm: measure
     .optional()
     .describe('Rain gauges only: the rain in the hour up to `latest`; null if incomplete'),

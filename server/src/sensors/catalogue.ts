@@ -8,7 +8,7 @@ import {
   type SensorSourceId,
   type SensorType,
 } from '@tfm/core/sensors/kinds';
-import { rainTotalMm, withoutOverlaps } from '@tfm/core/sensors/rain-total';
+import { hasRainGaps, rainTotalMm, withoutOverlaps } from '@tfm/core/sensors/rain-total';
 import { lastHourRiseM, RISE_SLACK_MS } from '@tfm/core/sensors/rise';
 import { STATION_SITES } from '@tfm/core/sensors/station-sites';
 import { streamStatus } from '@tfm/core/sensors/status';
@@ -54,13 +54,16 @@ export const createCatalogue = (
     return sensor.position ? { ...sensor, position: sensor.position } : undefined;
   };
 
-  const lastHourMm = ({ id, latest, stepMin }: PlacedSensor): number | null =>
-    latest &&
-    rainTotalMm(store.samples(id, 'rain', latest.timeMs - HOUR_MS), {
-      stepMin,
-      hours: 1,
-      endMs: latest.timeMs,
-    });
+  const lastHour = ({
+    id,
+    latest,
+    stepMin,
+  }: PlacedSensor): Pick<Sensor, 'lastHourMm' | 'lastHourHasGaps'> => {
+    if (!latest) return { lastHourMm: null, lastHourHasGaps: true };
+    const samples = store.samples(id, 'rain', latest.timeMs - HOUR_MS);
+    const hour = { stepMin, hours: 1, endMs: latest.timeMs };
+    return { lastHourMm: rainTotalMm(samples, hour), lastHourHasGaps: hasRainGaps(samples, hour) };
+  };
 
   const riseM = ({ id, latest }: PlacedSensor): number | null =>
     latest &&
@@ -86,7 +89,7 @@ export const createCatalogue = (
           status: streamStatus({ type, thresholds, latest }, nowMs),
           lastHourRiseM: riseM(sensor),
         }),
-        ...(type === 'rain' && { lastHourMm: lastHourMm(sensor) }),
+        ...(type === 'rain' && lastHour(sensor)),
         stepMin,
         approximate,
         credit: CREDITS[sensor.sourceId],

@@ -36,11 +36,13 @@ const wordsFor = (
   state: SensorState,
   { t, measures }: Context,
 ): [string, string] => {
-  const { latest, type, lastHourMm = null } = sensor;
+  const { latest, type, lastHourMm = null, lastHourHasGaps } = sensor;
   if (!latest || state === 'silent') return [t('marker.silent'), t('state.silent')];
   if (type === 'rain') {
-    const amount = lastHourMm === null ? null : measures.rain.write(lastHourMm);
-    return [amount ?? DASH, amount ? t('marker.lastHour', { amount }) : t('incomplete')];
+    if (lastHourMm === null) return [DASH, t('incomplete')];
+    const measured = measures.rain.write(lastHourMm);
+    const amount = lastHourHasGaps ? t('atLeast', { amount: measured }) : measured;
+    return [amount, t('marker.lastHour', { amount })];
   }
   const value = measures[latest.field].write(latest.value);
   if (state === 'reporting') return [value, value];
