@@ -1,3 +1,4 @@
+import type { Dating } from '@tfm/core/freshness';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import { nextThreshold } from '@tfm/core/sensors/rise';
 import type { ReactElement } from 'react';
@@ -7,15 +8,15 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { ThemedText } from '@/components/common/ThemedText';
-import { STATE_COLORS, useMeasures } from '@/hooks/sensors/appearance';
+import { useMeasures } from '@/hooks/sensors/appearance';
 import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import { useSensor } from '@/network/sensors';
 
-const Reading = ({ sensor }: { sensor: Sensor }): ReactElement => {
+const Reading = ({ sensor, dating }: { sensor: Sensor; dating: Dating | null }): ReactElement => {
   const { t } = useTranslation('sensors');
   const { colors } = useTheme();
   const { level } = useMeasures();
-  const { state, value, valueLine, stateLine } = useSensorSummary(sensor);
+  const { state, color, value, valueLine, stateLine } = useSensorSummary(sensor, dating);
   const { type, latest, thresholds, lastHourRiseM: riseM = null } = sensor;
   const isFlowing = type === 'stream' && latest !== null && state !== 'silent';
   const next = isFlowing && thresholds && nextThreshold(thresholds, latest.value);
@@ -32,7 +33,7 @@ const Reading = ({ sensor }: { sensor: Sensor }): ReactElement => {
       </View>
       {stateLine && (
         <View style={styles.line}>
-          <View style={[styles.dot, { backgroundColor: colors[STATE_COLORS[state]] }]} />
+          <View style={[styles.dot, { backgroundColor: colors[color] }]} />
           <ThemedText bold style={styles.shrink}>
             {stateLine}
           </ThemedText>
@@ -59,7 +60,7 @@ export const SavedReading = ({ stationId }: { stationId: string }): ReactElement
   const { data, dating, loading } = useSensor(stationId);
   return data ? (
     <View>
-      <Reading sensor={data} />
+      <Reading sensor={data} dating={dating} />
       <AgeLabel dating={dating} />
     </View>
   ) : (

@@ -38,13 +38,14 @@ export const useHazardReport = (
   const speaker = useCoreSpeaker();
   const words = useHazardWords();
   const cycloneWords = useCycloneWords();
-  const { state, cyclones } = useCyclones();
+  const { state, cyclones, datingOf } = useCyclones();
   const { dating } = useWarnings();
   const caption = useCaption({
     title: t('title'),
     lines: [],
     dataTimeMs: dating && dataTimeOf(dating),
     dating,
+    otherDatings: cyclones.map((cyclone) => datingOf(cyclone)),
     credit: HAZARD_CREDIT,
   });
 
