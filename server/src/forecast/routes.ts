@@ -69,6 +69,7 @@ export const forecastRoutes = (
     query: forecastQuerySchema,
     response: forecastSchema,
     maxAgeS: MAX_AGE_S,
+    tickS: MAX_AGE_S,
     load: ({ query }) => datedForecast(query, stores, clock.nowMs()),
   });
 

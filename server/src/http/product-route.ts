@@ -35,7 +35,9 @@ interface ProductRoute<Query, Params, Body> {
   maxAgeS?: number;
   /** Everyone on a weak signal fetches it and it seldom changes, so size counts for more than time. */
   packTightly?: boolean;
-  /** Called again only once anything has been stored, or the second has ended. */
+  /** The clock's tick, for a reply that time changes less often than every second. */
+  tickS?: number;
+  /** Called again only once anything has been stored, or the clock has ticked. */
   load(input: { query: Query; params: Params }): Product<Body>;
 }
 
@@ -66,7 +68,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     /** By encoding and address. */
     preparedReplies: LRUCache<string, Prepared>;
-    storeVersion(): string;
+    storeVersion(tickS: number): string;
   }
 }
 
@@ -79,7 +81,10 @@ export const keepPreparedReplies = (
   { db, clock }: { db: Database; clock: Clock },
 ): void => {
   const changes = db.prepare('SELECT total_changes()').pluck();
-  app.decorate('storeVersion', () => `${changes.get()} ${Math.floor(clock.nowMs() / 1000)}`);
+  app.decorate(
+    'storeVersion',
+    (tickS: number) => `${changes.get()} ${Math.floor(clock.nowMs() / 1000 / tickS)}`,
+  );
   app.decorate(
     'preparedReplies',
     new LRUCache<string, Prepared>({
@@ -126,7 +131,7 @@ export const productRoute = <Query, Params, Body>(
   app: FastifyInstance,
   route: ProductRoute<Query, Params, Body>,
 ): void => {
-  const { url, summary, query, params, response, pagePolicy } = route;
+  const { url, summary, query, params, response, pagePolicy, tickS = 1 } = route;
   const replies = app.preparedReplies;
   app.route({
     method: 'GET',
@@ -142,7 +147,10 @@ export const productRoute = <Query, Params, Body>(
     },
     handler: (request, reply) => {
       const encoding = encodingOf(request);
-      const [key, version] = [encoding + (query || params ? request.url : url), app.storeVersion()];
+      const [key, version] = [
+        encoding + (query || params ? request.url : url),
+        app.storeVersion(tickS),
+      ];
       let prepared = replies.get(key);
       if (prepared?.version !== version) {
         const product = route.load({
