@@ -5,7 +5,7 @@ import { CHROMIUM_ARGS, findChromium } from '../tests/support/chromium';
 
 // Draws the README's picture from a running demo: npx tsx scripts/screenshots.ts [address]
 const address = process.argv[2] ?? 'http://127.0.0.1:8080';
-const SCREENS = ['map', 'forecast?lat=14.6481&lon=121.1133', 'map/typhoon', 'hazards'];
+const SCREENS = ['map', 'forecast?lat=15.39&lon=121.39', 'map/typhoon', 'hazards'];
 const PHONE = { width: 360, height: 740 };
 const [SCALE, GAP, SETTLE_MS] = [1.25, 16, 8000];
 
