@@ -29,7 +29,10 @@ const isRecent = (copy: Copy | null): boolean =>
 const refreshForecast = async (place: KeyedPlace, feed: Copy<AlertFeed> | null): Promise<void> => {
   const endpoint = forecastEndpoint(place);
   const held = await loadCopy<Forecast>(endpoint.path);
-  const isWhole = held !== null && !endpoint.isPartial?.(held.body);
+  // The fallback model has no chances, and shares its time with the run that replaces it.
+  const isWhole =
+    !!held?.body.slots.some(({ chancePct }) => chancePct !== null) &&
+    !endpoint.isPartial?.(held.body);
   const isCurrent = isWhole && isRecent(feed) && feed?.body.forecastIssuedAt === held.body.issuedAt;
   if (!isCurrent && !isRecent(held)) await fetchCopy(endpoint);
 };

@@ -51,6 +51,15 @@ test('with nothing new, a background check of three places is one request with n
   expect(phone.server.reads).toEqual(['/alerts 200', ...Array(3).fill('/forecast 200')]);
 });
 
+test('a forecast with no chances is fetched again, though the run keeps its time', async () => {
+  phone.server.chances = Array(40).fill(null);
+  await phone.watch();
+  await wakeWith([]);
+  phone.server.chances = Array(40).fill(90);
+  await wakeWith([]);
+  expect(channels()).toEqual(['rain-alerts']);
+});
+
 test('blocking the rain channel silences rain alone', async () => {
   phone.system.blockedChannels = ['rain-alerts'];
   phone.server.chances = [90];

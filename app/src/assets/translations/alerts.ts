@@ -7,9 +7,9 @@ export const alerts = wording(
     offer: 'Turn alerts on',
     turnedOn: 'Alerts are on for {{name}}.',
     warningsAndRain: {
-      city: 'PAGASA’s warnings, and a {{pct}}% chance of rain',
-      station: 'Warnings and rain at this spot, not the station’s readings',
-      gauge: 'Alarm and critical water levels, warnings and rain',
+      city: 'When PAGASA warns, or the chance of rain reaches {{pct}}%',
+      station: 'For warnings and rain at this spot, not the station’s readings',
+      gauge: 'When the water reaches alarm or critical, and for warnings and rain',
     },
     rainOnly: {
       city: 'When the chance of rain reaches {{pct}}% within 6 hours',
@@ -94,9 +94,9 @@ export const alerts = wording(
     offer: 'I-on ang mga alerto',
     turnedOn: 'Naka-on na ang mga alerto para sa {{name}}.',
     warningsAndRain: {
-      city: 'Mga babala ng PAGASA, at {{pct}}% tsansa ng ulan',
-      station: 'Mga babala at ulan sa lugar na ito, hindi ang sukat ng istasyon',
-      gauge: 'Alarm at critical level ng tubig, mga babala at ulan',
+      city: 'Kapag may babala ang PAGASA, o umabot sa {{pct}}% ang tsansa ng ulan',
+      station: 'Para sa babala at ulan sa lugar na ito, hindi sa sukat ng istasyon',
+      gauge: 'Kapag umabot ang tubig sa alarm o critical level, at para sa babala at ulan',
     },
     rainOnly: {
       city: 'Kapag {{pct}}% o higit ang tsansa ng ulan sa susunod na 6 na oras',
