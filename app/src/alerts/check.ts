@@ -31,8 +31,9 @@ const refreshForecast = async (place: KeyedPlace, feed: Copy<AlertFeed> | null):
   const held = await loadCopy<Forecast>(endpoint.path);
   // The fallback model has no chances, and shares its time with the run that replaces it.
   const isWhole =
-    !!held?.body.slots.some(({ chancePct }) => chancePct !== null) &&
-    !endpoint.isPartial?.(held.body);
+    held !== null &&
+    !endpoint.isPartial?.(held.body) &&
+    held.body.slots.some(({ chancePct }) => chancePct !== null);
   const isCurrent = isWhole && isRecent(feed) && feed?.body.forecastIssuedAt === held.body.issuedAt;
   if (!isCurrent && !isRecent(held)) await fetchCopy(endpoint);
 };

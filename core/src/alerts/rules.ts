@@ -3,7 +3,7 @@ import type { Language, Settings } from '../settings';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { kindOf, WARNING_KIND_IDS, type WarningKindId } from './kinds';
 import type { KeyedPlace } from './last-alerts';
-import { type AlertNotice, demoTitle, noticeIdOf, wordNotice, zoneMark } from './notice';
+import { type AlertNotice, demoTitle, wordNotice, zoneMark } from './notice';
 import { isQuiet } from './quiet-hours';
 import { rainAlertDue, type RainOutlook } from './rain-alert';
 import { productOfKey, type ToldLevel } from './told-levels';
@@ -70,6 +70,8 @@ const rainRule: AlertRule = ({ wishes, outlookAt, lastRainAlertMs, nowMs, utcOff
 const outdates = ([, , seenMs]: ToldLevel, { asOfMs }: WarningBoard, nowMs: number): boolean =>
   seenMs > asOfMs && !isAhead(seenMs, nowMs);
 
+const distinct = (texts: string[]): string[] => (texts.length > 1 ? [...new Set(texts)] : texts);
+
 interface Rise {
   entry: BoardEntry;
   place: KeyedPlace;
@@ -83,12 +85,12 @@ const warningRule = (product: WarningKindId): AlertRule => {
     const [{ entry, place }] = rises;
     const { key, level, warning } = entry;
     const { title, body } = board.wordingOf(warning, wishes.language, wishes.windUnit)(
-      [...new Set(rises.map((rise) => rise.place.name))],
+      distinct(rises.map((rise) => rise.place.name)),
       rises.every((rise) => rise.entry.isRaised),
       zoneMark(utcOffsetMin),
     );
     const notice: AlertNotice = {
-      id: noticeIdOf(product, `${key.slice(product.length + 1)}-${level}`),
+      id: entry.noticeId,
       channel: wishes.wakeForDanger && level >= kind.dangerFrom ? 'danger' : product,
       title: demoTitle(title, demo, wishes.language),
       body,
@@ -98,13 +100,13 @@ const warningRule = (product: WarningKindId): AlertRule => {
         lat: `${place.lat}`,
         lon: `${place.lon}`,
         atMs: `${nowMs}`,
-        untilMs: `${Math.max(Date.parse(warning.validTo), nowMs + LEAST_LIFE_MS)}`,
+        untilMs: `${Math.max(entry.validToMs, nowMs + LEAST_LIFE_MS)}`,
         demo: `${demo}`,
-        ...(kind.screen === 'gauge' && { sensorId: warning.sensorId }),
       },
     };
-    const keys = new Set(rises.map((rise) => rise.entry.key));
-    return { notice, levels: [...keys].map((one) => [one, level, board.asOfMs]) };
+    if (kind.screen === 'gauge') notice.data.sensorId = warning.sensorId;
+    const keys = distinct(rises.map((rise) => rise.entry.key));
+    return { notice, levels: keys.map((one) => [one, level, board.asOfMs]) };
   };
 
   return (situation) => {
@@ -137,7 +139,7 @@ const ALERT_RULES: AlertRule[] = [rainRule, ...WARNING_KIND_IDS.map(warningRule)
 /** The alerts that a device is due. The server and the phone both decide by this. */
 export const alertsDue = (situation: Situation): DueAlert[] => {
   const due: DueAlert[] = [];
-  for (const rule of ALERT_RULES) due.push(...rule(situation));
+  for (const rule of ALERT_RULES) for (const alert of rule(situation)) due.push(alert);
   return due;
 };
 

@@ -18,10 +18,8 @@ export const isRemembered = ([key, , seenMs]: ToldLevel, nowMs: number): boolean
   nowMs - seenMs < (kindOf(productOfKey(key))?.rememberedMs ?? 0);
 
 /** `held` with these in place of any under the same keys. */
-export const withLevels = (held: readonly ToldLevel[], told: readonly ToldLevel[]): ToldLevel[] => [
-  ...held.filter(([key]) => !told.some(([other]) => other === key)),
-  ...told,
-];
+export const withLevels = (held: readonly ToldLevel[], told: readonly ToldLevel[]): ToldLevel[] =>
+  held.filter(([key]) => !told.some(([other]) => other === key)).concat(told);
 
 /** What either side saw last, less what has lapsed or was noted by a clock that ran ahead. */
 export const mergeLevels = (sides: readonly ToldLevel[][], nowMs: number): ToldLevel[] => {

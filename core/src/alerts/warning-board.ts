@@ -4,7 +4,8 @@ import type { Warning } from '../schemas/warnings';
 import { DEFAULT_SETTINGS, type Language } from '../settings';
 import { floorTo } from '../time';
 import { statusOf } from '../warnings/status';
-import { kindOf } from './kinds';
+import { kindOf, type WarningKindId } from './kinds';
+import { noticeIdOf } from './notice';
 import { levelKeyOf } from './told-levels';
 import { type WarningWording, wordingOf } from './warning-notice';
 
@@ -12,6 +13,8 @@ export interface BoardEntry {
   key: string;
   level: number;
   warning: Warning;
+  noticeId: string;
+  validToMs: number;
   /** An expired one raises nothing, but is no sign that the level fell. */
   isExpired: boolean;
   /** The area's level went up with this very issue. */
@@ -49,6 +52,7 @@ export const boardOf = (
     if (status === 'upcoming') continue;
     const { product } = warning;
     const kind = kindOf(product)!;
+    const validToMs = Date.parse(warning.validTo);
     const raised = new Set(warning.raisedTownIds);
     const areas = byArea.get(product) ?? new Map<string, BoardEntry[]>();
     byArea.set(product, areas);
@@ -56,7 +60,19 @@ export const boardOf = (
       const key = levelKeyOf(product, area, kind.eventOf?.(warning));
       if (byKey.has(key)) continue;
       const isExpired = status === 'expired';
-      const entry = { key, level, warning, isExpired, isRaised: raised.has(area) };
+      const noticeId = noticeIdOf(
+        product as WarningKindId,
+        `${key.slice(product.length + 1)}-${level}`,
+      );
+      const entry = {
+        key,
+        level,
+        warning,
+        noticeId,
+        validToMs,
+        isExpired,
+        isRaised: raised.has(area),
+      };
       byKey.set(key, entry);
       if (!areas.get(area)?.push(entry)) areas.set(area, [entry]);
     }

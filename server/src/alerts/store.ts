@@ -114,7 +114,7 @@ const readRecord = (text: string): DeviceRecord => {
 };
 
 const readLevels = (levels: Json = null): ToldLevel[] =>
-  levels === null ? [] : JSON.parse(levels);
+  levels === null || levels === '[]' ? [] : JSON.parse(levels);
 
 const readTimes = (times: string | null = null): AlertTimes =>
   new Map(times === null ? [] : JSON.parse(times));
@@ -133,10 +133,14 @@ export const openDeviceStore = (db: Database): DeviceStore => {
       `SELECT id, token, record, times, levels, seen_ms FROM ${WITH_TIMES} WHERE id > ? ORDER BY id LIMIT ?`,
     )
     .raw();
-  const findTold = db.prepare<[number], { times: Json; levels: Json }>(
-    `SELECT times, levels FROM ${WITH_TIMES} WHERE id = ?`,
-  );
-  const writeTold = db.prepare('REPLACE INTO last_alerts VALUES (?, ?, ?)');
+  const findLevels = db
+    .prepare<[number], string>('SELECT levels FROM last_alerts WHERE device_id = ?')
+    .pluck();
+  const writeLevels = db.prepare(`
+    INSERT INTO last_alerts VALUES (?, '[]', ?) ON CONFLICT DO UPDATE SET levels = excluded.levels`);
+  const writeTold = db.prepare(`
+    INSERT INTO last_alerts VALUES (?, ?, ?)
+    ON CONFLICT DO UPDATE SET times = excluded.times, levels = excluded.levels`);
   const removeTold = db.prepare('DELETE FROM last_alerts WHERE device_id = ?');
   const remove = db.prepare('DELETE FROM devices WHERE id = ?');
 
@@ -171,15 +175,8 @@ export const openDeviceStore = (db: Database): DeviceStore => {
         seenMs,
       })),
     setTold,
-    addLevels: (id, levels) => {
-      const held = findTold.get(id);
-      if (!held) return;
-      writeTold.run(
-        id,
-        held.times ?? '[]',
-        JSON.stringify(withLevels(readLevels(held.levels), levels)),
-      );
-    },
+    addLevels: (id, levels) =>
+      void writeLevels.run(id, JSON.stringify(withLevels(readLevels(findLevels.get(id)), levels))),
     unmark: (token, key) => {
       const held = find.get(hashOf(token));
       if (!held) return;
