@@ -25,7 +25,7 @@ const BY_OFFICE: ProductRow = {
 const GAUGED_PROVINCES = ['Metro Manila', 'Rizal'];
 
 /** Every official product that is served as a warning. At equal severity, the earlier row leads. */
-export const PRODUCTS = {
+const PRODUCTS = {
   'wind-signal': nationwide(CYCLONE_SOURCE.bulletins),
   'storm-surge': nationwide(CYCLONE_SOURCE.bulletins),
   'rainfall-warning': BY_OFFICE,

@@ -156,6 +156,17 @@ describe('a town with nothing in force', () => {
     expect(briefOf(found, speakerAt('15:00'))).toBe('Some warnings not known');
   });
 
+  it.each(['slprsd', 'visprsd'])(
+    'is not clear in Oriental Mindoro while %s is unread',
+    (office) => {
+      const town = { id: '1705205000', name: 'Calapan', province: 'Oriental Mindoro' };
+      expect(clear(standing([], { town }))).not.toBeNull();
+      expect(
+        clear(standing([], { town, unreadSources: [`rainfall-warnings-${office}`] })),
+      ).toBeNull();
+    },
+  );
+
   it('is never called clear from an old copy, or from none', () => {
     const found = standing([], { isFresh: false });
     expect(clear(found)).toBeNull();

@@ -4,12 +4,12 @@ import { expect, test } from 'vitest';
 
 import { openDatabase } from '../db/database';
 import { openDocument } from './documents';
-import { admit, NO_HISTORY, pollWaitMs, stampOf, standingOf, supersedes } from './order';
+import { admit, pollWaitMs, stampOf, standingOf, supersedes } from './order';
 
 const at = (time: string) => Date.parse(`2026-11-15T${time}+08:00`);
 
 const openFeed = () => {
-  let history = NO_HISTORY;
+  let history = { readMs: null, stamps: [] };
   return (key: string, printedMs: number, nowMs: number) => {
     const admitted = admit(history, { key, printedMs }, nowMs);
     history = admitted.history;

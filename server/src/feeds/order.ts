@@ -58,8 +58,6 @@ export interface FeedHistory {
   stamps: (Stamp & { key: string })[];
 }
 
-export const NO_HISTORY: FeedHistory = { readMs: null, stamps: [] };
-
 /** The newest date that is not in doubt. */
 export const newestSoundMs = ({ stamps }: FeedHistory): number =>
   Math.max(...stamps.map(({ printedMs, doubt }) => (doubt ? -Infinity : printedMs)));

@@ -22,7 +22,10 @@ const LONGEST_NAME_WORDS = 4;
 const MOST_ISLANDS_INCLUDED = 4;
 
 /** The provinces that any run of these words names, or names a town of. */
-const provincesSuggested = (words: readonly string[], likely: (town: Place) => boolean) => {
+export const provincesSuggested = (
+  words: readonly string[],
+  likely: (town: Place) => boolean,
+): string[] => {
   const whole = findTowns(nameOf(words), 'exactly').filter(likely);
   if (whole.length > 0) return whole.flatMap(({ provinces }) => provinces);
   const found: string[] = [];
@@ -64,6 +67,13 @@ const listsMainland = ({ place: islands, list }: Mention): boolean =>
       !isOffshore(place.towns[0]) &&
       !islands?.towns.includes(place.towns[0]),
   );
+
+/** "The western portion" or "the rest", where no name follows for it to qualify. */
+const isDangling = ({ words, qualifiers, list }: Mention, next: Mention | undefined): boolean =>
+  words.length === 0 &&
+  list.length === 0 &&
+  [...qualifiers].some((qualifier) => qualifier !== 'filler') &&
+  !next?.qualifiers.has('portion');
 
 const isNextTo = (head: Place, { towns: [town] }: Place): boolean =>
   head.towns.some((other) => distanceKm(town, other) < NEIGHBOUR_KM);
@@ -137,6 +147,7 @@ export const claimsOf = (lists: readonly Mention[][], likely: (town: Place) => b
     if (!place) {
       if (strays.length > 0) takeStrays(mention, strays);
       else if (mention.words.length > 0) doubt(printed, provincesSuggested(mention.words, likely));
+      else if (following.length === 0 && isDangling(mention, undefined)) doubt(printed, []);
       return;
     }
     if (place.kind === 'town' || place.kind === 'part') {
@@ -163,6 +174,8 @@ export const claimsOf = (lists: readonly Mention[][], likely: (town: Place) => b
     const isMainland = qualifiers.has('mainland');
 
     if (isListed) {
+      if (list.some((item, at) => isDangling(item, list.at(at + 1))))
+        doubt(printed, place.provinces);
       if (!qualifiers.has('rest') || qualifiers.has('portion')) return;
       for (const town of place.towns) {
         if (!isMainland || !isOffshore(town)) claims.implied.add(town);

@@ -1,11 +1,12 @@
 import type { Subject } from '../subject';
 import { cityRoutes } from './routes';
 
-export { type Province, provincesCoded, provincesNamed, townsNamed } from './match';
+export { provincesNamed, townsNamed } from './match';
 export {
   matchCodedArea,
   matchLevels,
   matchPlaces,
+  provincesIn,
   namedPlacesOf,
   type PlaceMatch,
 } from './named-places';

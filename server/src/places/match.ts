@@ -1,15 +1,14 @@
 import { plainWords } from '@tfm/core/places/names';
 import { nearestOf } from '@tfm/core/places/nearest';
 
-import { findArea, findTowns, findWithin, type Name, nameOf, type Spelling } from './find-place';
+import { findArea, findTowns, type Name, nameOf, type Spelling } from './find-place';
 import { PROVINCE_NAMES, townsOf } from './gazetteer';
 import type { Town } from './towns';
 
-export interface Province {
+interface Province {
   name: string;
   /** The town nearest its middle, so that its marker is on land. */
   centre: Town;
-  townsNamed(name: string): Town[];
 }
 
 /** What one name stands for, as spelt or else through one wrong letter. */
@@ -28,12 +27,7 @@ const mean = (values: number[]): number =>
 const PROVINCES = PROVINCE_NAMES.map((name): Province => {
   const towns = townsOf(name);
   const middle = { lat: mean(towns.map(({ lat }) => lat)), lon: mean(towns.map(({ lon }) => lon)) };
-  return {
-    name,
-    centre: nearestOf(towns, middle),
-    townsNamed: (text) =>
-      lookUp(text, (town, spelling) => findWithin([name], town, spelling)?.towns),
-  };
+  return { name, centre: nearestOf(towns, middle) };
 });
 
 /** One province, or all those of a region or of a province that has been divided. */

@@ -1,7 +1,9 @@
+import type { Effort } from './effort';
 import type { Name, Spelling } from './find-place';
 import { findArea, findIslands, findTowns, findWithin, nameOf } from './find-place';
 import type { Place } from './gazetteer';
 import { type Phrase, type Qualifier, qualifierOf, type Token, tokenise } from './phrases';
+import { withSharedWords } from './shared-words';
 
 /** One entry of a list of places, with the entries in the brackets after it. */
 export interface Mention {
@@ -12,7 +14,7 @@ export interface Mention {
   qualifiers: ReadonlySet<Qualifier>;
   link: Phrase['link'];
   list: Mention[];
-  /** A province that it may mean instead, in brackets that never close. */
+  /** A province that it may mean instead: after a lost bracket, or through one wrong letter. */
   rival?: Place;
 }
 
@@ -22,6 +24,17 @@ type Find = (name: Name, spelling: Spelling, before?: Place) => Place | undefine
 /** In one entry, with its qualifiers. */
 const MOST_WORDS = 10;
 const DEEPEST = 4;
+const LONGEST_LIST_CHARS = 50_000;
+
+/** Stands for the part of a list that was left unread. It may be anywhere. */
+const UNREAD: Mention = {
+  printed: 'more places than could be read',
+  words: ['unread'],
+  place: undefined,
+  qualifiers: new Set(),
+  link: 'comma',
+  list: [],
+};
 
 type Reading = Pick<Mention, 'words' | 'place' | 'qualifiers'>;
 
@@ -62,13 +75,15 @@ const readRunTogether = (words: readonly string[], find: Find): Reading[] => {
   return readings;
 };
 
-const readPhrase = ({ printed, words, link }: Phrase, find: Find): Mention[] => {
+const readPhrase = ({ printed, words, link }: Phrase, find: Find, effort: Effort): Mention[] => {
   let readings = [readName(words, find, 'exactly')];
   if (!readings[0].place && readings[0].words.length > 0) {
+    effort.spendOnUnknown(words);
     const misprinted = readName(words, find, 'nearly');
     const several = misprinted.place ? [misprinted] : readRunTogether(words, find);
     if (several.length > 0) readings = several;
   }
+  for (const { place } of readings) effort.spendOnName(place);
   return readings.map((reading) => ({ ...reading, printed, link, list: [] }));
 };
 
@@ -99,6 +114,14 @@ const findAlone =
     return towns.length === 1 ? towns[0] : undefined;
   };
 
+/** The province that a lone town or island may be a slip for: "Isabel", "Samal", "Panay". */
+const rivalOf = ({ words, place }: Mention, lastArea: Place | undefined): Place | undefined => {
+  if (!place || place.kind === 'area' || lastArea?.provinces.includes(place.provinces[0])) return;
+  const name = nameOf(words);
+  if (name.stem !== name.key) return;
+  return findArea(name, 'nearly') ?? findArea(nameOf([...words, 'island']), 'exactly');
+};
+
 /** A name in the brackets after `head`. */
 const findListed =
   (head: Place, likely: (town: Place) => boolean): Find =>
@@ -119,15 +142,20 @@ const findListed =
  * Reads `the northern portion of Iloilo (Carles, Estancia), Capiz and #Guimaras`. It is typed by
  * hand, so brackets may not pair. `likely` tells which towns a name with no province may mean.
  */
-export const readMentions = (text: string, likely: (town: Place) => boolean): Mention[] => {
-  const tokens = tokenise(text);
+export const readMentions = (
+  text: string,
+  likely: (town: Place) => boolean,
+  effort: Effort,
+): Mention[] => {
+  if (effort.isSpent) return [UNREAD];
+  const tokens = tokenise(text.slice(0, LONGEST_LIST_CHARS));
   const closed = closedBrackets(tokens);
   const mentions: Mention[] = [];
   let open: { head: Mention; closes: boolean }[] = [];
   let last: Mention | undefined;
   let lastArea: Place | undefined;
 
-  tokens.forEach((token, at) => {
+  const read = (token: Token, at: number): void => {
     if (token === ')') {
       last = open.pop()?.head ?? last;
       return;
@@ -138,21 +166,23 @@ export const readMentions = (text: string, likely: (town: Place) => boolean): Me
       return;
     }
 
-    const alone = (): Mention[] => readPhrase(token, findAlone(lastArea, token.link, likely));
+    const alone = (): Mention[] =>
+      readPhrase(token, findAlone(lastArea, token.link, likely), effort);
     const inner = open.at(-1);
     if (inner) {
       const scope = open.findLast(({ head }) => head.place)?.head.place;
-      const listed = readPhrase(token, scope ? findListed(scope, likely) : () => undefined);
+      const listed = readPhrase(token, scope ? findListed(scope, likely) : () => undefined, effort);
       const [{ place, qualifiers }] = listed;
       const startsList = tokens[at + 1] === '(';
-      const mayLeave = (!inner.closes || startsList) && (!place || place.kind === 'town');
+      const isLoose = !inner.closes || qualifiers.has('rest');
+      const mayLeave = (isLoose || startsList) && (!place || place.kind === 'town');
       const outside = mayLeave ? alone()[0].place : undefined;
       const leaves =
         (outside?.kind === 'area' || (outside?.kind === 'islands' && !place && !!scope)) &&
         (!place ||
           (!inner.closes && (startsList || token.link === 'hashtag' || qualifiers.size > 0)));
       if (!leaves) {
-        if (outside?.kind === 'area' && !inner.closes) listed[0].rival = outside;
+        if (outside?.kind === 'area' && isLoose) listed[0].rival = outside;
         inner.head.list.push(...listed);
         last = listed.at(-1);
         return;
@@ -162,6 +192,8 @@ export const readMentions = (text: string, likely: (town: Place) => boolean): Me
 
     for (const mention of alone()) {
       const previous = mentions.at(-1);
+      const rival = rivalOf(mention, lastArea);
+      if (rival && likely(rival)) mention.rival = rival;
       const lostItsBracket =
         mention.place?.kind === 'town' &&
         previous?.qualifiers.has('portion') &&
@@ -174,6 +206,10 @@ export const readMentions = (text: string, likely: (town: Place) => boolean): Me
       last = mention;
       if (mention.place && mention.place.kind !== 'town') lastArea = mention.place;
     }
-  });
-  return mentions;
+  };
+
+  let at = 0;
+  for (; at < tokens.length && !effort.isSpent; at += 1) read(tokens[at], at);
+  const isWhole = at === tokens.length && text.length <= LONGEST_LIST_CHARS;
+  return withSharedWords(isWhole ? mentions : [...mentions, UNREAD]);
 };

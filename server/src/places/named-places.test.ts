@@ -61,6 +61,8 @@ describe('one list', () => {
       'Antique: Anini-y; Leyte: Leyte; Zamboanga del Sur: Zamboanga City',
     ],
     ['Quezon (the northeastern portion of Infanta, eastern Tayabas)', 'Quezon: Infanta, Tayabas'],
+    ['Northern and Eastern Samar', 'all Eastern Samar; all Northern Samar'],
+    ['the northern and eastern portions of Eastern Samar (Oras)', 'Eastern Samar: Oras'],
     ['Quezon City and City of Isabela', 'Basilan: Isabela City; Metro Manila: Quezon City'],
   ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
 });
@@ -87,6 +89,9 @@ describe('islands', () => {
       'Cagayan (Gonzaga) including Camiguin and Fuga Islands',
       'Cagayan: Calayan, Gonzaga; +Fuga Island/Aparri',
     ],
+    ['Palawan (Cuyo and Kalayaan Islands)', 'Palawan: Agutaya, Cuyo, Kalayaan, Magsaysay'],
+    ['Cebu (Medellin including Bantayan)', 'Cebu: Bantayan, Madridejos, Medellin, Santa Fe'],
+    ['Cebu (Bantayan and Medellin)', 'Cebu: Bantayan, Medellin'],
     ['Calaguas Islands', '+Calaguas Island/Vinzons'],
     ['Camiguin Island and Sarangani Islands', 'Davao Occidental: Sarangani; all Camiguin'],
   ])('%s', (text, expected) => expect(summary(matchPlaces(text))).toBe(expected));
@@ -117,6 +122,12 @@ describe('doubt falls on every province that may be meant', () => {
   test.each([
     ['the northern portion of Ilocos Norte', '?the northern portion of Ilocos Norte/Ilocos Norte'],
     ['Cebu (Argao, Atlantis), Narnia', 'Cebu: Argao; ?Atlantis/Cebu; ?Narnia/null'],
+    ['western and southern Leyte', 'all Southern Leyte; ?western (southern Leyte)/Leyte'],
+    ['Pangasinan (western portion, Dagupan City)', 'Pangasinan: Dagupan; ?Pangasinan/Pangasinan'],
+    ['Masbate (mainland and Mobo)', 'Masbate: Mobo; ?Masbate/Masbate'],
+    ['Batanes and the rest of', 'all Batanes; ?the rest of/null'],
+    ['Isabela (Jones, the rest of Aurora)', 'Isabela: Aurora, Jones; ?the rest of Aurora/Aurora'],
+    ['Batanes, Isabel', 'Leyte: Isabel; all Batanes; ?Isabel/Isabela'],
     ['Metro Cebu', '?Metro Cebu/Cebu'],
     ['Naga City', '?Naga City/Camarines Sur; ?Naga City/Cebu'],
     ['Aurora (Baler, Infanta)', 'Aurora: Baler; ?Infanta/Aurora'],
@@ -163,6 +174,11 @@ describe('levels', () => {
 test("a town named without its province is looked for in its office's area", () =>
   expect(summary(matchPlaces('#NagaCity', { office: 'slprsd' }))).toBe('Camarines Sur: Naga City'));
 
+test('an office also finds the towns of a province that it shares with another', () =>
+  expect(summary(matchPlaces('#Calapan', { office: 'visprsd' }))).toBe(
+    'Oriental Mindoro: Calapan',
+  ));
+
 test('tells which provinces were named whole', () =>
   expect(matchPlaces('#Cebu(Argao), #Bohol').wholeProvinces).toEqual(['Bohol']));
 
@@ -175,6 +191,21 @@ test('every town is found under its own province', () => {
   );
   expect(lost.map(({ name }) => name)).toEqual([]);
 });
+
+test.each(['Narnia, ', 'Visayas, ', 'the, ', 'Abra '])(
+  'a list of "%s" without end is read in part, and the rest is in doubt everywhere',
+  (entry) => {
+    const levels = matchLevels(['Batanes', `${entry.repeat(20_000)}, Sulu`]);
+    expect(summary(levels[0])).toBe('all Batanes');
+    expect(summary(levels[1])).not.toContain('Sulu');
+    expect(summary(levels[1])).toContain('?more places than could be read/null');
+  },
+);
+
+test('the levels after one that took too much work are in doubt', () =>
+  expect(summary(matchLevels(['Narnia, '.repeat(1000), 'Sulu'])[1])).toBe(
+    '?more places than could be read/null',
+  ));
 
 test('with a bracket or a comma lost, a named town is still placed or its province is in doubt', () => {
   const text = (towns) =>

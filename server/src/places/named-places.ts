@@ -1,7 +1,9 @@
+import { plainWords } from '@tfm/core/places/names';
 import type { NamedPlaces } from '@tfm/core/schemas/warnings';
-import { type Office, officeOf } from '@tfm/core/warnings/offices';
+import { type Office, officesOver } from '@tfm/core/warnings/offices';
 
-import { claimsOf } from './claims';
+import { claimsOf, provincesSuggested } from './claims';
+import { Effort } from './effort';
 import type { Place } from './gazetteer';
 import { provincesCoded } from './match';
 import { readMentions } from './mentions';
@@ -25,10 +27,12 @@ export const matchLevels = (
   levels: readonly (string | readonly string[])[],
   { office }: MatchOptions = {},
 ): PlaceMatch[] => {
-  const likely = ({ provinces }: Place): boolean => !office || officeOf(provinces[0]) === office;
+  const likely = ({ provinces }: Place): boolean =>
+    !office || officesOver(provinces[0]).includes(office);
+  const effort = new Effort();
   const claimed = levels.map((texts) =>
     claimsOf(
-      [texts].flat().map((text) => readMentions(text, likely)),
+      [texts].flat().map((text) => readMentions(text, likely, effort)),
       likely,
     ),
   );
@@ -56,6 +60,11 @@ export const matchLevels = (
 /** Matches one list of places, in any of PAGASA's forms. */
 export const matchPlaces = (text: string | readonly string[], options?: MatchOptions): PlaceMatch =>
   matchLevels([text], options)[0];
+
+/** The provinces that prose names anywhere, by themselves or by their region. */
+export const provincesIn = (prose: string): string[] => [
+  ...new Set(provincesSuggested(plainWords(prose), () => true)),
+];
 
 /** An area of a CAP message, by its name or else its nine-digit province code. */
 export const matchCodedArea = (name: string, code = ''): PlaceMatch => {
