@@ -142,6 +142,12 @@ test('reading a bulletin of 2025 gives its towns, surge, landfall and seas', asy
   expect(nando.seas[0].heightM).toBe(14);
 });
 
+test('a surge told by regions reaches each of them', async () => {
+  const file = recordedFile('cyclones/bulletin-pdf/2025-uwan-tcb01.pdf');
+  const [{ townIds }] = cycloneSchema.parse(await cycloneReaders.bulletin(file)).stormSurge;
+  expect([...provincesOf(townIds)]).toEqual(expect.arrayContaining(['Albay', 'Aurora', 'Isabela']));
+});
+
 test.each([
   [
     '2026-01-04-weather-advisory-02',

@@ -30,6 +30,22 @@ test.each([
     ['severe Albay Bataan'],
   ],
   ['The coastal areas of Albay may see a storm surge.', ['severe Albay']],
+  [
+    'Storm surge is likely in the coastal areas of Albay, while a 2-meter surge may affect Bataan.',
+    ['severe Albay Bataan'],
+  ],
+  [
+    'There is a high risk of storm surge in the coastal areas of Albay and a minimal risk in Bataan.',
+    ['severe Albay Bataan'],
+  ],
+  ['Storm surge and a high tide may affect Albay.', ['severe Albay']],
+  ['Storm surge may reach the following areas: Albay, Bataan.', ['severe Albay Bataan']],
+  ['Storm surge may affect Aurora and the coastal areas of Albay.', ['severe Albay Aurora']],
+  ['There is a risk of storm surge around Laguna de Bay.', ['severe ?Laguna']],
+  [
+    'The threat of storm surge has ceased over Albay but remains for the coastal areas of Bataan.',
+    ['severe Bataan'],
+  ],
   ['The surge of the Northeast Monsoon will bring gusts over Batanes.', []],
   ['The threat of storm surge over the coastal areas of Albay has ceased.', []],
   ['Refer to Storm Surge Warning No. 2 for the coastal areas of Albay.', []],

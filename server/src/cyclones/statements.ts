@@ -1,6 +1,7 @@
 import type { Cyclone, StormSurge } from '@tfm/core/schemas/cyclones';
+import type { NamedPlaces } from '@tfm/core/schemas/warnings';
 
-import { matchPlaces, namedPlacesOf } from '../places';
+import { matchPlaces, namedPlacesOf, provincesIn, townById } from '../places';
 
 export type Statements = Pick<Cyclone, 'landfall' | 'stormSurge' | 'galeWarning' | 'seas'>;
 
@@ -27,7 +28,7 @@ const MOST_LANDFALL_SENTENCES = 3;
 const SURGE = /\bstorm\s+surges?\b/i;
 /** Where a surge sentence's list of places begins. */
 const COASTS_OF =
-  /\b(?:areas|localities|communities|municipalities|coasts?|coastlines?)\s+(?:(?:(?:of|in|over|along)\s+)+|(?=[A-Z]))/;
+  /\b(?:areas|localities|communities|municipalities|coasts?|coastlines?):?\s+(?:(?:(?:of|in|over|along)\s+)+|(?=[A-Z]))/;
 /** A second height, for the places after it: "; up to 2.0 m over the coastal areas of". */
 const FURTHER_HEIGHT =
   /(?:up to |more than |around )?(?:[\d.]+ ?(?:to|-) ?)?[\d.]+ ?m\b[^,;]{0,60}?\b(?:over|in|along) (?:the [^,;A-Z]{0,40}?(?:areas|localities|communities) of )?/g;
@@ -37,40 +38,70 @@ const AFTER_PLACES =
   /,?\s+(?:although|but|which|due to|because|while|during|where|as\s+(?!well)|(?:with)?in the next|over the next|today|tonight|tomorrow|(?:may|will|can|is|are)\s)\b.*/;
 /** No surge is forecast: it is over, a warning may follow, or this is the general caution. */
 const NO_SURGE =
-  /\b(?:lifted|ceased|terminated|no longer|no (?:\w+ )?(?:threat|risk)|not related|too early|outside the landfall|may be (?:raised|issued|hoisted))\b|^(?:For more|Refer)/i;
+  /\b(?:lifted|ceased|terminated|no longer|no (?:\w+ )?(?:threat|risk)|not related|too early|outside the landfall|may be (?:raised|issued|hoisted))\b/i;
+const REFERRAL = /^(?:For more|Refer)/i;
+const OF_SURGE = /\b(?:storm|meter|metre)\s+surges?\b|\brisk\b|\bcoastal\s+(?!waters)/i;
+/** Where a sentence turns to other coasts, whose risk may differ. */
+const CLAUSE_END = new RegExp(
+  String.raw`,?\s+(?:but|while|although|and(?=\s+an?\s))\s+(?=[^,;]{0,200}?(?:${OF_SURGE.source}))`,
+  'i',
+);
+const HIGH = /\bhigh[\s-]+risk\b/i;
 const SURGE_HEIGHT = /\bsurge heights?\b.*\d\s*m\b/i;
 const MILD = /\b(?:minimal|low(?![\s-]*lying))\b/i;
 
-const listAfter = ({ input, index, 0: lead }: RegExpExecArray): string =>
-  input
+const listAfter = ({ input, index, 0: lead }: RegExpExecArray, text = input): string =>
+  text
     .slice(index + lead.length)
     .replace(FURTHER_HEIGHT, ', ')
     .replace(AFTER_PLACES, '');
 
-const surgePlacesIn = (sentence: string): string | null => {
-  const at = sentence.search(SURGE);
-  if (at < 0 || NO_SURGE.test(sentence)) return null;
-  const after = sentence.slice(at);
-  const lead = COASTS_OF.exec(after) ?? OVER.exec(after);
-  if (lead) return listAfter(lead);
-  // "The coastal areas of Aurora may see a storm surge."
-  const before = COASTS_OF.exec(sentence);
-  return before && listAfter(before);
+const listsIn = (clause: string): string[] => {
+  const after = clause.slice(Math.max(0, clause.search(SURGE)));
+  const [coasts, over] = [COASTS_OF.exec(after), OVER.exec(after)];
+  // "In Northern Luzon and the east coast of Aurora" is two lists.
+  if (coasts && over && over.index < coasts.index) {
+    const before = after.slice(0, coasts.index).replace(/\s(?:and|or)\s[^,A-Z]*$/, '');
+    return [listAfter(over, before), listAfter(coasts)];
+  }
+  // Last: "The coastal areas of Aurora may see a storm surge."
+  const lead = coasts ?? over ?? COASTS_OF.exec(clause);
+  return lead ? [listAfter(lead)] : [];
+};
+
+/** Null where it forecasts no surge. A province named outside its lists is in doubt. */
+const coastsIn = (sentence: string): NamedPlaces | null => {
+  if (!SURGE.test(sentence) || REFERRAL.test(sentence)) return null;
+  const clauses = sentence
+    .split(CLAUSE_END)
+    .filter((clause) => OF_SURGE.test(clause) && !NO_SURGE.test(clause));
+  const coasts = namedPlacesOf(matchPlaces(clauses.flatMap(listsIn)));
+  const listed = new Set([
+    ...coasts.townIds.map((id) => townById(id)?.province),
+    ...coasts.unmatched.map(({ province }) => province),
+  ]);
+  const others = provincesIn(clauses.join(', ').replace(/\([^()]*\)/g, ''))
+    .filter((province) => !listed.has(province))
+    .map((province) => ({ name: province, province }));
+  const unmatched = [...coasts.unmatched, ...others];
+  return listed.size > 0 || others.length > 0 || coasts.townParts ? { ...coasts, unmatched } : null;
 };
 
 /** Each sentence that names coasts, with any after it that gives the height. */
-const surgesOf = (sentences: readonly string[]): StormSurge[] =>
-  sentences.flatMap((sentence, at) => {
-    const places = surgePlacesIn(sentence);
-    if (places === null) return [];
+const surgesOf = (sentences: readonly string[]): StormSurge[] => {
+  const named = sentences.map(coastsIn);
+  return sentences.flatMap((sentence, at) => {
+    const coasts = named[at];
+    if (coasts === null) return [];
     const next = sentences[at + 1] ?? '';
-    const givesHeight = SURGE_HEIGHT.test(next) && surgePlacesIn(next) === null;
+    const givesHeight = SURGE_HEIGHT.test(next) && named[at + 1] === null;
     return {
       text: givesHeight ? `${sentence} ${next}` : sentence,
-      severity: MILD.test(sentence) ? 'moderate' : 'severe',
-      ...namedPlacesOf(matchPlaces(places)),
+      severity: MILD.test(sentence) && !HIGH.test(sentence) ? 'moderate' : 'severe',
+      ...coasts,
     };
   });
+};
 
 const GALE = /\bgale\s+warning\b.*\b(?:in\s+effect|hoisted|raised|issued\s+over)\b/i;
 const NO_GALE = /\b(?:no|any)\b.{0,30}\bgale\s+warning|^(?:For more|Refer)/i;
