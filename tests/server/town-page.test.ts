@@ -39,6 +39,7 @@ describe('once the sources are read', () => {
     expect(tag($, 'description')).toMatch(/^As seen on Sun 15 Nov 2026.*Red rainfall warning/);
     expect($('h2').first().text()).toBe('Signal No. 4 in Pandan');
     expect($('main').text()).toMatch(/Typhoon Halimbawa.*Closest.*next update.*Rain.*\d\smm/s);
+    expect($('section:has(h2:contains(Wind)) p').text()).toMatch(/No.\s4.*118.*184.*gusts/);
     expect($('footer').text()).toMatch(/DOST-PAGASA.*NOAA.*not an official PAGASA app/s);
     expect($('a.button').attr('href')).toBe('/app/forecast?lat=14.0453&lon=124.1694');
   });
@@ -74,6 +75,7 @@ describe('once the sources are read', () => {
   test('a clear town is said to be so only while its sources are being read', async () => {
     const title = async () => tag(await pageAt(`/town/${MATI.id}`), 'title');
     expect(await title()).toMatch(/^No wind signal or warning in Mati as of/);
+    expect((await pageAt(`/town/${MATI.id}`))('h2:contains(Wind)')).toHaveLength(0);
     stack.skip(2 * HOUR_MS);
     expect(await title()).toMatch(/^Current warnings for Mati are not known/);
   });

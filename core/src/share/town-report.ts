@@ -3,6 +3,7 @@ import { closestInWords } from '../cyclones/approach-words';
 import { cycloneTitle } from '../cyclones/names';
 import { glanceAt } from '../forecast/glance';
 import { inOneLine } from '../forecast/rain-sentence';
+import { windSentence } from '../forecast/wind';
 import { type Speaker, unbroken } from '../format';
 import type { Position } from '../geo/position';
 import { HAZARD_CREDIT } from '../hazards/sources';
@@ -12,6 +13,7 @@ import type { Language } from '../settings';
 import {
   entriesOf,
   groupEntries,
+  signalIn,
   type Town,
   type TownStanding,
   type TownWarning,
@@ -41,7 +43,7 @@ export interface TownReport {
   warnings: TownWarning[][];
   unknown: string | null;
   clear: string | null;
-  /** Each cyclone, then the rain. */
+  /** Each cyclone, any strong wind, then the rain. */
   sections: { heading: string; text: string; note: string | null }[];
 }
 
@@ -50,6 +52,7 @@ const ENGLISH = {
   next: (time: string): string => `PAGASA’s next update is due ${time}.`,
   late: (time: string): string => `PAGASA’s next update was due ${time}.`,
   unplaced: 'The bulletin gives no position for the centre.',
+  wind: 'Wind',
   rain: 'Rain',
   noForecast: 'No forecast could be had.',
   guidance: (model: string): string =>
@@ -64,6 +67,7 @@ const WORDS: Record<Language, typeof ENGLISH> = {
     next: (time) => `Nakatakda ang susunod na update ng PAGASA sa ${time}.`,
     late: (time) => `Nakatakda sana ang susunod na update ng PAGASA noong ${time}.`,
     unplaced: 'Walang ibinigay na posisyon ng sentro ang bulletin.',
+    wind: 'Hangin',
     rain: 'Ulan',
     noForecast: 'Walang makuhang taya ng panahon.',
     guidance: (model) => `Gabay mula sa modelong NOAA ${model}, hindi opisyal na taya.`,
@@ -90,6 +94,12 @@ const cycloneSection = (
         ? null
         : (nextMs > nowMs ? words.next : words.late)(unbroken(format.dayTime(nextMs))),
   };
+};
+
+/** The note on the model follows under the rain. */
+const windSections = ({ forecast, standing }: TownFacts, speaker: Speaker): Section[] => {
+  const text = forecast && windSentence(forecast.forecast.slots, signalIn(standing), speaker);
+  return text ? [{ heading: WORDS[speaker.language].wind, text, note: null }] : [];
 };
 
 const rainSection = (held: TownFacts['forecast'], speaker: Speaker): Section => {
@@ -132,6 +142,7 @@ export const reportOn = (facts: TownFacts, speaker: Speaker): TownReport => {
     clear,
     sections: [
       ...cyclones.map((cyclone) => cycloneSection(cyclone, position, speaker)),
+      ...windSections(facts, speaker),
       rainSection(forecast, speaker),
     ],
   };

@@ -61,7 +61,7 @@ export const townPageSubject = (
     routes: (app) =>
       productRoute(app, {
         url: '/town/:id',
-        summary: "A town's warnings, cyclones and rain, as a small web page with no script",
+        summary: "A town's warnings, cyclones, wind and rain, as a small web page with no script",
         params: z.object({ id: z.string().describe('An id in /cities') }),
         query: z.object({ lang: z.enum(['en', 'fil']).default('en') }),
         response: z.string(),
