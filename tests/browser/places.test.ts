@@ -160,7 +160,7 @@ test('places are reordered, a deletion is undone, and the first leads the Map', 
   await expectOrder(page, ['Virac', 'Marikina', 'Baguio']);
 
   await page.goto(site.url);
-  const summary = page.getByRole('button', { name: `Virac: ${NEXT_RAIN}` });
+  const summary = page.getByRole('button', { name: 'Virac Warnings not known' });
   await expect(summary).toBeVisible();
   await screenshot(page, 'places-home');
   await summary.click();
