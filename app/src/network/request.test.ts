@@ -49,7 +49,8 @@ it('is offline within 10 s of silence, and takes the reply if it comes after all
 });
 
 it('is not offline while one request stalls and the server answers others', async () => {
-  global.fetch = async (url) => (url.endsWith('/ping') ? new Response(null, { status: 204 }) : never());
+  global.fetch = async (url) =>
+    url.endsWith('/ping') ? new Response(null, { status: 204 }) : never();
   const outcome = outcomeOf('/stalls');
   await pass(30_000);
   expect(useIsOffline.getState()).toBe(false);

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { readScan } from '../../formats/himawari/scan';
 import { OVERVIEW_GRID } from './grids';
 import { paintSlot } from './paint';
-import { CENTI, imageOf,NO_READING, reprojectAveraged } from './scan-image';
+import { CENTI, imageOf, NO_READING, reprojectAveraged } from './scan-image';
 
 const scansOf = (segments: number[], kelvinAt: (lat: number, lon: number) => number) =>
   Promise.all(
