@@ -163,7 +163,11 @@ test('places are reordered, a deletion is undone, and the first leads the Map', 
   const summary = page.getByRole('button', { name: 'Virac Warnings not known' });
   await expect(summary).toBeVisible();
   await screenshot(page, 'places-home');
-  await summary.click();
+  await page.setViewportSize({ width: 800, height: 740 });
+  await expect(page.getByTestId('place-line')).toHaveText(
+    `Virac: Warnings not known. ${NEXT_RAIN}`,
+  );
+  await page.getByTestId('place-line').click();
   await expect(page.getByRole('heading', { name: 'Virac' })).toBeVisible();
 });
 
