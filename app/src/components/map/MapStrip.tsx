@@ -26,17 +26,32 @@ import { useSavedPlaces } from '@/store/places';
 const TEXT = { variant: 'caption', maxScale: 1.3 } as const;
 /** From this width, half the strip holds a whole sentence. */
 const HALVES_ARE_WIDE = 760;
+/** Keeps the cyclone's signal to one line at 360 wide. */
+const CYCLONE_FLEX = 1.15;
 
 interface CellProps extends TappableProps {
   fill: string;
   ink: ColorName;
   symbol: ReactNode;
   roomy: boolean;
+  /** Its share of the strip, beside a cell of 1. */
+  flex?: number;
   children: ReactNode;
 }
 
-const Cell = ({ fill, ink, symbol, roomy, children, ...props }: CellProps): ReactElement => (
-  <Tappable {...props} style={[styles.cell, roomy && styles.roomy, { backgroundColor: fill }]}>
+const Cell = ({
+  fill,
+  ink,
+  symbol,
+  roomy,
+  flex = 1,
+  children,
+  ...props
+}: CellProps): ReactElement => (
+  <Tappable
+    {...props}
+    style={[styles.cell, roomy && styles.roomy, { flex, backgroundColor: fill }]}
+  >
     {symbol}
     <View style={styles.text}>{children}</View>
     {roomy && <Glyph icon={ChevronIcon} size={18} color={ink} />}
@@ -107,6 +122,7 @@ const CycloneCell = ({ line, roomy }: { line: CycloneLine; roomy: boolean }): Re
   return (
     <Cell
       onPress={open}
+      flex={CYCLONE_FLEX}
       fill={useTheme().colors[`${tone}Fill`]}
       ink={ink}
       roomy={roomy}
@@ -144,7 +160,6 @@ export const MapStrip = memo((): ReactElement | null => {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 1, paddingBottom: 1 },
   cell: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
