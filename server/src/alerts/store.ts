@@ -185,6 +185,6 @@ export const openDeviceStore = (db: Database): DeviceStore => {
       setTold(held.id, times, readLevels(held.levels));
     },
     erase: (id) => void remove.run(id),
-    inOneWrite: (work) => db.transaction(work)(),
+    inOneWrite: db.transaction((work) => work()),
   };
 };

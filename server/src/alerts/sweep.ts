@@ -22,7 +22,7 @@ export const SWEEP_EVERY_MS = MINUTE_MS;
 
 const SILENT_FOR_MS = 90 * DAY_MS;
 /** Small enough that requests are answered between pages, and that a crash loses few alerts. */
-const PAGE_DEVICES = 100;
+const PAGE_DEVICES = 200;
 /** Slots beyond these cannot come within an alert's reach during one sweep. */
 const NEAR_SLOTS = 4;
 /** A phone that asks for rain alone may run 0.1.0, which steps in for a push after 15 minutes. */
