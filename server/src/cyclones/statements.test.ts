@@ -84,3 +84,17 @@ test('says nothing where the bulletin does not', () =>
     galeWarning: null,
     seas: [],
   }));
+
+test('a risk of surge that names no coast leaves every town in doubt, unless others are named', () => {
+  const risk = 'There is a high risk of life-threatening storm surge within the next 48 hours.';
+  expect(statementsOf([risk]).stormSurge).toEqual([
+    {
+      text: risk,
+      severity: 'severe',
+      townIds: [],
+      unmatched: [{ name: 'coastal areas', province: null }],
+    },
+  ]);
+  const named = 'A storm surge may flood the coastal areas of Aurora.';
+  expect(statementsOf([risk, named]).stormSurge).toMatchObject([{ text: named, unmatched: [] }]);
+});

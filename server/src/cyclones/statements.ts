@@ -46,6 +46,7 @@ const CLAUSE_END = new RegExp(
   String.raw`,?\s+(?:but|while|although|and(?=\s+an?\s))\s+(?=[^,;]{0,200}?(?:${OF_SURGE.source}))`,
   'i',
 );
+const SURGE_RISK = /\b(?:high|significant|moderate|minimal) risk of [^.]{0,60}storm surge/i;
 const HIGH = /\bhigh[\s-]+risk\b/i;
 const SURGE_HEIGHT = /\bsurge heights?\b.*\d\s*m\b/i;
 const MILD = /\b(?:minimal|low(?![\s-]*lying))\b/i;
@@ -87,9 +88,16 @@ const coastsIn = (sentence: string): NamedPlaces | null => {
   return listed.size > 0 || others.length > 0 || coasts.townParts ? { ...coasts, unmatched } : null;
 };
 
+/** A stated risk whose coasts cannot be found may be any town's. */
+const anyCoastsIn = (sentence: string): NamedPlaces | null =>
+  SURGE_RISK.test(sentence) && !NO_SURGE.test(sentence)
+    ? { townIds: [], unmatched: [{ name: 'coastal areas', province: null }] }
+    : null;
+
 /** Each sentence that names coasts, with any after it that gives the height. */
 const surgesOf = (sentences: readonly string[]): StormSurge[] => {
-  const named = sentences.map(coastsIn);
+  const placed = sentences.map(coastsIn);
+  const named = placed.some(Boolean) ? placed : sentences.map(anyCoastsIn);
   return sentences.flatMap((sentence, at) => {
     const coasts = named[at];
     if (coasts === null) return [];
