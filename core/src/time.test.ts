@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { parsePhTime, phDate, phDayStartMs, phTime, toIso } from './time';
+import { parsePhTime, phDate, phDayStartMs, phTime, toIso, earliestOf, newestOf } from './time';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -20,4 +20,10 @@ describe.each(['UTC', 'Asia/Manila', 'America/Toronto'])('on a device in %s', (z
     );
     expect(parsePhTime('2026-02-30 02:30', ['YYYY-MM-DD HH:mm'])).toBeNull();
   });
+});
+
+test('the newest and earliest of some times are of those that are known', () => {
+  const timesMs = [null, 5, undefined, 9, 7];
+  expect([earliestOf(timesMs), newestOf(timesMs)]).toEqual([5, 9]);
+  expect([earliestOf([null]), newestOf([])]).toEqual([null, null]);
 });

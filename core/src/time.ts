@@ -23,6 +23,20 @@ export const floorTo = (ms: number, stepMs: number): number => Math.floor(ms / s
 export const phDayStartMs = (ms: number): number =>
   floorTo(ms + PH_OFFSET_MS, DAY_MS) - PH_OFFSET_MS;
 
+type MaybeMs = number | null | undefined;
+
+const pickKnown =
+  (pick: (aMs: number, bMs: number) => number) =>
+  (timesMs: readonly MaybeMs[]): number | null =>
+    timesMs.reduce<number | null>(
+      (pickedMs, ms) => (typeof ms === 'number' ? pick(pickedMs ?? ms, ms) : pickedMs),
+      null,
+    );
+
+/** Of the times that are known; null if none is. */
+export const newestOf = pickKnown(Math.max);
+export const earliestOf = pickKnown(Math.min);
+
 /** Reads a Philippine time that an agency printed in one of the given moment formats. */
 export const parsePhTime = (text: string, formats: string[]): number | null => {
   const parsed = moment.utc(text, formats, 'en', true);

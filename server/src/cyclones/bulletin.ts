@@ -1,3 +1,4 @@
+import { newestOf } from '@tfm/core/time';
 import type { Category } from '@tfm/core/cyclones/category';
 import type { Position } from '@tfm/core/geo/position';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
@@ -43,6 +44,6 @@ export interface TrackedCyclone extends Pick<Bulletin, 'localName' | 'intlName'>
 }
 
 export const newestIssueMs = (bulletins: Bulletin[]): number | null =>
-  bulletins.length > 0 ? Math.max(...bulletins.map(({ issuedMs }) => issuedMs)) : null;
+  newestOf(bulletins.map(({ issuedMs }) => issuedMs));
 
 export const MAX_PDF_BYTES = 8 * 2 ** 20;

@@ -1,7 +1,7 @@
 import { byThreat } from '@tfm/core/cyclones/state';
 import { isAhead } from '@tfm/core/freshness';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
-import { DAY_MS } from '@tfm/core/time';
+import { DAY_MS, newestOf } from '@tfm/core/time';
 
 import { openDocument } from '../feeds/documents';
 import { believedMs, wentBack } from '../feeds/order';
@@ -46,9 +46,6 @@ interface Readings {
 }
 const READ_MS = { bulletin: 'pageReadMs', advisory: 'advisoriesReadMs' } as const;
 
-const newest = (timesMs: number[]): number | null =>
-  timesMs.length > 0 ? Math.max(...timesMs) : null;
-
 const lastIssuedMs = ({ issues }: CycloneRecord): number =>
   believedMs(stampOfIssue(issues.at(-1)!));
 
@@ -86,7 +83,7 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
     const nowMs = clock.nowMs();
     const { dataTimeMs: heldMs = null, ...times } = { ...readings(), ...read };
     const living = store.all().filter((record) => stateOf(record, times.pageReadMs, nowMs));
-    const offeredMs = Math.min(newest(living.map(lastIssuedMs)) ?? times.pageReadMs, nowMs);
+    const offeredMs = Math.min(newestOf(living.map(lastIssuedMs)) ?? times.pageReadMs, nowMs);
     const dataTimeMs =
       heldMs !== null && isAhead(heldMs, nowMs) ? nowMs : Math.max(heldMs ?? 0, offeredMs);
     dating.put({ ...times, dataTimeMs: dataTimeMs || null }, null);
@@ -127,7 +124,7 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
     issuesOf: (shown) =>
       store.all().find((record) => isSameCyclone(record, shown, clock.nowMs()))?.issues ?? [],
     newestFixMs: () =>
-      newest((tracks.get()?.value ?? []).map(({ past }) => past[past.length - 1].timeMs)),
+      newestOf((tracks.get()?.value ?? []).map(({ past }) => past[past.length - 1].timeMs)),
     active,
     dataTimeMs: () => readings().dataTimeMs ?? null,
   };

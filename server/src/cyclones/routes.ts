@@ -1,3 +1,4 @@
+import { earliestOf, newestOf } from '@tfm/core/time';
 import { CYCLONE_SOURCE, overdueAtMs } from '@tfm/core/cyclones/state';
 import { isAhead } from '@tfm/core/freshness';
 import { cycloneSchema } from '@tfm/core/schemas/cyclones';
@@ -17,11 +18,6 @@ const NEWS_SOURCES = [bulletins, advisories, weatherAdvisories];
 /** Each bulletin is several pages, and the list is fetched over prepaid data. */
 const NEWS_ITEMS = 15;
 
-const earliest = (timesMs: (number | null)[]): number | null => {
-  const known = timesMs.filter((ms) => ms !== null);
-  return known.length > 0 ? Math.min(...known) : null;
-};
-
 export const cycloneRoutes = (
   app: FastifyInstance,
   { health, clock }: Services,
@@ -40,7 +36,7 @@ export const cycloneRoutes = (
       return {
         body: cyclones,
         dataTimeMs: ledger.dataTimeMs(),
-        staleAfterMs: earliest([pageOverdueMs, ...cyclones.map(overdueAtMs)]),
+        staleAfterMs: earliestOf([pageOverdueMs, ...cyclones.map(overdueAtMs)]),
         unreadSources: cyclones.some(({ forecastIssuedAt }) => forecastIssuedAt)
           ? [bulletins, ...health.unread([advisories, track])]
           : health.unread([bulletins, advisories]),
@@ -55,20 +51,20 @@ export const cycloneRoutes = (
     load: () => {
       const dueMs = NEWS_SOURCES.map(health.overdueAtMs);
       const latest = news.latest(NEWS_ITEMS);
-      if (latest.length === 0 && earliest(dueMs) === null) throw neverRead('News');
+      if (latest.length === 0 && earliestOf(dueMs) === null) throw neverRead('News');
       // Every active storm leads to its text, however much has been issued since.
       const older = ledger
         .active()
         .filter(({ newsId }) => !latest.some(({ id }) => id === newsId))
         .flatMap(({ newsId }) => news.get(newsId) ?? []);
       // Old news is not stale news: the list is dated by the last look for more.
-      const readMs = NEWS_SOURCES.map((id) => health.recordOf(id).successMs ?? 0).filter(
-        (ms) => !isAhead(ms, clock.nowMs()),
+      const readMs = NEWS_SOURCES.map((id) => health.recordOf(id).successMs).filter(
+        (ms) => ms !== null && !isAhead(ms, clock.nowMs()),
       );
       return {
         body: [...latest, ...older],
-        dataTimeMs: Math.max(0, ...readMs) || null,
-        staleAfterMs: dueMs[0] ?? earliest(dueMs),
+        dataTimeMs: newestOf(readMs),
+        staleAfterMs: dueMs[0] ?? earliestOf(dueMs),
         unreadSources: health.unread(NEWS_SOURCES),
       };
     },

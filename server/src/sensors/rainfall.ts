@@ -3,14 +3,14 @@ import { legendStopsOf } from '@tfm/core/raster/scale';
 import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
 import { GAUGE_DELAY_MS, rainTotalMm } from '@tfm/core/sensors/rain-total';
 import { type RainfallHours, rainfallScale } from '@tfm/core/sensors/rainfall-scale';
-import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { HOUR_MS, MINUTE_MS, newestOf } from '@tfm/core/time';
 import pLimit from 'p-limit';
 
 import { type Layer, rasterLayer } from '../raster/layer';
 import type { Services } from '../services';
 import { type Catalogue, CREDITS } from './catalogue';
 import { type GaugeTotal, RAINFALL_GRID } from './paint-rainfall';
-import { newestMs, type SensorStore } from './store';
+import type { SensorStore } from './store';
 
 const WINDOWS: { id: string; name: string; hours: RainfallHours }[] = [
   { id: 'rainfall-contour', name: 'Rainfall contour, last hour', hours: 1 },
@@ -57,7 +57,7 @@ export const rainfallPainter = (
 
   return () =>
     inTurn(async () => {
-      const timeMs = newestMs(catalogue.list('rain').map(({ latest }) => latest?.timeMs));
+      const timeMs = newestOf(catalogue.list('rain').map(({ latest }) => latest?.timeMs));
       if (timeMs === null) return;
       for (const { id, hours } of WINDOWS) {
         const gauges = totalsAt(timeMs, hours);

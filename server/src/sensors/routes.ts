@@ -6,7 +6,7 @@ import {
   sensorsQuerySchema,
 } from '@tfm/core/schemas/sensors';
 import { SENSOR_SOURCES, type SensorType, typeOfSensor } from '@tfm/core/sensors/kinds';
-import { HOUR_MS } from '@tfm/core/time';
+import { HOUR_MS, newestOf } from '@tfm/core/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
@@ -14,7 +14,7 @@ import { HttpProblem, neverRead } from '../http/problems';
 import { type Product, productRoute } from '../http/product-route';
 import type { Services } from '../services';
 import type { Catalogue, PlacedSensor } from './catalogue';
-import { newestMs, type SensorStore } from './store';
+import type { SensorStore } from './store';
 
 const idSchema = z.object({ id: z.string() });
 
@@ -35,7 +35,7 @@ export const sensorRoutes = (
     sensors: PlacedSensor[],
     sourceIds: readonly string[],
   ): Product<Body> => {
-    const dataTimeMs = newestMs(sensors.map(({ latest }) => latest?.timeMs));
+    const dataTimeMs = newestOf(sensors.map(({ latest }) => latest?.timeMs));
     return {
       body,
       dataTimeMs,

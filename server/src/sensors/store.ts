@@ -51,10 +51,6 @@ export interface SensorStore {
   samples(id: string, field: ReadingField, afterMs: number): Sample[];
 }
 
-/** The latest of some times; null if there is none. */
-export const newestMs = (times: readonly (number | null | undefined)[]): number | null =>
-  times.reduce<number | null>((max, ms) => (ms && ms > (max ?? 0) ? ms : max), null);
-
 export const openSensorStore = ({
   db,
   clock,

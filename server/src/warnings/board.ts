@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { DAY_MS, toIso } from '@tfm/core/time';
+import { DAY_MS, toIso, newestOf } from '@tfm/core/time';
 
 import { believedMs, type Stamp, stampOf, supersedes } from '../feeds/order';
 import type { Drawing } from './hazard-areas';
@@ -158,7 +158,7 @@ export const issuedOn = ({ posted }: Board): Issued[] =>
   posted.toSorted((a, b) => a.printedMs - b.printedMs).flatMap((one) => datedNotices(one, one));
 
 export const newestMsOn = ({ posted }: Board): number | null =>
-  posted.length > 0 ? Math.max(...posted.map(({ stamp }) => believedMs(stamp))) : null;
+  newestOf(posted.map(({ stamp }) => believedMs(stamp)));
 
 /** A message's warnings, dated as it prints, whatever the clock says. */
 export const asPrinted = (message: Message): Issued[] =>

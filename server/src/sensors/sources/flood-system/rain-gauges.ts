@@ -1,10 +1,10 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import { MINUTE_MS } from '@tfm/core/time';
+import { MINUTE_MS, newestOf } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { newestMs, type SensorStore } from '../../store';
+import type { SensorStore } from '../../store';
 import { readEachGauge } from '../each-gauge';
 import { readRainHistory, readRainList } from './read';
 import { askHistory, askRainList, FLOOD_SYSTEM_HOST, GAUGES_AT_ONCE, STEP_MIN } from './requests';
@@ -29,7 +29,7 @@ export const rainGaugesSource = (
     });
     if (failure) throw failure;
     const own = store.all().filter(({ sourceId }) => sourceId === ID);
-    return { dataTimeMs: newestMs(own.map(({ latest }) => latest?.timeMs)), problem };
+    return { dataTimeMs: newestOf(own.map(({ latest }) => latest?.timeMs)), problem };
   };
 
   return {

@@ -1,12 +1,12 @@
 import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Sample } from '@tfm/core/sensors/kinds';
-import { MINUTE_MS, toIso } from '@tfm/core/time';
+import { MINUTE_MS, toIso, newestOf } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
 import { openDocument } from '../../../feeds/documents';
 import type { Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { newestMs, type SensorReport, type SensorStore } from '../../store';
+import type { SensorReport, SensorStore } from '../../store';
 import { readEachGauge } from '../each-gauge';
 import { type ListedStreamGauge, readStreamHistory, readStreamList } from './read';
 import { askHistory, askStreamList, FLOOD_SYSTEM_HOST, GAUGES_AT_ONCE, STEP_MIN } from './requests';
@@ -43,7 +43,7 @@ export const streamGaugesSource = (services: Services, store: SensorStore): Sour
   ): Promise<{ gauges: ListedStreamGauge[]; dataTimeMs: number }> => {
     const listed = readStreamList(await askStreamList(feed));
     const gauges = listed.filter(({ stampMs }) => !isAhead(stampMs, clock.nowMs()));
-    const dataTimeMs = newestMs(gauges.map(({ stampMs }) => stampMs));
+    const dataTimeMs = newestOf(gauges.map(({ stampMs }) => stampMs));
     if (dataTimeMs === null) {
       throw new Error(`the list is dated in the future, ${toIso(listed[0].stampMs)}`);
     }

@@ -1,12 +1,12 @@
 import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Sample } from '@tfm/core/sensors/kinds';
-import { MINUTE_MS } from '@tfm/core/time';
+import { MINUTE_MS, newestOf } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
 import type { Document } from '../../../feeds/documents';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { newestMs, type SensorReport, type SensorStore } from '../../store';
+import type { SensorReport, SensorStore } from '../../store';
 import type { StationRow } from './read';
 
 const ID = 'stations';
@@ -53,7 +53,7 @@ export const stationsSource = (
     const rows = (await workers.run('sensors', 'readStationTable', bytes)).map((row) =>
       row.timeMs !== null && isAhead(row.timeMs, clock.nowMs()) ? { ...row, timeMs: null } : row,
     );
-    const dataTimeMs = newestMs(rows.map(({ timeMs }) => timeMs));
+    const dataTimeMs = newestOf(rows.map(({ timeMs }) => timeMs));
     if (dataTimeMs === null) throw new Error('every row of the table is dated in the future');
     table.put(rows, dataTimeMs);
     store.put(rows.flatMap(reportsOf));

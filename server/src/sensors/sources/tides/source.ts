@@ -2,11 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { CLOCK_SLACK_MS, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { sensorId } from '@tfm/core/sensors/kinds';
-import { MINUTE_MS } from '@tfm/core/time';
+import { MINUTE_MS, newestOf } from '@tfm/core/time';
 
 import type { Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import { newestMs, type SensorFacts, type SensorStore } from '../../store';
+import type { SensorFacts, SensorStore } from '../../store';
 import { readEachGauge } from '../each-gauge';
 import { readTideRecord, STEP_MIN } from './read';
 
@@ -56,7 +56,7 @@ export const tidesSource = ({ clock }: Services, store: SensorStore): Source => 
         store.put([{ sensor: gauge, samples: { level: replaces ? levels : [] }, replaces }]);
       });
       if (failure) throw failure;
-      return { dataTimeMs: newestMs(GAUGES.map(heldMs)), problem };
+      return { dataTimeMs: newestOf(GAUGES.map(heldMs)), problem };
     },
   };
 };
