@@ -13,7 +13,6 @@ import type { Clock } from '../clock';
 import type { SettledClock } from '../db/settled-clock';
 import type { RainFinder } from '../forecast';
 import type { WarningList } from '../warnings';
-import { knownWarnings } from './feed';
 import type { PushSender } from './sender';
 import type { DeviceStore, StoredDevice } from './store';
 import { utcOffsetMinIn } from './zones';
@@ -74,7 +73,7 @@ const outlooksFrom = (rain: RainFinder): OutlookAt => {
 };
 
 const weatherNow = ({ rain, warnings, clock }: SweepParts): Weather => {
-  const known = knownWarnings(warnings);
+  const known = warnings.current();
   const nowMs = clock.nowMs();
   return {
     outlookAt: outlooksFrom(rain),

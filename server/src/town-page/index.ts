@@ -39,7 +39,7 @@ export const townPageSubject = (
   const factsOf = (town: Town, nowMs: number): TownFacts => {
     const isStale = ({ staleAfterMs }: Product<unknown>): boolean =>
       nowMs > (staleAfterMs ?? nowMs);
-    const warnings = ifAvailable(current);
+    const warnings = current();
     const forecast = ifAvailable(() => forecastFor(town));
     const held = {
       warnings: warnings?.body ?? [],

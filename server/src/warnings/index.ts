@@ -1,3 +1,4 @@
+import { neverRead } from '../http/problems';
 import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { hazardAreaSchema } from '@tfm/core/schemas/hazards';
@@ -6,7 +7,7 @@ import { OFFICES } from '@tfm/core/warnings/offices';
 import { z } from 'zod';
 
 import type { CycloneNotices } from '../cyclones';
-import { productRoute } from '../http/product-route';
+import { productRoute, type Product } from '../http/product-route';
 import { vectorLayer } from '../raster/layer';
 import type { StreamGaugeFinder } from '../sensors';
 import type { Services } from '../services';
@@ -27,6 +28,11 @@ const LAYERS = [
 
 /** Short, so that a cache in front adds little to the time that a warning takes to arrive. */
 const MAX_AGE_S = 30;
+
+const served = <Body>(list: Product<Body> | null): Product<Body> => {
+  if (!list) throw neverRead('The list of warnings');
+  return list;
+};
 
 export const warningsSubject = (
   services: Services,
@@ -54,13 +60,13 @@ export const warningsSubject = (
         response: z.array(warningSchema),
         maxAgeS: MAX_AGE_S,
         packTightly: true,
-        load: list.current,
+        load: () => served(list.current()),
       });
       productRoute(app, {
         url: '/hazard-areas',
         summary: 'Places under a flood advisory or a heavy rainfall warning, worst first',
         response: z.array(hazardAreaSchema),
-        load: hazardAreas,
+        load: () => served(hazardAreas()),
       });
     },
   };

@@ -2,11 +2,10 @@ import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
 import { HAZARD_LEVELS, type HazardArea } from '@tfm/core/schemas/hazards';
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { toIso } from '@tfm/core/time';
+import { toIso, newestOf } from '@tfm/core/time';
 import { worstFirst } from '@tfm/core/warnings/order';
 import { WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
 
-import { neverRead } from '../http/problems';
 import type { Product } from '../http/product-route';
 import type { Services } from '../services';
 import { areasOf } from './hazard-areas';
@@ -14,8 +13,8 @@ import { type Current, currentAt, dueMsOf, type Issuer } from './lifetime';
 
 /** What other subjects need from warnings. */
 export interface WarningList {
-  /** As `GET /warnings` gives it, worst first. Throws a 503 until one source has been read. */
-  current(): Product<Warning[]>;
+  /** As `GET /warnings` gives it, worst first. Null until one source has been read. */
+  current(): Product<Warning[]> | null;
   /** Calls back after each poll that changes the list. Gives the way to stop. */
   onChange(listener: (warnings: Warning[]) => void): () => void;
 }
@@ -36,7 +35,7 @@ const withSortedIds = (warning: Warning): Warning => ({
 export const createWarningList = (
   { clock, health, sourceRecords, log }: Services,
   issuers: readonly Issuer[],
-): WarningList & { hazardAreas(): Product<HazardArea[]> } => {
+): WarningList & { hazardAreas(): Product<HazardArea[]> | null } => {
   const issuersOf = (sourceIds: readonly string[]): Issuer[] =>
     issuers.filter(({ sourceId }) => sourceIds.includes(sourceId));
 
@@ -56,11 +55,11 @@ export const createWarningList = (
     body: Entry[],
     sourceIds: readonly string[],
     alsoUnread: readonly string[] = [],
-  ): Product<Entry[]> => {
+  ): Product<Entry[]> | null => {
     const nowMs = clock.nowMs();
-    const readTimesMs = sourceIds.flatMap((id) => health.recordOf(id).successMs ?? []);
-    if (readTimesMs.length + body.length === 0) throw neverRead('The list of warnings');
-    const readMs = Math.min(Math.max(0, ...readTimesMs) || nowMs, nowMs);
+    const lastReadMs = newestOf(sourceIds.map((id) => health.recordOf(id).successMs));
+    if (lastReadMs === null && body.length === 0) return null;
+    const readMs = Math.min(lastReadMs ?? nowMs, nowMs);
     const doubted = issuersOf(sourceIds).flatMap((one) =>
       one.doubtAt?.(nowMs) ? one.sourceId : [],
     );
