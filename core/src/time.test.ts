@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { parsePhTime, phDate, phDayStartMs, phTime, toIso, earliestOf, newestOf } from './time';
+import { earliestOf, newestOf, parsePhTime, phDate, phDayStartMs, phTime, toIso } from './time';
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -1,7 +1,7 @@
-import { newestOf } from '@tfm/core/time';
 import type { Category } from '@tfm/core/cyclones/category';
 import type { Position } from '@tfm/core/geo/position';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
+import { newestOf } from '@tfm/core/time';
 
 export type BulletinKind = Cyclone['bulletinKind'];
 

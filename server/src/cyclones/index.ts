@@ -35,10 +35,17 @@ import { toCyclone } from './to-cyclone';
 
 export type { RainOutlook };
 
+/** An active cyclone, as a picture follows it. */
+export interface FollowedCyclone {
+  id: string;
+  name: string;
+  /** Null where its track does not reach. */
+  centreAt(timeMs: number): Position | null;
+}
+
 /** What imagery needs from cyclones. */
 export interface CycloneFinder {
-  /** Each active storm, with its centre at a time; null where its track does not reach. */
-  activeCyclones(): { id: string; name: string; centreAt(timeMs: number): Position | null }[];
+  activeCyclones(): FollowedCyclone[];
 }
 
 /** What warnings need from cyclones. */

@@ -1,8 +1,8 @@
-import { earliestOf, newestOf } from '@tfm/core/time';
 import { CYCLONE_SOURCE, overdueAtMs } from '@tfm/core/cyclones/state';
 import { isAhead } from '@tfm/core/freshness';
 import { cycloneSchema } from '@tfm/core/schemas/cyclones';
 import { newsItemSchema } from '@tfm/core/schemas/news';
+import { earliestOf, newestOf } from '@tfm/core/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 

@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { DAY_MS, toIso, newestOf } from '@tfm/core/time';
+import { DAY_MS, newestOf, toIso } from '@tfm/core/time';
 
 import { believedMs, type Stamp, stampOf, supersedes } from '../feeds/order';
 import type { Drawing } from './hazard-areas';

@@ -77,7 +77,7 @@ export const placesIn = ({
   return new Map([...places].map((place) => [placeKey(place), place]));
 };
 
-export const areasOf = ({ warning, drawing }: Issued): HazardArea[] => {
+export const toHazardAreas = ({ warning, drawing }: Issued): HazardArea[] => {
   if (!drawing) return [];
   const { product, severity, hazards = [], validFrom, validTo, sourceId } = warning;
   return [...placesIn({ ...warning, ...drawing })].flatMap(([key, place]) => {

@@ -1,4 +1,3 @@
-import { neverRead } from '../http/problems';
 import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { hazardAreaSchema } from '@tfm/core/schemas/hazards';
@@ -7,7 +6,8 @@ import { OFFICES } from '@tfm/core/warnings/offices';
 import { z } from 'zod';
 
 import type { CycloneNotices } from '../cyclones';
-import { productRoute, type Product } from '../http/product-route';
+import { neverRead } from '../http/problems';
+import { type Product, productRoute } from '../http/product-route';
 import { vectorLayer } from '../raster/layer';
 import type { StreamGaugeFinder } from '../sensors';
 import type { Services } from '../services';

@@ -2,13 +2,13 @@ import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { HAZARD_SOURCE_IDS } from '@tfm/core/hazards/sources';
 import { HAZARD_LEVELS, type HazardArea } from '@tfm/core/schemas/hazards';
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { toIso, newestOf } from '@tfm/core/time';
+import { newestOf, toIso } from '@tfm/core/time';
 import { worstFirst } from '@tfm/core/warnings/order';
 import { WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
 
 import type { Product } from '../http/product-route';
 import type { Services } from '../services';
-import { areasOf } from './hazard-areas';
+import { toHazardAreas } from './hazard-areas';
 import { type Current, currentAt, dueMsOf, type Issuer } from './lifetime';
 
 /** What other subjects need from warnings. */
@@ -97,7 +97,7 @@ export const createWarningList = (
       const drawn = currentFrom(HAZARD_SOURCE_IDS).filter(({ drawing }) => drawing);
       const isLate = (one: Current): boolean => dueMsOf(one) <= clock.nowMs();
       const areas = drawn
-        .flatMap((one) => areasOf(isLate(one) ? untilWaitEnds(one) : one))
+        .flatMap((one) => toHazardAreas(isLate(one) ? untilWaitEnds(one) : one))
         .sort((a, b) => HAZARD_LEVELS.indexOf(b.level) - HAZARD_LEVELS.indexOf(a.level));
       // This shape has no state, and its readers take an advisory's stray name to mean no town.
       const unsure = drawn.filter(

@@ -3,7 +3,7 @@ import { type Office, OFFICES } from '@tfm/core/warnings/offices';
 
 import type { FileReader } from '../subject';
 import { afterReading, asPrinted, EMPTY_BOARD, issuedOn } from './board';
-import { areasOf } from './hazard-areas';
+import { toHazardAreas } from './hazard-areas';
 import { floodAdvisoryMessage } from './products/flood-advisory';
 import { rainAdvisoryMessage } from './products/rain-advisory';
 import { rainfallWarningMessage } from './products/rainfall-warning';
@@ -27,13 +27,15 @@ export const warningReaders: Record<string, FileReader> = {
       updated: toIso(updatedMs),
     })),
   'flood-advisory': (bytes) =>
-    asPrinted(floodAdvisoryMessage(readFloodAdvisory(bytes))).flatMap(areasOf),
+    asPrinted(floodAdvisoryMessage(readFloodAdvisory(bytes))).flatMap(toHazardAreas),
   'rainfall-warnings': (bytes) => {
     const messages = readRegionalPage(bytes).warnings.map((warning) =>
       rainfallWarningMessage(warning, officeNamedIn(bytes)),
     );
     const nowMs = Math.max(...messages.map(({ printedMs }) => printedMs));
-    return issuedOn(afterReading(EMPTY_BOARD, { messages, from: 'page', nowMs })).flatMap(areasOf);
+    return issuedOn(afterReading(EMPTY_BOARD, { messages, from: 'page', nowMs })).flatMap(
+      toHazardAreas,
+    );
   },
   'rain-advisories': (bytes) =>
     readRainAdvisories(bytes)

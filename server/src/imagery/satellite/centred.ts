@@ -1,9 +1,6 @@
 import type { Bounds } from '@tfm/core/geo/position';
 
-import type { CycloneFinder } from '../../cyclones';
 import type { FrameStore } from '../../raster/store';
-
-export type Cyclone = ReturnType<CycloneFinder['activeCyclones']>[number];
 
 /** A first bulletin's page places a storm only roughly, and its PDF or a later one corrects that. */
 const REMAKE_BEYOND_DEG = 0.2;

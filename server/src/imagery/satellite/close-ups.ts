@@ -2,10 +2,10 @@ import { closeUpLayerId } from '@tfm/core/layers';
 import pLimit from 'p-limit';
 
 import { causeOf } from '../../cause';
-import type { CycloneFinder } from '../../cyclones';
+import type { CycloneFinder, FollowedCyclone } from '../../cyclones';
 import type { StoredFrame } from '../../raster/store';
 import type { Services } from '../../services';
-import { type Cyclone, holdsCentred } from './centred';
+import { holdsCentred } from './centred';
 import { closeUpAround, type Cutout, isInRange } from './grids';
 import { DETAIL_PRODUCT } from './store';
 
@@ -17,7 +17,7 @@ const LOOK_EVERY_MS = 3000;
  */
 export interface CloseUps {
   /** The active storms that have a close-up, or are about to. */
-  cyclones(): Cyclone[];
+  cyclones(): FollowedCyclone[];
   /** Cuts those that are missing or off centre, newest first. */
   catchUp(): Promise<void>;
   /** Catches up by itself from now on: storms are learnt of between satellite polls. */
@@ -33,7 +33,10 @@ export const createCloseUps = (
   let timer: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  const missingAt = (cyclones: Cyclone[], timeMs: number): { product: string; cutout: Cutout }[] =>
+  const missingAt = (
+    cyclones: FollowedCyclone[],
+    timeMs: number,
+  ): { product: string; cutout: Cutout }[] =>
     cyclones.flatMap((cyclone) => {
       const product = closeUpLayerId(cyclone.id);
       const centre = cyclone.centreAt(timeMs);
@@ -42,7 +45,10 @@ export const createCloseUps = (
       return holdsCentred(frames, product, timeMs, cutout.bounds) ? [] : { product, cutout };
     });
 
-  const cutSlot = async (cyclones: Cyclone[], { timeMs, name }: StoredFrame): Promise<void> => {
+  const cutSlot = async (
+    cyclones: FollowedCyclone[],
+    { timeMs, name }: StoredFrame,
+  ): Promise<void> => {
     const missing = missingAt(cyclones, timeMs);
     const detail = missing.length > 0 && frames.png(name);
     if (!detail) return;

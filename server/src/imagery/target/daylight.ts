@@ -7,7 +7,7 @@ import { NO_DATA_INDEX } from '@tfm/core/raster/scale';
 import { encodePalettePng } from '../../formats/palette-png';
 import { CENTI, NO_READING, reprojectAveraged, type ScanImage } from '../satellite/scan-image';
 
-export const MOST_DAYLIGHT_BYTES = 200_000;
+const MOST_DAYLIGHT_BYTES = 200_000;
 
 /** With the sun this high at a frame's centre, it has risen over the whole frame. */
 const LOWEST_SUN_DEG = 3.5;

@@ -1,13 +1,13 @@
 import { TARGET_VIEWS, type TargetView, viewLayerId } from '@tfm/core/layers';
 import { DAYLIGHT_LEGEND } from '@tfm/core/raster/daylight';
 
+import type { FollowedCyclone } from '../../cyclones';
 import type { Layer } from '../../raster/layer';
-import type { Cyclone } from '../satellite/centred';
 import { closeUpLayer, satelliteLayer } from '../satellite/layers';
 import { type TargetStore, VIEW_OVERDUE_AFTER_MS } from './store';
 
 /** It has no `typhoonId`, by which programs know a close-up. */
-const targetLayer = (view: TargetView, { id: cycloneId, name }: Cyclone): Layer => {
+const targetLayer = (view: TargetView, { id: cycloneId, name }: FollowedCyclone): Layer => {
   const id = viewLayerId(view, cycloneId);
   return satelliteLayer(
     id,
@@ -29,7 +29,7 @@ const targetLayer = (view: TargetView, { id: cycloneId, name }: Cyclone): Layer 
 };
 
 /** A cyclone's close-up, and its other views. The close-up says why any of those is missing. */
-export const cycloneLayers = (store: TargetStore, cyclone: Cyclone): Layer[] => {
+export const cycloneLayers = (store: TargetStore, cyclone: FollowedCyclone): Layer[] => {
   const views = TARGET_VIEWS.map((view) => ({ view, cause: store.whyMissing(view, cyclone) }));
   return [
     closeUpLayer(

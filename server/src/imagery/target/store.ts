@@ -8,9 +8,10 @@ import {
 } from '@tfm/core/layers';
 import { HOUR_MS } from '@tfm/core/time';
 
+import type { FollowedCyclone } from '../../cyclones';
 import { openDocument } from '../../feeds/documents';
 import type { Services } from '../../services';
-import { type Cyclone, holdsCentred } from '../satellite/centred';
+import { holdsCentred } from '../satellite/centred';
 import { isInRange } from '../satellite/grids';
 import { type Aim, isAimedAt } from './aim';
 import { isSunlit } from './daylight';
@@ -29,7 +30,7 @@ export interface Centre extends Position {
 }
 
 /** Those of the cyclones that are within the satellite's coverage at a time. */
-export const centresAt = (cyclones: Cyclone[], timeMs: number): Centre[] =>
+export const centresAt = (cyclones: FollowedCyclone[], timeMs: number): Centre[] =>
   cyclones.flatMap(({ id, centreAt }) => {
     const centre = centreAt(timeMs);
     return centre && isInRange(centre) ? { ...centre, cycloneId: id } : [];
@@ -40,11 +41,11 @@ export interface TargetStore {
   /** Null until a scan has been read. */
   newestMs(): number | null;
   /** Whether the newest scan holds a cyclone's centre. */
-  follows(cyclone: Cyclone): boolean;
+  follows(cyclone: FollowedCyclone): boolean;
   holds(view: TargetView, timeMs: number, centre: Centre): boolean;
   put(view: TargetView, timeMs: number, centres: Centre[], pictures: TargetPictures): void;
   /** Null if the view is on offer. */
-  whyMissing(view: TargetView, cyclone: Cyclone): MissingViewCause | null;
+  whyMissing(view: TargetView, cyclone: FollowedCyclone): MissingViewCause | null;
   prune(): void;
 }
 
@@ -53,7 +54,7 @@ export const openTargetStore = (services: Services): TargetStore => {
   const newest = openDocument<Aim>(services, 'himawari-target');
   const newestMs = (): number | null => newest.get()?.dataTimeMs ?? null;
 
-  const follows = (cyclone: Cyclone): boolean => {
+  const follows = (cyclone: FollowedCyclone): boolean => {
     const { value: aim, dataTimeMs } = newest.get() ?? {};
     if (!aim || !dataTimeMs) return false;
     return centresAt([cyclone], dataTimeMs).some((centre) => isAimedAt(aim, centre));

@@ -4,11 +4,10 @@ import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 import { LRUCache } from 'lru-cache';
 
 import { causeOf } from '../../../cause';
-import type { CycloneFinder } from '../../../cyclones';
+import type { CycloneFinder, FollowedCyclone } from '../../../cyclones';
 import type { FeedClient } from '../../../feeds/client';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
-import type { Cyclone } from '../../satellite/centred';
 import { type Aim, isAimedAt } from '../../target/aim';
 import { isSunlit } from '../../target/daylight';
 import type { TargetPictures } from '../../target/paint';
@@ -42,10 +41,10 @@ export const targetSource = (
   const aims = new LRUCache<number, Aim>({ max: 100 });
   const startedMs = clock.nowMs();
   /** As they stood when the poll began. */
-  let cyclones: Cyclone[] = [];
+  let cyclones: FollowedCyclone[] = [];
 
   /** The centres that a scan may hold, and that have no frame of it. */
-  const lacking = (view: TargetView, timeMs: number, of: Cyclone[]): Centre[] => {
+  const lacking = (view: TargetView, timeMs: number, of: FollowedCyclone[]): Centre[] => {
     const aim = aims.get(timeMs);
     return centresAt(of, timeMs).filter(
       (centre) => (!aim || isAimedAt(aim, centre)) && !store.holds(view, timeMs, centre),

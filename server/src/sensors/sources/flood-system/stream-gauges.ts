@@ -1,6 +1,6 @@
 import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Sample } from '@tfm/core/sensors/kinds';
-import { MINUTE_MS, toIso, newestOf } from '@tfm/core/time';
+import { MINUTE_MS, newestOf, toIso } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
 import { openDocument } from '../../../feeds/documents';
