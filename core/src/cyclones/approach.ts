@@ -1,7 +1,7 @@
-import { bearingDeg, distanceKm, type Position } from '../geo/position';
+import { bearingDeg, distanceKm, type Position, lonScaleAt } from '../geo/position';
 import type { Cyclone } from '../schemas/cyclones';
 import { trackErrorAtKm } from './cone';
-import { between, centreAt, latestFix, timeOf } from './track';
+import { between, centreAt, latestFix, timeOf, forecastPoints } from './track';
 
 export interface Approach {
   /** Where the centre is from the place. */
@@ -29,7 +29,7 @@ const SAME_DISTANCE_KM = 5;
 
 /** How far along a leg, from 0 to 1, it is nearest to a place. */
 const nearestShare = (from: Position, to: Position, place: Position): number => {
-  const squash = Math.cos((((from.lat + to.lat) / 2 + place.lat) * Math.PI) / 360);
+  const squash = lonScaleAt(((from.lat + to.lat) / 2 + place.lat) / 2);
   const [east, north] = [(to.lon - from.lon) * squash, to.lat - from.lat];
   const along = (place.lon - from.lon) * squash * east + (place.lat - from.lat) * north;
   const lengthSquared = east ** 2 + north ** 2;
@@ -43,7 +43,7 @@ export const approachTo = (
   nowMs: number,
 ): Approach | null => {
   const { track } = cyclone;
-  const ahead = track.filter((point) => point.forecast && timeOf(point) > nowMs);
+  const ahead = forecastPoints(track).filter((point) => timeOf(point) > nowMs);
   const now = ahead.length > 0 ? centreAt(track, nowMs) : null;
   if (!now) {
     const fix = latestFix(track);

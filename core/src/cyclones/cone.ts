@@ -1,7 +1,7 @@
 import type { Position } from '../geo/position';
 import type { Cyclone } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
-import { latestFix, timeOf } from './track';
+import { latestFix, timeOf, forecastPoints } from './track';
 
 /** Seven in ten of PAGASA's forecast centres of 2022 to 2024 fell this near its own later fixes. */
 const TRACK_ERRORS: readonly (readonly [leadH: number, radiusKm: number])[] = [
@@ -38,7 +38,7 @@ export interface ConeCircle extends Position {
 /** The circles that the cone runs through, from the latest fix. None where no forecast is placed. */
 export const coneCircles = (cyclone: Pick<Cyclone, 'track' | 'forecast'>): ConeCircle[] => {
   const fix = latestFix(cyclone.track);
-  const ahead = cyclone.track.filter(({ forecast }) => forecast);
+  const ahead = forecastPoints(cyclone.track);
   return (fix && ahead.length > 0 ? [fix, ...ahead] : ahead).map((point) => ({
     lat: point.lat,
     lon: point.lon,

@@ -1,4 +1,4 @@
-import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
+import { type Bounds, boundsAround, boundsOf, type Position, unionOf } from '../geo/position';
 import type { Cyclone, ForecastRow, TrackPoint } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
 import type { Category } from './category';
@@ -11,6 +11,9 @@ export const timeOf = ({ time }: { time: string }): number => Date.parse(time);
 
 export const pastPoints = (track: readonly TrackPoint[]): TrackPoint[] =>
   track.filter(({ forecast }) => !forecast);
+
+export const forecastPoints = (track: readonly TrackPoint[]): TrackPoint[] =>
+  track.filter(({ forecast }) => forecast);
 
 export const latestFix = (track: readonly TrackPoint[]): TrackPoint | undefined =>
   pastPoints(track).pop();
@@ -51,6 +54,11 @@ export const centreAt = (track: readonly TrackPoint[], timeMs: number): Centre |
   return held ? { lat: end.lat, lon: end.lon, category: end.category } : null;
 };
 
+export const centreOrLatestFix = (
+  track: readonly TrackPoint[],
+  timeMs: number,
+): Centre | undefined => centreAt(track, timeMs) ?? latestFix(track);
+
 /** Splits the past track wherever the category changes. Each stretch ends where the next begins. */
 export const stretchesOf = (
   track: readonly TrackPoint[],
@@ -85,12 +93,10 @@ const FRAMED_LEAD_MS = 48 * HOUR_MS;
 
 /** A view of the cyclones' cloud and of where they go in the next two days. */
 export const cycloneBounds = (cyclones: readonly Cyclone[], nowMs: number): Bounds | null => {
-  const corners = cyclones.flatMap(({ track }): Position[] => {
-    const centre = centreAt(track, nowMs) ?? latestFix(track);
-    if (!centre) return [];
-    const { north, south, east, west } = boundsAround(centre, CLOUD_RADIUS_KM);
-    const ahead = track.filter((point) => point.forecast && timeOf(point) < nowMs + FRAMED_LEAD_MS);
-    return [{ lat: north, lon: east }, { lat: south, lon: west }, ...ahead];
+  const boxes = cyclones.flatMap(({ track }) => {
+    const centre = centreOrLatestFix(track, nowMs);
+    const ahead = forecastPoints(track).filter((point) => timeOf(point) < nowMs + FRAMED_LEAD_MS);
+    return centre ? [boundsAround(centre, CLOUD_RADIUS_KM), boundsOf([centre, ...ahead])] : [];
   });
-  return corners.length > 0 ? boundsOf(corners) : null;
+  return boxes.length > 0 ? unionOf(boxes) : null;
 };

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE, type Position } from './position';
+import { KM_PER_DEGREE, type Position, lonScaleAt } from './position';
 
 // Indexed loops on flat ground: these run for each forecast request, and on the phone's engine.
 
@@ -23,7 +23,7 @@ export const ringsHold = (rings: readonly Line[], { lat, lon }: Position): boole
 
 /** To the nearest point of any of the lines, for gaps of tens of kilometres. Infinity for no line. */
 export const distanceToLinesKm = (lines: readonly Line[], { lat, lon }: Position): number => {
-  const lonScale = Math.cos((lat * Math.PI) / 180);
+  const lonScale = lonScaleAt(lat);
   let least = Infinity;
   for (let l = 0; l < lines.length; l += 1) {
     const line = lines[l];

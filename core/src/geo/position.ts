@@ -14,6 +14,9 @@ export interface Bounds {
 
 export const KM_PER_DEGREE = 111.195;
 
+/** How long a degree of longitude is at a latitude, as a share of a degree of latitude. */
+export const lonScaleAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
+
 export const distanceKm = (from: Position, to: Position): number => getDistance(from, to) / 1000;
 
 /** Degrees clockwise from north. */
@@ -44,10 +47,19 @@ export const boundsOf = (positions: readonly Position[]): Bounds =>
     { north: -Infinity, south: Infinity, east: -Infinity, west: Infinity },
   );
 
+/** The least box that holds all of these. */
+export const unionOf = (boxes: readonly Bounds[]): Bounds =>
+  boundsOf(
+    boxes.flatMap(({ north, south, east, west }) => [
+      { lat: north, lon: east },
+      { lat: south, lon: west },
+    ]),
+  );
+
 /** The box that reaches `radiusKm` from a centre in each direction. */
 export const boundsAround = ({ lat, lon }: Position, radiusKm: number): Bounds => {
   const latSpan = radiusKm / KM_PER_DEGREE;
-  const lonSpan = latSpan / Math.cos((lat * Math.PI) / 180);
+  const lonSpan = latSpan / lonScaleAt(lat);
   return { north: lat + latSpan, south: lat - latSpan, east: lon + lonSpan, west: lon - lonSpan };
 };
 

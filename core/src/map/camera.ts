@@ -1,5 +1,5 @@
 import { mercatorLat, mercatorY } from '../geo/mercator';
-import type { Bounds, Position } from '../geo/position';
+import { type Bounds, type Position, KM_PER_DEGREE } from '../geo/position';
 
 export interface Size {
   width: number;
@@ -23,6 +23,10 @@ export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
 export const ZOOM_LIMITS = { min: 3, max: 15 } as const;
 
 export const pointsPerDegree = (zoom: number): number => (256 * 2 ** zoom) / 360;
+
+/** How far a length on the screen reaches at the equator. */
+export const kmSpannedBy = (points: number, zoom: number): number =>
+  (points * KM_PER_DEGREE) / pointsPerDegree(zoom);
 
 export const zoomShowing = (degreesAcross: number, width: number): number =>
   Math.log2(width / degreesAcross / pointsPerDegree(0));

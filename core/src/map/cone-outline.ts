@@ -1,14 +1,14 @@
 import clipping, { type Pair } from 'polygon-clipping';
 
 import type { ConeCircle } from '../cyclones/cone';
-import { KM_PER_DEGREE } from '../geo/position';
+import { KM_PER_DEGREE, lonScaleAt } from '../geo/position';
 import { type Outline, outlineOf } from './outlines';
 
 const DIRECTIONS = Array.from({ length: 48 }, (_, step) => (2 * Math.PI * step) / 48);
 /** A fix is printed to a tenth of a degree, so even it is a small circle. */
 const LEAST_RADIUS_KM = 6;
 
-const kmEastPerDegree = (lat: number): number => KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+const kmEastPerDegree = (lat: number): number => KM_PER_DEGREE * lonScaleAt(lat);
 
 /** All that one circle sweeps on its way to becoming the next. */
 const sweep = (from: ConeCircle, to: ConeCircle): Pair[] => {

@@ -1,7 +1,5 @@
-import { computeDestinationPoint } from 'geolib';
-
 import { PAR_CORNERS } from '../geo/par';
-import type { Bounds, Position } from '../geo/position';
+import { type Bounds, type Position, positionFrom } from '../geo/position';
 
 /** An outer ring, and the rings cut out of it. */
 export interface Outline {
@@ -33,11 +31,9 @@ export const PAR_OUTLINE: Position[] = [
 
 /** A closed line at one distance from a centre. */
 export const ringAround = ({ lat, lon }: Position, radiusKm: number): Position[] =>
-  Array.from({ length: RING_STEPS + 1 }, (_, step) => {
-    const bearingDeg = ((step % RING_STEPS) * 360) / RING_STEPS;
-    const point = computeDestinationPoint({ lat, lon }, radiusKm * 1000, bearingDeg);
-    return { lat: point.latitude, lon: point.longitude };
-  });
+  Array.from({ length: RING_STEPS + 1 }, (_, step) =>
+    positionFrom({ lat, lon }, radiusKm, ((step % RING_STEPS) * 360) / RING_STEPS),
+  );
 
 export const frameAround = ({ north, south, east, west }: Bounds): Position[] => [
   { lat: north, lon: west },

@@ -1,6 +1,6 @@
 import { isThreat } from '../cyclones/state';
-import { centreAt, latestFix } from '../cyclones/track';
-import { type Bounds, boundsAround, boundsOf, type Position } from '../geo/position';
+import { centreOrLatestFix } from '../cyclones/track';
+import { type Bounds, boundsAround, unionOf } from '../geo/position';
 import { followedCycloneId } from '../layers';
 import type { Cyclone } from '../schemas/cyclones';
 import type { LayerDef } from '../schemas/layers';
@@ -15,11 +15,6 @@ const CORE_RADIUS_KM = 330;
 /** A cyclone that is no threat yet is framed only if the country would still be legible beside it. */
 const FRAMED_BOUNDS: Bounds = { north: 28, south: 0, east: 142, west: 110 };
 
-const cornersOf = ({ north, south, east, west }: Bounds): Position[] => [
-  { lat: north, lon: east },
-  { lat: south, lon: west },
-];
-
 export const holds = (outer: Bounds, inner: Bounds): boolean =>
   outer.north >= inner.north &&
   outer.south <= inner.south &&
@@ -29,11 +24,11 @@ export const holds = (outer: Bounds, inner: Bounds): boolean =>
 /** What the map opens on: the country, and the cyclones that bear on it. */
 export const homeBounds = (cyclones: readonly Cyclone[], nowMs: number): Bounds => {
   const cores = cyclones.flatMap((cyclone) => {
-    const centre = centreAt(cyclone.track, nowMs) ?? latestFix(cyclone.track);
+    const centre = centreOrLatestFix(cyclone.track, nowMs);
     const core = centre && boundsAround(centre, CORE_RADIUS_KM);
     return core && (isThreat(cyclone) || holds(FRAMED_BOUNDS, core)) ? [core] : [];
   });
-  return boundsOf([COUNTRY_BOUNDS, ...cores].flatMap(cornersOf));
+  return unionOf([COUNTRY_BOUNDS, ...cores]);
 };
 
 /** Bounds well around a view, which stay the same through small moves of it. */

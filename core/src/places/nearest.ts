@@ -1,8 +1,6 @@
-import type { Position } from '../geo/position';
+import { type Position, lonScaleAt } from '../geo/position';
 
 // Both finders compare flat distances, which rank as great circles do over the gaps between towns.
-const lonScaleAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
-
 const gapSquared = (place: Position, { lat, lon }: Position, lonScale: number): number =>
   (place.lat - lat) ** 2 + ((place.lon - lon) * lonScale) ** 2;
 

@@ -1,5 +1,5 @@
-import { boundsAround, isWithin, KM_PER_DEGREE, type Position } from '@tfm/core/geo/position';
-import { pointsPerDegree } from '@tfm/core/map/camera';
+import { boundsAround, isWithin, type Position } from '@tfm/core/geo/position';
+import { kmSpannedBy } from '@tfm/core/map/camera';
 import { LAND_BOUNDS } from '@tfm/core/map/land';
 import { type Outline, outlineOf } from '@tfm/core/map/outlines';
 import type { TownName } from '@tfm/core/places/boundaries/packed';
@@ -79,7 +79,7 @@ export const useChosenTown = (viewport: MapViewport | null): Choice => {
     [town, you, text, t],
   );
 
-  const tapKm = (TAP_REACH * KM_PER_DEGREE) / pointsPerDegree(viewport?.zoom ?? 0);
+  const tapKm = kmSpannedBy(TAP_REACH, viewport?.zoom ?? 0);
   return {
     town,
     shapes,

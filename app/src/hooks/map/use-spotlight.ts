@@ -1,4 +1,4 @@
-import { boundsAround, boundsOf } from '@tfm/core/geo/position';
+import { boundsAround, unionOf } from '@tfm/core/geo/position';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import { worstFirst } from '@tfm/core/warnings/order';
 import { statusOf } from '@tfm/core/warnings/status';
@@ -36,15 +36,11 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
       ({ id, province }) =>
         province === (spotlight.province ?? province) && (warning?.townIds.includes(id) ?? true),
     );
-    const corners = towns.flatMap(({ box: [west, south, east, north] }) => {
-      const low = boundsAround({ lat: south, lon: west }, MARGIN_KM);
-      const high = boundsAround({ lat: north, lon: east }, MARGIN_KM);
-      return [
-        { lat: low.south, lon: low.west },
-        { lat: high.north, lon: high.east },
-      ];
-    });
-    if (corners.length > 0) frameOnMap(boundsOf(corners));
+    const corners = towns.flatMap(({ box: [west, south, east, north] }) => [
+      boundsAround({ lat: south, lon: west }, MARGIN_KM),
+      boundsAround({ lat: north, lon: east }, MARGIN_KM),
+    ]);
+    if (corners.length > 0) frameOnMap(unionOf(corners));
   }, [spotlight, areas, held, warning]);
 
   if (!spotlight) return null;

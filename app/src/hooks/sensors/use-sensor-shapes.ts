@@ -1,5 +1,11 @@
 import { dataTimeOf, type OwnTime, ownTimeOf } from '@tfm/core/freshness';
-import { boundsAround, boundsOf, FORECAST_BOUNDS, KM_PER_DEGREE } from '@tfm/core/geo/position';
+import {
+  boundsAround,
+  boundsOf,
+  FORECAST_BOUNDS,
+  KM_PER_DEGREE,
+  unionOf,
+} from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import { SENSOR_SOURCES, type SensorType } from '@tfm/core/sensors/kinds';
@@ -54,13 +60,8 @@ const problemsOf = (layer: SensorLayer, t: TFunction<'sensors'>): string[] => {
 const zoomTo = (sensors: Sensor[]): void => {
   const bounds = boundsOf(sensors);
   const acrossKm = Math.max(bounds.north - bounds.south, bounds.east - bounds.west) * KM_PER_DEGREE;
-  const corners = sensors
-    .map((sensor) => boundsAround(sensor, Math.max(LEAST_ROOM_KM, ROOM_SHARE * acrossKm)))
-    .flatMap(({ north, south, east, west }) => [
-      { lat: north, lon: east },
-      { lat: south, lon: west },
-    ]);
-  showOnMap(boundsOf(corners));
+  const roomKm = Math.max(LEAST_ROOM_KM, ROOM_SHARE * acrossKm);
+  showOnMap(unionOf(sensors.map((sensor) => boundsAround(sensor, roomKm))));
 };
 
 /** The four sensor layers, clustered together. */
