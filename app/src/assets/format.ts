@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/store/clock';
 import { useSetting } from '@/store/settings';
 
-export { DASH, type Format, unbroken } from '@tfm/core/format';
+export { DASH } from '@tfm/core/format';
 
 export const useLanguage = (): Language => useTranslation().i18n.language as Language;
 

@@ -11,7 +11,7 @@ export interface StatusNotice extends AlertNotice {
 /** A test alert has no data, and so opens nothing. */
 export type ShownNotice = Omit<StatusNotice, 'data'> & Partial<Pick<StatusNotice, 'data'>>;
 
-export interface NoticeInStatusBar {
+interface NoticeInStatusBar {
   data: unknown;
   withdraw(): Promise<void>;
 }

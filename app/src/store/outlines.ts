@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type * as townAreas from '@tfm/core/map/town-areas';
 import type * as outlines from '@tfm/core/places/outlines';
 
-export type Outlines = typeof outlines;
+type Outlines = typeof outlines;
 
 /** The towns' outlines, which are part of the app but are not run, or fetched, until asked for. */
 export const loadOutlines = (): Promise<Outlines> => import('@tfm/core/places/outlines');
 
-export type TownAreas = typeof townAreas;
+type TownAreas = typeof townAreas;
 
 const loadTownAreas = (): Promise<TownAreas> => import('@tfm/core/map/town-areas');
 

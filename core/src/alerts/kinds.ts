@@ -4,14 +4,14 @@ import { rankOf } from '../warnings/severity';
 import type { AlertPlace } from './last-alerts';
 
 /** How an official product becomes alerts. */
-export interface WarningKind {
+interface WarningKind {
   /** A place is alerted whenever this rises. 0 is not worth an alert. */
   levelOf(warning: Warning): number;
   /** From this level life is at risk, and the alert may sound in quiet hours. */
   dangerFrom: number;
   /** The towns or the gauge that a warning covers, and the place's own id among those. */
-  areasOf(warning: Warning): readonly string[];
-  areaOf(place: AlertPlace): string | null;
+  coveredIdsOf(warning: Warning): readonly string[];
+  placeIdOf(place: AlertPlace): string | null;
   /** Present where each cyclone is counted by itself. */
   eventOf?(warning: Warning): string | undefined;
   /** How long the level must stay lower before a return to it is news. */
@@ -21,9 +21,9 @@ export interface WarningKind {
   screen: 'town' | 'gauge';
 }
 
-const BY_TOWN: Pick<WarningKind, 'areasOf' | 'areaOf' | 'screen'> = {
-  areasOf: ({ townIds }) => townIds,
-  areaOf: ({ townId }) => townId,
+const BY_TOWN: Pick<WarningKind, 'coveredIdsOf' | 'placeIdOf' | 'screen'> = {
+  coveredIdsOf: ({ townIds }) => townIds,
+  placeIdOf: ({ townId }) => townId,
   screen: 'town',
 };
 
@@ -33,7 +33,7 @@ export const SURGE_REACH_KM = 10;
 const RIVER_LEVELS = { alert: 0, alarm: 1, critical: 2 };
 
 /** By product. Where several are due at once they go out in this order, so the last is on top. */
-export const WARNING_KINDS = {
+const WARNING_KINDS = {
   'rainfall-warning': {
     ...BY_TOWN,
     levelOf: ({ severity }) => Math.max(0, rankOf(severity) - rankOf('moderate')),
@@ -44,8 +44,8 @@ export const WARNING_KINDS = {
   river: {
     levelOf: ({ sustained }) => RIVER_LEVELS[sustained ?? 'alert'],
     dangerFrom: RIVER_LEVELS.critical,
-    areasOf: ({ sensorId }) => (sensorId ? [sensorId] : []),
-    areaOf: ({ stationId }) => stationId,
+    coveredIdsOf: ({ sensorId }) => (sensorId ? [sensorId] : []),
+    placeIdOf: ({ stationId }) => stationId,
     // A river that laps at a threshold crosses it again and again.
     settlesAfterMs: 3 * HOUR_MS,
     rememberedMs: 12 * HOUR_MS,
@@ -55,7 +55,7 @@ export const WARNING_KINDS = {
     ...BY_TOWN,
     levelOf: ({ severity }) => (rankOf(severity) >= rankOf('severe') ? 2 : 1),
     dangerFrom: 2,
-    areaOf: ({ townId, nearSea }) => (nearSea ? townId : null),
+    placeIdOf: ({ townId, nearSea }) => (nearSea ? townId : null),
     eventOf: ({ typhoonId }) => typhoonId,
     settlesAfterMs: Infinity,
     rememberedMs: 3 * DAY_MS,

@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import { DAY_MS, MINUTE_MS } from '../time';
 
-export type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
+type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
 
 /** Equal or half-set times mean that there are none. */
 const hasQuietHours = (hours: QuietHours): hours is { quietStart: string; quietEnd: string } =>

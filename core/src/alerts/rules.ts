@@ -10,7 +10,7 @@ import { productOfKey, type ToldLevel } from './told-levels';
 import type { BoardEntry, WarningBoard } from './warning-board';
 
 /** What a user asked to be told, and how. */
-export interface AlertWishes extends Pick<
+interface AlertWishes extends Pick<
   Settings,
   | 'rainAlertPct'
   | 'quietStart'
@@ -117,7 +117,7 @@ const warningRule = (product: WarningKindId): AlertRule => {
 
     const byWarning: Rise[][] = [];
     for (const place of wishes.places) {
-      for (const entry of areas.get(kind.areaOf(place) ?? '') ?? NONE) {
+      for (const entry of areas.get(kind.placeIdOf(place) ?? '') ?? NONE) {
         const told = levels.find(([key]) => key === entry.key);
         const isKnown = told && (told[1] >= entry.level || outdates(told, board, nowMs));
         if (isKnown || entry.isExpired) continue;

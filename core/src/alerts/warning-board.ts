@@ -56,7 +56,7 @@ export const boardOf = (
     const raised = new Set(warning.raisedTownIds);
     const areas = byArea.get(product) ?? new Map<string, BoardEntry[]>();
     byArea.set(product, areas);
-    for (const area of kind.areasOf(warning)) {
+    for (const area of kind.coveredIdsOf(warning)) {
       const key = levelKeyOf(product, area, kind.eventOf?.(warning));
       if (byKey.has(key)) continue;
       const isExpired = status === 'expired';

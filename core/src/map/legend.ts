@@ -4,7 +4,7 @@ import { rainIn, temperatureIn } from '../units';
 
 type Units = Pick<Settings, 'temperatureUnit' | 'rainUnit'>;
 
-export interface Legend {
+interface Legend {
   /** Empty where the scale runs only from light to heavy. */
   unit: string;
   colors: string[];

@@ -4,7 +4,7 @@ import { merge, mesh } from 'topojson-client';
 import { presimplify } from 'topojson-simplify';
 import type { GeometryObject, MultiPolygon as TownShape } from 'topojson-specification';
 
-import { type Bounds, type Position } from '../geo/position';
+import type { Bounds, Position } from '../geo/position';
 import type { PackedTown } from '../places/boundaries/packed';
 import { mergeTowns, townsIn, townTopology } from '../places/outlines';
 import { LAND_BOUNDS } from './land';
@@ -24,31 +24,30 @@ export const TOWNS = townsIn(LAND_BOUNDS);
 const weigh = (ring: Ring): Ring =>
   presimplify({ type: 'Topology', objects: {}, arcs: [ring] }).arcs[0];
 
-/** The weight that at most `mostPoints` exceed. A ring's ends last only as long as it does. */
-const cutOff = (rings: readonly Ring[], mostPoints: number): number => {
+/** The weight that at most `MOST_POINTS` exceed. A ring's ends last only as long as it does. */
+const cutOff = (rings: readonly Ring[]): number => {
   const weights: number[] = [];
   for (const ring of rings) {
     const inner = ring.slice(1, -1).map((point) => point[2]);
     const lastsUntil = [...inner].sort((a, b) => b - a)[1] ?? 0;
     for (const point of ring) weights.push(Math.min(point[2], lastsUntil));
   }
-  return Float64Array.from(weights).sort()[weights.length - 1 - mostPoints] ?? -1;
+  return Float64Array.from(weights).sort()[weights.length - 1 - MOST_POINTS] ?? -1;
 };
 
 /**
- * Each set of towns as one area, with at most `mostPoints` among them all. Given bounds, towns that
+ * Each set of towns as one area, with at most `MOST_POINTS` among them all. Given bounds, towns that
  * lie outside are left out, which leaves more points for the rest.
  */
 export const areasOf = (
   townSets: readonly (readonly string[])[],
   within: Bounds = LAND_BOUNDS,
-  mostPoints = MOST_POINTS,
 ): Outline[][] => {
   const near = new Set(townsIn(within).map(({ id }) => id));
   const areas = townSets.map((ids) =>
     mergeTowns(ids.filter((id) => near.has(id))).coordinates.map((rings) => rings.map(weigh)),
   );
-  const least = cutOff(areas.flat(2), mostPoints);
+  const least = cutOff(areas.flat(2));
   const isRing = ({ length }: Ring): boolean => length >= LEAST_RING_POINTS;
   return areas.map((polygons) =>
     polygons

@@ -9,8 +9,7 @@ const SIGNAL_5_COLOR = '#A3159E';
 
 const FLOOD_PRODUCTS = ['rainfall-warning', 'flood-advisory', 'river'];
 
-export const namesLandslides = ({ hazards }: Warning): boolean =>
-  hazards?.includes('landslide') ?? false;
+const namesLandslides = ({ hazards }: Warning): boolean => hazards?.includes('landslide') ?? false;
 
 /** The map's layers that draw a warning. A product that is newer than the app is among "other". */
 export const layersOf = (warning: Warning): string[] => {
@@ -31,7 +30,7 @@ export interface Level {
   warnings: Warning[];
 }
 
-export interface Levels {
+interface Levels {
   /** Mildest first. Each town is in one only, that of its worst warning. */
   levels: Level[];
   /** Towns that none names, in a province where a name could not be placed. */

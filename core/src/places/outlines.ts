@@ -16,12 +16,12 @@ import {
 
 export type { TownName };
 
-export interface NearTown extends TownName {
+interface NearTown extends TownName {
   /** To its outline; 0 from inside. */
   distanceKm: number;
 }
 
-export type TownTopology = Topology<{
+type TownTopology = Topology<{
   towns: GeometryCollection & { geometries: MultiPolygon[] };
 }>;
 

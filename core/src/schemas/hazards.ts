@@ -33,5 +33,4 @@ export const hazardAreaSchema = z.object({
   sourceId: z.string().describe('As in /status and X-Unread-Sources'),
 });
 export type HazardArea = z.infer<typeof hazardAreaSchema>;
-export type Hazard = HazardArea['hazard'];
 export type HazardLevel = HazardArea['level'];

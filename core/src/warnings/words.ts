@@ -87,7 +87,7 @@ export const caveatOf = (
     ? null
     : PHRASES[speaker.language].caveat[status](timeOf(validTo, speaker));
 
-export interface WarningWords {
+interface WarningWords {
   /** `Signal No. 3 in Dingalan` */
   headline: string;
   /** The headline, where no caveat or time is shown with it: `Signal No. 3 in Dingalan (expired)` */

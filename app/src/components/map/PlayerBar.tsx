@@ -137,12 +137,7 @@ export const PlayerBar = ({ player, basis, button }: Props): ReactElement => {
       <PlayButton player={player} />
       <View style={[styles.middle, { borderColor: colors.hairline }]}>
         {pointed && ticks.length > 0 ? (
-          <TimeRuler
-            ticks={ticks}
-            timeMs={pointed.timeMs}
-            forecastAfterMs={isModel ? 0 : Infinity}
-            onSeek={seek}
-          />
+          <TimeRuler ticks={ticks} timeMs={pointed.timeMs} isForecast={isModel} onSeek={seek} />
         ) : (
           <View style={styles.noRuler} />
         )}

@@ -21,51 +21,42 @@ interface Props {
   ticks: Tick[];
   /** The frame under the pointer. */
   timeMs: number;
-  /** Ticks after this time are forecast. */
-  forecastAfterMs: number;
+  isForecast: boolean;
   onSeek(timeMs: number): void;
 }
 
-const Marks = memo(
-  ({ ticks, forecastAfterMs }: Pick<Props, 'ticks' | 'forecastAfterMs'>): ReactElement[] => {
-    const { colors } = useTheme();
-    const format = useFormat();
-    return ticks.map(({ timeMs, state, labelled }) => {
-      const ink = timeMs > forecastAfterMs ? 'accent' : 'secondary';
-      return (
-        <View key={timeMs} testID={`tick-${state}`} style={styles.tick}>
-          {labelled && (
-            <ThemedText variant="small" center color={ink} maxScale={1.2} style={styles.label}>
-              {timeMs % HOUR_MS === 0 ? format.hour(timeMs) : format.time(timeMs)}
-            </ThemedText>
-          )}
-          {state === 'gap' ? (
-            <View style={[styles.gap, { borderColor: colors.error }]} />
-          ) : (
-            <>
-              <View
-                style={[
-                  styles.stroke,
-                  labelled && styles.tall,
-                  { backgroundColor: colors.unknown },
-                ]}
-              />
-              <View
-                style={[
-                  styles.bar,
-                  { backgroundColor: state === 'ready' ? colors.chartLine : colors.hairline },
-                ]}
-              />
-            </>
-          )}
-        </View>
-      );
-    });
-  },
-);
+const Marks = memo(({ ticks, isForecast }: Pick<Props, 'ticks' | 'isForecast'>): ReactElement[] => {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const ink = isForecast ? 'accent' : 'secondary';
+  return ticks.map(({ timeMs, state, labelled }) => (
+    <View key={timeMs} testID={`tick-${state}`} style={styles.tick}>
+      {labelled && (
+        <ThemedText variant="small" center color={ink} maxScale={1.2} style={styles.label}>
+          {timeMs % HOUR_MS === 0 ? format.hour(timeMs) : format.time(timeMs)}
+        </ThemedText>
+      )}
+      {state === 'gap' ? (
+        <View style={[styles.gap, { borderColor: colors.error }]} />
+      ) : (
+        <>
+          <View
+            style={[styles.stroke, labelled && styles.tall, { backgroundColor: colors.unknown }]}
+          />
+          <View
+            style={[
+              styles.bar,
+              { backgroundColor: state === 'ready' ? colors.chartLine : colors.hairline },
+            ]}
+          />
+        </>
+      )}
+    </View>
+  ));
+});
 
 /** Frame times that slide under a fixed pointer. The bar fills as frames reach the device. */
-export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): ReactElement => {
+export const TimeRuler = ({ ticks, timeMs, isForecast, onSeek }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const format = useFormat();
@@ -119,7 +110,7 @@ export const TimeRuler = ({ ticks, timeMs, forecastAfterMs, onSeek }: Props): Re
           { transform: [{ translateX: -((draggedTo ?? index) + 0.5) * TICK_WIDTH }] },
         ]}
       >
-        <Marks ticks={ticks} forecastAfterMs={forecastAfterMs} />
+        <Marks ticks={ticks} isForecast={isForecast} />
       </View>
       <Gradient colors={fade} style={[styles.fade, styles.leftFade]} />
       <Gradient colors={fade} style={[styles.fade, styles.rightFade]} />

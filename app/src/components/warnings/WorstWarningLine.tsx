@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCoreSpeaker } from '@/assets/format';
-import type { ColorName } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useTownStanding } from '@/hooks/warnings/use-town-standing';
 
@@ -13,11 +12,10 @@ import { WarningMark } from './WarningMark';
 
 interface Props {
   town: Town | null | undefined;
-  color?: ColorName;
 }
 
 /** A place's worst warning in one line, or that it is not known. A town that is clear gets none. */
-export const WorstWarningLine = ({ town, color = 'text' }: Props): ReactElement | null => {
+export const WorstWarningLine = ({ town }: Props): ReactElement | null => {
   const speaker = useCoreSpeaker();
   const standing = useTownStanding(town);
   const text = standing && briefOf(standing, speaker);
@@ -26,7 +24,7 @@ export const WorstWarningLine = ({ town, color = 'text' }: Props): ReactElement 
   return (
     <View style={styles.line}>
       <WarningMark warning={worst?.warning} inDoubt={worst?.reach === 'doubt'} size={22} />
-      <ThemedText variant="caption" color={color} bold={worst !== undefined} style={styles.text}>
+      <ThemedText variant="caption" color="text" bold={worst !== undefined} style={styles.text}>
         {others.length > 0 ? PHRASES[speaker.language].andMore(text, others.length) : text}
       </ThemedText>
     </View>

@@ -28,7 +28,7 @@ const chanceColor = (chancePct: number): string =>
   RAIN_COLORS[chancePct >= LIKELY_FROM_PCT ? 3 : chancePct >= POSSIBLE_FROM_PCT ? 1 : 0];
 
 /** PAGASA's cities, each with its chance of rain for the day. A marker opens that forecast. */
-export const useOutlookShapes = (viewport?: MapViewport | null): MapShapes => {
+export const useOutlookShapes = (viewport: MapViewport | null): MapShapes => {
   const { t } = useTranslation('forecast');
   const format = useFormat();
   const { colors } = useTheme();

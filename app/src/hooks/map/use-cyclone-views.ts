@@ -4,7 +4,7 @@ import type { LayerDef } from '@tfm/core/schemas/layers';
 import { useFrameList } from '@/network/frames';
 import type { Resource } from '@/network/resource';
 
-export interface OfferedView {
+interface OfferedView {
   /** Absent where the server does not list it. */
   def?: LayerDef;
   /** Of the whole loop; null until its list has arrived. */

@@ -1,3 +1,4 @@
+import type { Fix } from '@tfm/core/places/fix';
 import { useQuery } from '@tanstack/react-query';
 import type { Position } from '@tfm/core/geo/position';
 import type { TownName } from '@tfm/core/places/boundaries/packed';
@@ -12,18 +13,18 @@ import { useRecentSearches } from '@/store/recent-searches';
 
 /** A position, under the name of its town. */
 export interface PlaceTown extends TownName, Position {
-  /** How far off the device's fix may be; null for a place that was chosen. */
-  accuracyKm: number | null;
-  /** The other towns that the fix's accuracy reaches, nearest first. */
+  /** The other towns that the accuracy of the device's fix reaches, nearest first. */
   neighbours: readonly TownName[];
 }
 
 const NONE: TownName[] = [];
 
 /** The town under which the user reached a position. */
-const useRememberedTown = (position: Position | null): TownName | null | undefined => {
+const useRememberedTown = (
+  position: Position | null,
+  fix: Fix | null,
+): TownName | null | undefined => {
   const isHere = (place: Position): boolean => !!position && isSamePosition(place, position);
-  const fix = fixRecord.use((last) => position && fixAt(position, last));
   const saved = useSavedPlaces().find((place) => place.kind === 'city' && isHere(place));
   const searched = useRecentSearches().find(isHere);
   if (fix) return fix.town;
@@ -39,7 +40,7 @@ const useRememberedTown = (position: Position | null): TownName | null | undefin
 export const usePlaceTown = (position: Position | null): PlaceTown | null | undefined => {
   const { lat, lon } = position ?? {};
   const fix = fixRecord.use((last) => position && fixAt(position, last));
-  const remembered = useRememberedTown(position);
+  const remembered = useRememberedTown(position, fix);
   const unknown = remembered === undefined ? position : null;
   const { data, loading } = useForecast(unknown);
   const outlined = useQuery({
@@ -56,11 +57,7 @@ export const usePlaceTown = (position: Position | null): PlaceTown | null | unde
     () =>
       id === undefined
         ? undefined
-        : ({
-            ...{ id, name, province, lat, lon },
-            accuracyKm: fix?.accuracyKm ?? null,
-            neighbours: fix?.neighbours ?? NONE,
-          } as PlaceTown),
+        : ({ id, name, province, lat, lon, neighbours: fix?.neighbours ?? NONE } as PlaceTown),
     [id, name, province, lat, lon, fix],
   );
   return town === null ? null : placed;

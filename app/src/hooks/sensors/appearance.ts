@@ -29,7 +29,7 @@ export const THRESHOLD_LINES = {
 } as const;
 
 /** How one field is shown in the user's units. */
-export interface Measure {
+interface Measure {
   unit: string;
   convert(value: number): number;
   /** `12.50 m` */

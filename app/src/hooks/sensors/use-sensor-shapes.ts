@@ -1,11 +1,5 @@
 import { dataTimeOf, type OwnTime, ownTimeOf } from '@tfm/core/freshness';
-import {
-  boundsAround,
-  boundsOf,
-  FORECAST_BOUNDS,
-  KM_PER_DEGREE,
-  unionOf,
-} from '@tfm/core/geo/position';
+import { boundsAround, boundsOf, KM_PER_DEGREE, unionOf } from '@tfm/core/geo/position';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import { SENSOR_SOURCES, type SensorType } from '@tfm/core/sensors/kinds';
@@ -28,7 +22,6 @@ import { useMeasures } from './appearance';
 import { clusterSensors } from './clusters';
 import { markerOf } from './markers';
 
-const WHOLE_COUNTRY: MapViewport = { bounds: FORECAST_BOUNDS, zoom: 5 };
 /** Framing this much round each sensor ends close enough for any that share a spot to be spread. */
 const LEAST_ROOM_KM = 1;
 /** Of a cluster's size, to keep its outer sensors clear of the map's buttons. */
@@ -65,7 +58,7 @@ const zoomTo = (sensors: Sensor[]): void => {
 };
 
 /** The four sensor layers, clustered together. */
-export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
+export const useSensorShapes = (viewport: MapViewport): MapShapes => {
   const { t } = useTranslation('sensors');
   const { colors } = useTheme();
   const measures = useMeasures();
@@ -83,7 +76,7 @@ export const useSensorShapes = (viewport: MapViewport | null): MapShapes => {
     const all = on.flatMap(({ data }) => data ?? []);
     return { layers: on, sensors: all, groupsIn: clusterSensors(all) };
   }, [stream, rain, weather, tide]);
-  const view = layers.length > 0 ? (viewport ?? WHOLE_COUNTRY) : null;
+  const view = layers.length > 0 ? viewport : null;
 
   return useMemo(() => {
     if (!view) return {};

@@ -1,4 +1,4 @@
-import { dataTimeOf, type Dating } from '@tfm/core/freshness';
+import { dataTimeOf } from '@tfm/core/freshness';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import {
   type HeldWarnings,
@@ -14,9 +14,8 @@ import { useNowMs } from '@/store/clock';
 
 const NO_WARNINGS: Warning[] = [];
 
-export interface DatedWarnings extends HeldWarnings {
-  /** Both are null where no copy could be had. */
-  dating: Dating | null;
+interface DatedWarnings extends HeldWarnings {
+  /** Null where no copy could be had. */
   asOfMs: number | null;
 }
 
@@ -26,9 +25,7 @@ export const useHeldWarnings = (wanted = true): DatedWarnings | null => {
   const isFresh = useFreshness(dating)?.state === 'fresh';
   return useMemo(
     () =>
-      loading
-        ? null
-        : { warnings, unreadSources, isFresh, dating, asOfMs: dating && dataTimeOf(dating) },
+      loading ? null : { warnings, unreadSources, isFresh, asOfMs: dating && dataTimeOf(dating) },
     [loading, warnings, unreadSources, isFresh, dating],
   );
 };
