@@ -61,9 +61,6 @@ const goToMap = (request: Partial<MapRequest>): void => {
 export const showOnMap = (bounds: Bounds): void =>
   goToMap({ bounds: { ...bounds }, spotlight: null });
 
-/** Shows one warning alone, and with a province, only its part there. No layer is changed. */
-export const showWarningOnMap = ({ id }: { id: string }, province?: string): void =>
+/** Shows one warning's part in one province, alone. No layer is changed. */
+export const showWarningOnMap = ({ id }: { id: string }, province: string): void =>
   goToMap({ spotlight: { warningId: id, province } });
-
-/** Shows every warning that is in force in a province. */
-export const showProvinceOnMap = (province: string): void => goToMap({ spotlight: { province } });

@@ -1,10 +1,10 @@
 import type { Bounds } from '@tfm/core/geo/position';
 import { create } from 'zustand';
 
-/** Warnings that a map shows alone, in place of the user's layers: one, a province's, or both. */
+/** A warning that a map shows alone, in place of the user's layers; once it is gone, its province's. */
 export interface Spotlight {
-  warningId?: string;
-  province?: string;
+  warningId: string;
+  province: string;
 }
 
 /** What a map was last asked to show. A new object, for either, is a new request. */

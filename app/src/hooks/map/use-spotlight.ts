@@ -20,7 +20,7 @@ export interface SpotlightWords {
   details: string[];
 }
 
-/** Frames the warning or province that another screen asked for, and names it. */
+/** Frames the warning that another screen asked for, and names it. */
 export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null => {
   const { t } = useTranslation('map');
   const speaker = useCoreSpeaker();
@@ -34,7 +34,7 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
     framed.current = spotlight;
     const towns = areas.TOWNS.filter(
       ({ id, province }) =>
-        province === (spotlight.province ?? province) && (warning?.townIds.includes(id) ?? true),
+        province === spotlight.province && (warning?.townIds.includes(id) ?? true),
     );
     const corners = towns.flatMap(({ box: [west, south, east, north] }) => [
       boundsAround({ lat: south, lon: west }, MARGIN_KM),
@@ -44,7 +44,7 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
   }, [spotlight, areas, held, warning]);
 
   if (!spotlight) return null;
-  const { province, warningId } = spotlight;
+  const { province } = spotlight;
   const timesInWords = (one: Warning): string[] => {
     const status = statusOf(one, held?.isFresh ?? false, speaker.nowMs);
     return [timesOf(one, status, speaker), caveatOf(one, status, speaker)].flatMap(
@@ -52,15 +52,15 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
     );
   };
   if (warning) {
-    const title = [nameOf(warning, speaker.language), province].filter(Boolean).join(': ');
+    const title = `${nameOf(warning, speaker.language)}: ${province}`;
     return { title, lines: timesInWords(warning), details: [] };
   }
   const ids = new Set(
     areas?.TOWNS.filter((town) => town.province === province).map(({ id }) => id),
   );
   return {
-    title: province ? t('warnings.inProvince', { province }) : t('quick.warnings'),
-    lines: held && warningId ? [t('warnings.replaced')] : [],
+    title: t('warnings.inProvince', { province }),
+    lines: held ? [t('warnings.replaced')] : [],
     details: (held?.warnings ?? [])
       .filter(({ townIds }) => townIds.some((id) => ids.has(id)))
       .sort(worstFirst)
