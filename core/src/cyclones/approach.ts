@@ -1,7 +1,7 @@
-import { bearingDeg, distanceKm, type Position, lonScaleAt } from '../geo/position';
+import { bearingDeg, distanceKm, lonScaleAt, type Position } from '../geo/position';
 import type { Cyclone } from '../schemas/cyclones';
 import { trackErrorAtKm } from './cone';
-import { between, centreAt, latestFix, timeOf, forecastPoints } from './track';
+import { between, centreAt, forecastPoints, latestFix, timeOf } from './track';
 
 export interface Approach {
   /** Where the centre is from the place. */

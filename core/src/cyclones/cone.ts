@@ -1,7 +1,7 @@
 import type { Position } from '../geo/position';
 import type { Cyclone } from '../schemas/cyclones';
 import { HOUR_MS } from '../time';
-import { latestFix, timeOf, forecastPoints } from './track';
+import { forecastPoints, latestFix, timeOf } from './track';
 
 /** Seven in ten of PAGASA's forecast centres of 2022 to 2024 fell this near its own later fixes. */
 const TRACK_ERRORS: readonly (readonly [leadH: number, radiusKm: number])[] = [

@@ -1,5 +1,5 @@
+import { distanceKm, lonScaleAt, type Position } from '../geo/position';
 import { kmSpannedBy } from '../map/camera';
-import { distanceKm, type Position, lonScaleAt } from '../geo/position';
 
 interface Marked extends Position {
   chancePct: number | null;

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE, type Position, lonScaleAt } from './position';
+import { KM_PER_DEGREE, lonScaleAt, type Position } from './position';
 
 // Indexed loops on flat ground: these run for each forecast request, and on the phone's engine.
 

@@ -1,5 +1,5 @@
 import { mercatorLat, mercatorY } from '../geo/mercator';
-import { type Bounds, type Position, KM_PER_DEGREE } from '../geo/position';
+import { type Bounds, KM_PER_DEGREE, type Position } from '../geo/position';
 
 export interface Size {
   width: number;

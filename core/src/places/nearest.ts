@@ -1,4 +1,4 @@
-import { type Position, lonScaleAt } from '../geo/position';
+import { lonScaleAt, type Position } from '../geo/position';
 
 // Both finders compare flat distances, which rank as great circles do over the gaps between towns.
 const gapSquared = (place: Position, { lat, lon }: Position, lonScale: number): number =>

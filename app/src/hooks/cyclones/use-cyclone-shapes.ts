@@ -1,6 +1,6 @@
 import { type Category, CATEGORY_COLORS, CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { coneCircles } from '@tfm/core/cyclones/cone';
-import { centreAt, latestFix, stretchesOf, timeOf, forecastPoints } from '@tfm/core/cyclones/track';
+import { centreAt, forecastPoints, latestFix, stretchesOf, timeOf } from '@tfm/core/cyclones/track';
 import { type CaptionSide, sidesClearOf } from '@tfm/core/map/captions';
 import { coneOutlines } from '@tfm/core/map/cone-outline';
 import { ringAround } from '@tfm/core/map/outlines';

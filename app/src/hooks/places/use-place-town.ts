@@ -1,8 +1,8 @@
-import type { Fix } from '@tfm/core/places/fix';
 import { useQuery } from '@tanstack/react-query';
 import type { Position } from '@tfm/core/geo/position';
 import type { TownName } from '@tfm/core/places/boundaries/packed';
 import { isSamePosition } from '@tfm/core/places/chosen-position';
+import type { Fix } from '@tfm/core/places/fix';
 import { useMemo } from 'react';
 
 import { useForecast } from '@/network/forecast';
