@@ -15,6 +15,8 @@ export const phTime = (ms: number): moment.Moment =>
 export const toIso = (ms: number): string =>
   `${new Date(ms + PH_OFFSET_MS).toISOString().slice(0, 19)}+08:00`;
 
+export const isoOrNull = (ms: number | null): string | null => (ms === null ? null : toIso(ms));
+
 /** The Philippine calendar date, `YYYY-MM-DD`. */
 export const phDate = (ms: number): string => toIso(ms).slice(0, 10);
 

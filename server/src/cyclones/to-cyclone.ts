@@ -2,7 +2,7 @@ import { trackErrorKm } from '@tfm/core/cyclones/cone';
 import { latestFix, timeOf } from '@tfm/core/cyclones/track';
 import { isInsidePar } from '@tfm/core/geo/par';
 import type { Cyclone, ForecastRow, TrackPoint } from '@tfm/core/schemas/cyclones';
-import { HOUR_MS, toIso } from '@tfm/core/time';
+import { HOUR_MS, isoOrNull, toIso } from '@tfm/core/time';
 
 import type { Bulletin, TrackedCyclone, TrackFix } from './bulletin';
 import { isTrackOf } from './identity';
@@ -125,7 +125,7 @@ export const toCyclone = (
     bulletinNumber: latest.number,
     final: latest.final,
     issuedAt: toIso(latest.issuedMs),
-    nextIssueAt: latest.nextIssueMs === null ? null : toIso(latest.nextIssueMs),
+    nextIssueAt: isoOrNull(latest.nextIssueMs),
     headline: latest.headline,
     location: latest.location,
     movement: latest.movement,

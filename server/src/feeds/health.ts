@@ -1,5 +1,5 @@
 import type { SourceStatus } from '@tfm/core/schemas/status';
-import { toIso } from '@tfm/core/time';
+import { isoOrNull, toIso } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
 import type { Source } from './source';
@@ -15,8 +15,6 @@ export interface Health {
   unread(sourceIds: readonly string[]): string[];
   statuses(): SourceStatus[];
 }
-
-const isoOrNull = (ms: number | null): string | null => (ms === null ? null : toIso(ms));
 
 export const createHealth = (records: SourceRecords, clock: Clock, off: string[]): Health => {
   const watched = new Map<string, Source>();

@@ -2,7 +2,7 @@ import { VECTOR_LAYER } from '@tfm/core/layers';
 import { townAt } from '@tfm/core/places/outlines';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { STATION_SITES } from '@tfm/core/sensors/station-sites';
-import { toIso } from '@tfm/core/time';
+import { isoOrNull, toIso } from '@tfm/core/time';
 
 import { openDocument } from '../feeds/documents';
 import { vectorLayer } from '../raster/layer';
@@ -80,7 +80,7 @@ export const sensorReaders: Record<string, FileReader> = {
       const town = position && townAt(position);
       return {
         ...row,
-        time: timeMs === null ? null : toIso(timeMs),
+        time: isoOrNull(timeMs),
         position,
         town: town && `${town.name}, ${town.province}`,
       };
