@@ -1,6 +1,6 @@
 import type { Warning } from '../schemas/warnings';
 import { DAY_MS, HOUR_MS } from '../time';
-import { rankOf } from '../warnings/severity';
+import { isSevere, rankOf } from '../warnings/severity';
 import type { AlertPlace } from './last-alerts';
 
 /** How an official product becomes alerts. */
@@ -53,7 +53,7 @@ const WARNING_KINDS = {
   },
   'storm-surge': {
     ...BY_TOWN,
-    levelOf: ({ severity }) => (rankOf(severity) >= rankOf('severe') ? 2 : 1),
+    levelOf: (warning) => (isSevere(warning) ? 2 : 1),
     dangerFrom: 2,
     placeIdOf: ({ townId, nearSea }) => (nearSea ? townId : null),
     eventOf: ({ typhoonId }) => typhoonId,
@@ -78,8 +78,10 @@ const KINDS_BY_PRODUCT = new Map<string, WarningKind>(Object.entries(WARNING_KIN
 
 export const kindOf = (product: string): WarningKind | undefined => KINDS_BY_PRODUCT.get(product);
 
-export const isWorthAlert = (warning: Warning): boolean =>
-  (kindOf(warning.product)?.levelOf(warning) ?? 0) > 0;
+export const alertLevelOf = (warning: Warning): number =>
+  kindOf(warning.product)?.levelOf(warning) ?? 0;
+
+export const isWorthAlert = (warning: Warning): boolean => alertLevelOf(warning) > 0;
 
 /** An Android channel. Danger has its own, which a user can let through Do Not Disturb. */
 export type AlertChannel = AlertKind | 'danger';

@@ -4,7 +4,7 @@ import type { Warning } from '../schemas/warnings';
 import { DEFAULT_SETTINGS, type Language } from '../settings';
 import { floorTo } from '../time';
 import { statusOf } from '../warnings/status';
-import { kindOf, type WarningKindId } from './kinds';
+import { alertLevelOf, kindOf, type WarningKindId } from './kinds';
 import { noticeIdOf } from './notice';
 import { levelKeyOf } from './told-levels';
 import { type WarningWording, wordingOf } from './warning-notice';
@@ -44,7 +44,7 @@ export const boardOf = (
   const byArea: WarningBoard['byArea'] = new Map();
 
   const highestFirst = warnings
-    .map((warning) => ({ warning, level: kindOf(warning.product)?.levelOf(warning) ?? 0 }))
+    .map((warning) => ({ warning, level: alertLevelOf(warning) }))
     .filter(({ level }) => level > 0)
     .sort((a, b) => b.level - a.level);
   for (const { warning, level } of highestFirst) {

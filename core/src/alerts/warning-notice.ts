@@ -1,6 +1,7 @@
 import type { Speaker } from '../format';
 import type { Warning } from '../schemas/warnings';
 import type { Language } from '../settings';
+import { isSevere } from '../warnings/severity';
 import { headlineOf, meaningOf, nameOf } from '../warnings/words';
 
 const ENGLISH = {
@@ -51,7 +52,7 @@ export const wordingOf = (warning: Warning, speaker: Speaker): WarningWording =>
     ? format.time(nowMs)
     : format.when(Date.parse(warning.issuedAt), nowMs);
   const meaning = product === 'river' ? [words.river] : meaningOf(warning, speaker);
-  const isSevereSurge = product === 'storm-surge' && warning.severity !== 'moderate';
+  const isSevereSurge = product === 'storm-surge' && isSevere(warning);
   const body = [...meaning, ...(isSevereSurge ? [words.severeSurge] : []), words.advice].join(' ');
 
   const headline = (places: string, isRaised: boolean): string => {

@@ -2,7 +2,7 @@ import type { Warning } from '../schemas/warnings';
 import { worstFirst } from '../warnings/order';
 import { WARNING_SOURCE_IDS } from '../warnings/products';
 import type { HeldWarnings } from '../warnings/standing';
-import { statusOf, type WarningStatus } from '../warnings/status';
+import { statusOf, stillHolds, type WarningStatus } from '../warnings/status';
 
 export interface JudgedWarning {
   warning: Warning;
@@ -20,8 +20,7 @@ export interface NationalStanding {
 }
 
 export const nationalStanding = (held: HeldWarnings, nowMs: number): NationalStanding => {
-  const holds = ({ status }: JudgedWarning): boolean =>
-    status !== 'upcoming' && (status !== 'expired' || !held.isFresh);
+  const holds = ({ status }: JudgedWarning): boolean => stillHolds(status, held.isFresh);
   const entries = held.warnings
     .map((warning) => ({ warning, status: statusOf(warning, held.isFresh, nowMs) }))
     .sort(

@@ -2,6 +2,7 @@ import { VECTOR_LAYER } from '../layers';
 import type { Warning } from '../schemas/warnings';
 import { SEVERITY_COLORS } from '../warnings/colors';
 import { worstFirst } from '../warnings/order';
+import { isSignal } from '../warnings/products';
 import type { Town } from '../warnings/standing';
 
 /** Signals No. 4 and 5 are both extreme, and PAGASA's own map tells them apart. */
@@ -13,7 +14,7 @@ const namesLandslides = ({ hazards }: Warning): boolean => hazards?.includes('la
 
 /** The map's layers that draw a warning. A product that is newer than the app is among "other". */
 export const layersOf = (warning: Warning): string[] => {
-  if (warning.product === 'wind-signal') return [VECTOR_LAYER.windSignals];
+  if (isSignal(warning)) return [VECTOR_LAYER.windSignals];
   const own = FLOOD_PRODUCTS.includes(warning.product)
     ? VECTOR_LAYER.floodAreas
     : VECTOR_LAYER.otherWarnings;

@@ -45,6 +45,8 @@ export const PRODUCT_IDS = Object.keys(PRODUCTS) as WarningProduct[];
 export const isKnownProduct = (product: string): product is WarningProduct =>
   (PRODUCT_IDS as string[]).includes(product);
 
+export const isSignal = ({ product }: { product: string }): boolean => product === 'wind-signal';
+
 const ROWS: ProductRow[] = Object.values(PRODUCTS);
 
 export const WARNING_SOURCE_IDS = [...new Set(ROWS.flatMap(({ sourceIds }) => sourceIds))];

@@ -2,8 +2,8 @@ import { CYCLONE_SOURCE } from '../cyclones/state';
 import type { City } from '../schemas/cities';
 import type { Warning } from '../schemas/warnings';
 import { worstFirst } from './order';
-import { sourcesFor, WARNING_SOURCE_IDS } from './products';
-import { rankOf } from './severity';
+import { isSignal, sourcesFor, WARNING_SOURCE_IDS } from './products';
+import { isSevere, rankOf } from './severity';
 import { statusOf, type WarningStatus } from './status';
 import { townIndexOf } from './town-index';
 
@@ -101,12 +101,15 @@ export const entriesOf = ({ inForce, possible, upcoming }: TownStanding): TownWa
   return [...inForce, ...possible, ...upcoming].sort((a, b) => weightOf(b) - weightOf(a));
 };
 
+/** A signal over a place that may be the town. */
+export const isDoubtedSignal = ({ warning, reach }: TownWarning): boolean =>
+  isSignal(warning) && reach === 'doubt';
+
 /** The town's wind signal, 1 to 5; 0 if it is known to have none; null if that is not known. */
 export const signalIn = ({ inForce, possible, unknownSources }: TownStanding): number | null => {
-  const isSignal = ({ warning }: TownWarning): boolean => warning.product === 'wind-signal';
-  const own = inForce.find(isSignal);
+  const own = inForce.find(({ warning }) => isSignal(warning));
   if (own) return own.warning.signal ?? null;
-  const inDoubt = possible.some((entry) => isSignal(entry) && entry.reach === 'doubt');
+  const inDoubt = possible.some(isDoubtedSignal);
   return inDoubt || unknownSources.includes(CYCLONE_SOURCE.bulletins) ? null : 0;
 };
 
@@ -144,6 +147,10 @@ export const groupEntries = (entries: readonly TownWarning[]): TownWarning[][] =
   return groups;
 };
 
+/** The first of each group, worst first. */
+export const leadingEntries = (standing: TownStanding): TownWarning[] =>
+  groupEntries(entriesOf(standing)).map(([first]) => first);
+
 /** Whether the town is under something that no screen may look calm about. */
 export const isInDanger = ({ inForce }: TownStanding): boolean =>
-  inForce.some(({ warning }) => rankOf(warning.severity) >= rankOf('severe'));
+  inForce.some(({ warning }) => isSevere(warning));

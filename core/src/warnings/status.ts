@@ -24,3 +24,7 @@ export const statusOf = (warning: Warning, isFresh: boolean, nowMs: number): War
   if (state !== 'in-force' || timeInDoubt) return state;
   return RENEWED.includes(product) ? 'renewal-awaited' : 'expired';
 };
+
+/** An old copy's expired warning still holds, since it may have been renewed. */
+export const stillHolds = (status: WarningStatus, isFresh: boolean): boolean =>
+  status !== 'upcoming' && (status !== 'expired' || !isFresh);

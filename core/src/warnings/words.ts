@@ -3,7 +3,7 @@ import { type Speaker, unbroken } from '../format';
 import type { Warning } from '../schemas/warnings';
 import type { Language } from '../settings';
 import { PHRASES } from './phrases';
-import { isKnownProduct, productsOf, sourcesFor } from './products';
+import { isKnownProduct, isSignal, productsOf, sourcesFor } from './products';
 import { entriesOf, signalIn, type Town, type TownStanding, type TownWarning } from './standing';
 import type { WarningStatus } from './status';
 
@@ -21,7 +21,7 @@ export const headlineOf = (warning: Warning, place: string, language: Language):
   const { inTown, forTown, onCoasts } = PHRASES[language];
   const name = nameOf(warning, language);
   if (warning.product === 'storm-surge') return onCoasts(name, place);
-  return (warning.product === 'wind-signal' ? inTown : forTown)(name, place);
+  return (isSignal(warning) ? inTown : forTown)(name, place);
 };
 
 const signalMeaning = (signal: number, { language, format }: Speaker): string[] => {
@@ -53,7 +53,7 @@ export const meaningOf = (warning: Warning, speaker: Speaker): string[] => {
   return sentences.filter((sentence) => typeof sentence === 'string');
 };
 
-const timeOf = (time: string | number, { format, nowMs }: Speaker): string =>
+const whenOf = (time: string | number, { format, nowMs }: Speaker): string =>
   unbroken(format.when(new Date(time).getTime(), nowMs));
 
 const windowOf = ({ validFrom, validTo }: Warning, { language, format }: Speaker): string => {
@@ -65,7 +65,7 @@ const windowOf = ({ validFrom, validTo }: Warning, { language, format }: Speaker
 export const timesOf = (warning: Warning, status: WarningStatus, speaker: Speaker): string => {
   const words = PHRASES[speaker.language];
   const { product } = warning;
-  const issuedAt = timeOf(warning.issuedAt, speaker);
+  const issuedAt = whenOf(warning.issuedAt, speaker);
   if (warning.timeInDoubt) return words.timeInDoubt(issuedAt);
   if (product === 'river') return words.measured(issuedAt);
   const issued = words.issued(issuedAt);
@@ -74,7 +74,7 @@ export const timesOf = (warning: Warning, status: WarningStatus, speaker: Speake
   }
   if (status !== 'in-force') return issued;
   const ends = warning.typhoonId === undefined ? words.until : words.nextBulletin;
-  return `${issued}, ${ends(timeOf(warning.validTo, speaker))}`;
+  return `${issued}, ${ends(whenOf(warning.validTo, speaker))}`;
 };
 
 /** Why it may not be what is in force at this moment; null if there is no such doubt. */
@@ -85,7 +85,7 @@ export const caveatOf = (
 ): string | null =>
   status === 'in-force' || status === 'upcoming'
     ? null
-    : PHRASES[speaker.language].caveat[status](timeOf(validTo, speaker));
+    : PHRASES[speaker.language].caveat[status](whenOf(validTo, speaker));
 
 interface WarningWords {
   /** `Signal No. 3 in Dingalan` */
@@ -149,7 +149,7 @@ export const lineOf = (
   if (warning.product === 'storm-surge') return { text, detail: words.coasts };
   if (warning.product === 'river') return { text, detail: words.gauge };
   return warning.phase && status === 'in-force' && !warning.timeInDoubt
-    ? { text, detail: words.phaseUntil[warning.phase](timeOf(warning.validTo, speaker)) }
+    ? { text, detail: words.phaseUntil[warning.phase](whenOf(warning.validTo, speaker)) }
     : { text };
 };
 
@@ -180,7 +180,7 @@ export const unknownIn = (
   if (!nothingIsKnown(standing)) {
     return words.someUnknown(town.name, productsInWords(unknownSources, speaker.language));
   }
-  const checked = asOfMs === null ? '' : ` ${words.lastChecked(timeOf(asOfMs, speaker))}`;
+  const checked = asOfMs === null ? '' : ` ${words.lastChecked(whenOf(asOfMs, speaker))}`;
   return words.allUnknown(town.name) + checked;
 };
 
@@ -195,12 +195,12 @@ export const clearIn = (
 ): string | null => {
   if (asOfMs === null) return null;
   const words = PHRASES[speaker.language];
-  const [town, time] = [standing.town.name, timeOf(asOfMs, speaker)];
+  const [town, time] = [standing.town.name, whenOf(asOfMs, speaker)];
   const entries = entriesOf(standing);
   if (entries.length === 0 && standing.unknownSources.length === 0) {
     return (cycloneActive ? words.clearOfSignals : words.clear)(town, time);
   }
-  const onIsland = entries.some(({ warning }) => warning.product === 'wind-signal');
+  const onIsland = entries.some(({ warning }) => isSignal(warning));
   return cycloneActive && signalIn(standing) === 0 && !onIsland ? words.noSignal(town, time) : null;
 };
 

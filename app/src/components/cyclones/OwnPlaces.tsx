@@ -1,6 +1,10 @@
-import { type CycloneStanding, standingsUnder } from '@tfm/core/hazards/cyclone-standing';
+import {
+  type CycloneStanding,
+  highestSignalFirst,
+  standingsUnder,
+} from '@tfm/core/hazards/cyclone-standing';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
-import { groupEntries, type TownWarning } from '@tfm/core/warnings/standing';
+import { isDoubtedSignal, type TownWarning } from '@tfm/core/warnings/standing';
 import { lineOf, wordWarning } from '@tfm/core/warnings/words';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import { type ReactElement, useState } from 'react';
@@ -26,12 +30,6 @@ import { Remark } from './Rows';
 
 const FIRST_SHOWN = 3;
 const NOT_KNOWN: CycloneStanding = { signal: null, entries: [] };
-
-const isSignal = ({ warning }: TownWarning): boolean => warning.signal !== undefined;
-
-/** A signal that is not known may be any, so it comes before a place that is known to have none. */
-const rankOf = (standing: CycloneStanding | null): number =>
-  standing ? (standing.signal ?? 0.5) : -1;
 
 const Line = (props: {
   entry?: TownWarning;
@@ -62,10 +60,9 @@ const PlaceRow = ({ cyclone, place, standing }: RowProps): ReactElement => {
   const stale = useCyclones().isStale(cyclone);
   const { now, closest } = useCycloneWords().approach(cyclone, place, speaker.nowMs, stale);
   const { town, stationId } = place;
-  const entries = groupEntries(standing?.entries ?? [])
-    .map(([entry]) => entry)
-    .sort((a, b) => Number(isSignal(b)) - Number(isSignal(a)));
-  const isInDoubt = entries.some((entry) => isSignal(entry) && entry.reach === 'doubt');
+  const entries = standing?.entries ?? [];
+  const isInDoubt = entries.some(isDoubtedSignal);
+
   return (
     <Tappable
       onPress={() =>
@@ -115,7 +112,7 @@ export const OwnPlaces = ({ cyclone }: { cyclone: Cyclone }): ReactElement => {
       standing:
         !standingOf || place.town === null ? null : place.town ? standingOf(place.town) : NOT_KNOWN,
     }))
-    .sort((a, b) => rankOf(b.standing) - rankOf(a.standing));
+    .sort((a, b) => highestSignalFirst(a.standing, b.standing));
 
   return (
     <>

@@ -1,4 +1,5 @@
 import type { ProvinceWarning, WarnedProvince } from '@tfm/core/hazards/provinces';
+import { isSignal } from '@tfm/core/warnings/products';
 import StarIcon from 'lucide-static/icons/star.svg';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export const ProvinceEntry = memo(function ProvinceEntry(props: Props): ReactEle
   const { province, warnings } = entry;
   const title = province ?? t('otherPlaces');
   const signalsMarked = ({ warning, towns }: ProvinceWarning): boolean =>
-    warning.signal !== undefined && towns.some(({ id }) => markedIds.has(id));
+    isSignal(warning) && towns.some(({ id }) => markedIds.has(id));
   const folded = warnings.filter(
     (part, index) => index > 0 && part.warning.severity !== 'extreme' && !signalsMarked(part),
   );

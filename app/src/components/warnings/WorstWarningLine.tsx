@@ -1,5 +1,5 @@
 import { PHRASES } from '@tfm/core/warnings/phrases';
-import { entriesOf, groupEntries, type Town } from '@tfm/core/warnings/standing';
+import { leadingEntries, type Town } from '@tfm/core/warnings/standing';
 import { briefOf } from '@tfm/core/warnings/words';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +20,7 @@ export const WorstWarningLine = ({ town }: Props): ReactElement | null => {
   const standing = useTownStanding(town);
   const text = standing && briefOf(standing, speaker);
   if (!standing || !text) return null;
-  const [worst, ...others] = groupEntries(entriesOf(standing)).map(([first]) => first);
+  const [worst, ...others] = leadingEntries(standing);
   return (
     <View style={styles.line}>
       <WarningMark warning={worst?.warning} inDoubt={worst?.reach === 'doubt'} size={22} />

@@ -3,7 +3,7 @@ import type { Dating } from '@tfm/core/freshness';
 import { VECTOR_LAYER } from '@tfm/core/layers';
 import { layersOf } from '@tfm/core/map/warning-levels';
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { statusOf } from '@tfm/core/warnings/status';
+import { statusOf, stillHolds } from '@tfm/core/warnings/status';
 import { useState } from 'react';
 
 import { useFreshness } from '@/hooks/common/use-freshness';
@@ -31,7 +31,7 @@ const useUnchanged = (warnings: Warning[]): Warning[] => {
   return same ? held : warnings;
 };
 
-/** The warnings of the layers that are on. An old copy's expired ones stay: they may have been renewed. */
+/** The warnings of the layers that are on.  */
 export const useDrawnWarnings = (spotlight: Spotlight | null): DrawnWarnings => {
   const { windSignals, floodAreas, landslideAreas, otherWarnings } = VECTOR_LAYER;
   const on: Record<string, boolean> = {
@@ -46,10 +46,8 @@ export const useDrawnWarnings = (spotlight: Spotlight | null): DrawnWarnings => 
   const nowMs = useNowMs();
   const signalled = useCyclones().cyclones.some((cyclone) => highestSignal(cyclone) > 0);
 
-  const holdsNow = (warning: Warning): boolean => {
-    const status = statusOf(warning, isFresh, nowMs);
-    return status !== 'upcoming' && (status !== 'expired' || !isFresh);
-  };
+  const holdsNow = (warning: Warning): boolean =>
+    stillHolds(statusOf(warning, isFresh, nowMs), isFresh);
   const named = data.filter(({ id }) => id === spotlight?.warningId);
   const warnings = useUnchanged(
     named.length > 0

@@ -6,7 +6,7 @@ import type { Outline } from '@tfm/core/map/outlines';
 import { surroundsOf } from '@tfm/core/map/views';
 import { type Level, levelsOf } from '@tfm/core/map/warning-levels';
 import type { Warning } from '@tfm/core/schemas/warnings';
-import { FLOOD_ADVISORIES } from '@tfm/core/warnings/products';
+import { FLOOD_ADVISORIES, isSignal } from '@tfm/core/warnings/products';
 import { nameOf, productsInWords } from '@tfm/core/warnings/words';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,8 +38,6 @@ interface Options {
   /** The outlines may be downloaded now. */
   mayLoad: boolean;
 }
-
-const isSignal = ({ signal }: Warning): boolean => signal !== undefined;
 
 /** A flood advisory's stray names are rivers, in provinces that it lists. */
 const hasStrays = ({ sourceId, unmatched }: Warning): boolean =>
