@@ -51,6 +51,8 @@ export interface Speaker {
   nowMs: number;
 }
 
+export const DEMO_LABEL: Record<Language, string> = { en: 'Demo data', fil: 'Demo data' };
+
 export const UNIT_SYMBOLS = { kph: 'km/h', mps: 'm/s', kt: 'kt', mm: 'mm', in: 'in' } as const;
 
 const ENGLISH = {

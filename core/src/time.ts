@@ -45,6 +45,12 @@ export const parsePhTime = (text: string, formats: string[]): number | null => {
   return parsed.isValid() ? parsed.valueOf() - PH_OFFSET_MS : null;
 };
 
+/** Of this device's own zone, east of Greenwich. */
+export const utcOffsetMinAt = (ms: number): number => -new Date(ms).getTimezoneOffset();
+
 /** Whether this device's own clock shows another time than the Philippines'. */
-export const isAbroad = (ms: number): boolean =>
-  -new Date(ms).getTimezoneOffset() * MINUTE_MS !== PH_OFFSET_MS;
+export const isAbroad = (ms: number): boolean => utcOffsetMinAt(ms) * MINUTE_MS !== PH_OFFSET_MS;
+
+/** Times are Philippine, and say so to a device that is abroad. */
+export const zoneMark = (utcOffsetMin: number): string =>
+  utcOffsetMin * MINUTE_MS === PH_OFFSET_MS ? '' : ' PHT';

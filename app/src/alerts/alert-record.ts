@@ -59,8 +59,6 @@ export const alertRecord = defineRecord<AlertRecord>({
   },
 });
 
-export const isDemo = (): boolean => demoOffsetRecord.get() !== null;
-
 /** Stores a change, if it is one. Times on another clock go: a demo must not silence a real alert. */
 export const changeAlertRecord = async (
   change: (record: AlertRecord) => Partial<AlertRecord>,

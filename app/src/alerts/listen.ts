@@ -3,10 +3,10 @@ import { readNoticeData } from '@tfm/core/alerts/notice';
 import { showForecast, showSensor } from '@/navigators/navigation';
 import { background } from '@/platform/background';
 import { notifications } from '@/platform/notifications';
-import { nowMs } from '@/store/clock';
+import { isDemo, nowMs } from '@/store/clock';
 import { loadRecords } from '@/store/record';
 
-import { backgroundCheckRecord, isDemo, noteAlerts } from './alert-record';
+import { backgroundCheckRecord, noteAlerts } from './alert-record';
 import { checkAlerts } from './check';
 import { type AlertMessage, pushChannel } from './push-channel';
 

@@ -1,31 +1,25 @@
 import type { KeyedPlace } from '@tfm/core/alerts/last-alerts';
-import { type AlertNotice, readNoticeData, wordNotice } from '@tfm/core/alerts/notice';
+import { type AlertNotice, readNoticeData } from '@tfm/core/alerts/notice';
 import { planAlerts } from '@tfm/core/alerts/plan';
 import { type RainOutlook, toRainOutlook } from '@tfm/core/alerts/rain-alert';
+import { rainNotice } from '@tfm/core/alerts/rain-notice';
 import { alertsDue, silentChanges, type Situation } from '@tfm/core/alerts/rules';
 import { isRemembered } from '@tfm/core/alerts/told-levels';
 import { boardOf } from '@tfm/core/alerts/warning-board';
 import { dataTimeOf } from '@tfm/core/freshness';
 import type { AlertFeed } from '@tfm/core/schemas/alerts';
 import type { Forecast } from '@tfm/core/schemas/forecast';
-import { HOUR_MS } from '@tfm/core/time';
+import { HOUR_MS, utcOffsetMinAt } from '@tfm/core/time';
 
 import { currentLanguage, i18next } from '@/assets/translations';
 import { forecastEndpoint } from '@/network/forecast';
 import { notifications } from '@/platform/notifications';
 import type { StatusNotice } from '@/platform/notifications.types';
-import { demoOffsetRecord, nowMs } from '@/store/clock';
+import { demoOffsetRecord, isDemo, nowMs } from '@/store/clock';
 import { type Copy, loadCopy } from '@/store/copies';
 import { settingsRecord } from '@/store/settings';
 
-import {
-  alertRecord,
-  changeAlertRecord,
-  isDemo,
-  noteAlerts,
-  noteLevels,
-  withAlerts,
-} from './alert-record';
+import { alertRecord, changeAlertRecord, noteAlerts, noteLevels, withAlerts } from './alert-record';
 import { withShores } from './watched-places';
 
 /** iOS keeps no more than 64 waiting. */
@@ -36,8 +30,6 @@ const ALARM_SLACK_MS = HOUR_MS;
 type TimedNotice = StatusNotice & { atMs: number };
 
 let lastSchedule: string | undefined;
-
-const utcOffsetMinAt = (ms: number): number => -new Date(ms).getTimezoneOffset();
 
 const named = (notice: AlertNotice): StatusNotice => ({
   ...notice,
@@ -132,7 +124,7 @@ const laterNotices = (place: KeyedPlace, situation: Situation): TimedNotice[] =>
     .filter(({ atMs }) => atMs > checkMs)
     .map(({ atMs, ...alert }) => {
       const options = { ...wishes, demo, atMs, utcOffsetMin: utcOffsetMinAt(atMs) };
-      const notice = named(wordNotice(place, alert, options));
+      const notice = named(rainNotice(place, alert, options));
       return { ...notice, id: `${notice.id}-${atMs}`, atMs };
     });
 };

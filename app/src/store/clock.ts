@@ -10,6 +10,8 @@ export const demoOffsetRecord = defineRecord<number | null>({
   salvage: (stored) => ({ value: typeof stored === 'number' ? stored : null, whole: true }),
 });
 
+export const isDemo = (): boolean => demoOffsetRecord.get() !== null;
+
 export const useIsDemo = (): boolean => demoOffsetRecord.use((offsetMs) => offsetMs !== null);
 
 /** The app's time, which follows a demo server's clock. Use this, never `Date.now()`, for weather. */

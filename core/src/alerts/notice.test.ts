@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { noticeIdOf, type NoticeOptions, readNoticeData, wordNotice } from './notice';
+import { noticeIdOf, readNoticeData } from './notice';
+import { type NoticeOptions, rainNotice } from './rain-notice';
 
 const at = (time: string) => Date.parse(`2026-11-15T${time}:00+08:00`);
 const MARIKINA = {
@@ -19,7 +20,7 @@ const OPTIONS: NoticeOptions = {
   utcOffsetMin: 480,
 };
 const word = (options: Partial<NoticeOptions> = {}) =>
-  wordNotice(MARIKINA, ALERT, { ...OPTIONS, ...options });
+  rainNotice(MARIKINA, ALERT, { ...OPTIONS, ...options });
 
 test('says where, when and how much, and that it is not official', () => {
   expect(word()).toMatchObject({
@@ -48,13 +49,13 @@ test('labels demo data', () => {
 });
 
 test('an unknown amount is not shown as none', () => {
-  expect(wordNotice(MARIKINA, { ...ALERT, rainMm: null }, OPTIONS).body).toContain(
+  expect(rainNotice(MARIKINA, { ...ALERT, rainMm: null }, OPTIONS).body).toContain(
     'The amount is not known.',
   );
 });
 
 test("a station's alert says that it is about rain at that spot", () => {
-  const { body } = wordNotice({ ...MARIKINA, stationId: 'st-101' }, ALERT, OPTIONS);
+  const { body } = rainNotice({ ...MARIKINA, stationId: 'st-101' }, ALERT, OPTIONS);
   expect(body).toContain('rain forecast for that spot, not a reading');
 });
 

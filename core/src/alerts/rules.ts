@@ -1,11 +1,12 @@
 import { isAhead } from '../freshness';
 import type { Language, Settings } from '../settings';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, zoneMark } from '../time';
 import { kindOf, WARNING_KIND_IDS, type WarningKindId } from './kinds';
 import type { KeyedPlace } from './last-alerts';
-import { type AlertNotice, demoTitle, wordNotice, zoneMark } from './notice';
+import { type AlertNotice, demoTitle, writeNoticeData } from './notice';
 import { isQuiet } from './quiet-hours';
 import { rainAlertDue, type RainOutlook } from './rain-alert';
+import { rainNotice } from './rain-notice';
 import { productOfKey, type ToldLevel } from './told-levels';
 import type { BoardEntry, WarningBoard } from './warning-board';
 
@@ -61,7 +62,7 @@ const rainRule: AlertRule = ({ wishes, outlookAt, lastRainAlertMs, nowMs, utcOff
     if (!alert) continue;
     const { language, rainUnit } = wishes;
     const options = { language, rainUnit, demo, atMs: nowMs, utcOffsetMin };
-    due.push({ notice: wordNotice(place, alert, options), levels: NONE });
+    due.push({ notice: rainNotice(place, alert, options), levels: NONE });
   }
   return due;
 };
@@ -89,20 +90,19 @@ const warningRule = (product: WarningKindId): AlertRule => {
       rises.every((rise) => rise.entry.isRaised),
       zoneMark(utcOffsetMin),
     );
+    const untilMs = Math.max(entry.validToMs, nowMs + LEAST_LIFE_MS);
     const notice: AlertNotice = {
       id: entry.noticeId,
       channel: wishes.wakeForDanger && level >= kind.dangerFrom ? 'danger' : product,
       title: demoTitle(title, demo, wishes.language),
       body,
-      data: {
-        kind: product,
-        key,
-        lat: `${place.lat}`,
-        lon: `${place.lon}`,
-        atMs: `${nowMs}`,
-        untilMs: `${Math.max(entry.validToMs, nowMs + LEAST_LIFE_MS)}`,
-        demo: `${demo}`,
-      },
+      data: writeNoticeData(product, key, {
+        lat: place.lat,
+        lon: place.lon,
+        atMs: nowMs,
+        untilMs,
+        demo,
+      }),
     };
     if (kind.screen === 'gauge') notice.data.sensorId = warning.sensorId;
     const keys = distinct(rises.map((rise) => rise.entry.key));

@@ -1,7 +1,7 @@
 import { createFormat } from '../format';
 import { OVERDUE_AFTER_MS } from '../freshness';
 import type { Warning } from '../schemas/warnings';
-import { DEFAULT_SETTINGS, type Language } from '../settings';
+import { DEFAULT_SETTINGS, type Language, type Settings } from '../settings';
 import { floorTo } from '../time';
 import { statusOf } from '../warnings/status';
 import { alertLevelOf, kindOf, type WarningKindId } from './kinds';
@@ -29,10 +29,8 @@ export interface WarningBoard {
   byKey: Map<string, BoardEntry>;
   /** By product, and then by town or gauge. */
   byArea: Map<string, Map<string, BoardEntry[]>>;
-  wordingOf(warning: Warning, language: Language, windUnit: WindUnit): WarningWording;
+  wordingOf(warning: Warning, language: Language, windUnit: Settings['windUnit']): WarningWording;
 }
-
-type WindUnit = (typeof DEFAULT_SETTINGS)['windUnit'];
 
 export const boardOf = (
   warnings: readonly Warning[],

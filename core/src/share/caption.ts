@@ -1,4 +1,4 @@
-import type { Speaker } from '../format';
+import { DEMO_LABEL, type Speaker } from '../format';
 import type { Language } from '../settings';
 
 /** What a shared picture, text or page says about itself, since it may be forwarded for days. */
@@ -19,7 +19,6 @@ export interface CaptionFacts {
 }
 
 const ENGLISH = {
-  demo: 'Demo data',
   dataTime: (time: string): string => `Data as of ${time}`,
   stale: 'Stale: this was already out of date when it was shared.',
   noDataTime: 'The time of this data is not known.',
@@ -30,7 +29,6 @@ const ENGLISH = {
 const WORDS: Record<Language, typeof ENGLISH> = {
   en: ENGLISH,
   fil: {
-    demo: 'Demo data',
     dataTime: (time) => `Datos noong ${time}`,
     stale: 'Luma na ang datos na ito nang ibahagi.',
     noDataTime: 'Hindi alam ang oras ng datos na ito.',
@@ -46,7 +44,7 @@ export const captionOf = (
 ): Caption => {
   const words = WORDS[language];
   return {
-    heading: demo ? `${words.demo} · ${title}` : title,
+    heading: demo ? `${DEMO_LABEL[language]} · ${title}` : title,
     lines: stale ? [words.stale, ...lines] : lines,
     time: dataTimeMs === null ? words.noDataTime : words.dataTime(format.full(dataTimeMs)),
     smallPrint: [...(credit ? [words.credit(credit)] : []), words.unofficial],

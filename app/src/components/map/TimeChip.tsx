@@ -1,6 +1,6 @@
 import { dataTimeOf, type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
-import { isAbroad } from '@tfm/core/time';
+import { utcOffsetMinAt, zoneMark } from '@tfm/core/time';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -47,7 +47,7 @@ const TimeLine = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const nowMs = useNowMs();
-  const time = useFormat().when(timeMs, nowMs) + (isAbroad(nowMs) ? ' PHT' : '');
+  const time = useFormat().when(timeMs, nowMs) + zoneMark(utcOffsetMinAt(nowMs));
   const doubtful = state !== 'fresh';
   return (
     <ThemedText
