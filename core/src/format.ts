@@ -30,7 +30,9 @@ export interface Format {
   dayTime(ms: number): string;
   /** `Wed 6 Jan 2027, 2:10 PM PHT` */
   full(ms: number): string;
-  /** `2:10 PM` today, else `5 Jan, 2:10 PM` */
+  /** `5 Jan, 2:10 PM` */
+  dateTime(ms: number): string;
+  /** `time` today, else `dateTime` */
   when(ms: number, nowMs: number): string;
   /** `12 min ago` */
   age(ageMs: number): string;
@@ -96,6 +98,7 @@ export const createFormat = (
   const shortWeekday = (ms: number): string => weekday(ms).slice(0, 3);
   const month = (ms: number): string => months[phTime(ms).month()];
   const date = (ms: number): string => `${phTime(ms).date()} ${month(ms).slice(0, 3)}`;
+  const dateTime = (ms: number): string => `${date(ms)}, ${time(ms)}`;
   const hour = (ms: number): string => phTime(ms).format('h A');
   // "Thu 12 AM" is easily taken for Thursday night, a day late.
   const withDay =
@@ -109,12 +112,13 @@ export const createFormat = (
     weekday,
     shortWeekday,
     date,
+    dateTime,
     hour,
     longDate: (ms) => `${phTime(ms).date()} ${month(ms)}`,
     dayHour: withDay(hour),
     dayTime: withDay(time),
     full: (ms) => `${shortWeekday(ms)} ${date(ms)} ${phTime(ms).year()}, ${time(ms)} PHT`,
-    when: (ms, nowMs) => (phDate(ms) === phDate(nowMs) ? time(ms) : `${date(ms)}, ${time(ms)}`),
+    when: (ms, nowMs) => (phDate(ms) === phDate(nowMs) ? time(ms) : dateTime(ms)),
     age: (ageMs) => {
       if (ageMs < MINUTE_MS) return words.justNow;
       if (ageMs < 2 * HOUR_MS) return words.minutesAgo(Math.floor(ageMs / MINUTE_MS));

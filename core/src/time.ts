@@ -22,6 +22,8 @@ export const phDate = (ms: number): string => toIso(ms).slice(0, 10);
 
 export const floorTo = (ms: number, stepMs: number): number => Math.floor(ms / stepMs) * stepMs;
 
+export const nearestHourMs = (ms: number): number => floorTo(ms + HOUR_MS / 2, HOUR_MS);
+
 export const phDayStartMs = (ms: number): number =>
   floorTo(ms + PH_OFFSET_MS, DAY_MS) - PH_OFFSET_MS;
 

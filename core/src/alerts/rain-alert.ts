@@ -1,4 +1,5 @@
 import { shownChancePct } from '../forecast/chance';
+import { totalRainMm } from '../forecast/rain-class';
 import { OVERDUE_AFTER_MS } from '../freshness';
 import type { Slot } from '../schemas/forecast';
 import type { Settings } from '../settings';
@@ -70,9 +71,6 @@ export const rainAlertDue = (question: AlertQuestion): RainAlert | null => {
     startMs: spell[0].startMs,
     endMs: spell[spell.length - 1].endMs,
     chancePct: Math.max(...spell.map(({ chancePct }) => chancePct ?? 0)),
-    rainMm: spell.reduce<number | null>(
-      (sum, { rainMm }) => (sum === null || rainMm === null ? null : sum + rainMm),
-      0,
-    ),
+    rainMm: totalRainMm(spell),
   };
 };

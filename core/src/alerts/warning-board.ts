@@ -1,5 +1,6 @@
 import { createFormat } from '../format';
 import { OVERDUE_AFTER_MS } from '../freshness';
+import { addUnder } from '../lists';
 import type { Warning } from '../schemas/warnings';
 import { DEFAULT_SETTINGS, type Language, type Settings } from '../settings';
 import { floorTo } from '../time';
@@ -72,7 +73,7 @@ export const boardOf = (
         isRaised: raised.has(area),
       };
       byKey.set(key, entry);
-      if (!areas.get(area)?.push(entry)) areas.set(area, [entry]);
+      addUnder(areas, area, entry);
     }
   }
 

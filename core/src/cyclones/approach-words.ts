@@ -1,6 +1,6 @@
 import { type Speaker, unbroken } from '../format';
 import type { Language } from '../settings';
-import { floorTo, HOUR_MS } from '../time';
+import { nearestHourMs } from '../time';
 import { type Approach, shownDistanceKm } from './approach';
 
 const ENGLISH = {
@@ -38,9 +38,9 @@ export const closestInWords = (
     return words[stale && closest.kind === 'moving-away' ? 'awayStale' : closest.kind];
   }
   const [fromKm, toKm] = [closest.fromKm, closest.toKm].map(shownDistanceKm);
-  const hourMs = floorTo(closest.timeMs + HOUR_MS / 2, HOUR_MS);
+
   return words[closest.kind](
     closest.fromKm < 10 ? words.within(toKm) : words.between(fromKm, toKm),
-    unbroken(format.dayHour(hourMs)),
+    unbroken(format.dayHour(nearestHourMs(closest.timeMs))),
   );
 };

@@ -1,3 +1,4 @@
+import { sum } from '../lists';
 import type { Day, Forecast, Slot } from '../schemas/forecast';
 import { DAY_MS, floorTo, phDate, phDayStartMs } from '../time';
 import { roundTo } from '../units';
@@ -38,8 +39,6 @@ const partOf = (slot: Slot, midnightMs: number): DayPart => {
 
 /** A slot's temperatures are for its start, so they belong to the day in which it starts. */
 export const startsInDay = ({ slot, fromMs }: DayPart): boolean => startMsOf(slot) === fromMs;
-
-const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
 /** The chance of rain in any of the day's slots that are left. */
 const chanceLeftPct = (day: Day | undefined, slots: Slot[]): number | null => {

@@ -32,6 +32,13 @@ type RainProspect = 'likely' | 'possible' | 'dry' | 'unknown';
 export const soundRainMm = (rainMm: number | null): number | null =>
   rainMm !== null && rainMm >= 0 ? rainMm : null;
 
+/** Null if any of the amounts is not known. */
+export const totalRainMm = (slots: readonly Pick<Slot, 'rainMm'>[]): number | null =>
+  slots.reduce<number | null>(
+    (sum, { rainMm }) => (sum === null || rainMm === null ? null : sum + rainMm),
+    0,
+  );
+
 export const rateClass = (mmPerHour: number): RainClass =>
   RAIN_CLASSES.filter((name) => mmPerHour >= RAIN_CLASS_FROM_MM_PER_HOUR[name]).pop() ?? 'light';
 

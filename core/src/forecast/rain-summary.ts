@@ -1,6 +1,6 @@
 import type { Slot } from '../schemas/forecast';
 import { DAY_MS } from '../time';
-import { isWet, type RainClass, rainProspect, slotRainClass } from './rain-class';
+import { isWet, type RainClass, rainProspect, slotRainClass, totalRainMm } from './rain-class';
 import { endMsOf, leadingRun, slotsAhead, startMsOf } from './timeline';
 
 /** Less than this in a day prints as zero. */
@@ -49,11 +49,6 @@ const isLikely = (slot: Slot): boolean => rainProspect(slot) === 'likely';
 const isPossible = (slot: Slot): boolean => rainProspect(slot) === 'possible';
 const isDry = (slot: Slot): boolean => rainProspect(slot) === 'dry';
 
-const totalMm = (slots: Slot[]): number | null =>
-  slots.some(({ rainMm }) => rainMm === null)
-    ? null
-    : slots.reduce((sum, { rainMm }) => sum + (rainMm ?? 0), 0);
-
 /** `wet` is in order, and all of one prospect. */
 const spellOf = (wet: Slot[], seenToEnd: boolean, nowMs: number): RainSpell => {
   const [fromMs, endMs] = [startMsOf(wet[0]), endMsOf(wet[wet.length - 1])];
@@ -71,7 +66,7 @@ const spellOf = (wet: Slot[], seenToEnd: boolean, nowMs: number): RainSpell => {
     underWay,
     untilMs: seenToEnd ? endMs : null,
     broken: wet.some((slot, nth) => nth > 0 && slot.start !== wet[nth - 1].end),
-    rainMm: totalMm(wet),
+    rainMm: totalRainMm(wet),
     atTimes,
     peakMs: atTimes && peak !== wet[0] ? startMsOf(peak) : null,
   };
@@ -124,7 +119,8 @@ export const summariseRain = (allSlots: readonly Slot[], nowMs: number): RainSum
   const nextWet = slots.find(isWet);
   return {
     kind: 'dry',
-    trace: (totalMm(day) ?? 0) >= TRACE_MM || day.some(({ chancePct }) => (chancePct ?? 0) >= 5),
+    trace:
+      (totalRainMm(day) ?? 0) >= TRACE_MM || day.some(({ chancePct }) => (chancePct ?? 0) >= 5),
     later: nextWet ? spellOf([nextWet], false, nowMs) : null,
   };
 };

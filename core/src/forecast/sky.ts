@@ -1,4 +1,5 @@
 import type { Position } from '../geo/position';
+import { sum } from '../lists';
 import type { Slot } from '../schemas/forecast';
 import { isWet, type RainClass, rainProspect, rainRank, slotRainClass } from './rain-class';
 import { isNight } from './sun';
@@ -53,6 +54,6 @@ export const daySky = (slots: readonly Slot[], place: Position): Sky => {
     return { kind: 'unknown', night };
   }
   const clouds = (night ? slots : daylight).flatMap(({ cloudPct }) => cloudPct ?? []);
-  const meanPct = clouds.length > 0 ? clouds.reduce((a, b) => a + b) / clouds.length : null;
+  const meanPct = clouds.length > 0 ? sum(clouds) / clouds.length : null;
   return { kind: cloudKind(meanPct), night };
 };

@@ -1,3 +1,4 @@
+import { addUnder } from '../lists';
 import type { Town } from '../warnings/standing';
 import type { JudgedWarning } from './national';
 
@@ -53,7 +54,7 @@ export const byProvince = (
     for (const province of [...parts.keys()].sort()) {
       const part = partIn(province);
       part.isWhole = part.towns.length === sizes.get(province);
-      if (!provinces.get(province)?.push(part)) provinces.set(province, [part]);
+      addUnder(provinces, province, part);
     }
   }
   return [...provinces].map(([province, warnings]) => ({ province, warnings }));

@@ -1,4 +1,5 @@
 import { CYCLONE_SOURCE, overdueAtMs } from '../cyclones/state';
+import { addUnder } from '../lists';
 import type { Cyclone } from '../schemas/cyclones';
 import type { HazardArea } from '../schemas/hazards';
 import type { NamedPlaces, Warning } from '../schemas/warnings';
@@ -23,7 +24,7 @@ const fromAreas = (areas: readonly HazardArea[], towns: readonly Town[]): Warnin
   const messages = new Map<string, HazardArea[]>();
   for (const area of areas) {
     const key = `${area.sourceId}-${area.level}-${area.validFrom}`;
-    if (!messages.get(key)?.push(area)) messages.set(key, [area]);
+    addUnder(messages, key, area);
   }
   return [...messages].map(([id, members]): Warning => {
     const [{ sourceId, level, validFrom, validTo }] = members;

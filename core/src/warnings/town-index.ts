@@ -1,3 +1,4 @@
+import { addUnder } from '../lists';
 import type { Warning } from '../schemas/warnings';
 import { worstFirst } from './order';
 
@@ -14,9 +15,7 @@ const build = (warnings: readonly Warning[]): TownIndex => {
   );
   const byTown = new Map<string, Warning[]>();
   for (const warning of sorted) {
-    for (const id of new Set(warning.townIds)) {
-      if (!byTown.get(id)?.push(warning)) byTown.set(id, [warning]);
-    }
+    for (const id of new Set(warning.townIds)) addUnder(byTown, id, warning);
   }
   return {
     byTown,

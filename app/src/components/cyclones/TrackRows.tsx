@@ -102,7 +102,7 @@ export const HistoryRows = ({ cyclone }: { cyclone: Cyclone }): ReactElement => 
       {points.length === 0 && <Remark>{t('history.none')}</Remark>}
       <View role="list">
         {points.slice(0, whole ? undefined : FIRST_POSITIONS).map((point) => {
-          const time = `${format.date(timeOf(point))}, ${format.time(timeOf(point))}`;
+          const time = format.dateTime(timeOf(point));
           return (
             <PointRow
               key={point.time}

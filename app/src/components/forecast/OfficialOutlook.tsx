@@ -31,7 +31,7 @@ const Heading = ({ title, issue, overdueAfterMs }: HeadingProps): ReactElement =
       </ThemedText>
       <ThemedText variant="caption">
         {t(issue.timeInDoubt ? 'official.doubted' : 'official.issued', {
-          time: `${format.date(issuedMs)}, ${format.time(issuedMs)}`,
+          time: format.dateTime(issuedMs),
         })}
       </ThemedText>
       {nowMs > issuedMs + overdueAfterMs && (

@@ -5,7 +5,7 @@ import { type CaptionSide, sidesClearOf } from '@tfm/core/map/captions';
 import { coneOutlines } from '@tfm/core/map/cone-outline';
 import { ringAround } from '@tfm/core/map/outlines';
 import type { Cyclone, TrackPoint } from '@tfm/core/schemas/cyclones';
-import { floorTo, HOUR_MS } from '@tfm/core/time';
+import { HOUR_MS, nearestHourMs } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -103,7 +103,7 @@ export const useCycloneShapes = (
 
   // It moves by the hour, so that a loop seldom has a line to draw again.
   const windRing = ({ id, track, windRadiusKm, issuedAt }: Cyclone, timeMs: number): MapLine[] => {
-    const centre = centreAt(track, floorTo(timeMs + HOUR_MS / 2, HOUR_MS));
+    const centre = centreAt(track, nearestHourMs(timeMs));
     if (!centre || !windRadiusKm || Math.abs(timeMs - Date.parse(issuedAt)) > RING_HOLDS_MS)
       return [];
     const points = ringAround(centre, windRadiusKm);
