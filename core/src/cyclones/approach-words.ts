@@ -12,6 +12,7 @@ const ENGLISH = {
   'moving-away': 'It is forecast to come no closer.',
   awayStale: 'It was forecast to come no closer, but it may have turned since.',
   'no-forecast': 'There is no current forecast track.',
+  unplaced: 'The bulletin gives no position for the centre.',
 };
 
 const WORDS: Record<Language, typeof ENGLISH> = {
@@ -24,6 +25,7 @@ const WORDS: Record<Language, typeof ENGLISH> = {
     'moving-away': 'Ayon sa taya, hindi na ito lalapit pa.',
     awayStale: 'Hindi na ito lalapit ayon sa lumang taya, pero maaaring lumihis na ito.',
     'no-forecast': 'Walang kasalukuyang taya ng daraanan.',
+    unplaced: 'Walang ibinigay na posisyon ng sentro ang bulletin.',
   },
 };
 
@@ -44,3 +46,6 @@ export const closestInWords = (
     unbroken(format.dayHour(nearestHourMs(closest.timeMs))),
   );
 };
+
+/** For a cyclone that has no `Approach`. */
+export const unplacedInWords = (language: Language): string => WORDS[language].unplaced;

@@ -20,6 +20,8 @@ const ENGLISH = {
   sky: SKY_EN,
   skyForecast: (sky: string): string => `Forecast: ${sky.toLowerCase()}`,
   noRainMeasured: 'No rain measured',
+  guidance: (model: string): string =>
+    `Model guidance from NOAA ${model}, not an official forecast.`,
 
   today: (hour: string): string => `${hour} today`,
   tomorrow: (hour: string): string => `${hour} tomorrow`,
@@ -87,6 +89,7 @@ export const FORECAST_WORDS: Record<Language, typeof ENGLISH> = {
     },
     skyForecast: (sky) => `Taya: ${sky.toLowerCase()}`,
     noRainMeasured: 'Walang nasukat na ulan',
+    guidance: (model) => `Gabay mula sa modelong NOAA ${model}, hindi opisyal na taya.`,
 
     today: (hour) => `${hour} ngayong araw`,
     tomorrow: (hour) => `${hour} bukas`,

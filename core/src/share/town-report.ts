@@ -1,9 +1,10 @@
 import { approachTo } from '../cyclones/approach';
-import { closestInWords } from '../cyclones/approach-words';
+import { closestInWords, unplacedInWords } from '../cyclones/approach-words';
 import { cycloneTitle } from '../cyclones/names';
 import { glanceAt } from '../forecast/glance';
 import { inOneLine } from '../forecast/rain-sentence';
 import { windSentence } from '../forecast/wind';
+import { FORECAST_WORDS } from '../forecast/words';
 import { type Speaker, unbroken } from '../format';
 import type { Position } from '../geo/position';
 import { HAZARD_CREDIT } from '../hazards/sources';
@@ -51,12 +52,9 @@ const ENGLISH = {
   seenAt: (time: string): string => `As seen on ${time}`,
   next: (time: string): string => `PAGASA’s next update is due ${time}.`,
   late: (time: string): string => `PAGASA’s next update was due ${time}.`,
-  unplaced: 'The bulletin gives no position for the centre.',
   wind: 'Wind',
   rain: 'Rain',
   noForecast: 'No forecast could be had.',
-  guidance: (model: string): string =>
-    `Model guidance from NOAA ${model}, not an official forecast.`,
   oldRun: (time: string): string => `It is out of date, and is from ${time}.`,
 };
 
@@ -66,11 +64,9 @@ const WORDS: Record<Language, typeof ENGLISH> = {
     seenAt: (time) => `Ayon sa app noong ${time}`,
     next: (time) => `Nakatakda ang susunod na update ng PAGASA sa ${time}.`,
     late: (time) => `Nakatakda sana ang susunod na update ng PAGASA noong ${time}.`,
-    unplaced: 'Walang ibinigay na posisyon ng sentro ang bulletin.',
     wind: 'Hangin',
     rain: 'Ulan',
     noForecast: 'Walang makuhang taya ng panahon.',
-    guidance: (model) => `Gabay mula sa modelong NOAA ${model}, hindi opisyal na taya.`,
     oldRun: (time) => `Luma na ito, at mula pa noong ${time}.`,
   },
 };
@@ -88,7 +84,7 @@ const cycloneSection = (
   const nextMs = cyclone.nextIssueAt === null ? null : Date.parse(cyclone.nextIssueAt);
   return {
     heading: cycloneTitle(cyclone),
-    text: approach ? closestInWords(approach, stale, speaker) : words.unplaced,
+    text: approach ? closestInWords(approach, stale, speaker) : unplacedInWords(language),
     note:
       nextMs === null
         ? null
@@ -110,7 +106,7 @@ const rainSection = (held: TownFacts['forecast'], speaker: Speaker): Section => 
   return {
     heading: words.rain,
     text: inOneLine(glanceAt(forecast, speaker).sentence),
-    note: words.guidance(forecast.model.name) + age,
+    note: FORECAST_WORDS[speaker.language].guidance(forecast.model.name) + age,
   };
 };
 

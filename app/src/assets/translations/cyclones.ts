@@ -82,7 +82,6 @@ export const cyclones = wording(
       all: 'Show all {{amount}} places',
       empty: 'Save a city to see its own signal, and how close this cyclone comes to it.',
       add: 'Find a city',
-      unplaced: 'The bulletin gives no position for the centre.',
       now: 'The centre is now about {{km}} km to the {{direction}}.',
       nowStale:
         'By the last forecast, the centre would now be about {{km}} km to the {{direction}}.',
@@ -197,7 +196,6 @@ export const cyclones = wording(
       empty:
         'Mag-save ng lugar para makita ang sarili nitong signal, at kung gaano kalapit dadaan ang bagyo.',
       add: 'Maghanap ng lugar',
-      unplaced: 'Walang ibinigay na posisyon ng sentro ang bulletin.',
       now: 'Ang sentro ay nasa mga {{km}} km sa {{direction}} ngayon.',
       nowStale: 'Ayon sa huling taya, nasa mga {{km}} km sa {{direction}} na dapat ang sentro.',
       then: 'Noong {{time}}, ang sentro ay nasa {{km}} km sa {{direction}}.',

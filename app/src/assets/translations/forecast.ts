@@ -87,7 +87,7 @@ export const forecast = wording(
       peak: '{{figure}}: highest {{value}}, {{time}}.',
       noPeak: '{{figure}}: not known.',
     },
-    guidance: 'Model guidance from NOAA {{model}}, not an official forecast.',
+    guidance: FORECAST_WORDS.en.guidance('{{model}}'),
     noChance: 'The chance of rain is not known, because too few of the model’s runs are in.',
     official: {
       title: 'PAGASA outlook',
@@ -234,7 +234,7 @@ export const forecast = wording(
       peak: '{{figure}}: pinakamataas ang {{value}}, {{time}}.',
       noPeak: '{{figure}}: hindi alam.',
     },
-    guidance: 'Gabay mula sa modelong NOAA {{model}}, hindi opisyal na taya.',
+    guidance: FORECAST_WORDS.fil.guidance('{{model}}'),
     noChance: 'Hindi makuwenta ang tsansa ng ulan dahil kulang ang takbo ng modelo.',
     official: {
       title: 'Taya ng PAGASA',

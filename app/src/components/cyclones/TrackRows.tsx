@@ -51,7 +51,9 @@ const PointRow = ({ when, whenText, where, point }: PointProps): ReactElement =>
 
 export const ForecastRows = ({ cyclone }: { cyclone: Cyclone }): ReactElement => {
   const { t } = useTranslation('cyclones');
+  const format = useFormat();
   const words = useCycloneWords();
+
   return (
     <>
       <SectionBand title={t('forecast.title')} />
@@ -67,7 +69,7 @@ export const ForecastRows = ({ cyclone }: { cyclone: Cyclone }): ReactElement =>
             );
           }
           const { lat, lon, location } = row;
-          const time = words.dayHour(timeOf(row));
+          const time = format.dayHour(timeOf(row));
           const position = lat !== null && lon !== null && words.coordinates({ lat, lon });
           return (
             <PointRow

@@ -74,7 +74,7 @@ export const useCycloneShapes = (
       const fix = latestFix(track);
       const ahead = forecastPoints(track);
       ahead.forEach((point, at) => {
-        const time = words.dayHour(timeOf(point));
+        const time = format.dayHour(timeOf(point));
         const name = point.category && CATEGORY_NAMES[point.category];
         // A category is named where it begins, which keeps it from being colour alone.
         const isNew = point.category !== (ahead[at - 1] ?? fix)?.category;
@@ -90,7 +90,7 @@ export const useCycloneShapes = (
         lines.push({ id: `${id}-past-${first.time}`, points, color, width: 3, onPress: open });
         if (!category) continue;
         const name = CATEGORY_NAMES[category];
-        dots.push(dotAt(first, name, `${name}, ${words.dayHour(timeOf(first))}`));
+        dots.push(dotAt(first, name, `${name}, ${format.dayHour(timeOf(first))}`));
       }
       const points = [fix ?? [], ahead].flat();
       if (points.length > 1) {
@@ -99,7 +99,7 @@ export const useCycloneShapes = (
       }
     }
     return { cones, lines: [...edges, ...lines], dots };
-  }, [cyclones, onPress, forecastColor, coneColor, words, t]);
+  }, [cyclones, onPress, forecastColor, coneColor, format, t]);
 
   // It moves by the hour, so that a loop seldom has a line to draw again.
   const windRing = ({ id, track, windRadiusKm, issuedAt }: Cyclone, timeMs: number): MapLine[] => {

@@ -1,5 +1,5 @@
 import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
-import { closestInWords } from '@tfm/core/cyclones/approach-words';
+import { closestInWords, unplacedInWords } from '@tfm/core/cyclones/approach-words';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { cycloneName, cycloneTitle, properName } from '@tfm/core/cyclones/names';
 import { highestSignal } from '@tfm/core/cyclones/state';
@@ -27,8 +27,6 @@ interface CycloneWords {
   signals(...cyclones: Cyclone[]): string | null;
   /** A sentence for each part of it that is unconfirmed, or comes from an earlier bulletin. */
   doubts(cyclone: Cyclone): string[];
-  /** `Mon 2 AM` */
-  dayHour(ms: number): string;
   /** `13.8°N 126.0°E` */
   coordinates(position: Position): string;
   /** Where the centre is from a place, and how close it comes. A stale track reassures nobody. */
@@ -47,7 +45,6 @@ export const useCycloneWords = (): CycloneWords => {
   return useMemo(() => {
     const { dayHour } = format;
     return {
-      dayHour,
       title: cycloneTitle,
       name: (cyclone) => cycloneName(cyclone) ?? CATEGORY_NAMES[cyclone.category],
       otherName: ({ localName, intlName }) => {
@@ -78,7 +75,7 @@ export const useCycloneWords = (): CycloneWords => {
       coordinates: ({ lat, lon }) => `${lat.toFixed(1)}°N\u00A0${lon.toFixed(1)}°E`,
       approach: (cyclone, place, nowMs, stale) => {
         const approach = approachTo(cyclone, place, nowMs);
-        if (!approach) return { now: t('places.unplaced'), closest: null };
+        if (!approach) return { now: unplacedInWords(language), closest: null };
         const { asOfMs } = approach;
         const where = {
           km: shownDistanceKm(approach.distanceKm),
