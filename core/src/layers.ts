@@ -41,6 +41,13 @@ export const VECTOR_LAYER = {
 export const SATELLITE_OPAQUE = 'satellite-opaque';
 export const SATELLITE_TRANSPARENT = 'satellite-transparent';
 
+export const isSatelliteId = (layerId: string | null): boolean =>
+  layerId === SATELLITE_OPAQUE || layerId === SATELLITE_TRANSPARENT;
+
+/** The two satellite layers are one download, and so one loop. */
+export const loopIdOf = (layerId: string): string =>
+  isSatelliteId(layerId) ? SATELLITE_TRANSPARENT : layerId;
+
 /** The views of a cyclone that exist only while JMA aims its satellite's target area at it. */
 export const TARGET_VIEWS = ['rapid', 'daylight'] as const;
 export type TargetView = (typeof TARGET_VIEWS)[number];
@@ -67,55 +74,3 @@ export const isRapidId = (layerId: string | null): boolean =>
 
 /** The choices of time between the frames of a loop. */
 export const FRAME_STEPS_MIN = [10, 30, 60] as const;
-
-export interface LayerState {
-  layerId: string;
-  group: LayerGroup;
-  visible: boolean;
-  /** 0 to 1. */
-  opacity: number;
-}
-
-export const DEFAULT_LAYER_STATES: LayerState[] = [
-  { layerId: VECTOR_LAYER.par, group: 'par', visible: true, opacity: 1 },
-  { layerId: SATELLITE_TRANSPARENT, group: 'overview', visible: true, opacity: 1 },
-  { layerId: VECTOR_LAYER.cycloneUpdate, group: 'outlook', visible: true, opacity: 1 },
-];
-
-/** The signal map is on until the user turns it off. It draws nothing while no signal is up. */
-export const isLayerOn = (states: readonly LayerState[], id: string): boolean =>
-  states.find(({ layerId }) => layerId === id)?.visible ?? id === VECTOR_LAYER.windSignals;
-
-export const isSatelliteId = (layerId: string | null): boolean =>
-  layerId === SATELLITE_OPAQUE || layerId === SATELLITE_TRANSPARENT;
-
-export const isRasterId = (layerId: string): boolean =>
-  !Object.values<string>(VECTOR_LAYER).includes(layerId);
-
-/** Turns a layer on or off. Turning a raster on turns every other raster off. */
-export const withLayer = (
-  states: readonly LayerState[],
-  { id, group }: { id: string; group: LayerGroup },
-  visible: boolean,
-): LayerState[] => {
-  const exclusive = visible && isRasterId(id);
-  const others = states
-    .filter(({ layerId }) => layerId !== id)
-    .map((state) =>
-      exclusive && isRasterId(state.layerId) ? { ...state, visible: false } : state,
-    );
-  const opacity = states.find(({ layerId }) => layerId === id)?.opacity ?? 1;
-  return [...others, { layerId: id, group, visible, opacity }];
-};
-
-export const isLayerState = (value: unknown): value is LayerState => {
-  const { layerId, group, visible, opacity } = (value ?? {}) as LayerState;
-  return (
-    typeof layerId === 'string' &&
-    LAYER_GROUPS.includes(group) &&
-    typeof visible === 'boolean' &&
-    typeof opacity === 'number' &&
-    opacity >= 0 &&
-    opacity <= 1
-  );
-};

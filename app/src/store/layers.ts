@@ -1,14 +1,12 @@
+import { type LayerGroup, SATELLITE_OPAQUE, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
 import {
   DEFAULT_LAYER_STATES,
   isLayerOn,
   isLayerState,
   isRasterId,
-  type LayerGroup,
   type LayerState,
-  SATELLITE_OPAQUE,
-  SATELLITE_TRANSPARENT,
   withLayer,
-} from '@tfm/core/layers';
+} from '@tfm/core/map/layer-state';
 import { createContext, useContext } from 'react';
 
 import { defineRecord, salvageList } from './record';

@@ -1,4 +1,4 @@
-import { SATELLITE_OPAQUE, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import { loopIdOf } from '@tfm/core/layers';
 import { type DatedFrame, withFrame } from '@tfm/core/map/loop';
 import { useEffect } from 'react';
 
@@ -6,9 +6,7 @@ import { keepCopy, loadCopy, useCopy } from './copies';
 
 const NONE: DatedFrame[] = [];
 
-/** The two satellite layers are the same download. */
-const pathOf = (layerId: string): string =>
-  `/saved-frames/${layerId === SATELLITE_OPAQUE ? SATELLITE_TRANSPARENT : layerId}`;
+const pathOf = (layerId: string): string => `/saved-frames/${loopIdOf(layerId)}`;
 
 let saving: Promise<void> = Promise.resolve();
 

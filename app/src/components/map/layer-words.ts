@@ -1,9 +1,4 @@
-import {
-  type LayerGroup,
-  type LayerMeasure,
-  SATELLITE_OPAQUE,
-  SATELLITE_TRANSPARENT,
-} from '@tfm/core/layers';
+import { isSatelliteId, type LayerGroup, type LayerMeasure } from '@tfm/core/layers';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import type { TFunction } from 'i18next';
 
@@ -37,7 +32,7 @@ export const layerName = (
 
 /** For a list saved by version 0.1.0, which has no `measure`. */
 const savedMeasure = ({ id, group, typhoonId }: LayerDef): string => {
-  if (typhoonId || id === SATELLITE_OPAQUE || id === SATELLITE_TRANSPARENT) return 'cloud';
+  if (typhoonId || isSatelliteId(id)) return 'cloud';
   if (group === 'doppler') return 'radar';
   return id.startsWith('rainfall-') ? 'gauges' : id;
 };

@@ -1,4 +1,5 @@
-import { type LayerState, SATELLITE_TRANSPARENT, VECTOR_LAYER } from '@tfm/core/layers';
+import { SATELLITE_TRANSPARENT, VECTOR_LAYER } from '@tfm/core/layers';
+import type { LayerState } from '@tfm/core/map/layer-state';
 
 const { par, cycloneUpdate, windSignals, floodAreas, landslideAreas, otherWarnings } = VECTOR_LAYER;
 

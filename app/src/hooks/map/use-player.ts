@@ -1,5 +1,5 @@
 import type { Dating } from '@tfm/core/freshness';
-import { isSatelliteId, SATELLITE_OPAQUE } from '@tfm/core/layers';
+import { loopIdOf, SATELLITE_OPAQUE } from '@tfm/core/layers';
 import { type DatedFrame, frameAfter, frameNearest, isPlayable } from '@tfm/core/map/loop';
 import type { Look } from '@tfm/core/raster/palette-alpha';
 import type { LayerDef } from '@tfm/core/schemas/layers';
@@ -39,7 +39,6 @@ export interface Player {
 }
 
 interface Cursor {
-  /** Both satellite layers are one loop. */
   loopId: string | null;
   /** Null follows the still as new frames come. */
   timeMs: number | null;
@@ -113,7 +112,7 @@ export const usePlayer = (
   const look = useMemo(() => ({ opacity, solid }), [opacity, solid]);
   const playable = isPlayable(usable);
 
-  const loopId = isSatelliteId(layerId) ? SATELLITE_OPAQUE : layerId;
+  const loopId = layerId && loopIdOf(layerId);
   const [cursor, setCursor] = useState<Cursor>({ loopId, timeMs: null, playing: false });
   // Someone who comes back to the map expects the present, not the frame at which they left.
   if (cursor.loopId !== loopId || (!onScreen && cursor.timeMs !== null)) {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DEFAULT_LAYER_STATES, type LayerState, withLayer } from './layers';
+import { DEFAULT_LAYER_STATES, type LayerState, withLayer } from './layer-state';
 
 const shown = (states: LayerState[]) =>
   states
