@@ -3,12 +3,13 @@ import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { DAY_MS, MINUTE_MS, toIso } from '@tfm/core/time';
 
 import { pollWaitMs } from '../../../feeds/order';
+import { onceEach } from '../../../feeds/read-once';
 import type { Source } from '../../../feeds/source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
 import { newestIssueMs } from '../../bulletin';
 import type { CycloneLedger } from '../../ledger';
-import { createPdfReader, onceEach } from './read-once';
+import { createPdfReader } from './pdf-reader';
 
 const PAGE_URL = `${SITE}/tropical-cyclone-advisory-iframe`;
 const POLL_MS = 15 * MINUTE_MS;

@@ -6,14 +6,15 @@ import { LRUCache } from 'lru-cache';
 import { causeOf } from '../../../cause';
 import type { FeedClient } from '../../../feeds/client';
 import { pollWaitMs } from '../../../feeds/order';
+import { onceEach } from '../../../feeds/read-once';
 import type { Source } from '../../../feeds/source';
 import { FILE_HOSTS, SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
 import { newestIssueMs } from '../../bulletin';
 import { NAME_HOLDS_MS } from '../../identity';
 import type { CycloneLedger } from '../../ledger';
+import { createPdfReader } from './pdf-reader';
 import type { PageCyclone } from './read-bulletin-page';
-import { createPdfReader, onceEach } from './read-once';
 
 const PAGE_URL = `${SITE}/tropical-cyclone/severe-weather-bulletin`;
 const CALM_POLL_MS = 10 * MINUTE_MS;

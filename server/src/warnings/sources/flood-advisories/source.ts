@@ -6,13 +6,13 @@ import pLimit from 'p-limit';
 import { causeOf } from '../../../cause';
 import { openDocument } from '../../../feeds/documents';
 import { pollWaitMs } from '../../../feeds/order';
+import { onceEach } from '../../../feeds/read-once';
 import type { Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
 import type { Message } from '../../board';
 import { openBoard } from '../../board-store';
 import { currentAt, dueMsOf, type Issuer, RENEWAL_WAIT_MS } from '../../lifetime';
 import { floodAdvisoryMessage, releasedAdvisoryMessages } from '../../products/flood-advisory';
-import { unlessUnchanged } from '../unless-unchanged';
 import type { IndexEntry } from './read';
 
 const HOST = 'publicalert.pagasa.dost.gov.ph';
@@ -25,7 +25,7 @@ export const floodAdvisories = (services: Services): Issuer & { source: Source }
   const { clock, workers } = services;
   const board = openBoard(services, FLOOD_ADVISORIES, releasedAdvisoryMessages);
   const lastIndex = openDocument<string[]>(services, `${FLOOD_ADVISORIES}/index`);
-  const readIndex = unlessUnchanged((bytes) => workers.run('warnings', 'readAdvisoryIndex', bytes));
+  const readIndex = onceEach(1, (bytes) => workers.run('warnings', 'readAdvisoryIndex', bytes));
 
   /** The recent ones, and any that has just appeared, since its date may be wrong. */
   const wantedOf = (entries: IndexEntry[]): IndexEntry[] => {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@tfm/core/time';
 import { type Office, warningsSourceId } from '@tfm/core/warnings/offices';
 
 import { pollWaitMs, wentBack } from '../../../feeds/order';
+import { onceEach } from '../../../feeds/read-once';
 import type { Source } from '../../../feeds/source';
 import { SITE, SITE_HOSTS } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
@@ -15,7 +16,6 @@ import {
   type ReleasedWarning,
   releasedWarningMessages,
 } from '../../products/rainfall-warning';
-import { unlessUnchanged } from '../unless-unchanged';
 
 const REGIONS: Record<Office, string> = {
   nlprsd: 'Northern Luzon',
@@ -35,7 +35,7 @@ export const regionalPage = (services: Services, office: Office): Issuer & { sou
   const board = openBoard(services, sourceId, (released: ReleasedWarning | null) =>
     releasedWarningMessages(released, office),
   );
-  const read = unlessUnchanged(async (bytes) => {
+  const read = onceEach(1, async (bytes) => {
     const page = await workers.run('warnings', 'readRegionalPage', bytes);
     return {
       warnings: page.warnings.map((warning) => rainfallWarningMessage(warning, office)),

@@ -2,12 +2,6 @@ import { hash } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
 
-import type { FeedClient } from '../../../feeds/client';
-import type { Workers } from '../../../workers/pool';
-import { type Bulletin, MAX_PDF_BYTES } from '../../bulletin';
-
-export type PdfReader = (feed: FeedClient, url: string, once?: boolean) => Promise<Bulletin>;
-
 /** Wraps a reader so that a document among the last `kept` is not parsed again. */
 export const onceEach = <Result extends object>(
   kept: number,
@@ -20,9 +14,4 @@ export const onceEach = <Result extends object>(
     parsed.set(key, result);
     return result;
   };
-};
-
-export const createPdfReader = (workers: Workers): PdfReader => {
-  const parse = onceEach(8, (bytes) => workers.run('cyclones', 'bulletinPdf', bytes));
-  return async (feed, url, once) => parse(await feed.get({ url, maxBytes: MAX_PDF_BYTES, once }));
 };
