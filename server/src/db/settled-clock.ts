@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 
 import type { Clock } from '../clock';
 import type { Database } from './database';
+import { openDocumentRow } from './document-row';
 
-const KEY = 'settled-clock';
 const BELIEVED_AFTER_MS = 6 * HOUR_MS;
 const SAVE_EVERY_MS = 10 * MINUTE_MS;
 
@@ -15,15 +15,11 @@ export interface SettledClock {
 
 export const openSettledClock = (db: Database, clock: Clock): SettledClock => {
   const steadyMs = clock.steadyMs ?? ((): number => performance.now());
-  const save = db.prepare(`REPLACE INTO documents VALUES ('${KEY}', NULL, ?, 'null')`);
+  const saved = openDocumentRow<null>(db, 'settled-clock');
   // A database with no such row was last known to be right when its sources were read.
-  let savedMs = db
-    .prepare<[], number | null>(
-      `SELECT coalesce((SELECT read_ms FROM documents WHERE key = '${KEY}'),
-         (SELECT max(success_ms) FROM source_records))`,
-    )
-    .pluck()
-    .get();
+  let savedMs =
+    saved.get()?.readMs ??
+    db.prepare<[], number | null>('SELECT max(success_ms) FROM source_records').pluck().get();
   let offsetMs = (savedMs ?? clock.nowMs()) - steadyMs();
   let leap: { offsetMs: number; sinceMs: number } | null = null;
 
@@ -37,7 +33,7 @@ export const openSettledClock = (db: Database, clock: Clock): SettledClock => {
       if (runMs - leap.sinceMs >= BELIEVED_AFTER_MS) offsetMs = shownOffsetMs;
       const settledMs = Math.min(wallMs, Math.ceil(runMs + offsetMs));
       if (Math.abs(settledMs - (savedMs ?? 0)) > SAVE_EVERY_MS) {
-        save.run(settledMs);
+        saved.set({ value: null, dataTimeMs: null, readMs: settledMs });
         savedMs = settledMs;
       }
       return settledMs;

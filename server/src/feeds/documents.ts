@@ -4,14 +4,8 @@ import { isAhead } from '@tfm/core/freshness';
 
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
+import { type Dated, openDocumentRow } from '../db/document-row';
 import { admit, type FeedHistory, newestSoundMs, stampOf, wentBack } from './order';
-
-export interface Dated<Value> {
-  value: Value;
-  /** As printed. */
-  dataTimeMs: number | null;
-  readMs: number;
-}
 
 /** The newest copy of one small product, held in memory and kept across restarts. */
 export interface Document<Value> {
@@ -29,29 +23,6 @@ interface Parts {
   clock: Clock;
 }
 
-const openRow = <Value>({ db, clock }: Parts, key: string) => {
-  const row = db
-    .prepare<[string], { json: string; dataTimeMs: number | null; readMs: number }>(
-      'SELECT json, data_time_ms AS dataTimeMs, read_ms AS readMs FROM documents WHERE key = ?',
-    )
-    .get(key);
-  let held: Dated<Value> | null = row
-    ? { value: JSON.parse(row.json), dataTimeMs: row.dataTimeMs, readMs: row.readMs }
-    : null;
-  const upsert = db.prepare('REPLACE INTO documents VALUES (?, ?, ?, ?)');
-  return {
-    get: (): Dated<Value> | null => {
-      // It was read while the clock ran ahead.
-      if (held && isAhead(held.readMs, clock.nowMs())) held = { ...held, readMs: clock.nowMs() };
-      return held;
-    },
-    set: (dated: Dated<Value>): void => {
-      upsert.run(key, dated.dataTimeMs, dated.readMs, JSON.stringify(dated.value));
-      held = dated;
-    },
-  };
-};
-
 const keyOf = (value: unknown): string =>
   hash('sha1', JSON.stringify(value), 'base64url').slice(0, 8);
 
@@ -64,12 +35,19 @@ const historyOf = (held: Dated<unknown> | null): FeedHistory => ({
 });
 
 /** Open each key once, and share the result. */
-export const openDocument = <Value>(parts: Parts, key: string): Document<Value> => {
-  const row = openRow<Value>(parts, key);
-  const historyRow = openRow<FeedHistory>(parts, `${key}/history`);
+export const openDocument = <Value>({ db, clock }: Parts, key: string): Document<Value> => {
+  const row = openDocumentRow<Value>(db, key);
+  const historyRow = openDocumentRow<FeedHistory>(db, `${key}/history`);
+
+  const get = (): Dated<Value> | null => {
+    const held = row.get();
+    // It was read while the clock ran ahead.
+    if (held && isAhead(held.readMs, clock.nowMs())) held.readMs = clock.nowMs();
+    return held;
+  };
 
   const judge = (value: Value, printedMs: number, readMs: number): number => {
-    const before = historyRow.get()?.value ?? historyOf(row.get());
+    const before = historyRow.get()?.value ?? historyOf(get());
     const { stamp, history } = admit(before, { printedMs, key: keyOf(value) }, readMs);
     // There is room for one copy, so one that is far behind cannot be shown beside a newer.
     if (stamp.doubt !== 'ahead' && printedMs < newestSoundMs(history)) throw wentBack(printedMs);
@@ -78,9 +56,9 @@ export const openDocument = <Value>(parts: Parts, key: string): Document<Value> 
   };
 
   return {
-    get: row.get,
+    get,
     put: (value, dataTimeMs, doubted) => {
-      const readMs = parts.clock.nowMs();
+      const readMs = clock.nowMs();
       const asOfMs = dataTimeMs === null ? null : judge(value, dataTimeMs, readMs);
       const shown = doubted && asOfMs !== dataTimeMs ? doubted(value) : value;
       row.set({ value: shown, dataTimeMs, readMs });

@@ -1,4 +1,5 @@
-import { type Dated, openDocument } from '../feeds/documents';
+import type { Dated } from '../db/document-row';
+import { openDocument } from '../feeds/documents';
 import type { Services } from '../services';
 import { afterReading, type Board, EMPTY_BOARD, issuedOn, type Reading } from './board';
 import type { Issued } from './lifetime';
