@@ -12,7 +12,7 @@ export interface NewsStore {
   get(id: string): NewsItem | undefined;
   /** Newest first. */
   latest(count: number): NewsItem[];
-  newestMs(kind?: NewsItem['kind']): number | null;
+  newestMs(kind: NewsItem['kind']): number | null;
 }
 
 export const openNewsStore = (db: Database): NewsStore => {
@@ -23,9 +23,7 @@ export const openNewsStore = (db: Database): NewsStore => {
   const one = db.prepare<[string], string>('SELECT json FROM news WHERE id = ?').pluck();
   const latest = db.prepare<[number], string>(`SELECT json ${NEWEST_FIRST} LIMIT ?`).pluck();
   const newest = db
-    .prepare<[string | null], number | null>(
-      'SELECT MAX(published_ms) FROM news WHERE kind = COALESCE(?, kind)',
-    )
+    .prepare<[string], number | null>('SELECT MAX(published_ms) FROM news WHERE kind = ?')
     .pluck();
 
   return {
@@ -41,6 +39,6 @@ export const openNewsStore = (db: Database): NewsStore => {
       return json === undefined ? undefined : JSON.parse(json);
     },
     latest: (count) => latest.all(count).map((json) => JSON.parse(json)),
-    newestMs: (kind) => newest.get(kind ?? null) ?? null,
+    newestMs: (kind) => newest.get(kind) ?? null,
   };
 };

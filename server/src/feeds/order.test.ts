@@ -4,16 +4,18 @@ import { expect, test } from 'vitest';
 
 import { openDatabase } from '../db/database';
 import { openDocument } from './documents';
-import { admit, pollWaitMs, stampOf, standingOf, supersedes } from './order';
+import { admit, newestSoundMs, pollWaitMs, stampOf, standingOf, supersedes } from './order';
 
 const at = (time: string) => Date.parse(`2026-11-15T${time}+08:00`);
 
 const openFeed = () => {
   let history = { readMs: null, stamps: [] };
   return (key: string, printedMs: number, nowMs: number) => {
+    const newestMs = newestSoundMs(history);
     const admitted = admit(history, { key, printedMs }, nowMs);
     history = admitted.history;
-    return admitted;
+    const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
+    return { ...admitted, verdict: admitted.stamp.doubt ? 'doubtful' : order };
   };
 };
 

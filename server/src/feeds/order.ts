@@ -76,12 +76,6 @@ const mended = <One extends Stamp>(
 };
 
 /**
- * `newer` and `same` (a repeat or a correction) replace what is held. `older` changes nothing.
- * `doubtful` is shown with its time in doubt, and ends only what it `supersedes`.
- */
-export type Verdict = 'newer' | 'same' | 'older' | 'doubtful';
-
-/**
  * Judges a message against the history of its feed, or of its one subject in a feed of several.
  * `key` tells apart messages that print the same time, as a misprint and the true issue of that
  * hour do: a number, an id or a hash of the text.
@@ -90,7 +84,7 @@ export const admit = (
   history: FeedHistory,
   { printedMs, key, earlyMs }: { printedMs: number; key: string; earlyMs?: number },
   nowMs: number,
-): { verdict: Verdict; stamp: Stamp; history: FeedHistory } => {
+): { stamp: Stamp; history: FeedHistory } => {
   const before = {
     ...history,
     stamps: history.stamps.map((one) => mended(one, history, nowMs, earlyMs)),
@@ -98,14 +92,13 @@ export const admit = (
   const known = before.stamps.find((one) => one.key === key && one.printedMs === printedMs);
   const stamp = known ?? { ...stampOf(printedMs, nowMs, history.readMs, earlyMs), key };
   const newestMs = newestSoundMs(before);
-  const order = printedMs > newestMs ? 'newer' : printedMs === newestMs ? 'same' : 'older';
   const stamps = [...before.stamps.filter((one) => one !== known), stamp].filter(
     (one, at, all) => at >= all.length - STAMPS_KEPT || one.printedMs === newestMs,
   );
-  return { verdict: stamp.doubt ? 'doubtful' : order, stamp, history: { readMs: nowMs, stamps } };
+  return { stamp, history: { readMs: nowMs, stamps } };
 };
 
-export type Standing = 'in-force' | 'renewal-awaited' | 'unconfirmed' | 'ended';
+type Standing = 'in-force' | 'renewal-awaited' | 'unconfirmed' | 'ended';
 
 export interface Life {
   /** When it runs out, or its successor is promised. */

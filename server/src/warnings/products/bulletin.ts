@@ -10,9 +10,8 @@ const USUAL_GAP_MS = 6 * HOUR_MS;
 export const issuedIn = (
   cyclone: Cyclone,
   issuedAt = cyclone.issuedAt,
-): Pick<Warning, 'sourceId' | 'state' | 'issuedAt' | 'validFrom' | 'validTo' | 'typhoonId'> => ({
+): Pick<Warning, 'sourceId' | 'issuedAt' | 'validFrom' | 'validTo' | 'typhoonId'> => ({
   sourceId: CYCLONE_SOURCE.bulletins,
-  state: 'in-force',
   issuedAt,
   validFrom: issuedAt,
   validTo: cyclone.nextIssueAt ?? toIso(Date.parse(cyclone.issuedAt) + USUAL_GAP_MS),
