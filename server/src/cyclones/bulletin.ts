@@ -5,6 +5,10 @@ import { newestOf } from '@tfm/core/time';
 
 export type BulletinKind = Cyclone['bulletinKind'];
 
+export interface Fix extends Position {
+  timeMs: number;
+}
+
 /** One issue of a bulletin or an advisory, as one document gives it. */
 export interface Bulletin extends Pick<
   Cyclone,
@@ -27,14 +31,13 @@ export interface Bulletin extends Pick<
   issuedMs: number;
   nextIssueMs: number | null;
   /** A few bulletins print no coordinates. */
-  centre: (Position & { timeMs: number }) | null;
+  centre: Fix | null;
   /** The hazards and the outlook, a paragraph each. */
   prose: string[];
 }
 
 /** A row of the track file. */
-export interface TrackFix extends Position {
-  timeMs: number;
+export interface TrackFix extends Fix {
   category: Category | null;
 }
 
@@ -42,6 +45,12 @@ export interface TrackedCyclone extends Pick<Bulletin, 'localName' | 'intlName'>
   past: TrackFix[];
   forecast: TrackFix[];
 }
+
+export const lastFixMs = ({ past }: TrackedCyclone): number => past[past.length - 1].timeMs;
+
+/** Oldest first. Of two at one time, the later in the list is kept. */
+export const inTimeOrder = <One extends Fix>(fixes: readonly One[]): One[] =>
+  [...new Map(fixes.map((fix) => [fix.timeMs, fix])).values()].sort((a, b) => a.timeMs - b.timeMs);
 
 export const newestIssueMs = (bulletins: Bulletin[]): number | null =>
   newestOf(bulletins.map(({ issuedMs }) => issuedMs));

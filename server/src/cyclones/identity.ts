@@ -1,8 +1,8 @@
-import { distanceKm, type Position } from '@tfm/core/geo/position';
+import { distanceKm } from '@tfm/core/geo/position';
 import { DAY_MS, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { believedMs } from '../feeds/order';
-import type { Bulletin, TrackedCyclone } from './bulletin';
+import { type Bulletin, type Fix, lastFixMs, type TrackedCyclone } from './bulletin';
 import { isLastWord } from './life';
 import { bulletinsOf, type CycloneRecord, type Names, namesOf, stampOfIssue } from './record';
 
@@ -25,8 +25,6 @@ const TRACK_STEP_MS = 6 * HOUR_MS;
 /** Two cyclones' centres are never this close, and a weak one's may be moved this far. */
 const RELOCATION_KM = 250;
 const TOP_SPEED_KPH = 35;
-
-type Fix = Position & { timeMs: number };
 
 /** A shared name decides; so do different names. Null where there is no kind of name in common. */
 const byName = (cyclone: CycloneRecord, names: Names, timesMs: number[]): boolean | null => {
@@ -73,5 +71,5 @@ export const isSameCyclone = (
 
 /** Whether a track of the track file is this cyclone's: by name, or by running beside its centres. */
 export const isTrackOf = (cyclone: CycloneRecord, tracked: TrackedCyclone): boolean =>
-  byName(cyclone, tracked, [tracked.past[tracked.past.length - 1].timeMs]) ??
+  byName(cyclone, tracked, [lastFixMs(tracked)]) ??
   centresOf(cyclone).some((centre) => isOnPath(tracked.past, centre, TRACK_STEP_MS));

@@ -6,7 +6,7 @@ import { DAY_MS, newestOf } from '@tfm/core/time';
 import { openDocument } from '../feeds/documents';
 import { believedMs, wentBack } from '../feeds/order';
 import type { Services } from '../services';
-import type { Bulletin, BulletinKind, TrackedCyclone } from './bulletin';
+import { type Bulletin, type BulletinKind, lastFixMs, type TrackedCyclone } from './bulletin';
 import { openCycloneStore } from './cyclone-store';
 import { fileBulletin } from './filing';
 import { isSameCyclone } from './identity';
@@ -123,8 +123,7 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
     },
     issuesOf: (shown) =>
       store.all().find((record) => isSameCyclone(record, shown, clock.nowMs()))?.issues ?? [],
-    newestFixMs: () =>
-      newestOf((tracks.get()?.value ?? []).map(({ past }) => past[past.length - 1].timeMs)),
+    newestFixMs: () => newestOf((tracks.get()?.value ?? []).map(lastFixMs)),
     active,
     dataTimeMs: () => readings().dataTimeMs ?? null,
   };

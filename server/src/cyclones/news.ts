@@ -7,10 +7,10 @@ import { phTime, toIso } from '@tfm/core/time';
 import type { Bulletin } from './bulletin';
 import type { WeatherAdvisory } from './sources/weather-advisories/read-advisory';
 
-const stampOf = (ms: number): string => phTime(ms).format('YYYYMMDD-HHmm');
+const idTimeOf = (ms: number): string => phTime(ms).format('YYYYMMDD-HHmm');
 
 export const newsIdOf = (cycloneId: string, { kind, issuedMs }: Bulletin): string =>
-  `${cycloneId}-${kind}-${stampOf(issuedMs)}`;
+  `${cycloneId}-${kind}-${idTimeOf(issuedMs)}`;
 
 const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 
@@ -70,7 +70,7 @@ export const bulletinNews = (cycloneId: string, bulletin: Bulletin): NewsItem =>
 export const weatherAdvisoryNews = (
   advisory: Pick<WeatherAdvisory, 'number' | 'subject' | 'issuedMs' | 'paragraphs'>,
 ): NewsItem => ({
-  id: `weather-advisory-${stampOf(advisory.issuedMs)}`,
+  id: `weather-advisory-${idTimeOf(advisory.issuedMs)}`,
   title: `Weather Advisory No. ${advisory.number}${advisory.subject ? `: ${advisory.subject}` : ''}`,
   body: advisory.paragraphs.join('\n\n'),
   publishedAt: toIso(advisory.issuedMs),

@@ -2,10 +2,9 @@ import { between } from '@tfm/core/cyclones/track';
 import { bearingDeg, distanceKm, type Position, positionFrom } from '@tfm/core/geo/position';
 import { HOUR_MS } from '@tfm/core/time';
 
+import { compassDeg } from '../pagasa/compass';
 import { matchPlaces, townById } from '../places';
-import type { Bulletin } from './bulletin';
-
-type Fix = Position & { timeMs: number };
+import type { Bulletin, Fix } from './bulletin';
 
 /** Where words put a centre: a distance and a bearing from a town, or at the town itself. */
 interface Worded {
@@ -14,7 +13,6 @@ interface Worded {
   degrees: number;
 }
 
-const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const FROM_TOWN =
   /^(?<km>\d[\d,]*)\s*km\s+(?<direction>(?:north|south|east|west|[\s-])+)\s+of\s+(?<name>[^,]+),\s*(?<province>[^,(]+)/i;
 const AT_TOWN =
@@ -41,11 +39,9 @@ const readWords = (location: string | null): Worded | null => {
   if (!name || !province) return null;
   const { townIds } = matchPlaces(`${province.split(' or ')[0].trim()} (${name})`);
   const town = townIds.length === 1 ? townById(townIds[0]) : undefined;
-  const point = COMPASS.indexOf(
-    direction.replace(/([nsew])(?:orth|outh|ast|est)|\W/gi, '$1').toUpperCase(),
-  );
-  if (!town || point < 0) return null;
-  return { town, km: Number(km.replace(',', '')), degrees: point * 22.5 };
+  const degrees = compassDeg(direction.replace(/([nsew])(?:orth|outh|ast|est)|\W/gi, '$1'));
+  if (!town || degrees === null) return null;
+  return { town, km: Number(km.replace(',', '')), degrees };
 };
 
 const agrees = (fix: Position, { town, km, degrees }: Worded): boolean => {

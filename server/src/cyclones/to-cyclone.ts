@@ -4,7 +4,7 @@ import { isInsidePar } from '@tfm/core/geo/par';
 import type { Cyclone, ForecastRow, TrackPoint } from '@tfm/core/schemas/cyclones';
 import { HOUR_MS, isoOrNull, toIso } from '@tfm/core/time';
 
-import type { Bulletin, TrackedCyclone, TrackFix } from './bulletin';
+import { type Bulletin, inTimeOrder, type TrackedCyclone, type TrackFix } from './bulletin';
 import { isTrackOf } from './identity';
 import { issuesShown } from './life';
 import { newsIdOf } from './news';
@@ -24,16 +24,14 @@ const pastTrack = (bulletins: Bulletin[], filed: TrackFix[]): TrackPoint[] => {
       centres.every((centre) => Math.abs(centre.timeMs - timeMs) >= FILLS_GAPS_OVER_MS),
   );
   const fixes = [...fillers.map((fix) => ({ ...fix, windKph: null })), ...centres];
-  return [...new Map(fixes.map((fix) => [fix.timeMs, fix])).values()]
-    .sort((a, b) => a.timeMs - b.timeMs)
-    .map(({ timeMs, lat, lon, category, windKph }) => ({
-      time: toIso(timeMs),
-      lat,
-      lon,
-      forecast: false,
-      category,
-      windKph,
-    }));
+  return inTimeOrder(fixes).map(({ timeMs, lat, lon, category, windKph }) => ({
+    time: toIso(timeMs),
+    lat,
+    lon,
+    forecast: false,
+    category,
+    windKph,
+  }));
 };
 
 /** Where only the page was read, the track file supplies coordinates, if it is of the same issue. */

@@ -1,13 +1,8 @@
-import type { TrackedCyclone, TrackFix } from './bulletin';
+import { inTimeOrder, lastFixMs, type TrackedCyclone, type TrackFix } from './bulletin';
 
 const MAX_FIXES = 400;
 
-const lastMs = ({ past }: TrackedCyclone): number => past[past.length - 1].timeMs;
-
-const inOrder = (fixes: TrackFix[]): TrackFix[] =>
-  [...new Map(fixes.map((fix) => [fix.timeMs, fix])).values()]
-    .sort((a, b) => a.timeMs - b.timeMs)
-    .slice(-MAX_FIXES);
+const keptOf = (fixes: TrackFix[]): TrackFix[] => inTimeOrder(fixes).slice(-MAX_FIXES);
 
 /** A storm is renamed in the file as it gains names, but its earlier fixes stay. */
 const isSameTrack = (a: TrackedCyclone, b: TrackedCyclone): boolean =>
@@ -27,14 +22,15 @@ export const mergeTracks = (
   keptSinceMs: number,
 ): TrackedCyclone[] => {
   const merged = read.map((unsorted) => {
-    const track = { ...unsorted, past: inOrder(unsorted.past) };
+    const track = { ...unsorted, past: keptOf(unsorted.past) };
     const earlier = held.find((other) => isSameTrack(other, track));
     if (!earlier) return track;
-    const [older, newer] = lastMs(earlier) > lastMs(track) ? [track, earlier] : [earlier, track];
-    return { ...newer, past: inOrder([...older.past, ...newer.past]) };
+    const [older, newer] =
+      lastFixMs(earlier) > lastFixMs(track) ? [track, earlier] : [earlier, track];
+    return { ...newer, past: keptOf([...older.past, ...newer.past]) };
   });
   const dropped = held.filter(
-    (track) => lastMs(track) >= keptSinceMs && !read.some((other) => isSameTrack(other, track)),
+    (track) => lastFixMs(track) >= keptSinceMs && !read.some((other) => isSameTrack(other, track)),
   );
-  return [...dropped, ...merged].sort((a, b) => lastMs(a) - lastMs(b));
+  return [...dropped, ...merged].sort((a, b) => lastFixMs(a) - lastFixMs(b));
 };

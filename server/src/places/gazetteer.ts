@@ -2,7 +2,7 @@ import { nameKey, nameWords } from '@tfm/core/places/names';
 import { OTHER_PROVINCE_NAMES } from '@tfm/core/places/provinces';
 import { letterBits, matchWithTypo } from '@tfm/core/places/typos';
 
-import { ISLAND_GROUPS, TOWN_PARTS } from './islands';
+import { TOWN_ISLANDS, TOWN_PARTS } from './islands';
 import { PROVINCE_FAMILIES, REGIONS } from './regions';
 import { type Town, TOWNS } from './towns';
 
@@ -142,7 +142,7 @@ const PARTS = TOWN_PARTS.flatMap(({ names, province, town, group }) =>
 );
 
 const offshoreTowns = new Set<Town>();
-for (const { names, province, towns, offshore } of ISLAND_GROUPS) {
+for (const { names, province, towns, offshore } of TOWN_ISLANDS) {
   const place: Place = {
     kind: 'islands',
     name: names[0],

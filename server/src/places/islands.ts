@@ -4,7 +4,7 @@
  * Islands made of whole towns. Those that lie `offshore` are not part of their province's
  * "mainland", and may be given a signal of their own.
  */
-export const ISLAND_GROUPS: readonly {
+export const TOWN_ISLANDS: readonly {
   names: string[];
   province: string;
   towns: string[];

@@ -1,3 +1,13 @@
+/** By the PSGC digits of their regions, with which a town's id begins. */
+const ISLAND_GROUP_CODES = {
+  Luzon: ['01', '02', '03', '04', '05', '13', '14', '17'],
+  Visayas: ['06', '07', '08', '18'],
+  Mindanao: ['09', '10', '11', '12', '16', '19'],
+};
+
+export const islandGroupOf = (townId: string): string | undefined =>
+  Object.entries(ISLAND_GROUP_CODES).find(([, codes]) => codes.includes(townId.slice(0, 2)))?.[0];
+
 /** Names for several provinces at once: by their regions' PSGC digits, and by name. */
 export const REGIONS: readonly { names: string[]; codes?: string[]; provinces?: string[] }[] = [
   { names: ['Ilocos Region', 'Region I', 'Region 1'], codes: ['01'] },
@@ -30,11 +40,9 @@ export const REGIONS: readonly { names: string[]; codes?: string[]; provinces?: 
     codes: ['19'],
   },
 
-  { names: ['Luzon'], codes: ['01', '02', '03', '04', '05', '13', '14', '17'] },
+  ...Object.entries(ISLAND_GROUP_CODES).map(([name, codes]) => ({ names: [name], codes })),
   { names: ['Northern Luzon'], codes: ['01', '02', '14'] },
   { names: ['Southern Luzon'], codes: ['04', '05', '17'] },
-  { names: ['Visayas'], codes: ['06', '07', '08', '18'] },
-  { names: ['Mindanao'], codes: ['09', '10', '11', '12', '16', '19'] },
   { names: ['Extreme Northern Luzon'], provinces: ['Batanes', 'Cagayan'] },
   {
     names: ['Greater Metro Manila Area', 'Greater Metro Manila', 'Greater Manila Area'],

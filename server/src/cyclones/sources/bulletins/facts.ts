@@ -31,6 +31,8 @@ const PLACE_BEGINS =
 
 const LONGEST_SENTENCE = 600;
 
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** The place in a "The center of … was estimated …" sentence, without its coordinates. */
 export const readLocation = (sentence: string): string | null => {
   const estimate = sentence
@@ -44,7 +46,7 @@ export const readLocation = (sentence: string): string | null => {
       .replace(/\([^()]*\d[^()]*[NE]\b[^()]*\)?|based on all available data/gi, '')
       .replace(/[\s.]+$/, ''),
   );
-  return place.charAt(0).toUpperCase() + place.slice(1);
+  return capitalised(place);
 };
 
 const figure = (text: string, pattern: RegExp, least: number, most: number): number | null => {
@@ -70,7 +72,7 @@ export const readStrength = (
 
 export const readMovement = (text: string): string | null => {
   const movement = squeeze(text).replace(/^moving\s+|\.$/gi, '');
-  return movement === '' ? null : movement.charAt(0).toUpperCase() + movement.slice(1);
+  return capitalised(movement) || null;
 };
 
 export const categoryOf = (printed: Category | null, windKph: number | null): Category => {

@@ -7,6 +7,7 @@ import {
 } from '../../../formats/pdf/lines';
 import { nextIssueAfter, readDateTimeMs } from '../../../pagasa/printed-times';
 import type { Bulletin, BulletinKind } from '../../bulletin';
+import { FOOTER, ISSUED } from '../letterhead';
 import { categoryOf, readCoordinates, readLocation, readMovement, readStrength } from './facts';
 import { datedRows, readForecastTable } from './forecast-table';
 import { centreTimeBefore, trueIssueMs } from './mend-times';
@@ -14,9 +15,7 @@ import { readNameLine, readNumber } from './name-line';
 import { readSignalTable } from './signal-table';
 
 const TITLE = /^(?:TROPICAL\s*CYCLONE|SEVERE\s*WEATHER)\s*(BULLETIN|ADVISORY)\s*(?:N[OR]?|#|\d)/i;
-const ISSUED = /^Issued\s*(at|on|:|\d)/i;
 const VALIDITY = /^\(?Valid\s*(for|until)/i;
-const FOOTER = /^Prepared\s*by/i;
 const PAGE_NUMBER = /^Page\s*\d+\s*of\s*\d+$/i;
 /** In points from the bottom: the footer begins below this. */
 const FOOT_HEIGHT = 250;

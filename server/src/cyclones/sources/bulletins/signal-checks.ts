@@ -1,18 +1,8 @@
 import type { WindSignal } from '@tfm/core/schemas/cyclones';
 
-import { matchPlaces } from '../../../places';
+import { islandGroupOf, matchPlaces } from '../../../places';
 
 type Area = WindSignal['areas'][number];
-
-/** By the first two digits of a town's id, which are its region's. The rest are in Luzon. */
-const REGION_CODES = {
-  Visayas: ['06', '07', '08', '18'],
-  Mindanao: ['09', '10', '11', '12', '16', '19'],
-};
-
-const islandGroupOf = (townId: string): string =>
-  Object.entries(REGION_CODES).find(([, codes]) => codes.includes(townId.slice(0, 2)))?.[0] ??
-  'Luzon';
 
 const STOPS_SHORT = /\([^)]*$|\b(?:the|of|and|including|portions?)$/;
 /** It begins after its list's beginning or inside a word, or a name is missing from it. */

@@ -2,6 +2,7 @@ import { linesOf, paragraphsOf, type PdfRun, type PdfText } from '../../../forma
 import { nextIssueAfter, readDateTimeMs } from '../../../pagasa/printed-times';
 import { trueIssueMs } from '../bulletins/mend-times';
 import { readNumber } from '../bulletins/name-line';
+import { FOOTER, ISSUED } from '../letterhead';
 import { type Period, readPeriods } from './read-periods';
 import { type PrintedTable, splitAtTable } from './read-table';
 
@@ -28,8 +29,6 @@ export interface WeatherAdvisory {
 
 const TITLE = /^WEATHER\s*ADVISORY\s*(N[OR]|#|\d)/i;
 const SUBJECT = /^For\s*:\s*/i;
-const ISSUED = /^Issued\s*(at|on|:|\d)/i;
-const FOOTER = /^Prepared\s*by/i;
 const IMPACTS = /impact/i;
 const BAND = /(\d+)(?:\s*(?:\p{Pd}|to)\s*(\d+))?\s*\+?\s*mm/u;
 const SAYS_FINAL = /\b(?:final|last)\s+(?:weather\s+)?advisory\b/i;

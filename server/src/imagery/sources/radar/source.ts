@@ -4,11 +4,12 @@ import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 import { causeOf } from '../../../cause';
 import type { FeedClient } from '../../../feeds/client';
 import type { PollResult, Source } from '../../../feeds/source';
+import { SITE } from '../../../pagasa/hosts';
 import type { Services } from '../../../services';
 import { RADAR_STATIONS } from '../../radar/stations';
 import { type MosaicLink, readTimeline } from './timeline';
 
-const INDEX_URL = 'https://www.pagasa.dost.gov.ph/api/HybridTimeline';
+const INDEX_URL = `${SITE}/api/HybridTimeline`;
 const MAX_INDEX_BYTES = 200_000;
 /** The index lists about six mosaics; a longer loop is built up from those. */
 const MAX_PER_POLL = 8;
@@ -53,7 +54,7 @@ export const radarSource = ({ frames, workers, clock, settledClock, db }: Servic
   return {
     id: 'radar',
     name: 'PAGASA radar mosaic',
-    hosts: ['www.pagasa.dost.gov.ph', 'api.meteopilipinas.gov.ph'],
+    hosts: [new URL(SITE).host, 'api.meteopilipinas.gov.ph'],
     everyMs: 5 * MINUTE_MS,
     overdue: { afterMs: OVERDUE_AFTER_MS.radar, since: 'data' },
     poll: (feed, signal) => poll(feed, signal, MAX_PER_POLL),

@@ -23,7 +23,7 @@ export interface ListedStreamGauge extends ListedGauge {
 /** A row of the list repeats some earlier levels, which brings in revisions at no cost. */
 const MINUTES_AGO = { wl2h: 120, wl1h: 60, wl30m: 30, wl10m: 10, wl: 0 };
 
-const stampOf = (row: JsonRow): number | null =>
+const rowTimeOf = (row: JsonRow): number | null =>
   parsePhTime(textOf(row.timestr), ['YYYY-MM-DD HH:mm']);
 
 /** A value marked `(*)` repeats an earlier one under a new time; it is no decimal, so no reading. */
@@ -64,7 +64,7 @@ const listedRows = (bytes: Uint8Array, what: string): JsonRow[] => {
 export const readStreamList = (bytes: Uint8Array): ListedStreamGauge[] => {
   const what = 'a list of stream gauges';
   const gauges = listedRows(bytes, what).flatMap((row) => {
-    const [gauge, stampMs] = [gaugeOf(row), stampOf(row)];
+    const [gauge, stampMs] = [gaugeOf(row), rowTimeOf(row)];
     if (!gauge || stampMs === null || !('wl' in row)) return [];
     const levels = Object.entries(MINUTES_AGO).flatMap(([key, minutes]) =>
       sampleOf(stampMs - minutes * MINUTE_MS, levelOf(row[key])),
@@ -93,7 +93,7 @@ const readHistory = (
   valueOf: (value: unknown) => number | null,
 ): Sample[] => {
   const rows = jsonRows(bytes, what);
-  const usable = (row: JsonRow): boolean => key in row && stampOf(row) !== null;
+  const usable = (row: JsonRow): boolean => key in row && rowTimeOf(row) !== null;
   if (rows.length > 0 && !rows.some(usable)) {
     throw new Error(`this is not ${what}: no row has timestr and ${key}`);
   }
@@ -101,7 +101,7 @@ const readHistory = (
     throw new Error(`this is not ${what}: it lists several gauges`);
   }
   return rows
-    .flatMap((row) => sampleOf(stampOf(row), valueOf(row[key])))
+    .flatMap((row) => sampleOf(rowTimeOf(row), valueOf(row[key])))
     .sort((a, b) => a.timeMs - b.timeMs);
 };
 

@@ -1,6 +1,7 @@
 import { squeeze } from '@tfm/core/text';
 import { parsePhTime } from '@tfm/core/time';
 
+import { compassDeg } from '../../../pagasa/compass';
 import { loadMarkup } from '../../../pagasa/markup';
 import { possibleValue, type Quantity } from '../sensor-values';
 
@@ -22,14 +23,12 @@ const REQUIRED_COLUMNS = ['site id', 'site name', 'last updated'];
 const TIME_FORMATS = ['MMMM D, YYYY, h:mm a', 'MMMM DD, YYYY, hh:mm a'];
 /** There are about 120. */
 const MAX_ROWS = 2000;
-const WIND_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const rowOf = (cell: (column: string) => string): StationRow => {
   // Only the expected unit is dropped, so that a value in any other is missing rather than wrong.
   const measured = (quantity: Quantity, column: string, unit: RegExp): number | null =>
     possibleValue(quantity, cell(column).replace(unit, ''));
   const windKph = measured('windKph', 'wind speed', /km\/hr?$/i);
-  const point = WIND_POINTS.indexOf(cell('wind direction').toUpperCase());
   return {
     code: cell('site id'),
     name: cell('site name') || cell('site id'),
@@ -39,7 +38,7 @@ const rowOf = (cell: (column: string) => string): StationRow => {
     pressureHpa: measured('pressureHpa', 'pressure', /hPa$/i),
     windKph,
     // In a calm the table says north.
-    windFromDeg: windKph && point >= 0 ? point * 22.5 : null,
+    windFromDeg: windKph ? compassDeg(cell('wind direction')) : null,
     hourRainMm: measured('hourRainMm', 'precipitation', /mm\/hr?$/i),
   };
 };
