@@ -5,10 +5,11 @@ import { readAskedScan } from '../../../formats/himawari/asked';
 import type { Scan } from '../../../formats/himawari/scan';
 import { keyStart, type Satellite } from '../himawari/requests';
 import { SCAN_EVERY_MS } from '../himawari/slots';
+import { dueTimes, type Timetable } from '../himawari/timetable';
 
 export const RAPID_EVERY_MS = RAPID_STEP_MIN * MINUTE_MS;
-/** From a scan's time until it is usually in the bucket. */
-const DELAY_MS = 5 * MINUTE_MS;
+
+export const TARGET_AREA: Timetable = { everyMs: RAPID_EVERY_MS, delayMs: 5 * MINUTE_MS };
 
 /** The infrared window at 2 km, and red light at 0.5 km. */
 export const BANDS = {
@@ -40,12 +41,5 @@ export const targetKey = (satellite: Satellite, { view, timeMs }: TargetScanId):
 export const readTargetScan = ({ view, timeMs, bytes }: TargetFile): Promise<Scan> =>
   readAskedScan(bytes, { ...placeInSlot(timeMs), band: BANDS[view].band, segment: 1, segments: 1 });
 
-/** The scans that should be published by now and are no older than `withinMs`, newest first. */
-export const dueScans = (nowMs: number, withinMs: number): number[] => {
-  const newestMs = floorTo(nowMs - DELAY_MS, RAPID_EVERY_MS);
-  const count = Math.floor((newestMs - nowMs + withinMs) / RAPID_EVERY_MS) + 1;
-  return Array.from({ length: count }, (_, back) => newestMs - back * RAPID_EVERY_MS);
-};
-
-export const untilNextScanMs = (nowMs: number): number =>
-  RAPID_EVERY_MS - ((nowMs - DELAY_MS) % RAPID_EVERY_MS);
+export const dueScans = (nowMs: number, withinMs: number): number[] =>
+  dueTimes(TARGET_AREA, nowMs, withinMs);

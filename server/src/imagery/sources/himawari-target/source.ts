@@ -12,17 +12,15 @@ import { type Aim, isAimedAt } from '../../target/aim';
 import { isSunlit } from '../../target/daylight';
 import type { TargetPictures } from '../../target/paint';
 import { type Centre, centresAt, type TargetStore } from '../../target/store';
-import { createBacklog, gapIn, type Outcome } from '../himawari/backlog';
+import { createBacklog, gapIn, type Outcome, pauseMs } from '../himawari/backlog';
 import { createBucketFinder } from '../himawari/buckets';
 import { fileRequest, hostOf, type Satellite, SATELLITES } from '../himawari/requests';
 import { SCAN_EVERY_MS } from '../himawari/slots';
-import { BANDS, dueScans, RAPID_EVERY_MS, targetKey, untilNextScanMs } from './scans';
+import { BANDS, dueScans, RAPID_EVERY_MS, TARGET_AREA, targetKey } from './scans';
 
 /** A loop of 24 rapid frames, or of 12 daylight ones. Loops grow from there as scans come. */
 const FILLED_MS = { rapid: 65 * MINUTE_MS, daylight: 2 * HOUR_MS + 5 * MINUTE_MS };
 const URGENT_MS = 35 * MINUTE_MS;
-const URGENT_PAUSE_MS = 50;
-const BACKFILL_PAUSE_MS = 5000;
 const IDLE_PAUSE_MS = { least: 3000, most: MINUTE_MS };
 
 const startsSlot = (timeMs: number): boolean => timeMs % SCAN_EVERY_MS === 0;
@@ -118,16 +116,6 @@ export const targetSource = (
     return 'made';
   };
 
-  const pauseMs = (nowMs: number): number => {
-    const wantedMs = Math.max(...scans.wanted(nowMs), ...daylights.wanted(nowMs));
-    if (wantedMs > 0) return nowMs - wantedMs < URGENT_MS ? URGENT_PAUSE_MS : BACKFILL_PAUSE_MS;
-    return Math.min(
-      untilNextScanMs(nowMs),
-      scans.untilRetryMs(nowMs),
-      daylights.untilRetryMs(nowMs),
-    );
-  };
-
   /** Cyclones are learnt of within moments of a start, so at first it looks again soon. */
   const idle = (nowMs: number): PollResult => ({
     dataTimeMs: null,
@@ -157,7 +145,7 @@ export const targetSource = (
       dataTimeMs,
       problem: failed ? causeOf(failed.error) : noScan,
       unread: dataTimeMs === null,
-      againInMs: pauseMs(clock.nowMs()),
+      againInMs: pauseMs([scans, daylights], TARGET_AREA, URGENT_MS, clock.nowMs()),
     };
   };
 

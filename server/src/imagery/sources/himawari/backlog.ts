@@ -1,5 +1,11 @@
+import { newestOf } from '@tfm/core/time';
+
 import { asksToWait } from '../../../feeds/feed-error';
-import { type Retry, retryFailed, retryMissing } from './slots';
+import { type Retry, retryFailed, retryMissing } from './retries';
+import { type Timetable, untilNextMs } from './timetable';
+
+const URGENT_PAUSE_MS = 50;
+const BACKFILL_PAUSE_MS = 5000;
 
 export type Outcome = 'made' | 'held' | 'missing' | 'failed';
 
@@ -76,4 +82,19 @@ export const gapIn = (attempts: Attempt[], newestMs: number | null): Attempt | u
     throw failed.error;
   }
   return failed;
+};
+
+/** The wait before the next poll. Scans younger than `urgentMs` are taken at once, and older ones at leisure. */
+export const pauseMs = (
+  backlogs: readonly Backlog[],
+  timetable: Timetable,
+  urgentMs: number,
+  nowMs: number,
+): number => {
+  const wantedMs = newestOf(backlogs.flatMap((backlog) => backlog.wanted(nowMs)));
+  if (wantedMs !== null) return nowMs - wantedMs < urgentMs ? URGENT_PAUSE_MS : BACKFILL_PAUSE_MS;
+  return Math.min(
+    untilNextMs(timetable, nowMs),
+    ...backlogs.map((backlog) => backlog.untilRetryMs(nowMs)),
+  );
 };

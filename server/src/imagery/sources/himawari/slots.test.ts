@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import { expect, test } from 'vitest';
 
-import { dueSlots, retryFailed, retryMissing, untilNextSlotMs } from './slots';
+import { retryFailed, retryMissing } from './retries';
+import { dueSlots, FULL_DISK } from './slots';
+import { untilNextMs } from './timetable';
 
 const at = (time: string): number => Date.parse(`2026-11-15T${time}Z`);
 
@@ -11,7 +13,7 @@ test('slots are due once published, newest first, without the housekeeping gap',
 });
 
 test('the wait for the next slot ends when that slot is due', () => {
-  const nowMs = at('06:25') + untilNextSlotMs(at('06:25'));
+  const nowMs = at('06:25') + untilNextMs(FULL_DISK, at('06:25'));
   expect(dueSlots(nowMs - 1, HOUR_MS)[0]).toBe(at('06:10'));
   expect(dueSlots(nowMs, HOUR_MS)[0]).toBe(at('06:20'));
 });

@@ -6,7 +6,7 @@ import type { FeedClient } from '../../../feeds/client';
 import type { PollResult, Source } from '../../../feeds/source';
 import type { Services } from '../../../services';
 import { SATELLITE_KEPT_MS, satelliteStore } from '../../satellite/store';
-import { createBacklog, gapIn, type Outcome } from './backlog';
+import { createBacklog, gapIn, type Outcome, pauseMs } from './backlog';
 import { createBucketFinder } from './buckets';
 import {
   hostOf,
@@ -17,13 +17,11 @@ import {
   SEGMENTS,
 } from './requests';
 import type { SegmentFile } from './segments';
-import { dueSlots, SCAN_EVERY_MS, untilNextSlotMs } from './slots';
+import { dueSlots, FULL_DISK, SCAN_EVERY_MS } from './slots';
 
 const PER_POLL = { made: 3, failed: 2, asked: 24 };
 /** The longest loop at 10-minute steps is filled at once, and the rest of the day at leisure. */
 const URGENT_MS = 4.5 * HOUR_MS;
-const URGENT_PAUSE_MS = 50;
-const BACKFILL_PAUSE_MS = 5000;
 
 const download = async (
   feed: FeedClient,
@@ -65,12 +63,6 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     return 'made';
   };
 
-  const pauseMs = (nowMs: number): number => {
-    const [wanted] = backlog.wanted(nowMs);
-    if (wanted) return nowMs - wanted < URGENT_MS ? URGENT_PAUSE_MS : BACKFILL_PAUSE_MS;
-    return Math.min(untilNextSlotMs(nowMs), backlog.untilRetryMs(nowMs));
-  };
-
   const poll = async (feed: FeedClient, signal: AbortSignal): Promise<PollResult> => {
     // The newest slot is always looked up, so that every poll shows whether the feed answers.
     const slotsMs = [dueSlots(clock.nowMs(), HOUR_MS)[0], ...backlog.wanted(clock.nowMs())];
@@ -88,7 +80,7 @@ export const himawariSource = (services: Services, onSlots: () => Promise<void>)
     return {
       dataTimeMs: newestMs,
       problem: failed ? causeOf(failed.error) : newestMs ? undefined : 'no scan found so far',
-      againInMs: pauseMs(clock.nowMs()),
+      againInMs: pauseMs([backlog], FULL_DISK, URGENT_MS, clock.nowMs()),
     };
   };
 
