@@ -4,32 +4,13 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-import { build as bundle } from 'esbuild';
 import { build as buildSite } from 'vite';
 
-import manifest from '../package.json' with { type: 'json' };
+import { bundlePrograms } from './bundle-programs';
 
 // Builds the executable, its worker, the stand-in and the browser app into dist/.
 const outDir = resolve('dist');
 const webDir = join(outDir, 'web');
-
-const buildPrograms = (): Promise<unknown> =>
-  bundle({
-    entryPoints: {
-      cli: 'server/src/cli/main.ts',
-      worker: 'server/src/worker.ts',
-      'stand-in': 'stand-in/src/main.ts',
-    },
-    outdir: outDir,
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    external: Object.keys(manifest.dependencies),
-    logLevel: 'warning',
-  });
 
 /** The server sends these as they are, so a page costs it no compression. */
 const precompress = async (file: string): Promise<void> => {
@@ -58,7 +39,7 @@ await rm(outDir, { recursive: true, force: true });
 const scratchDir = await mkdtemp(join(tmpdir(), 'typhoon-flood-monitor-build-'));
 Object.assign(process.env, { TMPDIR: scratchDir, TEMP: scratchDir });
 try {
-  await Promise.all([buildPrograms(), buildWeb()]);
+  await Promise.all([bundlePrograms(outDir), buildWeb()]);
 } finally {
   await rm(scratchDir, { recursive: true, force: true });
 }

@@ -20,6 +20,8 @@ export interface ServerOptions {
   clock?: Clock;
   log?: Logger;
   feedTimeoutMs?: number;
+  /** A bundled worker, for a server that runs from source: each start then compiles nothing. */
+  workerEntry?: URL;
 }
 
 export interface Server {
@@ -62,7 +64,7 @@ const listen = async (
   options: ServerOptions,
 ): Promise<Server> => {
   const clock = options.clock ?? createClock(settings.CLOCK_START);
-  const services = createServices(settings, store.db, clock, options.log);
+  const services = createServices(settings, store.db, clock, options.log, options.workerEntry);
   const subjects = createSubjects(services);
   const sources = subjects
     .flatMap((subject) => subject.sources)

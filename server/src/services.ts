@@ -22,7 +22,8 @@ export interface Services {
   workers: Workers;
 }
 
-export const startWorkers = (): Workers => createWorkers(new URL('./worker.mjs', import.meta.url));
+export const startWorkers = (entry = new URL('./worker.mjs', import.meta.url)): Workers =>
+  createWorkers(entry);
 
 export const createServices = (
   settings: Settings,
@@ -33,6 +34,7 @@ export const createServices = (
     base: null,
     timestamp: pino.stdTimeFunctions.isoTime,
   }),
+  workerEntry?: URL,
 ): Services => {
   const sourceRecords = openSourceRecords(db);
   return {
@@ -44,6 +46,6 @@ export const createServices = (
     frames: openFrameStore(db),
     sourceRecords,
     health: createHealth(sourceRecords, clock, settings.SOURCES_OFF),
-    workers: startWorkers(),
+    workers: startWorkers(workerEntry),
   };
 };

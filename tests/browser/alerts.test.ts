@@ -14,6 +14,7 @@ import {
   startSite,
   test,
 } from '../support/browser';
+import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const TITLE = 'Demo data: 70% chance of rain in Marikina';
@@ -33,8 +34,7 @@ const MARIKINA = {
 
 let site: Stack;
 test.beforeAll(async () => {
-  site = await startSite({ scenario: rainIn3h });
-  await site.poll('gefs');
+  site = await startSite(await polled(['gefs'], rainIn3h));
 });
 test.afterAll(() => site.close());
 

@@ -14,6 +14,7 @@ import {
   test,
 } from '../support/browser';
 import { expectShown, openMap, ruler } from '../support/map';
+import { polled, STORM } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const TARGET = 'himawari-target';
@@ -22,8 +23,8 @@ let site: Stack;
 test.describe.configure({ mode: 'serial' });
 test.beforeAll(async () => {
   test.setTimeout(180_000);
-  site = await startSite();
-  await site.poll('cyclone-bulletins', 'cyclone-track', 'himawari', TARGET, TARGET);
+  site = await startSite(await polled([...STORM, 'himawari']));
+  await site.poll(TARGET, TARGET);
 });
 test.afterAll(() => site.close());
 

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@tfm/core/time';
+import type { Scenario } from '@tfm/stand-in/agency';
 import calm from '@tfm/stand-in/scenarios/calm';
 import cycloneUnknown from '@tfm/stand-in/scenarios/cyclone-unknown';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
+import typhoon from '@tfm/stand-in/scenarios/typhoon';
 
 import {
   enlargeText,
@@ -16,7 +18,8 @@ import {
   startSite,
   test,
 } from '../support/browser';
-import type { Stack, StackOptions } from '../support/stack';
+import { polled, STORM } from '../support/polled';
+import type { Stack } from '../support/stack';
 
 const SOURCES = ['cyclone-bulletins', 'cyclone-advisories', 'cyclone-track', 'weather-advisories'];
 const THEMES = ['light', 'dark'] as const;
@@ -31,12 +34,12 @@ const PLACES = [
 ];
 
 /** One site for the tests of a group. */
-const siteWith = (options: StackOptions, ...extraSources: string[]) => {
+const siteWith = (scenario: Scenario, costlySources: string[]) => {
   const held = {} as { site: Stack };
   test.beforeAll(async () => {
     test.setTimeout(180_000);
-    held.site = await startSite(options);
-    await held.site.poll(...SOURCES, ...extraSources);
+    held.site = await startSite(await polled(costlySources, scenario));
+    await held.site.poll(...SOURCES.filter((id) => !costlySources.includes(id)));
   });
   test.afterAll(() => held.site.close());
   return held;
@@ -48,7 +51,7 @@ const viewOf = async (page: Page) =>
   JSON.parse((await page.getByTestId('map').getAttribute('data-bounds')) ?? '{}');
 
 test.describe('one storm', () => {
-  const held = siteWith({}, 'himawari', 'himawari', 'gefs');
+  const held = siteWith(typhoon, ['gefs', ...STORM, 'himawari', 'himawari']);
 
   for (const theme of THEMES) {
     test(`Typhoon Detail gives the whole bulletin, in the ${theme} theme`, async ({ page }) => {
@@ -219,7 +222,7 @@ test.describe('one storm', () => {
 });
 
 test.describe('two storms', () => {
-  const held = siteWith({ scenario: twoStorms }, 'himawari');
+  const held = siteWith(twoStorms, [...STORM, 'himawari']);
 
   for (const theme of THEMES) {
     test(`both are drawn, and each has its detail, in the ${theme} theme`, async ({ page }) => {
@@ -250,7 +253,7 @@ test.describe('two storms', () => {
 });
 
 test.describe('no storm', () => {
-  const held = siteWith({ scenario: calm });
+  const held = siteWith(calm, []);
 
   for (const theme of THEMES) {
     test(`none is confirmed as of a time, in the ${theme} theme`, async ({ page }) => {

@@ -15,6 +15,7 @@ import {
   startSite,
   test,
 } from '../support/browser';
+import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 // The typhoon scenario, on Sunday 15 November 2026 at 2:25 PM, seen from Toronto.
@@ -23,8 +24,8 @@ const towns: Record<string, City> = {};
 
 test.beforeAll(async () => {
   test.setTimeout(240_000);
-  site = await startSite();
-  await site.poll('gefs', 'city-outlook', 'synopsis', 'stations', 'cyclone-bulletins');
+  site = await startSite(await polled(['gefs', 'cyclone-bulletins']));
+  await site.poll('city-outlook', 'synopsis', 'stations');
   for (const name of ['Marikina', 'Virac', 'Bongao', 'Manila', 'Olongapo']) {
     [towns[name]] = await site.json(`/cities?q=${name}`);
   }

@@ -16,6 +16,7 @@ import {
   seedLayers,
   timeChip,
 } from '../support/map';
+import { COSTLY, polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const GROUPS = {
@@ -32,10 +33,8 @@ let defs: LayerDef[];
 
 test.use({ deviceScaleFactor: 1, reducedMotion: 'reduce' });
 test.beforeAll(async () => {
-  site = await startSite();
-  const ids = site.server.services.health.statuses().map(({ id }) => id);
-  // Close-ups are cut for the storms that are known when the satellite is polled.
-  await site.poll(...ids.filter((id) => id !== 'himawari' && id !== 'gfs'), 'himawari');
+  site = await startSite(await polled(COSTLY));
+  await site.pollRest();
   defs = await site.json('/layers');
 });
 test.afterAll(() => site.close());

@@ -29,6 +29,7 @@ import {
   watchDownloads,
 } from '../support/map';
 import { fetchPicture } from '../support/pictures';
+import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const SATELLITE_LIST = /\/layers\/satellite-\w+\/frames/;
@@ -39,8 +40,7 @@ let site: Stack;
 let newest: Frame;
 
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.poll('himawari', 'radar', 'gefs');
+  site = await startSite(await polled(['gefs', 'radar', 'himawari']));
   [newest] = await site.json('/layers/satellite-transparent/frames?limit=1');
 });
 test.afterAll(() => site.close());

@@ -13,13 +13,14 @@ import {
   test,
 } from '../support/browser';
 import { savedCity } from '../support/places';
+import { COSTLY, polled } from '../support/polled';
 
 test.use({ serviceWorkers: 'allow' });
 
 let site;
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.pollAll();
+  site = await startSite(await polled(COSTLY));
+  await site.pollRest();
 });
 test.afterAll(() => site.close());
 

@@ -15,6 +15,7 @@ import {
   startSite,
   test,
 } from '../support/browser';
+import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 // At 2:25 PM, 22 of 31 members give 12 mm everywhere from 5 PM to 8 PM.
@@ -25,8 +26,8 @@ let cities: City[];
 
 test.beforeAll(async () => {
   test.setTimeout(240_000);
-  site = await startSite({ scenario: rainIn3h });
-  await site.poll('gefs', 'stream-gauges');
+  site = await startSite(await polled(['gefs'], rainIn3h));
+  await site.poll('stream-gauges');
   cities = await site.json('/cities');
 });
 test.afterAll(() => site.close());

@@ -6,6 +6,7 @@ import { HOUR_MS } from '@tfm/core/time';
 
 import { expect, screen, startSite, test } from '../support/browser';
 import { startNginx } from '../support/nginx';
+import { polled, STORM } from '../support/polled';
 
 const FORECAST = '/forecast?lat=14.6543&lon=121.0987';
 
@@ -13,8 +14,7 @@ test('nginx answers from its cache, also with the origin down, and the app shows
   page,
   browser,
 }) => {
-  const site = await startSite();
-  await site.poll('cyclone-bulletins', 'himawari', 'gefs');
+  const site = await startSite(await polled(['gefs', ...STORM, 'himawari']));
   const nginx = await startNginx(site.url);
   const get = (path: string, init?: RequestInit) => fetch(nginx.url + path, init);
   try {

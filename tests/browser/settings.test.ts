@@ -14,11 +14,11 @@ import {
   test,
 } from '../support/browser';
 import { savedCity } from '../support/places';
+import { polled } from '../support/polled';
 
 let site;
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.poll('gefs');
+  site = await startSite(await polled(['gefs']));
 });
 test.afterAll(() => site.close());
 

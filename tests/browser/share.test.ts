@@ -7,13 +7,14 @@ import sharp from 'sharp';
 import { expect, screen, screenshot, seedRecord, startSite, test } from '../support/browser';
 import { mapOn } from '../support/map';
 import { savedCity } from '../support/places';
+import { COSTLY, polled } from '../support/polled';
 
 const FULL_TIME = /Data as of \w{3} \d+ Nov 2026, \d+:\d\d [AP]M PHT/;
 
 let site;
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.pollAll();
+  site = await startSite(await polled(COSTLY));
+  await site.pollRest();
 });
 test.afterAll(() => site.close());
 

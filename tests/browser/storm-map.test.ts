@@ -28,6 +28,7 @@ import {
   timeChip,
 } from '../support/map';
 import { savedCity } from '../support/places';
+import { polled, STORM } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const MARIKINA = { lat: 14.65, lon: 121.1 };
@@ -38,14 +39,8 @@ let site: Stack;
 
 test.use({ viewport: { width: 360, height: 640 }, deviceScaleFactor: 1, reducedMotion: 'reduce' });
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.poll(
-    ...WARNING_SOURCE_IDS,
-    'cyclone-advisories',
-    'cyclone-track',
-    'himawari',
-    'radar',
-  );
+  site = await startSite(await polled([...STORM, 'himawari', 'radar']));
+  await site.poll(...WARNING_SOURCE_IDS.filter((id) => !STORM.includes(id)), 'cyclone-advisories');
 });
 test.afterAll(() => site.close());
 

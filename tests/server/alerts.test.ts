@@ -6,6 +6,7 @@ import rainIn3h from '@tfm/stand-in/scenarios/rain-in-3h';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { polled } from '../support/polled';
 import { type PushGateway, startPushGateway } from '../support/push-gateway';
 import { type Stack, startStack } from '../support/stack';
 
@@ -34,8 +35,7 @@ const storedTokens = (on = stack) =>
 beforeAll(async () => {
   gateway = await startPushGateway();
   const log = pino({ level: 'debug' }, { write: (line) => logLines.push(line) });
-  stack = await startStack({ scenario: rainIn3h, env: gateway.env, log });
-  await stack.poll('gefs');
+  stack = await startStack({ ...(await polled(['gefs'], rainIn3h)), env: gateway.env, log });
 });
 afterAll(async () => {
   await stack.close();

@@ -1,16 +1,18 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
+import { COSTLY, polled } from '../support/polled';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
 
 let stack: Stack;
-beforeAll(async () => {
-  stack = await startStack();
-});
-afterAll(() => stack.close());
 
 describe('before any source is read', () => {
+  beforeAll(async () => {
+    stack = await startStack();
+    return stack.close;
+  });
+
   test.each(PRODUCT_PATHS)('%s is 503, never an empty list', async (path) => {
     const response = await stack.get(path);
     expect([response.status, response.headers.get('cache-control')]).toEqual([503, 'no-store']);
@@ -22,7 +24,11 @@ describe('before any source is read', () => {
 });
 
 describe('once the sources are read', () => {
-  beforeAll(() => stack.pollAll());
+  beforeAll(async () => {
+    stack = await startStack(await polled(COSTLY));
+    await stack.pollRest();
+    return stack.close;
+  });
 
   test.each([...PRODUCT_PATHS, '/layers', '/cities?q=virac', '/status'])(
     '%s fits /openapi.json',

@@ -4,13 +4,14 @@ import { type Fault, FAULTS } from '@tfm/stand-in/faults';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { COSTLY, polled } from '../support/polled';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
 
 let stack: Stack;
 beforeAll(async () => {
-  stack = await startStack();
-  await stack.pollAll();
+  stack = await startStack(await polled(COSTLY));
+  await stack.pollRest();
 });
 afterAll(() => stack.close());
 

@@ -13,9 +13,8 @@ import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { fetchPicture, newestPicture } from '../support/pictures';
+import { polled, STORM } from '../support/polled';
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
-
-const CYCLONE_SOURCES = ['cyclone-bulletins', 'cyclone-track'];
 
 const open = async (options?: StackOptions) => {
   const stack = await startStack(options);
@@ -97,7 +96,7 @@ describe('a first start during a typhoon', () => {
     expect(await closeUpsOf(stack)).toEqual([]);
     const downloads = downloadsOf(stack).length;
     stack.server.subjects.find(({ sources }) => sources[0]?.id === 'himawari')!.start!();
-    await stack.poll(...CYCLONE_SOURCES);
+    await stack.poll(...STORM);
 
     const [{ id, typhoonId }] = await closeUpsOf(stack);
     expect(typhoonId).toBe((await stack.json('/typhoons'))[0].id);
@@ -144,8 +143,7 @@ describe('a first start during a typhoon', () => {
 });
 
 test('each of two storms has a close-up', async () => {
-  const stack = await open({ scenario: twoStorms });
-  await stack.poll(...CYCLONE_SOURCES, 'himawari');
+  const stack = await open(await polled([...STORM, 'himawari'], twoStorms));
   const closeUps = await closeUpsOf(stack);
   expect(closeUps).toHaveLength(2);
   for (const { id } of closeUps) expect(await timesOf(stack, id)).toEqual(await timesOf(stack));

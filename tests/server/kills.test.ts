@@ -9,6 +9,7 @@ import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { polled } from '../support/polled';
 import { startCli } from '../support/process';
 import { PRODUCT_PATHS } from '../support/routes';
 import { DEFAULT_START, startStack } from '../support/stack';
@@ -21,8 +22,7 @@ test(
   'killed 20 times while taking in, it loses nothing and serves nothing half made',
   { timeout: 400_000 },
   async () => {
-    const whole = await startStack();
-    await whole.poll('gefs');
+    const whole = await startStack(await polled(['gefs']));
     const trueSlots = (await whole.json(FORECAST)).slots;
     await whole.close();
 

@@ -12,22 +12,15 @@ import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { fetchPicture, newestPicture } from '../support/pictures';
+import { polled, STORM } from '../support/polled';
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
 
 const TARGET = 'himawari-target';
-const CYCLONE_SOURCES = ['cyclone-bulletins', 'cyclone-track'];
 const [CLOSE_UP, RAPID, DAYLIGHT] = ['close-up', 'rapid', 'daylight'].map(
   (view) => `${view}-2026-halimbawa`,
 );
 
-/** A store that knows of the typhoon, so that its bulletins are read once. */
-let database: Uint8Array;
-beforeAll(async () => {
-  const stack = await startStack();
-  await stack.poll(...CYCLONE_SOURCES);
-  database = stack.server.services.db.serialize();
-  await stack.close();
-});
+const { database } = await polled(STORM);
 
 const open = async (options?: StackOptions) => {
   const stack = await startStack({ database, ...options });
@@ -196,7 +189,7 @@ test('scans from before the target arrived make no frame, and are read once', as
 
 test('of two storms, only the one in the target area has the views', async () => {
   const stack = await open({ scenario: twoStorms });
-  await stack.poll(...CYCLONE_SOURCES, TARGET);
+  await stack.poll(...STORM, TARGET);
   const views = await viewsOf(stack);
   expect(views.map(({ id }) => id).toSorted()).toEqual(
     [CLOSE_UP, RAPID, DAYLIGHT, 'close-up-2026-pagsubok'].toSorted(),

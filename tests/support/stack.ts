@@ -2,12 +2,16 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { pathToFileURL } from 'node:url';
 
 import { openServer, type ServerOptions } from '@tfm/server/server';
 import { readSettings } from '@tfm/server/settings';
 import type { Scenario } from '@tfm/stand-in/agency';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
 import { startStandIn } from '@tfm/stand-in/stand-in';
+
+import { bundlePrograms } from '../../scripts/bundle-programs';
+import { madeOnce } from './made-once';
 
 export interface StackOptions extends Omit<ServerOptions, 'clock'> {
   scenario?: Scenario;
@@ -16,6 +20,8 @@ export interface StackOptions extends Omit<ServerOptions, 'clock'> {
   env?: Record<string, string>;
   /** A SQLite file to start from, in place of an empty store. */
   database?: Uint8Array;
+  /** The clock moves only by `skip`. */
+  frozen?: boolean;
 }
 
 export const DEFAULT_START = '2026-11-15T14:25:00+08:00';
@@ -26,11 +32,14 @@ export const startStack = async ({
   at,
   env,
   database,
+  frozen,
   ...options
 }: StackOptions = {}) => {
+  const workerEntry = pathToFileURL(join(await madeOnce('programs', bundlePrograms), 'worker.mjs'));
+  const startMs = Date.parse(at ?? scenario.clockStart ?? DEFAULT_START);
   const clock = {
-    offsetMs: Date.parse(at ?? scenario.clockStart ?? DEFAULT_START) - Date.now(),
-    nowMs: () => Date.now() + clock.offsetMs + skippedMs,
+    offsetMs: startMs - Date.now(),
+    nowMs: () => (frozen ? startMs : Date.now() + clock.offsetMs) + skippedMs,
     steadyMs: () => performance.now() + skippedMs,
   };
   let skippedMs = 0;
@@ -47,7 +56,12 @@ export const startStack = async ({
         DATA_DIR: dataDir,
         FEED_MIRROR: standIn.url,
       }),
-      { ...options, ...changes, clock: { ...clock, nowMs: () => clock.nowMs() + errorMs } },
+      {
+        workerEntry,
+        ...options,
+        ...changes,
+        clock: { ...clock, nowMs: () => clock.nowMs() + errorMs },
+      },
     );
   const first = await open('0');
 
@@ -69,6 +83,9 @@ export const startStack = async ({
       .statuses()
       .flatMap(({ id, state }) => (state === 'off' ? [] : id)),
     pollAll: (): Promise<void> => stack.poll(...stack.sourceIds),
+    /** Polls the sources that the store has never read. */
+    pollRest: (): Promise<void> =>
+      stack.poll(...stack.sourceIds.filter((id) => stack.status(id).state === 'waiting')),
     get: (path: string, init?: RequestInit) => fetch(stack.url + path, init),
     // eslint-disable-next-line @typescript-eslint/no-explicit-any
     json: async (path: string): Promise<any> => {
