@@ -255,6 +255,7 @@ test("from 900 wide, Hazards sits beside a map, which shows a province's warning
     .first()
     .click();
   await expect(page.getByTestId('spotlight')).toContainText('Catanduanes');
+  await expect(page.getByTestId('spotlight')).toContainText('A blank town may still have one.');
   await expect.poll(async () => isWithin(await viewOf(page), MARIKINA)).toBe(false);
   await expect(page).toHaveURL(/hazards/);
   await screenshot(page, 'hazards-wide');

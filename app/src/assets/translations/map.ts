@@ -40,6 +40,7 @@ export const map = wording(
       unread: 'Not known right now: {{products}}. Some may be missing.',
       strays: 'Some named places could not be drawn.',
       inProvince: 'Warnings in {{province}}',
+      partial: 'Not every warning is drawn here. A blank town may still have one.',
       replaced: 'That warning has ended or been replaced. These are in force.',
       close: 'Back to the usual map',
     },
@@ -250,6 +251,8 @@ export const map = wording(
       unread: 'Hindi alam sa ngayon: {{products}}. Maaaring may kulang.',
       strays: 'May mga binanggit na lugar na hindi maiguhit.',
       inProvince: 'Mga babala sa {{province}}',
+      partial:
+        'Hindi lahat ng babala ay nakaguhit dito. Maaaring may babala pa rin ang bayang walang kulay.',
       replaced: 'Tapos na o napalitan na ang babalang iyon. Ito ang mga nakataas.',
       close: 'Bumalik sa karaniwang mapa',
     },

@@ -115,6 +115,7 @@ test("a spotlight draws one warning's part in one province", async () => {
   const shapes = await shapesOf(held([SIGNAL_3, RAIN]), { spotlight });
   expect(fillsAt(shapes, IN.Tarlac)).toEqual([SEVERITY_COLORS.moderate.fill]);
   expect(fillsAt(shapes, IN.Abra)).toEqual([]);
+  expect(shapes.notes).toEqual([expect.stringMatching(/A blank town may still have one/)]);
 });
 
 test('a failure or an unread source is said, and the saved copy stays drawn', async () => {

@@ -121,6 +121,7 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
 
   if (!isSought) return NONE;
   const unread = productsInWords(unreadSources, language);
+  const isClear = warnings.length === 0 && !unavailable && !unread;
   return {
     ...shapes,
     problems: [
@@ -129,7 +130,7 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
       warnings.some(hasStrays) && t('warnings.strays'),
     ].flatMap((text) => text || []),
     notes: [
-      t(warnings.length > 0 || unavailable || unread ? 'warnings.note' : 'warnings.none'),
+      t(spotlight ? 'warnings.partial' : isClear ? 'warnings.none' : 'warnings.note'),
       ...(landslidesOn ? [t('warnings.landslides')] : []),
     ],
     credit: warnings.every(isSignal) ? CYCLONE_CREDIT : HAZARD_CREDIT,

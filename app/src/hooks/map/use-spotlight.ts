@@ -53,14 +53,14 @@ export const useSpotlight = (spotlight: Spotlight | null): SpotlightWords | null
   };
   if (warning) {
     const title = `${nameOf(warning, speaker.language)}: ${province}`;
-    return { title, lines: timesInWords(warning), details: [] };
+    return { title, lines: [...timesInWords(warning), t('warnings.partial')], details: [] };
   }
   const ids = new Set(
     areas?.TOWNS.filter((town) => town.province === province).map(({ id }) => id),
   );
   return {
     title: t('warnings.inProvince', { province }),
-    lines: held ? [t('warnings.replaced')] : [],
+    lines: [...(held?.asOfMs ? [t('warnings.replaced')] : []), t('warnings.partial')],
     details: (held?.warnings ?? [])
       .filter(({ townIds }) => townIds.some((id) => ids.has(id)))
       .sort(worstFirst)
