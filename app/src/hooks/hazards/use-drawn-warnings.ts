@@ -22,6 +22,7 @@ interface DrawnWarnings {
   unavailable: boolean;
   unreadSources: string[];
   dating: Dating | null;
+  isFresh: boolean;
 }
 
 const useUnchanged = (warnings: Warning[]): Warning[] => {
@@ -60,5 +61,6 @@ export const useDrawnWarnings = (spotlight: Spotlight | null): DrawnWarnings => 
     unavailable: isLayerUnavailable(failure, dating !== null),
     unreadSources: unreadSources.filter((id) => othersOn || id === CYCLONE_SOURCE.bulletins),
     dating,
+    isFresh,
   };
 };

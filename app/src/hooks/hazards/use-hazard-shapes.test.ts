@@ -125,3 +125,15 @@ test('a failure or an unread source is said, and the saved copy stays drawn', as
   const unread = await shapesOf(held([SIGNAL_3], { unreadSources: ['cyclone-bulletins'] }));
   expect(unread.problems).toEqual([expect.stringMatching(/^Not known right now: wind signals/)]);
 });
+
+test('only a fresh copy can say that no warning is in force', async () => {
+  const saysNone = async (resource) =>
+    (await shapesOf(resource, {}, false)).notes.includes(
+      'PAGASA has none of these warnings in force.',
+    );
+  const yesterday = { fetchedAtMs: NOW - 86_400_000, dataTimeMs: null, staleAfterMs: null };
+  await turn(VECTOR_LAYER.floodAreas, true);
+  expect(await saysNone(held([]))).toBe(true);
+  expect(await saysNone(held([], { dating: yesterday, failure: 'offline' }))).toBe(false);
+  expect(await saysNone(held(undefined, { dating: null, loading: true }))).toBe(false);
+});

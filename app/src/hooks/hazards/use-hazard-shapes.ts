@@ -56,7 +56,8 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
   const { unknown } = useTheme().colors;
   const { landslide, coast } = useMapColors();
   const landslidesOn = useLayerOn(VECTOR_LAYER.landslideAreas);
-  const { warnings, unreadSources, unavailable, dating, isSought } = useDrawnWarnings(spotlight);
+  const { warnings, unreadSources, unavailable, dating, isFresh, isSought } =
+    useDrawnWarnings(spotlight);
   const { areas, failed } = useTownAreas(mayLoad && warnings.length > 0);
   const surrounds = useSurrounds(viewport);
   const province = spotlight?.province;
@@ -121,7 +122,7 @@ export const useHazardShapes = ({ viewport, spotlight, overRain, mayLoad }: Opti
 
   if (!isSought) return NONE;
   const unread = productsInWords(unreadSources, language);
-  const isClear = warnings.length === 0 && !unavailable && !unread;
+  const isClear = isFresh && warnings.length === 0 && !unavailable && !unread;
   return {
     ...shapes,
     problems: [
