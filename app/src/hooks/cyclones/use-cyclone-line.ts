@@ -38,7 +38,8 @@ export const useCycloneLine = (): CycloneLine | null => {
   if (state !== 'active') {
     // Offline, the page's own strip gives the age of everything.
     const checkedMs = resource.dating?.dataTimeMs;
-    const overdue = nowMs > (resource.dating?.staleAfterMs ?? Infinity) && !resource.failure;
+    const overdue =
+      nowMs > (resource.dating?.staleAfterMs ?? Infinity) && resource.failure !== 'offline';
     if (overdue && checkedMs)
       return doubt(t('outdatedStrip', { time: format.when(checkedMs, nowMs) }));
     return state === 'none' && advisoriesUnread ? doubt(t('advisoriesUnread')) : null;
