@@ -1,6 +1,6 @@
 import { placeLabel, type SavedPlace } from '@tfm/core/places/saved-place';
 import { SEVERITY_COLORS } from '@tfm/core/warnings/colors';
-import { entriesOf } from '@tfm/core/warnings/standing';
+import { leadingEntries } from '@tfm/core/warnings/standing';
 import { briefOf } from '@tfm/core/warnings/words';
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import UnknownIcon from 'lucide-static/icons/circle-help.svg';
@@ -66,7 +66,7 @@ const PlaceCell = ({ place, roomy }: { place: SavedPlace; roomy: boolean }): Rea
   const town = usePlaceTown(place);
   const standing = useTownStanding(town);
   const { sky, text: rain } = useNextRain(place);
-  const [worst, ...others] = standing ? entriesOf(standing) : [];
+  const [worst, ...others] = standing ? leadingEntries(standing) : [];
   const brief = standing && briefOf(standing, speaker);
   const look = worst && SEVERITY_COLORS[worst.warning.severity];
   const ink = look?.ink ?? 'text';
