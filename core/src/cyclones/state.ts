@@ -47,6 +47,12 @@ export const cycloneDating = (cyclone: Cyclone, list: Dating): Dating => {
   };
 };
 
+/** A track is old when its bulletin is, and when it is an earlier bulletin's. */
+export const hasOldTrack = (
+  { forecastIssuedAt }: Pick<Cyclone, 'forecastIssuedAt'>,
+  stale: boolean,
+): boolean => stale || forecastIssuedAt !== undefined;
+
 /** 0 where no signal is known to be in force. */
 export const highestSignal = ({ signals }: Pick<Cyclone, 'signals'>): number =>
   Math.max(0, ...(signals ?? []).map(({ level }) => level));

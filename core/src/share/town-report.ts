@@ -1,6 +1,7 @@
 import { approachTo } from '../cyclones/approach';
 import { closestInWords, unplacedInWords } from '../cyclones/approach-words';
 import { cycloneTitle } from '../cyclones/names';
+import { hasOldTrack } from '../cyclones/state';
 import { glanceAt } from '../forecast/glance';
 import { inOneLine } from '../forecast/rain-sentence';
 import { windSentence } from '../forecast/wind';
@@ -84,7 +85,9 @@ const cycloneSection = (
   const nextMs = cyclone.nextIssueAt === null ? null : Date.parse(cyclone.nextIssueAt);
   return {
     heading: cycloneTitle(cyclone),
-    text: approach ? closestInWords(approach, stale, speaker) : unplacedInWords(language),
+    text: approach
+      ? closestInWords(approach, hasOldTrack(cyclone, stale), speaker)
+      : unplacedInWords(language),
     note:
       nextMs === null
         ? null

@@ -2,7 +2,7 @@ import { approachTo, shownDistanceKm } from '@tfm/core/cyclones/approach';
 import { closestInWords, unplacedInWords } from '@tfm/core/cyclones/approach-words';
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
 import { cycloneName, cycloneTitle, properName } from '@tfm/core/cyclones/names';
-import { highestSignal } from '@tfm/core/cyclones/state';
+import { hasOldTrack, highestSignal } from '@tfm/core/cyclones/state';
 import { compassPoint, type Position } from '@tfm/core/geo/position';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { useMemo } from 'react';
@@ -77,6 +77,7 @@ export const useCycloneWords = (): CycloneWords => {
         const approach = approachTo(cyclone, place, nowMs);
         if (!approach) return { now: unplacedInWords(language), closest: null };
         const { asOfMs } = approach;
+        const isOld = hasOldTrack(cyclone, stale);
         const where = {
           km: shownDistanceKm(approach.distanceKm),
           direction: t(`common:compass.${compassPoint(approach.bearingDeg)}`),
@@ -84,9 +85,9 @@ export const useCycloneWords = (): CycloneWords => {
         return {
           now:
             asOfMs === null
-              ? t(stale ? 'places.nowStale' : 'places.now', where)
+              ? t(isOld ? 'places.nowStale' : 'places.now', where)
               : t('places.then', { ...where, time: format.when(asOfMs, nowMs) }),
-          closest: closestInWords(approach, stale, { language, format }),
+          closest: closestInWords(approach, isOld, { language, format }),
         };
       },
     };
