@@ -31,3 +31,9 @@ test("an earlier bulletin's track does not promise that a cyclone comes no close
     /it may have turned since/,
   );
 });
+
+test("PAGASA's next update is due until its time, and was due after it", () => {
+  expect(cycloneSectionAt('16:59').note).toMatch(/next update is due Sun\s5:00\sPM/);
+  expect(cycloneSectionAt('17:01').note).toMatch(/next update was due Sun\s5:00\sPM/);
+  expect(cycloneSectionAt('17:01', { nextIssueAt: null }).note).toBeNull();
+});

@@ -5,11 +5,15 @@ import { CATEGORY_COLORS } from '@tfm/core/cyclones/category';
 import { boundsOf, distanceKm } from '@tfm/core/geo/position';
 
 import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
+import { useNowMs } from '@/store/clock';
 
+import { BulletinCard } from './BulletinCard';
 import { CycloneFigures } from './CycloneFigures';
 import { CycloneHeading } from './CycloneHeading';
 import { ForecastRows } from './TrackRows';
 import { WindSignals } from './WindSignals';
+
+jest.mock('@/navigators/navigation');
 
 const point = (time, lon, category, forecast = false) => ({
   ...{ time: `2026-11-${time}:00:00+08:00`, lat: 14, lon },
@@ -92,4 +96,19 @@ test('what the bulletin does not give is never shown as zero or as none', () => 
   expect(screen.getByText('Wind signals not known')).toBeTruthy();
   expect(screen.getByText('+72 h')).toBeTruthy();
   expect(screen.getAllByText('Not issued')).toHaveLength(2);
+});
+
+test.each([
+  ['13:59', '2:00 PM'],
+  ['14:01', 'It was due at 2:00 PM, and has not reached this app.'],
+])('at %s, a next bulletin that was promised for 2 PM reads "%s"', (time, text) => {
+  useNowMs.setState(Date.parse(`2026-11-15T${time}:00+08:00`));
+  const promising = {
+    ...WINDY[0],
+    bulletinKind: 'bulletin',
+    nextIssueAt: '2026-11-15T14:00:00+08:00',
+  };
+  render(<BulletinCard cyclone={promising} dating={null} />);
+  expect(screen.getByText('Next bulletin')).toBeTruthy();
+  expect(screen.getByText(text)).toBeTruthy();
 });
