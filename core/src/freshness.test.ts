@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { judgeFreshness, mayReplace } from './freshness';
+import { judgeFreshness, mayReplace, ownTimeOf } from './freshness';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 const NOON = Date.parse('2026-11-15T12:00+08:00');
@@ -39,4 +39,11 @@ test('an older product never replaces a newer, unless that one is misdated into 
   expect(mayReplace(held(NOON), NOON, NOON)).toBe(true);
   expect(mayReplace(held(NOON + DAY_MS), NOON, NOON)).toBe(true);
   expect(mayReplace(held(NOON + DAY_MS), NOON, NOON + 2 * DAY_MS)).toBe(true);
+});
+
+test('a measurement is old when the clock has been set back since it was fetched', () => {
+  const fetchedAtMs = Date.parse('2026-11-15T14:00:00+08:00');
+  const copy = { fetchedAtMs, dataTimeMs: fetchedAtMs, staleAfterMs: null };
+  expect(ownTimeOf(copy, fetchedAtMs - 60_000, 10).old).toBe(false);
+  expect(ownTimeOf(copy, fetchedAtMs - 86_400_000, 10).old).toBe(true);
 });

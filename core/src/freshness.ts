@@ -35,8 +35,9 @@ export const dataTimeOf = ({ dataTimeMs, fetchedAtMs }: Dating): number =>
 export type Freshness =
   { state: 'fresh' | 'stale'; ageMs: number } | { state: 'age-unknown'; ageMs: null };
 
+/** A clock that has been set back since the fetch cannot show that it was recent. */
 const isUnrefreshed = ({ fetchedAtMs }: Dating, nowMs: number, refreshMin: number): boolean =>
-  nowMs - fetchedAtMs > 2 * refreshMin * MINUTE_MS;
+  nowMs - fetchedAtMs > 2 * refreshMin * MINUTE_MS || isAhead(fetchedAtMs, nowMs);
 
 export const judgeFreshness = (dating: Dating, nowMs: number, refreshMin: number): Freshness => {
   const dataTimeMs = dataTimeOf(dating);
