@@ -85,7 +85,7 @@ export const PlaceWarnings = ({ standing, neighbours }: Props): ReactElement => 
             <WarningRow
               warning={nearby.entry.warning}
               inDoubt
-              text={wordWarning(nearby.entry, nearby.town, speaker).headline}
+              text={wordWarning(nearby.entry, nearby.town, speaker).alone}
               detail={PHRASES[speaker.language].nearby}
               onPress={() => setOpened({ town: nearby.town, entries: [nearby.entry] })}
             />
