@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { earliestOf, newestOf, parsePhTime, phDate, phDayStartMs, phTime, toIso } from './time';
+import { earliestOf, newestOf, phDate, phDayStartMs, toIso } from './time';
+import { parsePhTime, phTime } from './time-formats';
 
 afterEach(() => vi.unstubAllEnvs());
 

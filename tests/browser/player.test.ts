@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Frame } from '@tfm/core/schemas/layers';
-import { MINUTE_MS, phTime } from '@tfm/core/time';
+import { MINUTE_MS } from '@tfm/core/time';
+import { phTime } from '@tfm/core/time-formats';
 import satelliteGap from '@tfm/stand-in/scenarios/satellite-gap';
 
 import {

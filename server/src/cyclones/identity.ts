@@ -1,5 +1,6 @@
 import { distanceKm } from '@tfm/core/geo/position';
-import { DAY_MS, HOUR_MS, phTime } from '@tfm/core/time';
+import { DAY_MS, HOUR_MS } from '@tfm/core/time';
+import { phTime } from '@tfm/core/time-formats';
 
 import { believedMs } from '../feeds/order';
 import { type Bulletin, type Fix, lastFixMs, type TrackedCyclone } from './bulletin';

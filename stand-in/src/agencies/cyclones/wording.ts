@@ -1,5 +1,6 @@
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { phDate, phTime } from '@tfm/core/time';
+import { phDate } from '@tfm/core/time';
+import { phTime } from '@tfm/core/time-formats';
 
 import { type Issue, ISSUE_GAP_MS } from './issues';
 import { coastsUnder } from './signals';

@@ -1,4 +1,5 @@
-import { HOUR_MS, phDate, phTime } from '@tfm/core/time';
+import { HOUR_MS, phDate } from '@tfm/core/time';
+import { phTime } from '@tfm/core/time-formats';
 import { type Office, OFFICES } from '@tfm/core/warnings/offices';
 
 import { type Agency, html } from '../../agency';

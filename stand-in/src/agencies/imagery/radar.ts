@@ -1,5 +1,6 @@
 import { RADAR_COLORS } from '@tfm/core/raster/radar';
-import { floorTo, HOUR_MS, MINUTE_MS, parsePhTime, phTime } from '@tfm/core/time';
+import { floorTo, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import { parsePhTime, phTime } from '@tfm/core/time-formats';
 import sharp from 'sharp';
 
 import { type Agency, type FeedRequest, html, json } from '../../agency';

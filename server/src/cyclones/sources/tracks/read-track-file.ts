@@ -1,5 +1,5 @@
 import { isCategory } from '@tfm/core/cyclones/category';
-import { parsePhTime } from '@tfm/core/time';
+import { parsePhTime } from '@tfm/core/time-formats';
 import { parse } from 'csv-parse/sync';
 
 import type { TrackedCyclone } from '../../bulletin';

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, phDayStartMs, phTime } from '@tfm/core/time';
+import { DAY_MS, HOUR_MS, phDayStartMs } from '@tfm/core/time';
+import { phTime } from '@tfm/core/time-formats';
 
 export interface Period {
   fromMs: number;

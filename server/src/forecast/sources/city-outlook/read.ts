@@ -1,6 +1,7 @@
 import type { CityOutlook } from '@tfm/core/schemas/forecast';
 import { squeeze } from '@tfm/core/text';
-import { parsePhTime, phDate, toIso } from '@tfm/core/time';
+import { phDate, toIso } from '@tfm/core/time';
+import { parsePhTime } from '@tfm/core/time-formats';
 
 import { loadMarkup } from '../../../pagasa/markup';
 import { readIssueTime } from '../synopsis/issue-time';
