@@ -22,7 +22,7 @@ const extensions = [
 const moduleTypes = { '.js': 'jsx' } as const;
 
 const API_ROUTES =
-  '^/(cities|devices|forecast|frames|hazard-areas|layers|news|outlook|ping|score|sensors|status|town|typhoons|warnings)';
+  '^/(alerts|cities|devices|forecast|frames|hazard-areas|layers|news|outlook|ping|score|sensors|status|town|typhoons|versions|warnings)';
 
 export default defineConfig(({ mode }) => ({
   root: here('.'),

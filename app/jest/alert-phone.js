@@ -43,18 +43,29 @@ const createServer = () => {
         ? Response.json(server.registration, { status: server.postStatus })
         : new Response(null, { status: 204 });
     },
-    get: (path, sent) => {
+    /** A listed address's version follows its body. */
+    products: () => {
       const { warnings, issuedAtMs } = server;
       const feed = { warnings, forecastIssuedAt: toIso(issuedAtMs) };
-      const text = JSON.stringify(
-        { '/alerts': feed, '/warnings': warnings }[path] ?? server.forecast(),
-      );
+      return { '/alerts': feed, '/warnings': warnings, '/forecast': server.forecast() };
+    },
+    versionOf: (path) => hash('sha1', path + JSON.stringify(server.products()[path])),
+    get: (path, sent) => {
+      const versions = Object.keys(server.products()).map((listed) => ({
+        version: server.versionOf(listed),
+        dating: {
+          dataTime: server.headers['x-data-time'] ?? null,
+          staleAfter: server.headers['x-stale-after'] ?? null,
+          unreadSources: server.headers['x-unread-sources']?.split(',') ?? [],
+        },
+      }));
+      const text = JSON.stringify(server.products()[path] ?? versions);
       const etag = hash('sha1', text);
       const status = new Headers(sent).get('if-none-match') === etag ? 304 : 200;
       server.reads.push(`${path} ${status}`);
       return new Response(status === 304 ? null : text, {
         status,
-        headers: { ...server.headers, etag },
+        headers: { ...server.headers, etag, 'x-version': server.versionOf(path) },
       });
     },
     forecast: () => ({

@@ -4,6 +4,8 @@ export const HEADER = {
   staleAfter: 'x-stale-after',
   /** Comma-separated ids of the sources behind a merged list that are overdue or never read. */
   unreadSources: 'x-unread-sources',
+  /** Names the entry of `/versions` that vouches for a reply. */
+  version: 'x-version',
   /** Present only on demo data: how many ms the server's clock is ahead of real time. */
   demoClockOffset: 'x-demo-clock-offset',
 } as const;

@@ -145,9 +145,26 @@ test.describe('with no service worker in between', () => {
     await expect(screen(page)).not.toContainText('Updating');
   });
 
-  test('waking after the refresh interval asks again, and nothing new is a 304', async ({
+  test('waking after the refresh interval asks again, and nothing new is one request', async ({
     page,
   }) => {
+    await seedRecord(page, 'places', [savedCity(), savedCity('Baguio', 1)]);
+    await page.clock.install();
+    await page.goto(`${site.url}/app/menu/places`);
+    await holds(page, /^cities/);
+    const asked: string[] = [];
+    page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+    await page.clock.fastForward(21 * MINUTE_MS);
+    await expect.poll(() => asked).toEqual(['/versions']);
+    await expect(screen(page)).not.toContainText('Stale');
+    await expect(screen(page)).not.toContainText('Updating');
+    expect(asked).toEqual(['/versions']);
+  });
+
+  test('without a list of versions each address is asked, and nothing new is a 304', async ({
+    page,
+  }) => {
+    await page.route('**/versions', (route) => route.fulfill({ status: 404 }));
     await page.clock.install();
     await page.goto(site.url);
     await expect(chip(page)).toContainText('min ago');

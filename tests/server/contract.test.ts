@@ -30,7 +30,7 @@ describe('once the sources are read', () => {
     return stack.close;
   });
 
-  test.each([...PRODUCT_PATHS, '/layers', '/cities?q=virac', '/status'])(
+  test.each([...PRODUCT_PATHS, '/layers', '/cities?q=virac', '/status', '/versions'])(
     '%s fits /openapi.json',
     async (path) => {
       const { paths } = await stack.json('/openapi.json');

@@ -44,7 +44,7 @@ test('with nothing new, a background check of three places is one request with n
   await wakeWith([signal(1, HERE)]);
   expect(phone.titles()).toHaveLength(1);
   await wakeWith([signal(1, HERE)]);
-  expect(phone.server.reads).toEqual(['/alerts 304']);
+  expect(phone.server.reads).toEqual(['/versions 200']);
 
   phone.server.issuedAtMs += MINUTE_MS;
   await wakeWith([signal(1, HERE)]);

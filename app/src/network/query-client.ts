@@ -5,6 +5,14 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
 });
 
+export const VERSIONS_PATH = '/versions';
+
+/** A refresh that the user asks for is never answered from an earlier list of versions. */
+export const forgetVersionList = (): void =>
+  void queryClient.invalidateQueries({ queryKey: [VERSIONS_PATH] });
+
 /** Asks again for everything that a mounted screen draws. */
-export const refreshShown = (): Promise<void> =>
-  queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+export const refreshShown = (): Promise<void> => {
+  forgetVersionList();
+  return queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+};

@@ -1,32 +1,30 @@
 import { mayReplace } from '@tfm/core/freshness';
 import { HEADER } from '@tfm/core/headers';
 
-import { demoOffsetRecord, nowMs } from '@/store/clock';
-import { type Copy, forgetCopies, keepCopy, loadCopy } from '@/store/copies';
+import { nowMs } from '@/store/clock';
+import { type Copy, keepCopy, loadCopy } from '@/store/copies';
 
-import type { Reply } from './exchange';
-import { queryClient } from './query-client';
 import { request } from './request';
+import { followServerClock } from './server-clock';
+import { versionList } from './versions';
 
-const timeIn = (reply: Reply, name: string): number | null =>
-  Date.parse(reply.header(name) ?? '') || null;
+const timeIn = (text: string | null): number | null => Date.parse(text ?? '') || null;
 
-let changingClock: Promise<void> = Promise.resolve();
-
-/** Demo and live data never mix: when the server changes clock, all that came before is dropped. */
-const followServerClock = (reply: Reply): Promise<void> => {
-  const header = reply.header(HEADER.demoClockOffset);
-  const offsetMs = header === null ? null : Number(header);
-  if (offsetMs !== demoOffsetRecord.get()) {
-    changingClock = Promise.all([demoOffsetRecord.update(() => offsetMs), forgetCopies()]).then(
-      () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
-    );
-  }
-  return changingClock;
+/** The copy held, dated anew, if the server's list of versions says that it is still current. */
+const vouchedCopy = async <Body>(path: string): Promise<Copy<Body> | null> => {
+  const list = (await loadCopy(path))?.version ? await versionList() : null;
+  // Read again: the list may have come with another clock, which empties the cache.
+  const held = await loadCopy<Body>(path);
+  const listed = list?.versions.find(({ version }) => version === held?.version);
+  if (!list || !held || !listed) return null;
+  const { fetchedAtMs } = list;
+  if (!listed.dating) return { ...held, dating: { ...held.dating, fetchedAtMs } };
+  const { dataTime, staleAfter, unreadSources } = listed.dating;
+  const dating = { fetchedAtMs, dataTimeMs: timeIn(dataTime), staleAfterMs: timeIn(staleAfter) };
+  return { ...held, dating, unreadSources };
 };
 
-/** Fetches a path if it has changed, and keeps the reply as its last good copy. */
-export const refreshCopy = async <Body>(path: string, essential: boolean): Promise<Copy<Body>> => {
+const fetchedCopy = async <Body>(path: string): Promise<Copy<Body>> => {
   const known = await loadCopy<Body>(path);
   const { reply, body } = await request(
     path,
@@ -37,16 +35,30 @@ export const refreshCopy = async <Body>(path: string, essential: boolean): Promi
     { headers: known?.etag ? { 'if-none-match': known.etag } : {} },
   );
   await followServerClock(reply);
-
-  const held = await loadCopy<Body>(path);
-  const dataTimeMs = timeIn(reply, HEADER.dataTime);
-  if (held && !mayReplace(held.dating, dataTimeMs, nowMs())) return held;
-  const copy: Copy<Body> = {
+  return {
     body,
     etag: reply.header('etag'),
-    dating: { fetchedAtMs: nowMs(), dataTimeMs, staleAfterMs: timeIn(reply, HEADER.staleAfter) },
+    version: reply.header(HEADER.version) ?? undefined,
+    dating: {
+      fetchedAtMs: nowMs(),
+      dataTimeMs: timeIn(reply.header(HEADER.dataTime)),
+      staleAfterMs: timeIn(reply.header(HEADER.staleAfter)),
+    },
     unreadSources: reply.header(HEADER.unreadSources)?.split(',') ?? [],
   };
+};
+
+/**
+ * Fetches a path if it has changed, and keeps the reply as its last good copy. A retry asks for the
+ * path itself, since it comes sooner than a new list of versions would.
+ */
+export const refreshCopy = async <Body>(
+  path: string,
+  { essential, isRetry }: { essential: boolean; isRetry: boolean },
+): Promise<Copy<Body>> => {
+  const copy = (isRetry ? null : await vouchedCopy<Body>(path)) ?? (await fetchedCopy<Body>(path));
+  const held = await loadCopy<Body>(path);
+  if (held && !mayReplace(held.dating, copy.dating.dataTimeMs, nowMs())) return held;
   await keepCopy(path, copy, essential);
   return copy;
 };

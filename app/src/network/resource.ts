@@ -5,7 +5,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import { type Copy, loadCopy, useCopy } from '@/store/copies';
 
-import { queryClient } from './query-client';
+import { forgetVersionList, queryClient } from './query-client';
 import { refreshCopy } from './refresh-copy';
 import { answersAt, type Failure, failureOf, useIsOffline } from './request';
 
@@ -70,7 +70,8 @@ export const canReplaceCopies = async (): Promise<boolean> => {
 const queryFor = <Body>({ path, essential = false, freshForMs, isPartial }: Endpoint<Body>) => ({
   queryKey: [path],
   queryFn: async () => {
-    const { body } = await refreshCopy<Body>(path, essential).catch((error: unknown) => {
+    const manner = { essential, isRetry: runs.has(path) };
+    const { body } = await refreshCopy<Body>(path, manner).catch((error: unknown) => {
       extendRun(path, failureOf(error));
       throw error;
     });
@@ -102,6 +103,7 @@ export const useResource = <Body>(endpoint: Endpoint<Body> | null): Resource<Bod
   }, [path]);
 
   const refresh = useCallback(async () => {
+    forgetVersionList();
     if (path) await refetch({ cancelRefetch: false });
   }, [path, refetch]);
 

@@ -9,6 +9,8 @@ const VERSION = 1;
 export interface Copy<Body = unknown> {
   body: Body;
   etag: string | null;
+  /** The entry of the server's list of versions that vouches for it, if any does. */
+  version?: string;
   dating: Dating;
   unreadSources: string[];
 }

@@ -17,6 +17,7 @@ export const alertFeedRoute = (
     summary: "All that a device's own alert check needs to know has changed",
     response: alertFeedSchema,
     maxAgeS: 30,
+    listed: true,
     packTightly: true,
     load: (): Product<AlertFeed> => {
       // Rain alerts do not wait for a source of warnings to be read.

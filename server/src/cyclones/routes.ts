@@ -29,6 +29,7 @@ export const cycloneRoutes = (
     summary:
       'Active tropical cyclones, greatest threat first. An empty list is unknown inside the PAR if X-Unread-Sources names cyclone-bulletins, and outside it if it names cyclone-advisories',
     response: z.array(cycloneSchema),
+    listed: true,
     load: () => {
       const cyclones = ledger.active();
       const pageOverdueMs = health.overdueAtMs(bulletins);
@@ -48,6 +49,8 @@ export const cycloneRoutes = (
     url: '/news',
     summary: 'The latest cyclone bulletins and weather advisories, newest first',
     response: z.array(newsItemSchema),
+    listed: true,
+    packTightly: true,
     load: () => {
       const dueMs = NEWS_SOURCES.map(health.overdueAtMs);
       const latest = news.latest(NEWS_ITEMS);

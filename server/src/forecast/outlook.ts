@@ -20,7 +20,7 @@ export const comingOutlook = (outlook: CityOutlook, nowMs: number): CityOutlook 
   return days.length > 0 ? { ...outlook, days } : null;
 };
 
-const recentSynopsis = (synopsis: Synopsis | undefined, nowMs: number): Synopsis | null =>
+export const recentSynopsis = (synopsis: Synopsis | undefined, nowMs: number): Synopsis | null =>
   synopsis && nowMs - Date.parse(synopsis.issuedAt) < SYNOPSIS_SHOWN_FOR_MS ? synopsis : null;
 
 /** PAGASA's pages, as last read. */

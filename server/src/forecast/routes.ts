@@ -1,61 +1,21 @@
-import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import type { Position } from '@tfm/core/geo/position';
 import {
   cityOutlookSchema,
-  type Forecast,
   forecastQuerySchema,
   forecastSchema,
   localOutlookSchema,
-  type Synopsis,
 } from '@tfm/core/schemas/forecast';
-import { toIso } from '@tfm/core/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { Document } from '../feeds/documents';
 import { HttpProblem, neverRead } from '../http/problems';
-import { type Product, productRoute } from '../http/product-route';
+import { productRoute } from '../http/product-route';
 import { nearestTown } from '../places';
-import type { StationFinder } from '../sensors';
 import type { Services } from '../services';
-import { forecastAt } from './forecast';
-import { comingOutlook, type CoveringOutlook, type Official, outlookAt } from './outlook';
-import type { ModelRuns } from './store';
+import { comingOutlook, outlookAt } from './outlook';
+import { type ForecastStores, officialOf, versionedForecasts } from './product';
 
-/** Slots and days turn on the hour. This is for a station's reading, which ages at any moment. */
+/** Slots and days turn on the hour. This is for a station's reading, which comes at any moment. */
 const MAX_AGE_S = 300;
-
-interface ForecastStores {
-  runs: ModelRuns;
-  stations: StationFinder;
-  outlooks: Document<CoveringOutlook[]>;
-  synopsis: Document<Synopsis>;
-}
-
-const officialOf = ({ outlooks, synopsis }: ForecastStores): Official => ({
-  outlooks: outlooks.get()?.value ?? [],
-  synopsis: synopsis.get()?.value,
-});
-
-/** Throws a 503 while no model run reaches the present. */
-export const datedForecast = (
-  position: Position,
-  stores: ForecastStores,
-  nowMs: number,
-): Product<Forecast> => {
-  const { runs, stations } = stores;
-  const run = runs.served();
-  if (!run) throw neverRead('The forecast');
-  if (run.reachMs <= nowMs) {
-    throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
-  }
-  const ingredients = { run, station: stations.currentNear(position), ...officialOf(stores) };
-  return {
-    body: forecastAt(position, ingredients, nowMs),
-    dataTimeMs: run.runMs,
-    staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
-  };
-};
 
 export const forecastRoutes = (
   app: FastifyInstance,
@@ -63,14 +23,15 @@ export const forecastRoutes = (
   stores: ForecastStores,
 ): void => {
   const { outlooks } = stores;
+  const forecasts = versionedForecasts(app.versions, stores, clock);
   productRoute(app, {
     url: '/forecast',
     summary: 'Five days in 3-hour slots for a place, with the official outlook',
     query: forecastQuerySchema,
     response: forecastSchema,
     maxAgeS: MAX_AGE_S,
-    tickS: MAX_AGE_S,
-    load: ({ query }) => datedForecast(query, stores, clock.nowMs()),
+    decidedBy: ({ query }) => forecasts.nameOf(query),
+    load: ({ query }) => forecasts.at(query),
   });
 
   productRoute(app, {
@@ -94,6 +55,7 @@ export const forecastRoutes = (
     url: '/outlook',
     summary: "PAGASA's outlook for the places that it covers",
     response: z.array(cityOutlookSchema),
+    listed: true,
     load: () => {
       const held = outlooks.get();
       if (!held) throw neverRead("PAGASA's outlook");

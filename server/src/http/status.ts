@@ -1,6 +1,8 @@
 import { statusSchema } from '@tfm/core/schemas/status';
+import { versionSchema } from '@tfm/core/schemas/versions';
 import { toIso } from '@tfm/core/time';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 
 import type { Clock } from '../clock';
 import type { Health } from '../feeds/health';
@@ -27,6 +29,16 @@ export const statusRoutes = (
       dataTimeMs: clock.nowMs(),
       staleAfterMs: null,
     }),
+  });
+
+  productRoute(app, {
+    url: '/versions',
+    summary: 'Which replies are still current, in one list for everyone',
+    response: z.array(versionSchema),
+    // No longer than that of any reply it vouches for.
+    maxAgeS: 30,
+    packTightly: true,
+    load: () => ({ body: app.versions.list(), dataTimeMs: null, staleAfterMs: null }),
   });
 
   app.get('/ping', { schema: { summary: 'Answers 204, for reachability checks' } }, (_, reply) => {

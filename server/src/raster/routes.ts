@@ -9,20 +9,37 @@ import type { Health } from '../feeds/health';
 import { HttpProblem, neverRead } from '../http/problems';
 import { productRoute } from '../http/product-route';
 import { comingFrames, latestFrames } from './choose-frames';
-import type { Layer } from './layer';
+import type { Layer, RasterOrigin } from './layer';
 import type { FrameStore } from './store';
 
 const groupOrder = ({ def }: Layer): number => LAYER_GROUPS.indexOf(def.group);
+
+/** Layers from the same sources change together, and so share a version. */
+const sourcesOf = ({ sourceIds }: RasterOrigin): string => sourceIds.join();
 
 export const layerRoutes = (
   app: FastifyInstance,
   { frames, health, clock }: { frames: FrameStore; health: Health; clock: Clock },
   layers: () => Layer[],
 ): void => {
+  const originsOf = (sources: string): RasterOrigin[] =>
+    layers().flatMap(({ origin }) => (origin && sourcesOf(origin) === sources ? origin : []));
+  const versionOf = app.versions.listSets(
+    () => [...new Set(layers().flatMap(({ origin }) => (origin ? sourcesOf(origin) : [])))],
+    (sources) =>
+      originsOf(sources).map((origin) => {
+        const stored = frames.list(origin.product);
+        // A forecast's list starts at the frame in progress.
+        const begun = stored.filter(({ timeMs }) => timeMs <= clock.nowMs()).length;
+        return [origin, stored, begun, health.unread(origin.sourceIds)];
+      }),
+  );
+
   productRoute(app, {
     url: '/layers',
     summary: 'Every map layer',
     response: z.array(layerDefSchema),
+    listed: true,
     load: () => ({
       body: layers()
         .toSorted((a, b) => groupOrder(a) - groupOrder(b))
@@ -62,6 +79,7 @@ export const layerRoutes = (
         dataTimeMs: newest.dataTimeMs,
         staleAfterMs: newest.dataTimeMs + origin.overdueAfterMs,
         unreadSources: unread.length === origin.sourceIds.length ? unread : [],
+        version: versionOf(sourcesOf(origin)),
       };
     },
   });

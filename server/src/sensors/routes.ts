@@ -30,10 +30,23 @@ export const sensorRoutes = (
   const wasRead = (type?: SensorType): boolean =>
     sourcesOf(type).some((id) => health.recordOf(id).successMs !== null);
 
+  const versionOf = app.versions.listSets(
+    () => Object.keys(SENSOR_SOURCES) as SensorType[],
+    (type) => {
+      const sensors = catalogue.list(type);
+      // A gauge loses its status by falling silent, with nothing stored.
+      const statuses =
+        type === 'stream' &&
+        sensors.map((gauge) => catalogue.describe(gauge, clock.nowMs()).status);
+      return [sensors, statuses, store.revision(type), health.unread(sourcesOf(type))];
+    },
+  );
+
   const dated = <Body>(
     body: Body,
     sensors: PlacedSensor[],
     sourceIds: readonly string[],
+    type: SensorType | undefined,
   ): Product<Body> => {
     const dataTimeMs = newestOf(sensors.map(({ latest }) => latest?.timeMs));
     return {
@@ -41,6 +54,7 @@ export const sensorRoutes = (
       dataTimeMs,
       staleAfterMs: dataTimeMs && dataTimeMs + OVERDUE_AFTER_MS.gauge,
       unreadSources: health.unread(sourceIds),
+      version: type && versionOf(type),
     };
   };
 
@@ -63,7 +77,7 @@ export const sensorRoutes = (
       if (sensors.length === 0 && !wasRead(type)) throw neverRead('The list of sensors');
       const nowMs = clock.nowMs();
       const body = sensors.map((sensor) => catalogue.describe(sensor, nowMs));
-      return dated(body, sensors, sourcesOf(type));
+      return dated(body, sensors, sourcesOf(type), type);
     },
   });
 
@@ -74,7 +88,12 @@ export const sensorRoutes = (
     response: sensorSchema,
     load: ({ params }) => {
       const sensor = sensorCalled(params.id);
-      return dated(catalogue.describe(sensor, clock.nowMs()), [sensor], [sensor.sourceId]);
+      return dated(
+        catalogue.describe(sensor, clock.nowMs()),
+        [sensor],
+        [sensor.sourceId],
+        sensor.type,
+      );
     },
   });
 
@@ -87,7 +106,7 @@ export const sensorRoutes = (
     load: ({ params, query }) => {
       const sensor = sensorCalled(params.id);
       const body = catalogue.readings(sensor, clock.nowMs() - query.hours * HOUR_MS);
-      return dated(body, [sensor], [sensor.sourceId]);
+      return dated(body, [sensor], [sensor.sourceId], sensor.type);
     },
   });
 };

@@ -5,15 +5,24 @@ import { distanceKm, KM_PER_DEGREE } from '@tfm/core/geo/position';
 import type { Current } from '@tfm/core/schemas/forecast';
 import { sensorId } from '@tfm/core/sensors/kinds';
 import { toIso } from '@tfm/core/time';
-import { roundTo } from '@tfm/core/units';
 
 import type { Clock } from '../clock';
 import type { Document } from '../feeds/documents';
 import type { Catalogue } from './catalogue';
 import type { StationRow } from './sources/stations/read';
 
+/** A station that can give a place its current conditions. */
+interface Candidate {
+  timeMs: number;
+  position: Position;
+  station: Omit<NonNullable<Current['station']>, 'distanceKm'>;
+  figures: Omit<Current, 'source' | 'station'>;
+}
+
 /** What forecasts need from sensors. */
 export interface StationFinder {
+  /** All that `currentNear` chooses from. */
+  freshStations(): readonly Candidate[];
   /** Conditions at the nearest fresh weather station within 15 km. */
   currentNear(position: Position): Current | null;
 }
@@ -24,37 +33,50 @@ export const createStationFinder = (
   clock: Clock,
   table: Document<StationRow[]>,
   catalogue: Catalogue,
-): StationFinder => ({
-  currentNear: (position) => {
-    const freshFromMs = clock.nowMs() - OVERDUE_AFTER_MS.gauge;
-    const [nearest] = (table.get()?.value ?? [])
-      .flatMap((row) => {
-        const { code, timeMs, tempC } = row;
-        // The temperature leads the forecast screen, so a station without one will not do.
-        if (timeMs === null || timeMs < freshFromMs || tempC === null) return [];
-        const station = catalogue.find(sensorId({ type: 'weather', code }));
-        if (!station || Math.abs(station.position.lat - position.lat) * KM_PER_DEGREE > WITHIN_KM) {
-          return [];
-        }
-        const km = distanceKm(position, station.position);
-        return km <= WITHIN_KM ? { row, timeMs, tempC, station, km } : [];
-      })
-      .sort((a, b) => a.km - b.km || b.timeMs - a.timeMs);
-    if (!nearest) return null;
-
-    const { row, timeMs, tempC, station, km } = nearest;
-    const { humidityPct, windKph, windFromDeg, hourRainMm } = row;
-    const { id, name, approximate } = station;
+): StationFinder => {
+  const candidateOf = (row: StationRow): Candidate | [] => {
+    const { code, timeMs, tempC, humidityPct, windKph, windFromDeg, hourRainMm } = row;
+    const sensor = catalogue.find(sensorId({ type: 'weather', code }));
+    // The temperature leads the forecast screen, so a station without one will not do.
+    if (!sensor || timeMs === null || tempC === null) return [];
+    const { id, name, approximate, position } = sensor;
     return {
-      source: 'station',
-      time: toIso(timeMs),
-      station: { id, name, distanceKm: roundTo(km, 1), approximate },
-      tempC,
-      heatIndexC: humidityPct === null ? null : Math.round(heatIndexC(tempC, humidityPct)),
-      humidityPct,
-      windKph,
-      windFromDeg,
-      rainMmPerHour: hourRainMm,
+      timeMs,
+      position,
+      station: { id, name, approximate },
+      figures: {
+        time: toIso(timeMs),
+        tempC,
+        heatIndexC: humidityPct === null ? null : Math.round(heatIndexC(tempC, humidityPct)),
+        humidityPct,
+        windKph,
+        windFromDeg,
+        rainMmPerHour: hourRainMm,
+      },
     };
-  },
-});
+  };
+
+  let held: { rows?: StationRow[]; candidates: Candidate[] } = { candidates: [] };
+  const freshStations = (): Candidate[] => {
+    const rows = table.get()?.value;
+    if (rows !== held.rows) held = { rows, candidates: rows?.flatMap(candidateOf) ?? [] };
+    const freshFromMs = clock.nowMs() - OVERDUE_AFTER_MS.gauge;
+    return held.candidates.filter(({ timeMs }) => timeMs >= freshFromMs);
+  };
+
+  return {
+    freshStations,
+    currentNear: (position) => {
+      const [nearest] = freshStations()
+        .filter((one) => Math.abs(one.position.lat - position.lat) * KM_PER_DEGREE <= WITHIN_KM)
+        .map((one) => ({ one, km: distanceKm(position, one.position) }))
+        .filter(({ km }) => km <= WITHIN_KM)
+        .sort((a, b) => a.km - b.km || b.one.timeMs - a.one.timeMs);
+      if (!nearest) return null;
+      const { station, figures } = nearest.one;
+      // A device's position is known to a kilometre, and neighbours then share one reply.
+      const away = { ...station, distanceKm: Math.round(nearest.km) };
+      return { source: 'station', station: away, ...figures };
+    },
+  };
+};

@@ -47,6 +47,8 @@ export interface SensorStore {
   put(reports: readonly SensorReport[]): void;
   get(id: string): StoredSensor | undefined;
   all(): StoredSensor[];
+  /** Counts the readings of a type that have been added or revised. */
+  revision(type: SensorType): number;
   /** Oldest first. */
   samples(id: string, field: ReadingField, afterMs: number): Sample[];
 }
@@ -85,6 +87,8 @@ export const openSensorStore = ({
         .map((sensor) => [sensor.id, sensor]),
     );
   let held = load();
+  const revisions = new Map<SensorType, number>();
+  const revision = (type: SensorType): number => revisions.get(type) ?? 0;
 
   const write = (
     { sensor, samples, replaces }: SensorReport,
@@ -107,7 +111,9 @@ export const openSensorStore = ({
     for (const field of fields) {
       removeReadings.run(id, field, replaces ? Infinity : keepFromMs);
       for (const { timeMs, value } of dated(field)) {
-        if (timeMs >= keepFromMs) upsertReading.run(id, field, timeMs, value);
+        if (timeMs < keepFromMs) continue;
+        const { changes } = upsertReading.run(id, field, timeMs, value);
+        revisions.set(sensor.type, revision(sensor.type) + changes);
       }
     }
   };
@@ -126,6 +132,7 @@ export const openSensorStore = ({
     },
     get: (id) => held.get(id),
     all: () => [...held.values()],
+    revision,
     samples: (id, field, afterMs) =>
       selectSamples.all(id, field, afterMs, clock.nowMs() + CLOCK_SLACK_MS),
   };

@@ -59,6 +59,7 @@ export const warningsSubject = (
           'Every official warning that stands, worst first. What the sources in X-Unread-Sources issue is not known',
         response: z.array(warningSchema),
         maxAgeS: MAX_AGE_S,
+        listed: true,
         packTightly: true,
         load: () => served(list.current()),
       });

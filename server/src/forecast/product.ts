@@ -1,0 +1,97 @@
+import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
+import type { Position } from '@tfm/core/geo/position';
+import type { Forecast, Synopsis } from '@tfm/core/schemas/forecast';
+import { floorTo, HOUR_MS, toIso } from '@tfm/core/time';
+
+import type { Clock } from '../clock';
+import type { Document } from '../feeds/documents';
+import { HttpProblem, neverRead } from '../http/problems';
+import type { Product } from '../http/product-route';
+import type { Versions } from '../http/versions';
+import { nearestTown } from '../places';
+import type { StationFinder } from '../sensors';
+import { forecastAt } from './forecast';
+import type { ModelRun } from './model-run';
+import { type CoveringOutlook, type Official, recentSynopsis } from './outlook';
+import { isInTown, spotAt } from './spot';
+import type { ModelRuns } from './store';
+
+export interface ForecastStores {
+  runs: ModelRuns;
+  stations: StationFinder;
+  outlooks: Document<CoveringOutlook[]>;
+  synopsis: Document<Synopsis>;
+}
+
+export const officialOf = ({ outlooks, synopsis }: ForecastStores): Official => ({
+  outlooks: outlooks.get()?.value ?? [],
+  synopsis: synopsis.get()?.value,
+});
+
+/** Throws a 503 while no model run reaches the present. */
+const currentRun = (runs: ModelRuns, nowMs: number): ModelRun => {
+  const run = runs.served();
+  if (!run) throw neverRead('The forecast');
+  if (run.reachMs <= nowMs) {
+    throw new HttpProblem(503, `the newest model run ended at ${toIso(run.reachMs)}`);
+  }
+  return run;
+};
+
+export const datedForecast = (
+  position: Position,
+  stores: ForecastStores,
+  nowMs: number,
+): Product<Forecast> => {
+  const run = currentRun(stores.runs, nowMs);
+  const station = stores.stations.currentNear(position);
+  return {
+    body: forecastAt(position, { run, station, ...officialOf(stores) }, nowMs),
+    dataTimeMs: run.runMs,
+    staleAfterMs: run.runMs + OVERDUE_AFTER_MS.modelRun,
+  };
+};
+
+interface VersionedForecasts {
+  /** The same for any two positions and times that get the same forecast from `at`. */
+  nameOf(position: Position): string;
+  at(position: Position): Product<Forecast>;
+}
+
+/** Stations report every ten minutes, so forecasts that quote none have a version of their own. */
+export const versionedForecasts = (
+  versions: Versions,
+  stores: ForecastStores,
+  clock: Clock,
+): VersionedForecasts => {
+  const { runs, stations } = stores;
+  const versionOf = versions.listSets(
+    () => ['station', 'model'] as const,
+    (source) => {
+      const { outlooks, synopsis } = officialOf(stores);
+      return [
+        runs.version(),
+        floorTo(clock.nowMs(), HOUR_MS),
+        outlooks,
+        recentSynopsis(synopsis, clock.nowMs()),
+        source === 'station' && stations.freshStations(),
+      ];
+    },
+  );
+
+  return {
+    nameOf: (position) => {
+      const town = nearestTown(position);
+      const run = currentRun(runs, clock.nowMs());
+      const { cell, landCell } = spotAt(run, position, town);
+      const station = stations.currentNear(position)?.station;
+      const version = versionOf(station ? 'station' : 'model');
+      const inTown = isInTown(position, town);
+      return [version, town.id, inTown, cell, landCell, station?.id, station?.distanceKm].join();
+    },
+    at: (position) => {
+      const forecast = datedForecast(position, stores, clock.nowMs());
+      return { ...forecast, version: versionOf(forecast.body.current?.source ?? 'model') };
+    },
+  };
+};

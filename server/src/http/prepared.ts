@@ -1,0 +1,78 @@
+import { hash } from 'node:crypto';
+import type { OutgoingHttpHeaders } from 'node:http';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { HEADER } from '@tfm/core/headers';
+import { toIso } from '@tfm/core/time';
+
+/** A reply's body and how it is dated. */
+export interface Product<Body> {
+  body: Body;
+  dataTimeMs: number | null;
+  /** The time at which it becomes overdue; null if it never does. */
+  staleAfterMs: number | null;
+  unreadSources?: readonly string[];
+  /** The entry of `/versions` that vouches for it. */
+  version?: string;
+}
+
+export interface Packing {
+  /** With this Content-Security-Policy, the body is a web page and not JSON. */
+  pagePolicy?: string;
+  /** How long a cache in front may serve it. */
+  maxAgeS?: number;
+  /** Everyone on a weak signal fetches it and it seldom changes, so size counts for more than time. */
+  packTightly?: boolean;
+}
+
+/** Packing tightly saves up to a quarter of the size for ten times the wait. */
+const ENCODERS = {
+  br: (json: Buffer, tightly: boolean) =>
+    brotliCompressSync(json, {
+      params: {
+        [constants.BROTLI_PARAM_QUALITY]: tightly ? 10 : 3,
+        [constants.BROTLI_PARAM_LGWIN]: tightly ? 18 : 16,
+      },
+    }),
+  gzip: (json: Buffer, tightly: boolean) => gzipSync(json, { level: tightly ? 9 : 4 }),
+  identity: (json: Buffer) => json,
+};
+export type Encoding = keyof typeof ENCODERS;
+export const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
+
+/** A reply that is ready to send. */
+export interface Prepared {
+  etag: string;
+  bytes: Buffer;
+  headers: { 200: OutgoingHttpHeaders; 304: OutgoingHttpHeaders };
+}
+
+/** An `earlier` reply with the same body saves packing it again. */
+export const prepare = (
+  { body, dataTimeMs, staleAfterMs, unreadSources, version }: Product<unknown>,
+  encoding: Encoding,
+  { maxAgeS = 60, pagePolicy, packTightly = false }: Packing,
+  earlier?: Prepared,
+): Prepared => {
+  const text = Buffer.from(pagePolicy ? String(body) : JSON.stringify(body));
+  const etag = `"${hash('sha1', text, 'base64url').slice(0, 16)}"`;
+  // Copied, since zlib returns a view that would pin its whole work buffer in the cache.
+  const bytes =
+    earlier?.etag === etag ? earlier.bytes : Buffer.from(ENCODERS[encoding](text, packTightly));
+  const dating: OutgoingHttpHeaders = {
+    'cache-control': `public, max-age=${maxAgeS}`,
+    etag: `W/${etag}`,
+    vary: 'accept-encoding',
+  };
+  if (dataTimeMs !== null) dating[HEADER.dataTime] = toIso(dataTimeMs);
+  if (staleAfterMs !== null) dating[HEADER.staleAfter] = toIso(staleAfterMs);
+  if (unreadSources?.length) dating[HEADER.unreadSources] = unreadSources.join(',');
+  if (version) dating[HEADER.version] = version;
+  const whole = {
+    ...dating,
+    ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+    ...(pagePolicy && { 'content-security-policy': pagePolicy }),
+    'content-type': `${pagePolicy ? 'text/html' : 'application/json'}; charset=utf-8`,
+  };
+  return { etag, bytes, headers: { 200: whole, 304: dating } };
+};

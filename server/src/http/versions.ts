@@ -1,0 +1,86 @@
+import { hash, randomUUID } from 'node:crypto';
+
+import type { Version } from '@tfm/core/schemas/versions';
+import { isoOrNull } from '@tfm/core/time';
+
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import type { Product } from './prepared';
+import { HttpProblem } from './problems';
+
+/** What tells the server, and its readers, that a reply has not changed. */
+export interface Versions {
+  /** Changes once anything has been stored, and every second. */
+  moment(): string;
+  /** Works a value out once in each moment. */
+  perMoment<Value>(work: () => Value): () => Value;
+  /** Lists one address by its body. Gives its product, with that version. */
+  listProduct<Body>(url: string, load: () => Product<Body>): () => Product<Body>;
+  /**
+   * Lists sets of replies, each by all that they and their dating are made from. Gives a set's
+   * version by its name.
+   */
+  listSets<Name extends string>(
+    names: () => readonly Name[],
+    madeFrom: (name: Name) => unknown,
+  ): (name: Name) => string;
+  list(): Version[];
+}
+
+export const createVersions = (db: Database, clock: Clock): Versions => {
+  const changes = db.prepare('SELECT total_changes()').pluck();
+  const moment = (): string => `${changes.get()} ${Math.floor(clock.nowMs() / 1000)}`;
+  const listers: (() => Version[])[] = [];
+
+  // Counters start again with the process, and a new release may word a reply otherwise.
+  const processId = randomUUID();
+  const versionOf = (...facts: unknown[]): string =>
+    hash('sha1', processId + JSON.stringify(facts), 'base64url').slice(0, 8);
+
+  const perMoment = <Value>(work: () => Value): (() => Value) => {
+    let held: { at: string; value: Value } | undefined;
+    return () => {
+      const at = moment();
+      if (held?.at !== at) held = { at, value: work() };
+      return held.value;
+    };
+  };
+
+  return {
+    moment,
+    perMoment,
+    listProduct: (url, load) => {
+      const versioned = perMoment(() => {
+        const product = load();
+        return { ...product, version: versionOf(url, product.body) };
+      });
+      listers.push(() => {
+        try {
+          const { version, dataTimeMs, staleAfterMs, unreadSources = [] } = versioned();
+          const [dataTime, staleAfter] = [isoOrNull(dataTimeMs), isoOrNull(staleAfterMs)];
+          return [{ version, dating: { dataTime, staleAfter, unreadSources: [...unreadSources] } }];
+        } catch (error) {
+          // Nothing vouches for a copy of what the server would now refuse.
+          if (error instanceof HttpProblem) return [];
+          throw error;
+        }
+      });
+      return versioned;
+    },
+    listSets: <Name extends string>(
+      names: () => readonly Name[],
+      madeFrom: (name: Name) => unknown,
+    ) => {
+      const nth = listers.length;
+      const known = perMoment(() => new Map<Name, string>());
+      const versionOfSet = (name: Name): string => {
+        const versions = known();
+        if (!versions.has(name)) versions.set(name, versionOf(nth, name, madeFrom(name)));
+        return versions.get(name)!;
+      };
+      listers.push(() => names().map((name) => ({ version: versionOfSet(name) })));
+      return versionOfSet;
+    },
+    list: () => listers.flatMap((lister) => lister()),
+  };
+};
