@@ -64,8 +64,8 @@ test('vouches for no product that has never been read', async () => {
 });
 
 test('vouches for everything while polls find nothing new, with the time of those polls', async () => {
-  // The second poll brings a storm's earlier bulletins.
-  await stack.poll('cyclone-bulletins');
+  // A storm's earlier bulletins come a few at a time.
+  await stack.poll('cyclone-bulletins', 'cyclone-bulletins');
   const before = (await copyOf('/warnings')).dating.dataTime;
   const vouched = await vouchedAfter(async () => {
     stack.skip(2000);

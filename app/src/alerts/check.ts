@@ -38,7 +38,7 @@ const refreshForecast = async (place: KeyedPlace, feed: Copy<AlertFeed> | null):
   if (!isCurrent && !isRecent(held)) await fetchCopy(endpoint);
 };
 
-/** With nothing new, the feed is the one request. Warnings never wait for a forecast. */
+/** With nothing new, the list of versions is the one request. Warnings never wait for a forecast. */
 const checkHere = async (wanted: () => KeyedPlace[]): Promise<void> => {
   await within(STEP_WAIT_MS, fetchCopy(alertFeedEndpoint), null);
   const feed = await loadCopy<AlertFeed>(alertFeedEndpoint.path);

@@ -39,7 +39,7 @@ test('a closed app alerts at each rise, and danger has a high-importance channel
   expect(require('./alert-record').backgroundCheckRecord.get()).toBe(Date.now());
 });
 
-test('with nothing new, a background check of three places is one request with no body', async () => {
+test('with nothing new, a background check of three places is one request', async () => {
   for (const lat of [14.65, 14.66, 14.67]) await phone.watch({ ...MARIKINA, lat });
   await wakeWith([signal(1, HERE)]);
   expect(phone.titles()).toHaveLength(1);
@@ -48,7 +48,11 @@ test('with nothing new, a background check of three places is one request with n
 
   phone.server.issuedAtMs += MINUTE_MS;
   await wakeWith([signal(1, HERE)]);
-  expect(phone.server.reads).toEqual(['/alerts 200', ...Array(3).fill('/forecast 200')]);
+  expect(phone.server.reads).toEqual([
+    '/versions 200',
+    '/alerts 200',
+    ...Array(3).fill('/forecast 200'),
+  ]);
 });
 
 test('a forecast with no chances is fetched again, though the run keeps its time', async () => {

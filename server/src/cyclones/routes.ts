@@ -30,6 +30,7 @@ export const cycloneRoutes = (
       'Active tropical cyclones, greatest threat first. An empty list is unknown inside the PAR if X-Unread-Sources names cyclone-bulletins, and outside it if it names cyclone-advisories',
     response: z.array(cycloneSchema),
     listed: true,
+    packTightly: true,
     load: () => {
       const cyclones = ledger.active();
       const pageOverdueMs = health.overdueAtMs(bulletins);
