@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Dating } from '@tfm/core/freshness';
 import { MINUTE_MS } from '@tfm/core/time';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { type Copy, loadCopy, useCopy } from '@/store/copies';
 
@@ -97,10 +97,6 @@ export const useResource = <Body>(endpoint: Endpoint<Body> | null): Resource<Bod
     enabled: endpoint !== null,
     refetchInterval: () => retryWaitMs(path),
   });
-
-  useEffect(() => {
-    if (path) void loadCopy(path);
-  }, [path]);
 
   const refresh = useCallback(async () => {
     forgetVersionList();

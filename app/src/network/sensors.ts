@@ -34,6 +34,7 @@ export const useSensor = (id: string): Resource<Sensor> => {
     ...own,
     data: listed,
     loading: false,
+    unreadSources: list.unreadSources,
     dating: { fetchedAtMs, dataTimeMs, staleAfterMs },
   };
 };

@@ -5,9 +5,9 @@ import type { HazardArea } from '@tfm/core/schemas/hazards';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import { warningsFromOtherCopies } from '@tfm/core/warnings/from-other-copies';
 import { WARNING_SOURCE_IDS } from '@tfm/core/warnings/products';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
-import { type Copy, loadCopy, useCopy } from '@/store/copies';
+import { type Copy, useCopy } from '@/store/copies';
 
 import { citiesEndpoint } from './cities';
 import { cyclonesEndpoint } from './cyclones';
@@ -17,13 +17,8 @@ export const warningsEndpoint: Endpoint<Warning[]> = { path: '/warnings', essent
 
 const hazardAreasEndpoint: Endpoint<HazardArea[]> = { path: '/hazard-areas' };
 
-/** Reads what the device holds of an address, and never asks the server for it. */
-const useHeldCopy = <Body>({ path }: Endpoint<Body>, wanted: boolean): Copy<Body> | null => {
-  useEffect(() => {
-    if (wanted) void loadCopy(path);
-  }, [path, wanted]);
-  return useCopy<Body>(wanted ? path : '') ?? null;
-};
+const useHeldCopy = <Body>({ path }: Endpoint<Body>, wanted: boolean): Copy<Body> | null =>
+  useCopy<Body>(wanted ? path : '') ?? null;
 
 /**
  * Every warning in the country. A device with no copy of them, such as one that was upgraded while
@@ -31,7 +26,7 @@ const useHeldCopy = <Body>({ path }: Endpoint<Body>, wanted: boolean): Copy<Body
  */
 export const useWarnings = (wanted = true): Resource<Warning[]> => {
   const resource = useResource(wanted ? warningsEndpoint : null);
-  const lacksCopy = useCopy(warningsEndpoint.path) === null && wanted;
+  const lacksCopy = useCopy(wanted ? warningsEndpoint.path : '') === null;
   const areas = useHeldCopy<HazardArea[]>(hazardAreasEndpoint, lacksCopy);
   const standsIn = lacksCopy && (areas !== null || resource.failure !== null);
   const cyclones = useHeldCopy<Cyclone[]>(cyclonesEndpoint, standsIn);

@@ -15,7 +15,7 @@ import { openCity } from '@/components/places/CityRow';
 import { SearchResults } from '@/components/places/SearchResults';
 import { SearchShortcuts } from '@/components/places/SearchShortcuts';
 import { useSensorMatches } from '@/hooks/places/use-sensor-matches';
-import { useCityMatches } from '@/network/cities';
+import { useCityMatches } from '@/network/city-matches';
 
 const LONGEST_QUERY = 80;
 

@@ -1,4 +1,5 @@
 import type { Dating } from '@tfm/core/freshness';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { cache } from './cache';
@@ -38,8 +39,13 @@ export const loadCopy = async <Body>(path: string): Promise<Copy<Body> | null> =
   return useCopies.getState()[path] as Copy<Body> | null;
 };
 
-export const useCopy = <Body>(path: string): Copy<Body> | null | undefined =>
-  useCopies((copies) => copies[path]) as Copy<Body> | null | undefined;
+/** What the device holds of a path, without asking the server. An empty path is never read. */
+export const useCopy = <Body>(path: string): Copy<Body> | null | undefined => {
+  useEffect(() => {
+    if (path) void loadCopy(path);
+  }, [path]);
+  return useCopies((copies) => copies[path]) as Copy<Body> | null | undefined;
+};
 
 export const watchCopies = (listener: () => void): (() => void) => useCopies.subscribe(listener);
 

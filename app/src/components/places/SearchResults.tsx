@@ -11,7 +11,7 @@ import { Notice } from '@/components/common/Notice';
 import { SaveButton } from '@/components/common/SaveButton';
 import { SectionBand } from '@/components/common/SectionBand';
 import { useStack } from '@/navigators/navigation';
-import type { CityMatches } from '@/network/cities';
+import type { CityMatches } from '@/network/city-matches';
 
 import { CityRow } from './CityRow';
 
