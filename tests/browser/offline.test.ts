@@ -71,7 +71,7 @@ test('during a storm, screens never visited are there after a 503 and 72 hours o
   );
   await installed(page);
 
-  await context.route(/\/(forecast\?|typhoons|news|warnings|layers)/, (route) =>
+  await context.route(/\/(forecast\?|typhoons|news|warnings|layers|versions)/, (route) =>
     route.fulfill({ status: 503 }),
   );
   await page.reload();

@@ -6,8 +6,8 @@ import type { Settings } from '@tfm/core/settings';
 
 import type { MapPicture } from '@/platform/MapSurface.types';
 import { nowMs } from '@/store/clock';
-import { readFrame, storeFrame, uriOfFrame } from '@/store/frame-files';
-import { rememberFrame } from '@/store/saved-frames';
+import { holdsFrame, readFrame, storeFrame, uriOfFrame } from '@/store/frame-files';
+import { rememberFrame, savedFrames } from '@/store/saved-frames';
 import { settingsRecord, useSetting } from '@/store/settings';
 
 import { layersEndpoint } from './layers';
@@ -56,6 +56,12 @@ export const fetchPicture = async (
   const uri = await uriOfFrame(frame.url, look, () => fileAt(frame.url));
   void rememberFrame(layerId, frame);
   return { ...frame, uri };
+};
+
+/** Whether the device has a picture of a layer that is younger than `ageMs`. */
+export const holdsRecentFrame = async (layerId: string, ageMs: number): Promise<boolean> => {
+  const newest = (await savedFrames(layerId)).at(-1);
+  return !!newest && Math.abs(nowMs() - newest.timeMs) < ageMs && holdsFrame(newest.url);
 };
 
 /** Leaves a layer's still where the Map will find it offline. It never rejects. */

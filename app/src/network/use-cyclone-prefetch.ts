@@ -1,4 +1,5 @@
 import { closeUpLayerId, SATELLITE_TRANSPARENT } from '@tfm/core/layers';
+import { HOUR_MS } from '@tfm/core/time';
 import { useEffect } from 'react';
 
 import { placesRecord } from '@/store/places';
@@ -6,11 +7,14 @@ import { placesRecord } from '@/store/places';
 import { citiesEndpoint } from './cities';
 import { cyclonesEndpoint } from './cyclones';
 import { forecastEndpoint } from './forecast';
-import { prefetchNewestFrame } from './frames';
+import { holdsRecentFrame, prefetchNewestFrame } from './frames';
 import { newsEndpoint } from './news';
 import { fetchCopy, useResource } from './resource';
 import { readingsEndpoint, sensorEndpoint } from './sensors';
 import { warningsEndpoint } from './warnings';
+
+/** The whole picture shows each cyclone too, and a close-up with each would cost a third more data. */
+const CLOSE_UP_EVERY_MS = 6 * HOUR_MS;
 
 /** One at a time and most needed first, so that a weak signal is left to the screen in front. */
 const prefetch = async (cycloneIds: string[]): Promise<void> => {
@@ -22,7 +26,9 @@ const prefetch = async (cycloneIds: string[]): Promise<void> => {
   for (const id of stationIds) await fetchCopy(readingsEndpoint(id));
   await prefetchNewestFrame(SATELLITE_TRANSPARENT);
   await fetchCopy(newsEndpoint);
-  for (const id of cycloneIds) await prefetchNewestFrame(closeUpLayerId(id));
+  for (const layerId of cycloneIds.map(closeUpLayerId)) {
+    if (!(await holdsRecentFrame(layerId, CLOSE_UP_EVERY_MS))) await prefetchNewestFrame(layerId);
+  }
   await fetchCopy(citiesEndpoint);
 };
 

@@ -1,12 +1,14 @@
 import { loopIdOf } from '@tfm/core/layers';
 import { type DatedFrame, withFrame } from '@tfm/core/map/loop';
-import { useEffect } from 'react';
 
 import { keepCopy, loadCopy, useCopy } from './copies';
 
 const NONE: DatedFrame[] = [];
 
 const pathOf = (layerId: string): string => `/saved-frames/${loopIdOf(layerId)}`;
+
+export const savedFrames = async (layerId: string): Promise<DatedFrame[]> =>
+  (await loadCopy<DatedFrame[]>(pathOf(layerId)))?.body ?? NONE;
 
 let saving: Promise<void> = Promise.resolve();
 
@@ -16,7 +18,7 @@ let saving: Promise<void> = Promise.resolve();
  */
 export const rememberFrame = (layerId: string, frame: DatedFrame): Promise<void> =>
   (saving = saving.then(async () => {
-    const saved = (await loadCopy<DatedFrame[]>(pathOf(layerId)))?.body ?? NONE;
+    const saved = await savedFrames(layerId);
     if (saved.some(({ url }) => url === frame.url)) return;
     const copy = {
       body: withFrame(saved, frame),
@@ -28,8 +30,5 @@ export const rememberFrame = (layerId: string, frame: DatedFrame): Promise<void>
   }));
 
 /** Oldest first. The cache may since have dropped their files. */
-export const useSavedFrames = (layerId: string | null): DatedFrame[] => {
-  const path = layerId === null ? '' : pathOf(layerId);
-  useEffect(() => void (path && loadCopy(path)), [path]);
-  return useCopy<DatedFrame[]>(path)?.body ?? NONE;
-};
+export const useSavedFrames = (layerId: string | null): DatedFrame[] =>
+  useCopy<DatedFrame[]>(layerId === null ? '' : pathOf(layerId))?.body ?? NONE;

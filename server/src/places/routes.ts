@@ -34,6 +34,10 @@ export const cityRoutes = (app: FastifyInstance): void => {
     const others = searchBarangays(text).filter(({ id }) => !towns.some((town) => town.id === id));
     return [...towns, ...others].slice(0, limit);
   };
+  const versionOf = app.versions.listSets(
+    () => ['cities'],
+    () => 'fixed in each release',
+  );
   productRoute(app, {
     url: '/cities',
     summary: 'Every city and municipality, larger places first; with q, the best matches first',
@@ -45,6 +49,7 @@ export const cityRoutes = (app: FastifyInstance): void => {
       body: q.trim() ? search(q, limit) : CITIES,
       dataTimeMs: null,
       staleAfterMs: null,
+      version: versionOf('cities'),
     }),
   });
 };
