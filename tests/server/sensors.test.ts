@@ -231,6 +231,27 @@ it('counts an hour of rain once, however often it is polled, and leaves a gap bl
   expect(await colourAt(stack, 'rainfall-3h', BAGUIO)).toBeNull();
 });
 
+it('stripes a rainfall total that lacks an hour, and not one that is whole', async () => {
+  const stack = await ownStack({
+    scenario: tableOf((nowMs) => [
+      ['Virac, Catanduanes AWS', '20', nowMs],
+      ['Baguio, Benguet AWS', phTime(nowMs).hour() === 16 ? '--' : '20', nowMs],
+    ]),
+  });
+  for (const hours of [0, 1, 1, 1, 1, 1]) {
+    stack.skip(hours * HOUR_MS);
+    await stack.poll('stations');
+  }
+  const blanksAt = async ({ lat, lon }: Position) => {
+    const pixelDeg = (RAINFALL_GRID.bounds.east - RAINFALL_GRID.bounds.west) / RAINFALL_GRID.width;
+    const row = [0, 1, 2].map((x) =>
+      colourAt(stack, 'rainfall-6h', { lat, lon: lon + x * pixelDeg }),
+    );
+    return (await Promise.all(row)).filter((colour) => colour === null).length;
+  };
+  expect([await blanksAt(VIRAC), await blanksAt(BAGUIO)]).toEqual([0, 1]);
+});
+
 it('takes neither an older table nor a row dated in the future', async () => {
   const at = (offsetMs: number, rain: string) =>
     tableOf((nowMs) => [

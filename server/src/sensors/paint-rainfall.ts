@@ -1,5 +1,6 @@
-import { mercatorGrid } from '@tfm/core/geo/mercator';
+import { mercatorGrid, pixelAt } from '@tfm/core/geo/mercator';
 import { KM_PER_DEGREE, type Position } from '@tfm/core/geo/position';
+import { paletteIndex } from '@tfm/core/raster/scale';
 import { type RainfallHours, rainfallScale } from '@tfm/core/sensors/rainfall-scale';
 
 import { paintRaster } from '../raster/paint';
@@ -9,8 +10,12 @@ export const RAINFALL_GRID = mercatorGrid({ north: 21.5, south: 4, east: 127.5, 
 /** A gauge says nothing of rain further off than this. */
 const REACH_DEG = 40 / KM_PER_DEGREE;
 
+const STRIPE_EVERY_PX = 3;
+
 export interface GaugeTotal extends Position {
   rainMm: number;
+  /** Some of the window went unmeasured, so this is the least that fell. */
+  hasGaps?: boolean;
 }
 
 /**
@@ -43,5 +48,27 @@ export const rainfallField = (
   };
 };
 
-export const paintRainfall = (input: { hours: RainfallHours; gauges: GaugeTotal[] }): Uint8Array =>
-  paintRaster(RAINFALL_GRID, rainfallScale(input.hours), rainfallField(input.gauges));
+const isOnStripe = (lat: number, lon: number): boolean => {
+  const { x, y } = pixelAt(RAINFALL_GRID, { lat, lon });
+  return (x + y) % STRIPE_EVERY_PX === 0;
+};
+
+/** A total with gaps never lowers a colour. Where it raises one, or gives the only one, that is striped. */
+export const paintRainfall = ({
+  hours,
+  gauges,
+}: {
+  hours: RainfallHours;
+  gauges: GaugeTotal[];
+}): Uint8Array => {
+  const scale = rainfallScale(hours);
+  const wholeAt = rainfallField(gauges.filter(({ hasGaps }) => !hasGaps));
+  if (!gauges.some(({ hasGaps }) => hasGaps)) return paintRaster(RAINFALL_GRID, scale, wholeAt);
+  const leastAt = rainfallField(gauges);
+  return paintRaster(RAINFALL_GRID, scale, (lat, lon) => {
+    const wholeMm = wholeAt(lat, lon);
+    const leastMm = leastAt(lat, lon);
+    if (paletteIndex(scale, leastMm) <= paletteIndex(scale, wholeMm)) return wholeMm;
+    return isOnStripe(lat, lon) ? NaN : leastMm;
+  });
+};

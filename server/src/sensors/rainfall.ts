@@ -1,7 +1,7 @@
 import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import { legendStopsOf } from '@tfm/core/raster/scale';
 import { SENSOR_SOURCES } from '@tfm/core/sensors/kinds';
-import { GAUGE_DELAY_MS, rainTotalMm } from '@tfm/core/sensors/rain-total';
+import { GAUGE_DELAY_MS, hasRainGaps, rainTotalMm } from '@tfm/core/sensors/rain-total';
 import { type RainfallHours, rainfallScale } from '@tfm/core/sensors/rainfall-scale';
 import { HOUR_MS, MINUTE_MS, newestOf } from '@tfm/core/time';
 import pLimit from 'p-limit';
@@ -51,8 +51,9 @@ export const rainfallPainter = (
       const onTime = latest && timeMs - latest.timeMs <= stepMin * MINUTE_MS + GAUGE_DELAY_MS;
       const endMs = onTime ? latest.timeMs : timeMs;
       const samples = store.samples(id, 'rain', endMs - hours * HOUR_MS);
-      const rainMm = rainTotalMm(samples, { stepMin, hours, endMs });
-      return rainMm === null ? [] : { ...position, rainMm };
+      const window = { stepMin, hours, endMs };
+      const rainMm = rainTotalMm(samples, window);
+      return rainMm === null ? [] : { ...position, rainMm, hasGaps: hasRainGaps(samples, window) };
     });
 
   return () =>
