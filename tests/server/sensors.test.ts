@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { pixelAt } from '@tfm/core/geo/mercator';
 import type { Position } from '@tfm/core/geo/position';
 import { type Reading, readingSchema, type Sensor, sensorSchema } from '@tfm/core/schemas/sensors';
+import type { Warning } from '@tfm/core/schemas/warnings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
 import { phTime } from '@tfm/core/time-formats';
 import type { StationFinder } from '@tfm/server/sensors/index';
@@ -279,6 +280,24 @@ it("keeps the other gauges when one's history fails, and says so", async () => {
   heal();
   await stack.poll('stream-gauges');
   expect(await stack.json('/sensors/stream-90000201/readings')).toHaveLength(132);
+});
+
+it("keeps a river's warning when the list drops its thresholds, until the level falls", async () => {
+  const stack = await ownStack();
+  await stack.poll('stream-gauges');
+  const afterLevel = async (wl: string) => {
+    stack.skip(10 * MINUTE_MS);
+    const timestr = phTime(stack.nowMs()).format('YYYY-MM-DD HH:mm');
+    stack.standIn.play(withAgency(() => json([{ obscd: '90000201', timestr, wl }])));
+    await stack.poll('stream-gauges');
+    const warnings: Warning[] = await stack.json('/warnings');
+    return warnings.find(({ sensorId }) => sensorId === 'stream-90000201')?.severity;
+  };
+  expect([await afterLevel('12.60'), await afterLevel('14.10'), await afterLevel('9.00')]).toEqual([
+    'severe',
+    'extreme',
+    undefined,
+  ]);
 });
 
 it('stops asking when the agency says to wait', async () => {

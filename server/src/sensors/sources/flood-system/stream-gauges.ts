@@ -1,5 +1,6 @@
 import { isAhead, OVERDUE_AFTER_MS } from '@tfm/core/freshness';
-import type { Sample } from '@tfm/core/sensors/kinds';
+import { type Sample, sensorId } from '@tfm/core/sensors/kinds';
+import { thresholdReached } from '@tfm/core/sensors/status';
 import { MINUTE_MS, newestOf, toIso } from '@tfm/core/time';
 
 import type { FeedClient } from '../../../feeds/client';
@@ -38,11 +39,20 @@ export const streamGaugesSource = (services: Services, store: SensorStore): Sour
   const lastList = openDocument<null>(services, ID);
   const gaplessToMs = new Map<string, number>();
 
+  /** A river's warning ends with a lower reading, and not with a row that lacks its thresholds. */
+  const withThresholds = (gauge: ListedStreamGauge): ListedStreamGauge => {
+    const { thresholds, latest } = store.get(sensorId({ type: 'stream', code: gauge.code })) ?? {};
+    const isWarning = thresholds && latest && thresholdReached(thresholds, latest.value);
+    return !gauge.thresholds && isWarning ? { ...gauge, thresholds } : gauge;
+  };
+
   const readList = async (
     feed: FeedClient,
   ): Promise<{ gauges: ListedStreamGauge[]; dataTimeMs: number }> => {
     const listed = readStreamList(await askStreamList(feed));
-    const gauges = listed.filter(({ stampMs }) => !isAhead(stampMs, clock.nowMs()));
+    const gauges = listed
+      .filter(({ stampMs }) => !isAhead(stampMs, clock.nowMs()))
+      .map(withThresholds);
     const dataTimeMs = newestOf(gauges.map(({ stampMs }) => stampMs));
     if (dataTimeMs === null) {
       throw new Error(`the list is dated in the future, ${toIso(listed[0].stampMs)}`);
