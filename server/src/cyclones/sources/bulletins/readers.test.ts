@@ -57,6 +57,11 @@ describe('the bulletin page', () => {
     expect(signals?.map(({ level }) => level)).toEqual([4, 3, 2, 1]);
   });
 
+  it('is refused when it stops inside its signals, which would lose the lower ones', () => {
+    const cutAt = page.indexOf('</tbody>', page.indexOf('Affected Areas'));
+    expect(() => read(page.slice(0, cutAt))).toThrow('cut off');
+  });
+
   it('is never "no storm" unless it says so', () => {
     expect(read(bulletinPage([]))).toEqual([]);
     expect(() => read(pageAround(''))).toThrow(/neither shows a storm/);

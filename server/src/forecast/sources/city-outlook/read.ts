@@ -26,11 +26,9 @@ const dateIn = (heading: string): string => {
 
 /** PAGASA's outlook for selected cities. Each day is there twice, and only the desktop row is read. */
 export const readCityOutlook = (bytes: Uint8Array): ListedOutlook[] => {
-  const page = Buffer.from(bytes).toString();
-  const $ = loadMarkup(page);
+  const $ = loadMarkup(bytes);
   const panels = $('#outlook-phil-cities > .panel').toArray();
   if (panels.length === 0) throw new Error("not PAGASA's outlook for selected cities");
-  if (!/<\/body>/i.test(page)) throw new Error('the outlook page is cut off');
   const issuedAt = toIso(readIssueTime($('.validity').text()));
 
   return panels.map((panel) => {

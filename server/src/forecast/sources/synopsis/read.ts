@@ -7,8 +7,7 @@ import { readIssueTime } from './issue-time';
 
 /** PAGASA's daily forecast. A cyclone block comes and goes, so parts are found by their headings. */
 export const readSynopsis = (bytes: Uint8Array): Synopsis => {
-  const page = Buffer.from(bytes).toString();
-  const $ = loadMarkup(page);
+  const $ = loadMarkup(bytes);
   $('script, style').remove();
   $('br, p, li').before(' ');
 
@@ -23,7 +22,6 @@ export const readSynopsis = (bytes: Uint8Array): Synopsis => {
 
   const text = squeeze(partAfter('.panel-heading', /^synopsis:?$/i, '.panel-body').text());
   if (!text) throw new Error("not PAGASA's daily forecast: it has no synopsis");
-  if (!/<\/body>/i.test(page)) throw new Error('the daily forecast page is cut off');
 
   const conditions = partAfter('h3', /^forecast weather conditions?/i, 'table')
     .find('tr')

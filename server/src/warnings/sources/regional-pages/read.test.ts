@@ -143,6 +143,11 @@ test('an advisory is no all-clear beside a message that is not understood', () =
   );
 });
 
+test('a page that stops inside a list of towns is refused', () => {
+  const whole = page([TITLE, ISSUED, 'Red Warning: #Bohol and #Cebu']);
+  expect(() => readRegionalPage(whole.subarray(0, whole.indexOf(' and #Cebu')))).toThrow('cut off');
+});
+
 test('a page that would take too long is refused', () => {
   expect(() => read([TITLE, ISSUED, `Red Warning: ${'Abcde,'.repeat(5000)}`])).toThrow(
     'too many places',
