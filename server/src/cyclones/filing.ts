@@ -48,7 +48,7 @@ export const fileBulletin = (
   news: NewsStore,
   bulletin: Bulletin,
   sighting: Sighting,
-): { cyclone: CycloneRecord; issue: Issue } => {
+): { cyclone: CycloneRecord; issue: Issue; isReworded: boolean } => {
   const matches = [...records.values()]
     .filter((cyclone) => isSameCyclone(cyclone, bulletin, sighting.nowMs))
     .sort((a, b) => bulletinsOf(a)[0].issuedMs - bulletinsOf(b)[0].issuedMs);
@@ -60,8 +60,8 @@ export const fileBulletin = (
   const publishedAt = toIso(believedMs(stampOfIssue(issue)));
   const item = bulletinNews(cyclone.id, { ...bulletinOf(issue), prose: bulletin.prose });
   if (earlier) moveNews(news, newsIdOf(cyclone.id, bulletinOf(earlier)), item.id, publishedAt);
-  if ((sighting.origin === 'pdf' || !issue.pdf) && news.get(item.id)?.body !== item.body) {
-    news.put({ ...item, publishedAt });
-  }
-  return { cyclone, issue };
+  const isReworded =
+    (sighting.origin === 'pdf' || !issue.pdf) && news.get(item.id)?.body !== item.body;
+  if (isReworded) news.put({ ...item, publishedAt });
+  return { cyclone, issue, isReworded };
 };

@@ -69,6 +69,15 @@ it('takes a PDF with a misprinted number as the issue of its time, and its text 
   expect(news.latest(5)).toMatchObject([{ body: expect.stringContaining('From the PDF.') }]);
 });
 
+it('warns of a surge that a correction adds to the same issue', () => {
+  const surge = 'There is a high risk of storm surge over the coastal areas of Aurora.';
+  const surgesWith = (prose: string[]) => {
+    ledger.record('pdf', issue('8', 0, 130, { prose }));
+    return ledger.active()[0].stormSurge?.map(({ text }) => text);
+  };
+  expect([surgesWith(['Winds are strong.']), surgesWith([surge])]).toEqual([[], [surge]]);
+});
+
 it('keeps an unnamed storm its id as it gains both names, and keeps a distant one apart', () => {
   advisories(issue('1', 0, 137, OUTSIDE), issue('1', 0, 145, OUTSIDE));
   const ids = ledger.active().map(({ id }) => id);

@@ -7,13 +7,14 @@ import { openDocument } from '../feeds/documents';
 import { believedMs, wentBack } from '../feeds/order';
 import type { Services } from '../services';
 import { type Bulletin, type BulletinKind, lastFixMs, type TrackedCyclone } from './bulletin';
-import { openCycloneStore } from './cyclone-store';
+import { openCycloneStore, type Records } from './cyclone-store';
 import { fileBulletin } from './filing';
 import { isSameCyclone } from './identity';
 import { afterListing, stateOf } from './life';
 import { withLocalFacts } from './local-facts';
 import type { NewsStore } from './news-store';
 import { type CycloneRecord, type Issue, type Origin, stampOfIssue } from './record';
+import type { Sighting } from './sequence';
 import { toCyclone } from './to-cyclone';
 import { mergeTracks } from './track-history';
 
@@ -64,6 +65,17 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
 
   const textOf = (newsId: string): string | undefined => news.get(newsId)?.body;
 
+  const file = (
+    records: Records,
+    bulletin: Bulletin,
+    sighting: Sighting,
+  ): ReturnType<typeof fileBulletin> => {
+    const filed = fileBulletin(records, news, bulletin, sighting);
+    // The prose is not in the record, which stays the same object when only that is corrected.
+    if (filed.isReworded) built = new WeakMap();
+    return filed;
+  };
+
   const active = (): Cyclone[] =>
     store
       .all()
@@ -92,7 +104,7 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
   return {
     record: (origin, bulletin) => {
       const sighting = { origin, nowMs: clock.nowMs(), lastReadMs: null };
-      store.change((records) => fileBulletin(records, news, bulletin, sighting));
+      store.change((records) => file(records, bulletin, sighting));
       redate();
     },
     recordListing: (kind, origin, bulletins) => {
@@ -100,7 +112,7 @@ export const openCycloneLedger = (services: Services, news: NewsStore): CycloneL
       const keptSinceMs = settledClock.nowMs() - KEPT_FOR_MS;
       const sighting = { origin, nowMs, lastReadMs: readings()[READ_MS[kind]] || null };
       const older = store.change((records) => {
-        const filed = bulletins.map((bulletin) => fileBulletin(records, news, bulletin, sighting));
+        const filed = bulletins.map((bulletin) => file(records, bulletin, sighting));
         const overtaken = filed.find(
           ({ cyclone, issue }) =>
             issue !== cyclone.issues.findLast((one) => one[origin]?.kind === kind),
