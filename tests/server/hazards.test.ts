@@ -159,6 +159,19 @@ test('an advisory that cannot be read makes the rest incomplete, until it can', 
   expect(await listed()).toMatchObject({ names: ['Cebu', 'Albay'], unread: null });
 });
 
+test('a new advisory with an old date that cannot be fetched is unknown, and is asked for again', async () => {
+  const cebu = advisory('a', 60, 'Cebu');
+  stack = await startStack({ scenario: saying({ advisories: [cebu] }) });
+  await listed();
+  const misdated = advisory('b', 31 * 24 * 60, 'Albay', { region: 'Region 5' });
+  stack.standIn.play(saying({ advisories: [cebu, misdated] }));
+  const heal = stack.standIn.fail('server-error', ({ url }) => url.pathname.endsWith('/b.cap'));
+  expect(await listed()).toMatchObject({ names: ['Cebu'], unread: 'flood-advisories' });
+  heal();
+  const { names, unread } = await listed();
+  expect([names.sort(), unread]).toEqual([['Albay', 'Cebu'], null]);
+});
+
 test('every town in the country can be warned by name, in a reply of under 60 kB', async () => {
   const provinces = [...new Set(TOWNS.map(({ province }) => province))];
   const tag = (name: string) => name.replace(/[ -](.)/g, (_, first) => first.toUpperCase());

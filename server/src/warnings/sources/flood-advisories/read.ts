@@ -11,6 +11,11 @@ export interface IndexEntry {
   updatedMs: number;
 }
 
+export interface AdvisoryIndex {
+  updatedMs: number;
+  entries: IndexEntry[];
+}
+
 /** A ring of `[lon, lat]` points. */
 export type Ring = [number, number][];
 
@@ -41,9 +46,7 @@ const timeOf = (text: string, what: string): number => {
 };
 
 /** The Atom index, with only its flood advisories. */
-export const readAdvisoryIndex = (
-  bytes: Uint8Array,
-): { updatedMs: number; entries: IndexEntry[] } => {
+export const readAdvisoryIndex = (bytes: Uint8Array): AdvisoryIndex => {
   const xml = new TextDecoder().decode(bytes);
   const $ = loadMarkup(xml, { xml: true });
   if (!/<\/feed>\s*$/.test(xml)) throw new Error('not a whole Atom feed');

@@ -13,7 +13,7 @@ import type { Message } from '../../board';
 import { openBoard } from '../../board-store';
 import { currentAt, dueMsOf, type Issuer, RENEWAL_WAIT_MS } from '../../lifetime';
 import { floodAdvisoryMessage, releasedAdvisoryMessages } from '../../products/flood-advisory';
-import type { IndexEntry } from './read';
+import type { AdvisoryIndex, IndexEntry } from './read';
 
 const HOST = 'publicalert.pagasa.dost.gov.ph';
 const MAX_BYTES = 2 ** 20;
@@ -27,16 +27,17 @@ export const floodAdvisories = (services: Services): Issuer & { source: Source }
   const lastIndex = openDocument<string[]>(services, `${FLOOD_ADVISORIES}/index`);
   const readIndex = onceEach(1, (bytes) => workers.run('warnings', 'readAdvisoryIndex', bytes));
 
-  /** The recent ones, and any that has just appeared, since its date may be wrong. */
-  const wantedOf = (entries: IndexEntry[]): IndexEntry[] => {
+  /** The recent ones. One that has just appeared is as new as the index, since its own date may be wrong. */
+  const unreadOf = ({ entries, updatedMs }: AdvisoryIndex): IndexEntry[] => {
     const listed = lastIndex.get()?.value;
     const held = new Set(board.get().posted.map(({ key }) => key));
     return entries
       .filter(({ id }) => !held.has(id))
-      .filter(
-        ({ id, updatedMs }) => updatedMs > clock.nowMs() - DAY_MS || listed?.includes(id) === false,
-      )
-      .slice(0, MOST_PER_POLL);
+      .flatMap((entry) => {
+        if (listed?.includes(entry.id) === false)
+          return { ...entry, updatedMs: Math.max(entry.updatedMs, updatedMs) };
+        return entry.updatedMs > clock.nowMs() - DAY_MS ? entry : [];
+      });
   };
 
   const poll: Source['poll'] = async (feed) => {
@@ -45,7 +46,8 @@ export const floodAdvisories = (services: Services): Issuer & { source: Source }
     );
     const messages: Message[] = [];
     const failures: (IndexEntry & { error: unknown })[] = [];
-    await pLimit(4).map(wantedOf(index.entries), async (entry) => {
+    const wanted = unreadOf(index);
+    await pLimit(4).map(wanted.slice(0, MOST_PER_POLL), async (entry) => {
       try {
         const url = `https://${HOST}${entry.path}`;
         const bytes = await feed.get({ url, maxBytes: MAX_BYTES, once: true });
@@ -55,6 +57,8 @@ export const floodAdvisories = (services: Services): Issuer & { source: Source }
         failures.push({ ...entry, error });
       }
     });
+    const error = new Error(`at most ${MOST_PER_POLL} are fetched in one poll`);
+    failures.push(...wanted.slice(MOST_PER_POLL).map((entry) => ({ ...entry, error })));
 
     // A busy day can push a live advisory out of the index, so its absence says nothing.
     messages.sort((a, b) => a.key.localeCompare(b.key));
@@ -66,7 +70,10 @@ export const floodAdvisories = (services: Services): Issuer & { source: Source }
     );
     if (gaps.length > 0 && next.posted.length === 0) throw gaps[0].error;
 
-    const ids = index.entries.map(({ id }) => id);
+    // A new one that could not be had stays new, and so is asked for again.
+    const listed = lastIndex.get()?.value;
+    const owed = new Set(gaps.flatMap(({ id }) => (listed?.includes(id) === false ? id : [])));
+    const ids = index.entries.flatMap(({ id }) => (owed.has(id) ? [] : id));
     const dataTimeMs = lastIndex.put(ids, index.updatedMs);
     board.put(next);
     return {
