@@ -104,7 +104,7 @@ export const map = wording(
       gauges: {
         title: 'Rainfall, {{unit}}. Blank can mean no gauge.',
         meaning:
-          'Rain measured by gauges and filled in between them. It is left blank far from any gauge, which does not mean that it was dry there.',
+          'Rain measured by gauges and filled in between them. It is left blank far from any gauge, which does not mean that it was dry there. Stripes mean at least this much: a gauge missed part of the time.',
       },
       'rain-rate': {
         title: 'Rain rate from satellite, {{unit}}',
@@ -316,7 +316,7 @@ export const map = wording(
       gauges: {
         title: 'Ulan, {{unit}}. Ang blangko ay maaaring walang panukat.',
         meaning:
-          'Ulan na nasukat ng mga panukat at tinantiya sa pagitan nila. Blangko ang malayo sa alinmang panukat, at hindi ibig sabihin nito na hindi umulan doon.',
+          'Ulan na nasukat ng mga panukat at tinantiya sa pagitan nila. Blangko ang malayo sa alinmang panukat, at hindi ibig sabihin nito na hindi umulan doon. Kung may guhit-guhit, hindi bababa rito ang ulan: may mga oras na hindi nasukat.',
       },
       'rain-rate': {
         title: 'Lakas ng ulan mula sa satellite, {{unit}}',
