@@ -1,9 +1,20 @@
-import '@fontsource/roboto/latin-300.css';
-import '@fontsource/roboto/latin-400.css';
-import '@fontsource/roboto/latin-700.css';
+import '@/assets/fonts.css';
 
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
+import { preloadScreens } from '@/navigators/screens';
+import { whenLineIsQuiet } from '@/network/quiet-line';
+
+const OPENS_ON_MAP = /^\/(app\/map\/?)?$/;
+
+if (!OPENS_ON_MAP.test(location.pathname)) void preloadScreens();
 
 createRoot(document.getElementById('root')!).render(<App />);
+
+// The service worker downloads the rest of the app. If it is refused, the next launch asks again.
+if (import.meta.env.PROD) {
+  void whenLineIsQuiet()
+    .then(() => navigator.serviceWorker?.register('/sw.js'))
+    .catch(() => undefined);
+}

@@ -31,7 +31,7 @@ export default defineConfig(({ mode }) => ({
     react(),
     svgr({ include: '**/*.svg' }),
     VitePWA({
-      injectRegister: 'script-defer',
+      injectRegister: false,
       manifest: {
         name: 'Typhoon Flood Monitor',
         short_name: 'Typhoon',
@@ -42,9 +42,18 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         importScripts: ['notice-taps.js'],
         clientsClaim: true,
-        globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,jpg,webp,woff2}'],
+        inlineWorkboxRuntime: true,
+        globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,jpg,webp}'],
+        // The app is whole without the map library and the fonts, so they are kept only once used.
+        globIgnores: ['assets/maplibre-*'],
+        runtimeCaching: [
+          {
+            urlPattern: /\/assets\//,
+            handler: 'CacheFirst',
+            options: { cacheName: 'used-assets', expiration: { maxEntries: 8 } },
+          },
+        ],
         navigateFallbackAllowlist: [/^\/(app\/.*)?(\?.*)?$/],
-        maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
       },
     }),
   ],
@@ -66,7 +75,18 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      // One file compresses best. In its own, the map library is not downloaded again with each release.
+      output: {
+        codeSplitting: {
+          groups: [
+            { name: 'launch', tags: ['$initial'] },
+            { name: 'maplibre', test: /maplibre-gl\.mjs$/ },
+          ],
+        },
+      },
+    },
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   server: { proxy: { [API_ROUTES]: 'http://127.0.0.1:8080' } },

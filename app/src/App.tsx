@@ -10,8 +10,10 @@ import { useTheme } from '@/assets/theme';
 import { SnackHost } from '@/components/common/Snack';
 import { useAlerts } from '@/hooks/alerts/use-alerts';
 import { RootNavigator } from '@/navigators/RootNavigator';
+import { preloadScreens } from '@/navigators/screens';
 import { loadFirstForecasts } from '@/network/forecast';
 import { queryClient } from '@/network/query-client';
+import { whenLineIsQuiet } from '@/network/quiet-line';
 import { useCyclonePrefetch } from '@/network/use-cyclone-prefetch';
 import { useRefreshSchedule } from '@/network/use-refresh-schedule';
 import { loadRecords } from '@/store/record';
@@ -36,6 +38,7 @@ export const App = (): ReactElement => {
     void loadRecords()
       .then(loadFirstForecasts)
       .then(() => setLoaded(true));
+    void whenLineIsQuiet().then(preloadScreens);
   }, []);
 
   return (

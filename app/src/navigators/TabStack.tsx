@@ -1,44 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ScreenBoundary } from '@/components/common/ScreenBoundary';
-import { AboutScreen } from '@/screens/AboutScreen';
-import { CycloneScreen } from '@/screens/CycloneScreen';
-import { ForecastScreen } from '@/screens/ForecastScreen';
-import { HazardsScreen } from '@/screens/HazardsScreen';
-import { MapScreen } from '@/screens/MapScreen';
-import { MenuScreen } from '@/screens/MenuScreen';
-import { NewsItemScreen } from '@/screens/NewsItemScreen';
-import { NewsScreen } from '@/screens/NewsScreen';
-import { SavedPlacesScreen } from '@/screens/SavedPlacesScreen';
-import { SearchScreen } from '@/screens/SearchScreen';
-import { SensorScreen } from '@/screens/SensorScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
 
-import { type ScreenProps, type StackParams, type Tab, TABS } from './routes';
+import { DETAIL_PATHS } from './linking';
+import type { StackParams, Tab } from './routes';
+import { screenFor } from './screens';
 
 const Stack = createStackNavigator<StackParams>();
 
-const SCREENS: { [Name in keyof StackParams]: ComponentType<ScreenProps<Name>> } = {
-  Map: MapScreen,
-  Forecast: ForecastScreen,
-  Hazards: HazardsScreen,
-  Menu: MenuScreen,
-  Search: SearchScreen,
-  Cyclone: CycloneScreen,
-  Sensor: SensorScreen,
-  News: NewsScreen,
-  NewsItem: NewsItemScreen,
-  SavedPlaces: SavedPlacesScreen,
-  Settings: SettingsScreen,
-  About: AboutScreen,
-};
-
-const DETAILS = (Object.keys(SCREENS) as (keyof StackParams)[]).filter(
-  (name) => !TABS.includes(name as Tab),
-);
+const DETAILS = Object.keys(DETAIL_PATHS) as (keyof typeof DETAIL_PATHS)[];
 
 /** Screens draw their own title bar, through `Page`. */
 export const TabStack = ({ tab }: { tab: Tab }): ReactElement => {
@@ -52,7 +25,7 @@ export const TabStack = ({ tab }: { tab: Tab }): ReactElement => {
         <Stack.Screen
           key={name}
           name={name}
-          component={SCREENS[name] as ComponentType}
+          component={screenFor(name)}
           options={{ title: t(`screen.${name}`) }}
         />
       ))}

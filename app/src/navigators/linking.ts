@@ -1,8 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import { type TabParams, TABS } from './routes';
+import { type StackParams, type Tab, type TabParams, TABS } from './routes';
 
-const DETAIL_PATHS = {
+export const DETAIL_PATHS: Record<Exclude<keyof StackParams, Tab>, string> = {
   Search: 'search',
   Cyclone: 'typhoon/:id?',
   Sensor: 'sensor/:id',

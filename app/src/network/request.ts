@@ -23,7 +23,8 @@ export class RequestError extends Error {
 export const failureOf = (error: unknown): Failure =>
   error instanceof RequestError ? error.failure : 'unavailable';
 
-let waiting = 0;
+export const useRequestsUnderWay = create(() => 0);
+
 let silence: ReturnType<typeof setTimeout> | undefined;
 
 /** Whether the server answers at an address, promptly and without an error. */
@@ -40,7 +41,7 @@ export const answersAt = async (path: string): Promise<boolean> => {
 const watchSilence = (): void => {
   clearTimeout(silence);
   silence = undefined;
-  if (waiting === 0) return;
+  if (useRequestsUnderWay.getState() === 0) return;
   const timer = setTimeout(async () => {
     const answered = await answersAt('/ping');
     if (silence !== timer) return;
@@ -51,12 +52,12 @@ const watchSilence = (): void => {
 };
 
 const watchedExchange = async (path: string, sending: Sending): Promise<Reply | null> => {
-  waiting += 1;
-  if (waiting === 1) watchSilence();
+  useRequestsUnderWay.setState((count) => count + 1);
+  if (useRequestsUnderWay.getState() === 1) watchSilence();
   try {
     return await exchange(path, sending, watchSilence);
   } finally {
-    waiting -= 1;
+    useRequestsUnderWay.setState((count) => count - 1);
     watchSilence();
   }
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { defineRecord, salvageList, useStoreFailures } from './record';
+import { defineRecord, loadRecords, salvageList, useStoreFailures } from './record';
 import { settingsRecord } from './settings';
 
 const isNumber = (item): item is number => typeof item === 'number';
@@ -77,4 +77,12 @@ test('a setting outside its limits falls back alone', async () => {
   );
   await settingsRecord.load();
   expect(settingsRecord.get()).toMatchObject({ theme: 'dark', frameCount: 12, refreshMin: 5 });
+});
+
+test('a record of a screen that loads after the launch is read too', async () => {
+  await numbers().update(() => [1, 2]);
+  await loadRecords();
+  const late = numbers();
+  await new Promise<void>((resolve) => late.subscribe(resolve));
+  expect(late.get()).toEqual([1, 2]);
 });

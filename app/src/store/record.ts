@@ -34,7 +34,11 @@ export const useStoreFailures = create(() => 0);
 
 const records: Pick<StoredRecord<unknown>, 'load'>[] = [];
 
+let launched = false;
+
+/** Reads every record. One whose module runs later is read as it is defined. */
 export const loadRecords = async (): Promise<void> => {
+  launched = true;
   await Promise.all(records.map((record) => record.load()));
 };
 
@@ -108,5 +112,6 @@ export const defineRecord = <Value>(definition: RecordDefinition<Value>): Stored
     },
   };
   records.push(record);
+  if (launched) void load();
   return record;
 };

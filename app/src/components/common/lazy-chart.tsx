@@ -1,6 +1,7 @@
-import { type ComponentType, lazy, type ReactElement, Suspense } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { lazyView } from './lazy-view';
 import { LoadingRows } from './LoadingRows';
 import { Notice } from './Notice';
 
@@ -10,13 +11,7 @@ const Unavailable = (): ReactElement => <Notice title={useTranslation().t('chart
 export const lazyChart = <Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   height: number,
-): ComponentType<Props> => {
-  const Chart = lazy<ComponentType<Props>>(async () => ({
-    default: await load().catch(() => Unavailable),
-  }));
-  return (props) => (
-    <Suspense fallback={<LoadingRows count={1} height={height} />}>
-      <Chart {...props} />
-    </Suspense>
+): ComponentType<Props> =>
+  lazyView(load, ({ failed }) =>
+    failed ? <Unavailable /> : <LoadingRows count={1} height={height} />,
   );
-};

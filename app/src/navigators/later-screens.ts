@@ -1,0 +1,12 @@
+/** Every screen but the Map, as one download. */
+export { AboutScreen as About } from '@/screens/AboutScreen';
+export { CycloneScreen as Cyclone } from '@/screens/CycloneScreen';
+export { ForecastScreen as Forecast } from '@/screens/ForecastScreen';
+export { HazardsScreen as Hazards } from '@/screens/HazardsScreen';
+export { MenuScreen as Menu } from '@/screens/MenuScreen';
+export { NewsItemScreen as NewsItem } from '@/screens/NewsItemScreen';
+export { NewsScreen as News } from '@/screens/NewsScreen';
+export { SavedPlacesScreen as SavedPlaces } from '@/screens/SavedPlacesScreen';
+export { SearchScreen as Search } from '@/screens/SearchScreen';
+export { SensorScreen as Sensor } from '@/screens/SensorScreen';
+export { SettingsScreen as Settings } from '@/screens/SettingsScreen';
