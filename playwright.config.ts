@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_ARGS, findChromium } from './tests/support/chromium';
+import { CHROMIUM_ARGS, findChromium, LEAN_ARGS } from './tests/support/chromium';
+
+const RESULTS_DIR = process.env.TEST_RESULTS ?? 'test-results';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -8,8 +10,8 @@ export default defineConfig({
     { name: 'browser', testIgnore: ['recorded-*', 'proxy.test.ts'] },
     { name: 'replay', testMatch: 'recorded-*' },
     { name: 'proxy', testMatch: 'proxy.test.ts' },
-  ],
-  outputDir: process.env.TEST_RESULTS ?? 'test-results',
+    // Each has its own folder, since they run side by side and begin by emptying it.
+  ].map((project) => ({ ...project, outputDir: `${RESULTS_DIR}/${project.name}` })),
   timeout: 240_000,
   expect: { timeout: 20_000 },
   workers: 2,
@@ -25,6 +27,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    launchOptions: { executablePath: findChromium(), args: [...CHROMIUM_ARGS, ...LEAN_ARGS] },
   },
 });

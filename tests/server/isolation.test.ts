@@ -7,21 +7,14 @@ import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 import type { AlertsSubject } from '@tfm/server/alerts/index';
 import { openServer } from '@tfm/server/server';
 import { readSettings } from '@tfm/server/settings';
+import { FILE_READERS } from '@tfm/server/subjects';
 import Sqlite from 'better-sqlite3';
 import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { type PushGateway, startPushGateway } from '../support/push-gateway';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
-
-// Workers load their own copy, which this does not touch.
-vi.mock('../../server/src/pagasa/markup', async (original) => ({
-  ...(await original()),
-  loadMarkup: () => {
-    throw new Error('markup was parsed on the thread that answers requests');
-  },
-}));
 
 let gateway: PushGateway;
 let stack: Stack;
@@ -57,7 +50,12 @@ const openOn = (dataDir: string) =>
     }),
   );
 
-test('every source parses its markup in a worker', () => expect(troubles()).toEqual([]));
+test('every source parses its markup in a worker', () => {
+  expect(() => FILE_READERS.synopsis(Buffer.from('<p>'), {})).toThrow(
+    'markup was parsed on the thread',
+  );
+  expect(troubles()).toEqual([]);
+});
 
 test('a page of unclosed tags is refused unparsed', async () => {
   const page = Buffer.from('<div>'.repeat(45_000));

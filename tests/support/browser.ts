@@ -48,7 +48,10 @@ export const screen = (page: Page) => page.getByRole('main');
 
 export const expectAccessible = async (page: Page) => {
   await page.evaluate(axe.source);
-  const { violations }: axe.AxeResults = await page.evaluate('axe.run()');
+  // Every rule runs. Only what passed is not described.
+  const violations: axe.Result[] = await page.evaluate(
+    "axe.run({ resultTypes: ['violations'] }).then(({ violations }) => violations)",
+  );
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html.slice(0, 200))])).toEqual(
     [],
