@@ -1,7 +1,11 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { createInterface } from 'node:readline';
 
 import { RECORDED_DIR } from '@tfm/stand-in/recorded';
+import pLimit from 'p-limit';
 
 import { findChromium } from '../tests/support/chromium';
 import { findProgram } from '../tests/support/programs';
@@ -14,18 +18,28 @@ const NEEDS = {
   nginx: { met: findProgram('nginx') !== undefined, lack: 'no nginx on the PATH' },
 };
 
+const vitest = (project: string): string => `vitest run --project ${project} --reporter verbose`;
+
+/** In the order that they start: the longest first, and beside it the quickest to find a slip. */
 const SUITES: Record<string, { command: string; needs?: (keyof typeof NEEDS)[] }> = {
-  lint: { command: 'npm run -s lint' },
+  browser: { command: 'playwright test --project browser', needs: ['chromium'] },
   types: { command: 'npm run -s types' },
   unit: { command: 'vitest run --project unit' },
+  server: { command: vitest('server') },
+  native: { command: vitest('native') },
+  lint: { command: 'npm run -s lint' },
   app: { command: 'jest --rootDir app --config app/jest.config.js' },
-  server: { command: 'vitest run --project server' },
-  recorded: { command: 'vitest run --project recorded', needs: ['captures'] },
-  native: { command: 'vitest run --project native' },
-  browser: { command: 'playwright test --project browser', needs: ['chromium'] },
-  replay: { command: 'playwright test --project replay', needs: ['chromium', 'captures'] },
+  recorded: { command: vitest('recorded'), needs: ['captures'] },
   proxy: { command: 'playwright test --project proxy', needs: ['chromium', 'nginx'] },
+  replay: { command: 'playwright test --project replay', needs: ['chromium', 'captures'] },
 };
+
+/** No one suite keeps four cores busy, and more than two would starve the tests that wait. */
+const SUITES_AT_ONCE = availableParallelism() >= 4 ? 2 : 1;
+const NAME_WIDTH = 9;
+const REPEATED_LINES = 120;
+
+type Outcome = 'passed' | 'failed' | 'skipped';
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
 const unknown = names.find((name) => !(name in SUITES));
@@ -34,21 +48,46 @@ if (unknown) {
   process.exit(1);
 }
 
-const run = (name: string): 'passed' | 'failed' | 'skipped' => {
+const secondsSince = (startMs: number): string => ((performance.now() - startMs) / 1000).toFixed(0);
+
+const run = async (name: string, print: (line: string) => void): Promise<Outcome> => {
   const { command, needs = [] } = SUITES[name];
-  console.log(`\n== ${name}`);
   const lack = needs.map((need) => NEEDS[need]).find(({ met }) => !met)?.lack;
   if (lack) {
-    console.log(`Not run: ${lack}.`);
+    print(`Not run: ${lack}.`);
     return process.env.CI ? 'failed' : 'skipped';
   }
-  return spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0 ? 'passed' : 'failed';
+  const child = spawn(command, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', print);
+  const [code] = await once(child, 'close');
+  return code === 0 ? 'passed' : 'failed';
 };
 
-const outcomes = names.map(run);
-const count = (outcome: string): number => outcomes.filter((other) => other === outcome).length;
-console.log(`\n${names.map((name, index) => `${name.padEnd(10)}${outcomes[index]}`).join('\n')}`);
-console.log(
-  `suites: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`,
+const results = await pLimit(SUITES_AT_ONCE).map(names, async (name, index) => {
+  const heading = `== ${name}, suite ${index + 1} of ${names.length}`;
+  const [startMs, lines] = [performance.now(), [] as string[]];
+  console.log(`${heading}: started`);
+  const outcome = await run(name, (line) => {
+    lines.push(line);
+    console.log(`${name.padEnd(NAME_WIDTH)}| ${line}`);
+  });
+  const seconds = secondsSince(startMs);
+  console.log(`${heading}: ${outcome} in ${seconds} s`);
+  return { name, outcome, seconds, lines };
+});
+
+const having = (wanted: Outcome): typeof results =>
+  results.filter(({ outcome }) => outcome === wanted);
+
+for (const { name, lines } of having('failed')) {
+  console.log(`\n== ${name} failed. Its output ended:\n${lines.slice(-REPEATED_LINES).join('\n')}`);
+}
+console.log();
+for (const { name, outcome, seconds } of results) {
+  console.log(`${name.padEnd(NAME_WIDTH)} ${outcome.padEnd(7)} ${seconds.padStart(4)} s`);
+}
+const counts = (['passed', 'failed', 'skipped'] as const).map(
+  (outcome) => `${having(outcome).length} ${outcome}`,
 );
-process.exitCode = count('failed') > 0 ? 1 : 0;
+console.log(`suites: ${counts.join(', ')}, in ${secondsSince(0)} s`);
+process.exitCode = having('failed').length > 0 ? 1 : 0;
