@@ -161,6 +161,41 @@ test.describe('with no service worker in between', () => {
     expect(asked).toEqual(['/versions']);
   });
 
+  test('a source that fails is said to be unknown, though the warnings are not asked for again', async ({
+    page,
+  }) => {
+    await seedRecord(page, 'places', [savedCity()]);
+    await page.goto(`${site.url}/app/forecast`);
+    await holds(page, /^warnings/);
+    await expect(screen(page)).not.toContainText('Not known');
+    const mend = site.standIn.fail('server-error');
+    await site.poll('flood-advisories');
+    mend();
+
+    const asked: string[] = [];
+    page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+    await page.reload();
+    await expect(screen(page)).toContainText('Not known for Marikina right now: flood advisories');
+    expect(asked).not.toContain('/warnings');
+    await site.poll('flood-advisories');
+  });
+
+  test('a close-up is saved again only after six hours', async ({ page, context }) => {
+    await page.goto(`${site.url}/app/menu`);
+    await holds(page, /close-up.*png/, /^cities/);
+    const listsAskedAfter = async (hours: number) => {
+      const later = await context.newPage();
+      await later.clock.setSystemTime(Date.now() + hours * HOUR_MS);
+      await later.route('**/versions', (route) => route.fulfill({ status: 404 }));
+      const asked: string[] = [];
+      later.on('request', (request) => asked.push(request.url()));
+      await Promise.all([later.waitForRequest('**/cities'), later.goto(`${site.url}/app/menu`)]);
+      await later.close();
+      return asked.filter((url) => url.includes('close-up')).length;
+    };
+    expect([await listsAskedAfter(1), await listsAskedAfter(6)]).toEqual([0, 1]);
+  });
+
   test('without a list of versions each address is asked, and nothing new is a 304', async ({
     page,
   }) => {

@@ -31,10 +31,19 @@ const readStored = async (path: string): Promise<Copy | null> => {
   }
 };
 
+/** By path. Every hook on a path asks at once, and the file is read for them all. */
+const reading = new Map<string, Promise<void>>();
+
+const readIn = async (path: string): Promise<void> => {
+  const stored = await readStored(path);
+  reading.delete(path);
+  useCopies.setState((copies) => ({ [path]: copies[path] ?? stored }));
+};
+
 export const loadCopy = async <Body>(path: string): Promise<Copy<Body> | null> => {
   if (useCopies.getState()[path] === undefined) {
-    const stored = await readStored(path);
-    useCopies.setState((copies) => ({ [path]: copies[path] ?? stored }));
+    if (!reading.has(path)) reading.set(path, readIn(path));
+    await reading.get(path);
   }
   return useCopies.getState()[path] as Copy<Body> | null;
 };
