@@ -1,5 +1,5 @@
 import type { Language, Settings } from './settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS, phClock, phDate, phDayStartMs } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, phDate, phDayStartMs, phTime } from './time';
 import { rainIn, temperatureIn, windIn } from './units';
 
 export const DASH = '–';
@@ -86,15 +86,6 @@ const orDash =
   (value: Measure): string =>
     value === null || value === undefined ? DASH : write(value);
 
-const onDial = (ms: number, minutes: string): string => {
-  const hours = phClock(ms).getUTCHours();
-  return `${hours % 12 || 12}${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
-};
-
-const hour = (ms: number): string => onDial(ms, '');
-const time = (ms: number): string =>
-  onDial(ms, `:${String(phClock(ms).getUTCMinutes()).padStart(2, '0')}`);
-
 export const createFormat = (
   language: Language,
   { temperatureUnit, windUnit, rainUnit }: Units,
@@ -102,11 +93,13 @@ export const createFormat = (
   const words = WORDS[language];
   const weekdays = words.weekdays.split(' ');
   const months = words.months.split(' ');
-  const weekday = (ms: number): string => weekdays[phClock(ms).getUTCDay()];
+  const time = (ms: number): string => phTime(ms).format('h:mm A');
+  const weekday = (ms: number): string => weekdays[phTime(ms).day()];
   const shortWeekday = (ms: number): string => weekday(ms).slice(0, 3);
-  const month = (ms: number): string => months[phClock(ms).getUTCMonth()];
-  const date = (ms: number): string => `${phClock(ms).getUTCDate()} ${month(ms).slice(0, 3)}`;
+  const month = (ms: number): string => months[phTime(ms).month()];
+  const date = (ms: number): string => `${phTime(ms).date()} ${month(ms).slice(0, 3)}`;
   const dateTime = (ms: number): string => `${date(ms)}, ${time(ms)}`;
+  const hour = (ms: number): string => phTime(ms).format('h A');
   // "Thu 12 AM" is easily taken for Thursday night, a day late.
   const withDay =
     (clock: typeof time) =>
@@ -121,11 +114,10 @@ export const createFormat = (
     date,
     dateTime,
     hour,
-    longDate: (ms) => `${phClock(ms).getUTCDate()} ${month(ms)}`,
+    longDate: (ms) => `${phTime(ms).date()} ${month(ms)}`,
     dayHour: withDay(hour),
     dayTime: withDay(time),
-    full: (ms) =>
-      `${shortWeekday(ms)} ${date(ms)} ${phClock(ms).getUTCFullYear()}, ${time(ms)} PHT`,
+    full: (ms) => `${shortWeekday(ms)} ${date(ms)} ${phTime(ms).year()}, ${time(ms)} PHT`,
     when: (ms, nowMs) => (phDate(ms) === phDate(nowMs) ? time(ms) : dateTime(ms)),
     age: (ageMs) => {
       if (ageMs < MINUTE_MS) return words.justNow;

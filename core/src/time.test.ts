@@ -1,7 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { earliestOf, newestOf, phDate, phDayStartMs, toIso } from './time';
-import { parsePhTime, phTime } from './time-formats';
+import { earliestOf, newestOf, parsePhTime, phDate, phDayStartMs, phTime, toIso } from './time';
 
 afterEach(() => vi.unstubAllEnvs());
 

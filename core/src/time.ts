@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -5,11 +7,13 @@ export const DAY_MS = 24 * HOUR_MS;
 /** The Philippines has no daylight saving, so one offset serves every date. */
 export const PH_OFFSET_MS = 8 * HOUR_MS;
 
-/** A date whose UTC fields read as the Philippine clock, whatever the device's zone. */
-export const phClock = (ms: number): Date => new Date(ms + PH_OFFSET_MS);
+/** An instant on the Philippine clock, whatever the device's zone. */
+export const phTime = (ms: number): moment.Moment =>
+  moment.utc(ms).utcOffset(PH_OFFSET_MS / MINUTE_MS);
 
 /** The wire form of every time: `2025-01-01T06:00:00+08:00`. */
-export const toIso = (ms: number): string => `${phClock(ms).toISOString().slice(0, 19)}+08:00`;
+export const toIso = (ms: number): string =>
+  `${new Date(ms + PH_OFFSET_MS).toISOString().slice(0, 19)}+08:00`;
 
 export const isoOrNull = (ms: number | null): string | null => (ms === null ? null : toIso(ms));
 
@@ -36,6 +40,12 @@ const pickKnown =
 /** Of the times that are known; null if none is. */
 export const newestOf = pickKnown(Math.max);
 export const earliestOf = pickKnown(Math.min);
+
+/** Reads a Philippine time that an agency printed in one of the given moment formats. */
+export const parsePhTime = (text: string, formats: string[]): number | null => {
+  const parsed = moment.utc(text, formats, 'en', true);
+  return parsed.isValid() ? parsed.valueOf() - PH_OFFSET_MS : null;
+};
 
 /** Of this device's own zone, east of Greenwich. */
 export const utcOffsetMinAt = (ms: number): number => -new Date(ms).getTimezoneOffset();

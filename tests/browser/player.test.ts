@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Frame } from '@tfm/core/schemas/layers';
-import { MINUTE_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { MINUTE_MS, phTime } from '@tfm/core/time';
 import satelliteGap from '@tfm/stand-in/scenarios/satellite-gap';
 
 import {

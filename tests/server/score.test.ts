@@ -3,8 +3,7 @@ import { join } from 'node:path';
 
 import { scoreSchema } from '@tfm/core/schemas/score';
 import { STATION_SITES } from '@tfm/core/sensors/station-sites';
-import { floorTo, HOUR_MS, toIso } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { floorTo, HOUR_MS, phTime, toIso } from '@tfm/core/time';
 import { modelAgencies } from '@tfm/stand-in/agencies/forecast/models';
 import { gridOf, weatherOf } from '@tfm/stand-in/agencies/forecast/weather';
 import { isStationTable, stationPage } from '@tfm/stand-in/agencies/sensors/station-table';

@@ -1,6 +1,5 @@
 import { distanceKm } from '@tfm/core/geo/position';
-import { DAY_MS, HOUR_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { DAY_MS, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { believedMs } from '../feeds/order';
 import { type Bulletin, type Fix, lastFixMs, type TrackedCyclone } from './bulletin';

@@ -2,8 +2,7 @@ import { agencyTitle } from '@tfm/core/cyclones/names';
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import type { ForecastRow, WindSignal } from '@tfm/core/schemas/cyclones';
 import type { NewsItem } from '@tfm/core/schemas/news';
-import { toIso } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { phTime, toIso } from '@tfm/core/time';
 
 import type { Bulletin } from './bulletin';
 import type { WeatherAdvisory } from './sources/weather-advisories/read-advisory';

@@ -1,5 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, phDayStartMs } from '@tfm/core/time';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { DAY_MS, HOUR_MS, MINUTE_MS, parsePhTime, phDayStartMs } from '@tfm/core/time';
 
 const CLOCK = /(\d{1,2})(?:\s*[:.;]\s*(\d{2}))?\s*([AP]\.?\s?M|NN|NOON|MN|MIDNIGHT)(?![a-z])/i;
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,8}\\.?';

@@ -1,5 +1,5 @@
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { phTime } from '@tfm/core/time-formats';
+import { phTime } from '@tfm/core/time';
 
 import type { Issue } from './issues';
 import type { Signal } from './signals';

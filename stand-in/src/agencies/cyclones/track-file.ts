@@ -1,5 +1,4 @@
-import { HOUR_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { HOUR_MS, phTime } from '@tfm/core/time';
 
 import type { Cyclone, World } from '../../world';
 import { type Fix, fixAt, type Issue } from './issues';

@@ -1,5 +1,4 @@
-import { DAY_MS, phDayStartMs } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { DAY_MS, phDayStartMs, phTime } from '@tfm/core/time';
 
 import type { Issue } from './issues';
 import { columnsAt, FULL_WIDTH, LINE, openSheet, writeRow } from './sheet';

@@ -1,6 +1,5 @@
 import { CATEGORY_NAMES } from '@tfm/core/cyclones/category';
-import { phDate } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { phDate, phTime } from '@tfm/core/time';
 
 import { type Issue, ISSUE_GAP_MS } from './issues';
 import { coastsUnder } from './signals';

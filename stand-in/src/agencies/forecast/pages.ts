@@ -1,6 +1,5 @@
 import { distanceKm, type Position } from '@tfm/core/geo/position';
-import { DAY_MS, floorTo, HOUR_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { type Agency, html } from '../../agency';
 import { cycloneAt, rainFieldAt, type World } from '../../world';

@@ -1,5 +1,4 @@
-import { HOUR_MS, phDate } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { HOUR_MS, phDate, phTime } from '@tfm/core/time';
 import { type Office, OFFICES } from '@tfm/core/warnings/offices';
 
 import { type Agency, html } from '../../agency';

@@ -1,6 +1,5 @@
 import { RADAR_COLORS } from '@tfm/core/raster/radar';
-import { floorTo, HOUR_MS, MINUTE_MS } from '@tfm/core/time';
-import { parsePhTime, phTime } from '@tfm/core/time-formats';
+import { floorTo, HOUR_MS, MINUTE_MS, parsePhTime, phTime } from '@tfm/core/time';
 import sharp from 'sharp';
 
 import { type Agency, type FeedRequest, html, json } from '../../agency';

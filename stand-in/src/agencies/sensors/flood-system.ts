@@ -1,6 +1,5 @@
 import type { Position } from '@tfm/core/geo/position';
-import { floorTo, HOUR_MS, phDayStartMs, toIso } from '@tfm/core/time';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { floorTo, HOUR_MS, parsePhTime, phDayStartMs, toIso } from '@tfm/core/time';
 
 import { type Agency, json } from '../../agency';
 import type { World } from '../../world';

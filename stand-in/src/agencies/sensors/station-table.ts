@@ -1,6 +1,5 @@
 import { KM_PER_DEGREE } from '@tfm/core/geo/position';
-import { DAY_MS, floorTo, HOUR_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { DAY_MS, floorTo, HOUR_MS, phTime } from '@tfm/core/time';
 
 import { type Agency, html } from '../../agency';
 import { cyclonesAt, type World } from '../../world';

@@ -1,5 +1,5 @@
 import { isCategory } from '@tfm/core/cyclones/category';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { parsePhTime } from '@tfm/core/time';
 import { parse } from 'csv-parse/sync';
 
 import type { TrackedCyclone } from '../../bulletin';

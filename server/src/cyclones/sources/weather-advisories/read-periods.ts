@@ -1,5 +1,4 @@
-import { DAY_MS, HOUR_MS, phDayStartMs } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { DAY_MS, HOUR_MS, phDayStartMs, phTime } from '@tfm/core/time';
 
 export interface Period {
   fromMs: number;

@@ -1,7 +1,6 @@
 import type { CityOutlook } from '@tfm/core/schemas/forecast';
 import { squeeze } from '@tfm/core/text';
-import { phDate, toIso } from '@tfm/core/time';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { parsePhTime, phDate, toIso } from '@tfm/core/time';
 
 import { loadMarkup } from '../../../pagasa/markup';
 import { readIssueTime } from '../synopsis/issue-time';

@@ -1,4 +1,4 @@
-import { parsePhTime } from '@tfm/core/time-formats';
+import { parsePhTime } from '@tfm/core/time';
 import { z } from 'zod';
 
 export interface MosaicLink {

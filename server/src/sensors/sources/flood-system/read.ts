@@ -2,8 +2,7 @@ import { FORECAST_BOUNDS, isWithin, type Position } from '@tfm/core/geo/position
 import type { Thresholds } from '@tfm/core/schemas/sensors';
 import type { Sample } from '@tfm/core/sensors/kinds';
 import { squeeze } from '@tfm/core/text';
-import { MINUTE_MS } from '@tfm/core/time';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { MINUTE_MS, parsePhTime } from '@tfm/core/time';
 
 import { decimalOf, type JsonRow, jsonRows, possibleValue, textOf } from '../sensor-values';
 

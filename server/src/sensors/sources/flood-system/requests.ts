@@ -1,5 +1,4 @@
-import { floorTo, MINUTE_MS } from '@tfm/core/time';
-import { phTime } from '@tfm/core/time-formats';
+import { floorTo, MINUTE_MS, phTime } from '@tfm/core/time';
 
 import type { FeedClient, FeedRequest } from '../../../feeds/client';
 import { FeedError } from '../../../feeds/feed-error';

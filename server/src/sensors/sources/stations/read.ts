@@ -1,5 +1,5 @@
 import { squeeze } from '@tfm/core/text';
-import { parsePhTime } from '@tfm/core/time-formats';
+import { parsePhTime } from '@tfm/core/time';
 
 import { compassDeg } from '../../../pagasa/compass';
 import { loadMarkup } from '../../../pagasa/markup';
