@@ -1,4 +1,4 @@
-import { dataTimeOf, type Dating, type Freshness, judgeFreshness } from '@tfm/core/freshness';
+import { dataTimeOf, type Dating, type Freshness } from '@tfm/core/freshness';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import { utcOffsetMinAt, zoneMark } from '@tfm/core/time';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,10 +8,9 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useFreshness } from '@/hooks/common/use-freshness';
+import { useFreshness, useFreshnessOf } from '@/hooks/common/use-freshness';
 import type { Player } from '@/hooks/map/use-player';
 import { useNowMs } from '@/store/clock';
-import { useSetting } from '@/store/settings';
 
 import { Floating, MAP_TEXT_SCALE } from './Floating';
 import { basisLabel } from './layer-words';
@@ -108,11 +107,10 @@ export const ShapesTimeChip = ({
   onlyIfDoubtful,
 }: ShapesProps): ReactElement | null => {
   const format = useFormat();
-  const nowMs = useNowMs();
-  const refreshMin = useSetting('refreshMin');
+  const freshnessOf = useFreshnessOf();
   const judged = datings.map((dating) => ({
     dating,
-    ...judgeFreshness(dating, nowMs, refreshMin),
+    ...freshnessOf(dating)!,
   }));
   const worst =
     judged.find(({ state }) => state !== 'fresh') ?? (onlyIfDoubtful ? null : judged.at(0));

@@ -9,12 +9,14 @@ import {
 import { useNowMs } from '@/store/clock';
 import { useSetting } from '@/store/settings';
 
-/** Null with no data. It turns stale by itself as the clock moves. */
-export const useFreshness = (dating: Dating | null): Freshness | null => {
+/** Judges any number of copies; null for no data. Each turns stale by itself as the clock moves. */
+export const useFreshnessOf = (): ((dating: Dating | null) => Freshness | null) => {
   const nowMs = useNowMs();
   const refreshMin = useSetting('refreshMin');
-  return dating && judgeFreshness(dating, nowMs, refreshMin);
+  return (dating) => dating && judgeFreshness(dating, nowMs, refreshMin);
 };
+
+export const useFreshness = (dating: Dating | null): Freshness | null => useFreshnessOf()(dating);
 
 export const useOwnTime = (dating: Dating | null): OwnTime =>
   ownTimeOf(dating, useNowMs(), useSetting('refreshMin'));

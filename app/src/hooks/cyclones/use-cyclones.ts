@@ -4,13 +4,12 @@ import {
   type CycloneState,
   cycloneState,
 } from '@tfm/core/cyclones/state';
-import { type Dating, judgeFreshness } from '@tfm/core/freshness';
+import type { Dating } from '@tfm/core/freshness';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
 
+import { useFreshnessOf } from '@/hooks/common/use-freshness';
 import { useCycloneList } from '@/network/cyclones';
 import type { Resource } from '@/network/resource';
-import { useNowMs } from '@/store/clock';
-import { useSetting } from '@/store/settings';
 
 const NO_CYCLONES: Cyclone[] = [];
 
@@ -31,8 +30,7 @@ export interface ActiveCyclones {
 /** The active cyclones, and how far they can be trusted. */
 export const useCyclones = (): ActiveCyclones => {
   const resource = useCycloneList();
-  const nowMs = useNowMs();
-  const refreshMin = useSetting('refreshMin');
+  const freshnessOf = useFreshnessOf();
   const { data, dating, unreadSources, loading, failure } = resource;
   const datingOf = (cyclone?: Cyclone): Dating | null =>
     dating && cyclone ? cycloneDating(cyclone, dating) : dating;
@@ -46,9 +44,6 @@ export const useCyclones = (): ActiveCyclones => {
     advisoriesUnread,
     none: advisoriesUnread ? 'noneInside' : 'none',
     datingOf,
-    isStale: (cyclone) => {
-      const dated = datingOf(cyclone);
-      return dated !== null && judgeFreshness(dated, nowMs, refreshMin).state === 'stale';
-    },
+    isStale: (cyclone) => freshnessOf(datingOf(cyclone))?.state === 'stale',
   };
 };

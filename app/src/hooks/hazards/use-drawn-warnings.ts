@@ -4,9 +4,9 @@ import { VECTOR_LAYER } from '@tfm/core/layers';
 import { layersOf } from '@tfm/core/map/warning-levels';
 import type { Warning } from '@tfm/core/schemas/warnings';
 import { statusOf, stillHolds } from '@tfm/core/warnings/status';
-import { useState } from 'react';
 
 import { useFreshness } from '@/hooks/common/use-freshness';
+import { useUnchangedList } from '@/hooks/common/use-unchanged-list';
 import { useCyclones } from '@/hooks/cyclones/use-cyclones';
 import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
 import { useWarnings } from '@/network/warnings';
@@ -24,13 +24,6 @@ interface DrawnWarnings {
   dating: Dating | null;
   isFresh: boolean;
 }
-
-const useUnchanged = (warnings: Warning[]): Warning[] => {
-  const [held, setHeld] = useState(warnings);
-  const same = held.length === warnings.length && held.every((each, at) => each === warnings[at]);
-  if (!same) setHeld(warnings);
-  return same ? held : warnings;
-};
 
 /** The warnings of the layers that are on.  */
 export const useDrawnWarnings = (spotlight: Spotlight | null): DrawnWarnings => {
@@ -50,7 +43,7 @@ export const useDrawnWarnings = (spotlight: Spotlight | null): DrawnWarnings => 
   const holdsNow = (warning: Warning): boolean =>
     stillHolds(statusOf(warning, isFresh, nowMs), isFresh);
   const named = data.filter(({ id }) => id === spotlight?.warningId);
-  const warnings = useUnchanged(
+  const warnings = useUnchangedList(
     named.length > 0
       ? named
       : data.filter((warning) => layersOf(warning).some((id) => on[id]) && holdsNow(warning)),

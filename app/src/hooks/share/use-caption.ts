@@ -1,17 +1,15 @@
-import { judgeFreshness } from '@tfm/core/freshness';
 import { type Caption, captionOf } from '@tfm/core/share/caption';
 
 import { useFormat, useLanguage } from '@/assets/format';
-import { useIsDemo, useNowMs } from '@/store/clock';
-import { useSetting } from '@/store/settings';
+import { useFreshnessOf } from '@/hooks/common/use-freshness';
+import { useIsDemo } from '@/store/clock';
 
 import type { ShareSubject } from './subject';
 
 export const useCaption = ({ dating, otherDatings = [], ...facts }: ShareSubject): Caption => {
-  const nowMs = useNowMs();
-  const refreshMin = useSetting('refreshMin');
+  const freshnessOf = useFreshnessOf();
   const stale = [dating, ...otherDatings].some(
-    (each) => each && judgeFreshness(each, nowMs, refreshMin).state === 'stale',
+    (each) => freshnessOf(each ?? null)?.state === 'stale',
   );
   return captionOf(
     facts,

@@ -1,5 +1,6 @@
 import type { Position } from '@tfm/core/geo/position';
-import { useState } from 'react';
+
+import { useUnchangedList } from '@/hooks/common/use-unchanged-list';
 
 import type { MapLine, MapPolygon } from './shapes';
 
@@ -15,10 +16,5 @@ const looksLike = (a: AnyShape, b: AnyShape): boolean =>
   a === b || (samePoints(a.points, b.points) && lookOf(a) === lookOf(b));
 
 /** The same array for as long as the shapes look the same, so that a loop does not redraw them. */
-export const useUnchangedShapes = <Shape extends AnyShape>(shapes: Shape[]): Shape[] => {
-  const [held, setHeld] = useState(shapes);
-  const same =
-    held.length === shapes.length && held.every((shape, at) => looksLike(shape, shapes[at]));
-  if (!same) setHeld(shapes);
-  return same ? held : shapes;
-};
+export const useUnchangedShapes = <Shape extends AnyShape>(shapes: Shape[]): Shape[] =>
+  useUnchangedList<Shape>(shapes, looksLike);
