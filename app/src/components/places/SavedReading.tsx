@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useMeasures } from '@/hooks/sensors/appearance';
+import { useMeasures } from '@/hooks/sensors/use-measures';
 import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import { useSensor } from '@/network/sensors';
 

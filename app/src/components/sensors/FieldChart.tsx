@@ -1,14 +1,14 @@
 import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
 import { daySeries } from '@tfm/core/sensors/chart';
 import type { ReadingField } from '@tfm/core/sensors/kinds';
+import { samplesOf } from '@tfm/core/sensors/samples';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { lazyChart } from '@/components/common/lazy-chart';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useMeasures } from '@/hooks/sensors/appearance';
-import { samplesOf } from '@/hooks/sensors/use-sensor-summary';
+import { useMeasures } from '@/hooks/sensors/use-measures';
 
 import { ThresholdKey } from './ThresholdKey';
 

@@ -6,7 +6,8 @@ import type { View } from 'react-native';
 
 import { SaveButton } from '@/components/common/SaveButton';
 import { ShareButton } from '@/components/share/ShareButton';
-import { useReadingLines, useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
+import { useReadingLines } from '@/hooks/sensors/use-reading-lines';
+import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import type { Resource } from '@/network/resource';
 
 interface Props {

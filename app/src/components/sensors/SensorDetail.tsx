@@ -14,7 +14,8 @@ import { Loaded } from '@/components/common/Loaded';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useOwnTime } from '@/hooks/common/use-freshness';
-import { useReadingLines, useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
+import { useReadingLines } from '@/hooks/sensors/use-reading-lines';
+import { useSensorSummary } from '@/hooks/sensors/use-sensor-summary';
 import type { Resource } from '@/network/resource';
 import { useNowMs } from '@/store/clock';
 

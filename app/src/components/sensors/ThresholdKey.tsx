@@ -7,7 +7,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-import { THRESHOLD_LINES, useMeasures } from '@/hooks/sensors/appearance';
+import { THRESHOLD_LINES } from '@/hooks/sensors/appearance';
+import { useMeasures } from '@/hooks/sensors/use-measures';
 
 /** Names a chart's threshold lines, in the order in which they are drawn. */
 export const ThresholdKey = ({ thresholds }: { thresholds: Thresholds }): ReactElement => {

@@ -7,8 +7,9 @@ import { DASH } from '@/assets/format';
 import type { Theme } from '@/assets/theme';
 import type { MapMarker } from '@/platform/map/shapes';
 
-import { colorOfState, type Measures } from './appearance';
+import { colorOfState } from './appearance';
 import type { SensorGroup } from './clusters';
+import type { Measures } from './use-measures';
 
 interface Context {
   t: TFunction<'sensors'>;

@@ -18,9 +18,9 @@ import { useNowMs } from '@/store/clock';
 import { useLayerOn } from '@/store/layers';
 import { useSetting } from '@/store/settings';
 
-import { useMeasures } from './appearance';
 import { clusterSensors } from './clusters';
 import { markerOf } from './markers';
+import { useMeasures } from './use-measures';
 
 /** Framing this much round each sensor ends close enough for any that share a spot to be spread. */
 const LEAST_ROOM_KM = 1;
