@@ -1,16 +1,12 @@
 import { squeeze } from '@tfm/core/text';
-import SearchIcon from 'lucide-static/icons/search.svg';
-import ClearIcon from 'lucide-static/icons/x.svg';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { MARGIN } from '@/assets/theme';
-import { Glyph } from '@/components/common/Glyph';
-import { GlyphButton } from '@/components/common/GlyphButton';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import { openCity } from '@/components/places/CityRow';
 import { SearchResults } from '@/components/places/SearchResults';
 import { SearchShortcuts } from '@/components/places/SearchShortcuts';
@@ -35,7 +31,7 @@ export const SearchScreen = (): ReactElement => {
   return (
     <Page title={t('common:screen.Search')}>
       <View style={styles.search}>
-        <TextField
+        <SearchField
           ref={field}
           label={t('search.field')}
           value={typed}
@@ -43,14 +39,9 @@ export const SearchScreen = (): ReactElement => {
           onSubmitEditing={() => matches.best && openCity(matches.best)}
           autoFocus
           autoCapitalize="words"
-          enterKeyHint="search"
           maxLength={LONGEST_QUERY}
-          leading={<Glyph icon={SearchIcon} size={20} />}
-          trailing={
-            typed !== '' && (
-              <GlyphButton icon={ClearIcon} label={t('search.clear')} onPress={clear} />
-            )
-          }
+          clearLabel={t('search.clear')}
+          onClear={clear}
         />
       </View>
       <PageScroll>

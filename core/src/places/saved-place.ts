@@ -1,5 +1,7 @@
 import { distanceKm, type Position } from '../geo/position';
+import type { Sensor } from '../schemas/sensors';
 import { squeeze } from '../text';
+import type { TownName } from './boundaries/packed';
 
 export const MAX_SAVED_PLACES = 30;
 export const MAX_LABEL_CHARS = 40;
@@ -26,6 +28,30 @@ export type PlaceToSave = Pick<
   SavedPlace,
   'kind' | 'name' | 'province' | 'townId' | 'lat' | 'lon' | 'stationId'
 >;
+
+export const cityToSave = ({ id, name, province, lat, lon }: TownName & Position): PlaceToSave => ({
+  kind: 'city',
+  name,
+  province,
+  townId: id,
+  lat,
+  lon,
+  stationId: null,
+});
+
+export const stationToSave = ({
+  id,
+  name,
+  lat,
+  lon,
+}: Pick<Sensor, 'id' | 'name' | 'lat' | 'lon'>): PlaceToSave => ({
+  kind: 'station',
+  stationId: id,
+  name,
+  province: null,
+  lat,
+  lon,
+});
 
 export const placeLabel = (place: SavedPlace): string => place.customLabel ?? place.name;
 

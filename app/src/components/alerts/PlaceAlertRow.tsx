@@ -1,4 +1,5 @@
 import { placeLabel, type SavedPlace } from '@tfm/core/places/saved-place';
+import { typeOfSensor } from '@tfm/core/sensors/kinds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,7 @@ export const PlaceAlertRow = ({ place }: { place: SavedPlace }): ReactElement =>
     void (alertsOn ? turnAlertsOn(place.id) : changePlace(place.id, { alertsOn }));
 
   const refused = place.alertsOn && permission !== null && permission !== 'granted';
-  const kind = place.stationId?.startsWith('stream-') ? 'gauge' : place.kind;
+  const kind = typeOfSensor(place.stationId ?? '') === 'stream' ? 'gauge' : place.kind;
   const meaning = t(`${warns ? 'warningsAndRain' : 'rainOnly'}.${kind}`, { pct });
   const detail = refused ? t('cannotShow') : meaning;
   return (

@@ -1,6 +1,7 @@
 import { glanceAt } from '@tfm/core/forecast/glance';
 import { isNight } from '@tfm/core/forecast/sun';
 import type { Position } from '@tfm/core/geo/position';
+import { cityToSave } from '@tfm/core/places/saved-place';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import { isInDanger, signalIn } from '@tfm/core/warnings/standing';
 import type { ReactElement } from 'react';
@@ -75,15 +76,7 @@ export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactEl
         {town && (
           <SaveButton
             look="translucent"
-            place={{
-              kind: 'city',
-              name: town.name,
-              province: town.province,
-              townId: town.id,
-              lat: position.lat,
-              lon: position.lon,
-              stationId: null,
-            }}
+            place={cityToSave({ ...town, lat: position.lat, lon: position.lon })}
           />
         )}
       </View>

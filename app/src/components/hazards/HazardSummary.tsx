@@ -2,8 +2,6 @@ import type { NationalStanding } from '@tfm/core/hazards/national';
 import { HAZARD_CREDIT } from '@tfm/core/hazards/sources';
 import ClearIcon from 'lucide-static/icons/circle-check.svg';
 import UnknownIcon from 'lucide-static/icons/circle-help.svg';
-import FilterIcon from 'lucide-static/icons/search.svg';
-import EraseIcon from 'lucide-static/icons/x.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,14 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { AgeLabel } from '@/components/common/AgeLabel';
 import { ExplainButton } from '@/components/common/ExplainButton';
-import { Glyph } from '@/components/common/Glyph';
-import { GlyphButton } from '@/components/common/GlyphButton';
 import { Loaded } from '@/components/common/Loaded';
 import { LoadingRows } from '@/components/common/LoadingRows';
 import { Notice } from '@/components/common/Notice';
+import { SearchField } from '@/components/common/SearchField';
 import { SectionBand } from '@/components/common/SectionBand';
 import { Strip } from '@/components/common/Strip';
-import { TextField } from '@/components/common/TextField';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useHazardWords } from '@/hooks/hazards/use-hazard-words';
 import type { ProvinceList } from '@/hooks/hazards/use-province-list';
@@ -58,21 +54,12 @@ export const HazardSummary = ({ standing, list, filter, onFilter }: Props): Reac
                 <ThemedText variant="caption">{t('from')}</ThemedText>
               </View>
               {canFilter && (
-                <TextField
+                <SearchField
                   label={t('filter.label')}
                   value={filter}
                   onChangeText={onFilter}
-                  returnKeyType="search"
-                  leading={<Glyph icon={FilterIcon} size={20} />}
-                  trailing={
-                    filter !== '' && (
-                      <GlyphButton
-                        icon={EraseIcon}
-                        label={t('filter.clear')}
-                        onPress={() => onFilter('')}
-                      />
-                    )
-                  }
+                  clearLabel={t('filter.clear')}
+                  onClear={() => onFilter('')}
                 />
               )}
             </View>

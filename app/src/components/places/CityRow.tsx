@@ -1,3 +1,4 @@
+import { cityToSave } from '@tfm/core/places/saved-place';
 import type { CityMatch } from '@tfm/core/schemas/cities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ export const openCity = ({ id, name, province, lat, lon }: CityMatch): void => {
 /** A town with its province or the barangay that it was found by, and a star to save it. */
 export const CityRow = ({ city }: { city: CityMatch }): ReactElement => {
   const { t } = useTranslation('places');
-  const { name, province, barangay, lat, lon } = city;
+  const { name, province, barangay } = city;
   const fullName = t('fullName', { name, province });
   return (
     <ListRow
@@ -26,12 +27,7 @@ export const CityRow = ({ city }: { city: CityMatch }): ReactElement => {
       detail={barangay && t('search.opensTown', { name: fullName })}
       trailing={null}
       onPress={() => openCity(city)}
-      actions={
-        <SaveButton
-          label={t('saveNamed', { name: fullName })}
-          place={{ kind: 'city', name, province, townId: city.id, lat, lon, stationId: null }}
-        />
-      }
+      actions={<SaveButton label={t('saveNamed', { name: fullName })} place={cityToSave(city)} />}
     />
   );
 };

@@ -1,7 +1,8 @@
+import { stationToSave } from '@tfm/core/places/saved-place';
 import type { CityMatch } from '@tfm/core/schemas/cities';
 import type { Sensor } from '@tfm/core/schemas/sensors';
 import NoMatchIcon from 'lucide-static/icons/search-x.svg';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -9,30 +10,16 @@ import { ListRow } from '@/components/common/ListRow';
 import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
 import { SaveButton } from '@/components/common/SaveButton';
-import { SectionBand } from '@/components/common/SectionBand';
 import { useStack } from '@/navigators/navigation';
 import type { CityMatches } from '@/network/city-matches';
 
 import { CityRow } from './CityRow';
+import { RowGroup } from './RowGroup';
 
-const ResultGroup = ({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode[];
-}): ReactElement | null =>
-  children.length === 0 ? null : (
-    // The margin covers the hairline of the row above.
-    <View role="group" aria-label={title} style={{ marginTop: -1 }}>
-      <SectionBand title={title} />
-      {children}
-    </View>
-  );
-
-const SensorRow = ({ sensor: { id, type, name, lat, lon } }: { sensor: Sensor }): ReactElement => {
+const SensorRow = ({ sensor }: { sensor: Sensor }): ReactElement => {
   const { t } = useTranslation(['places', 'sensors']);
   const stack = useStack();
+  const { id, type, name } = sensor;
   const kind = t(`sensors:type.${type}`);
   const open = (): void => {
     Keyboard.dismiss();
@@ -47,7 +34,7 @@ const SensorRow = ({ sensor: { id, type, name, lat, lon } }: { sensor: Sensor })
       actions={
         <SaveButton
           label={t('saveNamed', { name: `${name} (${kind})` })}
-          place={{ kind: 'station', stationId: id, name, province: null, lat, lon }}
+          place={stationToSave(sensor)}
         />
       }
     />
@@ -78,9 +65,9 @@ export const SearchResults = ({ query, matches, sensors }: Props): ReactElement 
         <View role="group" aria-label={t('search.results')}>
           {cities.filter(({ guess }) => !guess).map(rowOf)}
         </View>
-        <ResultGroup title={t('search.guesses')}>
+        <RowGroup title={t('search.guesses')}>
           {cities.filter(({ guess }) => guess).map(rowOf)}
-        </ResultGroup>
+        </RowGroup>
       </>
     );
   return (
@@ -88,12 +75,12 @@ export const SearchResults = ({ query, matches, sensors }: Props): ReactElement 
       <Loaded resource={matches} unavailable={t('search.unavailable')}>
         {towns}
       </Loaded>
-      <ResultGroup title={t('search.sensors')}>
+      <RowGroup title={t('search.sensors')}>
         {sensors.map((sensor) => (
           <SensorRow key={sensor.id} sensor={sensor} />
         ))}
-      </ResultGroup>
-      <ResultGroup title={t('search.barangays')}>{barangays.map(rowOf)}</ResultGroup>
+      </RowGroup>
+      <RowGroup title={t('search.barangays')}>{barangays.map(rowOf)}</RowGroup>
     </>
   );
 };

@@ -2,12 +2,11 @@ import { placeLabel } from '@tfm/core/places/saved-place';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { MARGIN } from '@/assets/theme';
 import { Glyph } from '@/components/common/Glyph';
 import { ListRow } from '@/components/common/ListRow';
-import { SectionBand } from '@/components/common/SectionBand';
 import { Tappable } from '@/components/common/Tappable';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useLocate } from '@/hooks/places/use-locate';
@@ -17,6 +16,7 @@ import { useSavedPlaces } from '@/store/places';
 import { forgetSearches, useRecentSearches } from '@/store/recent-searches';
 
 import { CityRow } from './CityRow';
+import { RowGroup } from './RowGroup';
 
 /** The ways to a forecast that need no typing. */
 export const SearchShortcuts = (): ReactElement => {
@@ -34,36 +34,33 @@ export const SearchShortcuts = (): ReactElement => {
         disabled={locating}
         onPress={locate}
       />
-      {saved.length > 0 && (
-        <View role="group" aria-label={t('search.saved')} style={styles.section}>
-          <SectionBand title={t('search.saved')} />
-          {saved.map((place) => (
-            <ListRow
-              key={place.id}
-              title={place.customLabel ? placeLabel(place) : t('fullName', { ...place })}
-              detail={place.customLabel ? t('fullName', { ...place }) : locatedNote(place)}
-              onPress={() => {
-                Keyboard.dismiss();
-                showForecast(place);
-              }}
-            />
-          ))}
-        </View>
-      )}
-      {recent.length > 0 && (
-        <View role="group" aria-label={t('search.recent')} style={styles.section}>
-          <SectionBand title={t('search.recent')}>
-            <Tappable aria-label={t('search.forgetLabel')} onPress={forgetSearches}>
-              <ThemedText variant="caption" color="ink" bold>
-                {t('search.forget')}
-              </ThemedText>
-            </Tappable>
-          </SectionBand>
-          {recent.map((city) => (
-            <CityRow key={city.id} city={city} />
-          ))}
-        </View>
-      )}
+      <RowGroup title={t('search.saved')}>
+        {saved.map((place) => (
+          <ListRow
+            key={place.id}
+            title={place.customLabel ? placeLabel(place) : t('fullName', { ...place })}
+            detail={place.customLabel ? t('fullName', { ...place }) : locatedNote(place)}
+            onPress={() => {
+              Keyboard.dismiss();
+              showForecast(place);
+            }}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup
+        title={t('search.recent')}
+        control={
+          <Tappable aria-label={t('search.forgetLabel')} onPress={forgetSearches}>
+            <ThemedText variant="caption" color="ink" bold>
+              {t('search.forget')}
+            </ThemedText>
+          </Tappable>
+        }
+      >
+        {recent.map((city) => (
+          <CityRow key={city.id} city={city} />
+        ))}
+      </RowGroup>
       {saved.length + recent.length === 0 && (
         <ThemedText variant="caption" style={styles.hint}>
           {t('search.coverage')}
@@ -73,8 +70,4 @@ export const SearchShortcuts = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({
-  // Covers the hairline of the row above.
-  section: { marginTop: -1 },
-  hint: { padding: MARGIN.page },
-});
+const styles = StyleSheet.create({ hint: { padding: MARGIN.page } });

@@ -1,4 +1,5 @@
 import type { Dating } from '@tfm/core/freshness';
+import { stationToSave } from '@tfm/core/places/saved-place';
 import type { Reading, Sensor } from '@tfm/core/schemas/sensors';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +22,11 @@ export const SensorActions = ({ sensor, dating, readings, view }: Props): ReactE
   const { t } = useTranslation('sensors');
   const { value, valueLine, stateLine } = useSensorSummary(sensor, dating);
   const { lines: more } = useReadingLines(sensor, readings);
-  const { id, type, name, lat, lon, latest, credit } = sensor;
+  const { type, name, latest, credit } = sensor;
   const lines = [t(`type.${type}`), valueLine && `${valueLine}: ${value}`, stateLine, ...more];
   return (
     <>
-      <SaveButton place={{ kind: 'station', stationId: id, name, province: null, lat, lon }} />
+      <SaveButton place={stationToSave(sensor)} />
       <ShareButton
         view={view}
         subject={{
