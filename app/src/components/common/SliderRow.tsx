@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, TOUCH_TARGET, useTheme } from '@/assets/theme';
-import { steppingProps } from '@/components/map/stepping';
 
+import { steppingProps } from './stepping';
 import { ThemedText } from './ThemedText';
 
 interface Props {

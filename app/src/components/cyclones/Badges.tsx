@@ -2,10 +2,9 @@ import { type Category, CATEGORY_COLORS } from '@tfm/core/cyclones/category';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { inkOn } from '@/assets/map-theme';
 import { RADIUS, useTheme } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-
-const DARK_CATEGORIES: readonly Category[] = ['TY', 'STY'];
 
 /** A category's letters on the colour that its track has. Its name must be in words beside it. */
 export const CategoryBadge = ({
@@ -23,7 +22,7 @@ export const CategoryBadge = ({
       variant={large ? 'body' : 'caption'}
       bold
       maxScale={1.3}
-      color={DARK_CATEGORIES.includes(category) ? 'white' : 'black'}
+      color={inkOn(CATEGORY_COLORS[category])}
     >
       {category}
     </ThemedText>

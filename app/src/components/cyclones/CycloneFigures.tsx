@@ -3,20 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { aloud } from '@/assets/aloud';
 import { DASH, useFormat } from '@/assets/format';
 import { MARGIN } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
 
 const Figure = ({ label, text }: { label: string; text: string }): ReactElement => {
-  const { t } = useTranslation();
   const [value, unit = ''] = text.split(' ');
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${text === DASH ? t('notKnown') : text}`}
-      style={styles.figure}
-    >
+    <View accessible role="group" aria-label={`${label}: ${aloud(text)}`} style={styles.figure}>
       <ThemedText variant="caption">{label}</ThemedText>
       <View style={styles.value}>
         <ThemedText variant="figure" maxScale={1.5}>

@@ -8,9 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { ON_BACKDROP } from '@/assets/sky-colors';
 import { MARGIN } from '@/assets/theme';
 import { ThemedText } from '@/components/common/ThemedText';
-import { type Speaker, useSpeaker } from '@/hooks/forecast/use-speaker';
+import { type ForecastSpeaker, useSpeaker } from '@/hooks/forecast/use-speaker';
 
-const sourceLine = ({ station, timeMs }: Conditions, { t, format, nowMs }: Speaker): string =>
+const sourceLine = (
+  { station, timeMs }: Conditions,
+  { t, format, nowMs }: ForecastSpeaker,
+): string =>
   station
     ? t(station.approximate ? 'now.stationNear' : 'now.station', {
         station: station.name,

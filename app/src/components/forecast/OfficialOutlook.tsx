@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
 import { Card, CardGrid } from '@/components/common/Card';
+import { DoubtedText } from '@/components/common/DoubtedText';
 import { SectionBand } from '@/components/common/SectionBand';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useSpeaker } from '@/hooks/forecast/use-speaker';
@@ -22,7 +23,6 @@ interface HeadingProps {
 
 const Heading = ({ title, issue, overdueAfterMs }: HeadingProps): ReactElement => {
   const { t, format, nowMs } = useSpeaker();
-  const { colors } = useTheme();
   const issuedMs = Date.parse(issue.issuedAt);
   return (
     <View>
@@ -34,15 +34,7 @@ const Heading = ({ title, issue, overdueAfterMs }: HeadingProps): ReactElement =
           time: format.dateTime(issuedMs),
         })}
       </ThemedText>
-      {nowMs > issuedMs + overdueAfterMs && (
-        <ThemedText
-          variant="caption"
-          color="noticeInk"
-          style={[styles.overdue, { backgroundColor: colors.noticeFill }]}
-        >
-          {t('official.overdue')}
-        </ThemedText>
-      )}
+      {nowMs > issuedMs + overdueAfterMs && <DoubtedText>{t('official.overdue')}</DoubtedText>}
     </View>
   );
 };
@@ -144,7 +136,6 @@ export const OfficialOutlook = ({ outlook }: Pick<Forecast, 'outlook'>): ReactEl
 };
 
 const styles = StyleSheet.create({
-  overdue: { alignSelf: 'flex-start', paddingHorizontal: 6, borderRadius: 4, overflow: 'hidden' },
   entry: { paddingVertical: 8, borderTopWidth: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   day: { flexGrow: 1 },

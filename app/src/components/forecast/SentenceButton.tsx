@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { PRESSED_OPACITY } from '@/assets/theme';
 import { Tappable } from '@/components/common/Tappable';
 
 interface Props extends ViewProps {
@@ -27,4 +28,4 @@ export const SentenceButton = ({ sentence, onPress, style, children }: Props): R
   );
 };
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY } });

@@ -9,7 +9,7 @@ import { rainIn, temperatureIn } from '@tfm/core/units';
 
 import { rainColorOf, TEMPERATURE_LINE } from '@/assets/sky-colors';
 import type { Theme } from '@/assets/theme';
-import type { Speaker } from '@/hooks/forecast/use-speaker';
+import type { ForecastSpeaker } from '@/hooks/forecast/use-speaker';
 
 import type { PlotProps } from './Plot';
 
@@ -30,7 +30,7 @@ export const known = (values: Series['values']): number[] =>
 export const namedSeries = (
   { figure, unit, values }: { figure: string; unit: string; values: Series['values'] },
   slots: Slot[],
-  speaker: Speaker,
+  speaker: ForecastSpeaker,
 ): Pick<Series, 'values' | 'title' | 'label'> => {
   const peak = Math.max(...known(values));
   const slot = slots[values.indexOf(peak)];
@@ -51,7 +51,7 @@ export const namedSeries = (
 export const chartSeries = (
   slots: Slot[],
   { rainUnit, temperatureUnit, theme }: Look,
-  speaker: Speaker,
+  speaker: ForecastSpeaker,
 ): Series[] => {
   const { t } = speaker;
   const valuesOf = (key: 'rainMm' | 'chancePct' | 'tempC', show: (value: number) => number) =>

@@ -14,29 +14,25 @@ import type { Position } from '@tfm/core/geo/position';
 import type { CityOutlook, Slot } from '@tfm/core/schemas/forecast';
 import { HOUR_MS, phDate } from '@tfm/core/time';
 
-import { DASH } from '@/assets/format';
-import { i18next } from '@/assets/translations';
-import type { Speaker } from '@/hooks/forecast/use-speaker';
-
-/** A screen reader would skip a dash, and the figure would seem not to be there. */
-export const aloud = (figure: string): string => (figure === DASH ? i18next.t('notKnown') : figure);
+import { aloud } from '@/assets/aloud';
+import type { ForecastSpeaker } from '@/hooks/forecast/use-speaker';
 
 /** The model's chance, as it is shown. PAGASA's own is printed as issued. */
-export const chanceText = (chancePct: number | null, { format }: Speaker): string =>
+export const chanceText = (chancePct: number | null, { format }: ForecastSpeaker): string =>
   format.percent(chancePct === null ? null : shownChancePct(chancePct));
 
 /** `Today` or `Wed` */
-export const shortDayName = (dayMs: number, { t, format, nowMs }: Speaker): string =>
+export const shortDayName = (dayMs: number, { t, format, nowMs }: ForecastSpeaker): string =>
   phDate(dayMs) === phDate(nowMs) ? t('days.today') : format.shortWeekday(dayMs);
 
 /** `Today, Wednesday 6 January` */
-export const dayName = (dayMs: number, { t, format, nowMs }: Speaker): string =>
+export const dayName = (dayMs: number, { t, format, nowMs }: ForecastSpeaker): string =>
   t(phDate(dayMs) === phDate(nowMs) ? 'days.todayNamed' : 'days.named', {
     weekday: format.weekday(dayMs),
     date: format.longDate(dayMs),
   });
 
-const slotFigures = (slot: Slot, speaker: Speaker) => {
+const slotFigures = (slot: Slot, speaker: ForecastSpeaker) => {
   const { t, format } = speaker;
   return {
     time: format.hour(startMsOf(slot)),
@@ -47,13 +43,13 @@ const slotFigures = (slot: Slot, speaker: Speaker) => {
   };
 };
 
-export const slotSentence = (slot: Slot, speaker: Speaker): string =>
+export const slotSentence = (slot: Slot, speaker: ForecastSpeaker): string =>
   speaker.t('spoken.slot', slotFigures(slot, speaker));
 
 /** For the slot across midnight, how much of it is this day's. */
 export const shareNote = (
   { slot, fromMs, untilMs }: DayPart,
-  { t, format }: Speaker,
+  { t, format }: ForecastSpeaker,
 ): string | null =>
   untilMs - fromMs < SLOT_MS
     ? t('days.share', {
@@ -64,7 +60,7 @@ export const shareNote = (
       })
     : null;
 
-export const partSentence = (part: DayPart, speaker: Speaker): string => {
+export const partSentence = (part: DayPart, speaker: ForecastSpeaker): string => {
   const { t, format } = speaker;
   const { slot, fromMs, rainMm, rainUpToMm } = part;
   const figures = {
@@ -92,7 +88,7 @@ export const partSentence = (part: DayPart, speaker: Speaker): string => {
 export const gustFlag = (
   day: DayAhead,
   signal: number | null,
-  { t, format }: Speaker,
+  { t, format }: ForecastSpeaker,
 ): string | null => {
   const gustKph = strongestGustKph(day.slots);
   if (gustKph === null) return null;
@@ -103,7 +99,7 @@ export const daySentence = (
   day: DayAhead,
   place: Position,
   signal: number | null,
-  speaker: Speaker,
+  speaker: ForecastSpeaker,
 ): string => {
   const gusts = gustFlag(day, signal, speaker);
   const { t, format } = speaker;
@@ -127,7 +123,7 @@ export const daySentence = (
 };
 
 /** `Wed 6 Jan`. PAGASA's day runs from 8 AM, so before then none of them is simply today. */
-export const officialDayName = (date: string, { t, format, nowMs }: Speaker): string => {
+export const officialDayName = (date: string, { t, format, nowMs }: ForecastSpeaker): string => {
   const dayMs = midnightMsOf(date);
   const [weekday, dated] = [format.shortWeekday(dayMs), format.date(dayMs)];
   if (date < phDate(nowMs)) return t('official.until8');
@@ -137,7 +133,10 @@ export const officialDayName = (date: string, { t, format, nowMs }: Speaker): st
   });
 };
 
-export const officialDaySentence = (day: CityOutlook['days'][number], speaker: Speaker): string => {
+export const officialDaySentence = (
+  day: CityOutlook['days'][number],
+  speaker: ForecastSpeaker,
+): string => {
   const { t, format } = speaker;
   return t('spoken.official', {
     day:

@@ -7,10 +7,9 @@ import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 're
 import { useFormat } from '@/assets/format';
 import { translucent } from '@/assets/map-theme';
 import { TOUCH_TARGET, useTheme } from '@/assets/theme';
+import { steppingProps } from '@/components/common/stepping';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Gradient } from '@/platform/Gradient';
-
-import { steppingProps } from './stepping';
 
 const TICK_WIDTH = 22;
 const LABEL_WIDTH = 4 * TICK_WIDTH;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DASH } from '@/assets/format';
 import { ChoicePills } from '@/components/common/ChoicePills';
 import { ThemedText } from '@/components/common/ThemedText';
 import type { CycloneViews } from '@/hooks/map/use-cyclone-views';
@@ -22,7 +23,7 @@ export const ViewPills = ({ views, chosen, onChoose }: Props): ReactElement => {
   const detailOf = (view: CycloneView): string => {
     const { def, loopBytes, cause } = views[view];
     if (!def) return t(`closeUp.missing.${cause}.brief`);
-    if (loopBytes === null) return '–';
+    if (loopBytes === null) return DASH;
     return t('closeUp.size', { kilobytes: Math.ceil(loopBytes / BYTES_PER_KB) });
   };
   const { def, cause } = views[chosen];

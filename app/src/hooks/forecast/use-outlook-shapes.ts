@@ -8,9 +8,9 @@ import { floorTo, HOUR_MS } from '@tfm/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { aloud } from '@/assets/aloud';
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
-import { aloud } from '@/components/forecast/row-words';
 import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
 import { showForecast } from '@/navigators/navigation';
 import { useCityOutlooks } from '@/network/outlook';

@@ -1,0 +1,5 @@
+import { DASH } from './format';
+import { i18next } from './translations';
+
+/** A screen reader would skip a dash, and the figure would seem not to be there. */
+export const aloud = (figure: string): string => (figure === DASH ? i18next.t('notKnown') : figure);

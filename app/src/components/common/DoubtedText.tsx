@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '@/assets/theme';
+
+import { ThemedText } from './ThemedText';
+
+/** A caption that is marked, because what it dates is stale or of unknown age. */
+export const DoubtedText = ({ children }: { children: ReactNode }): ReactElement => (
+  <ThemedText
+    variant="caption"
+    color="noticeInk"
+    style={[styles.marked, { backgroundColor: useTheme().colors.noticeFill }]}
+  >
+    {children}
+  </ThemedText>
+);
+
+const styles = StyleSheet.create({
+  marked: { alignSelf: 'flex-start', paddingHorizontal: 6, borderRadius: 4, overflow: 'hidden' },
+});
