@@ -1,11 +1,11 @@
 import { readClockTime, writeClockTime } from '@tfm/core/alerts/clock-time';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { textStyleOf } from '@/assets/text-styles';
-import { RADIUS, TOUCH_TARGET, useTheme } from '@/assets/theme';
+import { RADIUS, useTheme } from '@/assets/theme';
 import { Tappable } from '@/components/common/Tappable';
+import { TextField } from '@/components/common/TextField';
 import { ThemedText } from '@/components/common/ThemedText';
 
 interface Props {
@@ -21,7 +21,6 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
   const { colors } = useTheme();
   const [typed, setTyped] = useState<string | null>(null);
   const [readings, setReadings] = useState<string[] | null>(null);
-  const unreadable = readings?.length === 0;
 
   const keep = (time: string): void => {
     setTyped(null);
@@ -40,29 +39,17 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
 
   return (
     <View style={styles.field}>
-      <ThemedText variant="caption">{label}</ThemedText>
-      <TextInput
-        aria-label={label}
-        aria-invalid={unreadable}
+      <TextField
+        label={label}
+        error={readings?.length === 0 ? t('quiet.unreadable') : null}
         value={typed ?? writeClockTime(value)}
         onChangeText={setTyped}
         onBlur={finish}
         onSubmitEditing={finish}
         selectTextOnFocus
-        autoCorrect={false}
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
-        maxFontSizeMultiplier={2}
-        style={[
-          styles.input,
-          textStyleOf('body'),
-          {
-            color: colors.text,
-            backgroundColor: colors.fill,
-            borderColor: unreadable ? colors.error : colors.unknown,
-          },
-        ]}
       />
       {readings?.length === 2 && (
         <>
@@ -84,11 +71,6 @@ export const ClockTimeField = ({ label, value, onChange }: Props): ReactElement 
           </View>
         </>
       )}
-      {unreadable && (
-        <ThemedText role="alert" variant="caption" color="error">
-          {t('quiet.unreadable')}
-        </ThemedText>
-      )}
     </View>
   );
 };
@@ -97,11 +79,4 @@ const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 140, gap: 4 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   choice: { paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
-  input: {
-    width: '100%',
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: 12,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-  },
 });

@@ -28,13 +28,17 @@ export const TextField = ({ label, error, leading, trailing, ...input }: Props):
         {leading}
         <TextInput
           aria-label={label}
+          aria-invalid={Boolean(error)}
           autoCorrect={false}
           maxFontSizeMultiplier={2}
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.secondary}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
           {...input}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
           style={[textStyleOf('body'), styles.input, { color: colors.text }]}
         />
         {trailing}
