@@ -18,6 +18,7 @@ import {
 } from '../support/map';
 import { COSTLY, polled } from '../support/polled';
 import type { Stack } from '../support/stack';
+import { withoutVersions } from '../support/versions';
 
 const GROUPS = {
   par: 'PAR',
@@ -119,6 +120,7 @@ test("a storm's close-up follows its frames, and says so when there is none", as
     .poll(async () => (await drawnMap(page)).bounds.west)
     .toBeCloseTo(frames[0].bounds.west, 1);
 
+  await withoutVersions(page);
   await page.route('**/layers', async (route) =>
     route.fulfill({
       response: await route.fetch({ headers: {} }),

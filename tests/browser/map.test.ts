@@ -31,6 +31,7 @@ import {
 import { fetchPicture } from '../support/pictures';
 import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
+import { withoutVersions } from '../support/versions';
 
 const SATELLITE_LIST = /\/layers\/satellite-\w+\/frames/;
 const PAR_SOUTH_EDGE = { lat: 5, lon: 123 };
@@ -190,6 +191,7 @@ test('a failing layer says so, keeps its saved picture, and leaves the others wo
 }) => {
   await openMap(page, site.url);
   await expectShown(page, newest);
+  await withoutVersions(page);
   await page.route(SATELLITE_LIST, (route) => route.fulfill({ status: 503 }));
   await openMap(page, site.url);
   const problem = page.getByText('Layer unavailable', { exact: true });

@@ -14,6 +14,7 @@ import {
 } from '../support/browser';
 import { savedCity } from '../support/places';
 import { COSTLY, polled } from '../support/polled';
+import { withoutVersions } from '../support/versions';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -186,7 +187,7 @@ test.describe('with no service worker in between', () => {
     const listsAskedAfter = async (hours: number) => {
       const later = await context.newPage();
       await later.clock.setSystemTime(Date.now() + hours * HOUR_MS);
-      await later.route('**/versions', (route) => route.fulfill({ status: 404 }));
+      await withoutVersions(later);
       const asked: string[] = [];
       later.on('request', (request) => asked.push(request.url()));
       await Promise.all([later.waitForRequest('**/cities'), later.goto(`${site.url}/app/menu`)]);
@@ -199,7 +200,7 @@ test.describe('with no service worker in between', () => {
   test('without a list of versions each address is asked, and nothing new is a 304', async ({
     page,
   }) => {
-    await page.route('**/versions', (route) => route.fulfill({ status: 404 }));
+    await withoutVersions(page);
     await page.clock.install();
     await page.goto(site.url);
     await expect(chip(page)).toContainText('min ago');
