@@ -1,30 +1,40 @@
 import { createFormat, type Format, type Speaker } from '@tfm/core/format';
 import type { Language } from '@tfm/core/settings';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { useNowMs } from '@/store/clock';
-import { useSetting } from '@/store/settings';
+import { settingsRecord } from '@/store/settings';
+
+import { i18next } from './translations';
 
 export { DASH } from '@tfm/core/format';
 
-export const useLanguage = (): Language => useTranslation().i18n.language as Language;
-
-export const useFormat = (): Format => {
-  const language = useLanguage();
-  const temperatureUnit = useSetting('temperatureUnit');
-  const windUnit = useSetting('windUnit');
-  const rainUnit = useSetting('rainUnit');
-  return useMemo(
-    () => createFormat(language, { temperatureUnit, windUnit, rainUnit }),
-    [language, temperatureUnit, windUnit, rainUnit],
-  );
+const voiceNow = (): { language: Language; format: Format; choices: string } => {
+  const language = i18next.language as Language;
+  const { temperatureUnit, windUnit, rainUnit } = settingsRecord.get();
+  const format = createFormat(language, { temperatureUnit, windUnit, rainUnit });
+  return { language, format, choices: [language, temperatureUnit, windUnit, rainUnit].join() };
 };
+
+/** One for the whole app, since nearly every row asks for it. */
+const useVoice = create(voiceNow);
+
+const followChoices = (): void => {
+  const voice = voiceNow();
+  if (voice.choices !== useVoice.getState().choices) useVoice.setState(voice);
+};
+
+i18next.on('languageChanged', followChoices);
+settingsRecord.subscribe(followChoices);
+
+export const useLanguage = (): Language => useVoice(({ language }) => language);
+
+export const useFormat = (): Format => useVoice(({ format }) => format);
 
 /** For the wording that core shares with the server. It changes at each tick of the clock. */
 export const useCoreSpeaker = (): Speaker => {
-  const language = useLanguage();
-  const format = useFormat();
+  const { language, format } = useVoice();
   const nowMs = useNowMs();
   return useMemo(() => ({ language, format, nowMs }), [language, format, nowMs]);
 };

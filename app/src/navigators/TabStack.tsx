@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ScreenBoundary } from '@/components/common/ScreenBoundary';
 
 import { DETAIL_PATHS } from './linking';
+import { OnceInFront } from './OnceInFront';
 import type { StackParams, Tab } from './routes';
 import { screenFor } from './screens';
 
@@ -19,7 +20,11 @@ export const TabStack = ({ tab }: { tab: Tab }): ReactElement => {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle: styles.card }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <ScreenBoundary>
+          <OnceInFront>{children}</OnceInFront>
+        </ScreenBoundary>
+      )}
     >
       {[tab, ...DETAILS].map((name) => (
         <Stack.Screen

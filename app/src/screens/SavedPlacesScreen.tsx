@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { MARGIN } from '@/assets/theme';
 import { ActionButton } from '@/components/common/ActionButton';
 import { CardGrid } from '@/components/common/Card';
+import { Later } from '@/components/common/Later';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { PageScroll } from '@/components/common/PageScroll';
@@ -19,6 +20,9 @@ import { forecastEndpoint } from '@/network/forecast';
 import { refreshShown } from '@/network/query-client';
 import { useCopy } from '@/store/copies';
 import { useSavedPlaces } from '@/store/places';
+
+/** As many as fill a screen. */
+const FIRST_CARDS = 4;
 
 export const SavedPlacesScreen = (): ReactElement => {
   const { t } = useTranslation(['places', 'common']);
@@ -59,15 +63,21 @@ export const SavedPlacesScreen = (): ReactElement => {
         ) : (
           <>
             <CardGrid>
-              {places.map((place, index) => (
-                <SavedPlaceCard
-                  key={place.id}
-                  place={place}
-                  index={index}
-                  isLast={index === places.length - 1}
-                  editing={editing}
-                />
-              ))}
+              {places.map((place, index) => {
+                const card = (
+                  <SavedPlaceCard
+                    place={place}
+                    index={index}
+                    isLast={index === places.length - 1}
+                    editing={editing}
+                  />
+                );
+                return (
+                  <Later key={place.id} meanwhile={index < FIRST_CARDS && card}>
+                    {card}
+                  </Later>
+                );
+              })}
             </CardGrid>
             <View style={styles.foot}>
               {places.length < MAX_SAVED_PLACES && (

@@ -55,6 +55,8 @@ void i18next.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  // Unless it is given, each key is first tested for being a sentence.
+  keySeparator: '.',
   // Text is drawn as text, never as markup.
   interpolation: { escapeValue: false },
 });

@@ -1,13 +1,13 @@
 import { CYCLONE_CREDIT } from '@tfm/core/cyclones/state';
 import type { Dating } from '@tfm/core/freshness';
 import type { Cyclone } from '@tfm/core/schemas/cyclones';
-import { type ReactElement, type RefObject, useMemo } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN, useTheme } from '@/assets/theme';
+import { Later } from '@/components/common/Later';
 import { type CloseUpHandle, CycloneCloseUp } from '@/components/map/CycloneCloseUp';
-import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
 
 import { BulletinCard } from './BulletinCard';
 import { CycloneFigures } from './CycloneFigures';
@@ -29,7 +29,6 @@ interface Props {
 export const CycloneDetail = ({ cyclone, dating, pictured, closeUpMap }: Props): ReactElement => {
   const { t } = useTranslation('cyclones');
   const { colors } = useTheme();
-  const shapesAt = useCycloneShapes(useMemo(() => [cyclone], [cyclone]));
   return (
     <>
       <View style={styles.heading}>
@@ -37,15 +36,17 @@ export const CycloneDetail = ({ cyclone, dating, pictured, closeUpMap }: Props):
       </View>
       <OwnPlaces cyclone={cyclone} />
       <Statements cyclone={cyclone} />
-      <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
-        <CycloneCloseUp cycloneId={cyclone.id} shapesAt={shapesAt} handle={closeUpMap} />
-        <CycloneFigures cyclone={cyclone} />
-      </View>
-      <BulletinCard cyclone={cyclone} dating={dating} />
-      <WindSignals cyclone={cyclone} />
-      <ForecastRows cyclone={cyclone} />
-      <HistoryRows cyclone={cyclone} />
-      <Remark>{t('source', { credit: CYCLONE_CREDIT })}</Remark>
+      <Later>
+        <View ref={pictured} collapsable={false} style={{ backgroundColor: colors.page }}>
+          <CycloneCloseUp cyclone={cyclone} handle={closeUpMap} />
+          <CycloneFigures cyclone={cyclone} />
+        </View>
+        <BulletinCard cyclone={cyclone} dating={dating} />
+        <WindSignals cyclone={cyclone} />
+        <ForecastRows cyclone={cyclone} />
+        <HistoryRows cyclone={cyclone} />
+        <Remark>{t('source', { credit: CYCLONE_CREDIT })}</Remark>
+      </Later>
     </>
   );
 };

@@ -30,9 +30,8 @@ const CYCLONES = [cyclone];
 const WINDY = [{ ...cyclone, windRadiusKm: 400, issuedAt: '2026-11-15T11:00:00+08:00' }];
 
 const shapesAt = (time, onPress = jest.fn(), cyclones = CYCLONES) =>
-  renderHook(() => useCycloneShapes(cyclones, onPress)).result.current(
-    Date.parse(`2026-11-${time}:00:00+08:00`),
-  );
+  renderHook(() => useCycloneShapes(cyclones, Date.parse(`2026-11-${time}:00:00+08:00`), onPress))
+    .result.current;
 
 test('the past is solid, coloured and named by category; the forecast is dashed and timed', () => {
   const open = jest.fn();

@@ -1,12 +1,13 @@
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 import StaleIcon from 'lucide-static/icons/history.svg';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/assets/format';
 import { MARGIN } from '@/assets/theme';
+import { Later } from '@/components/common/Later';
 import { Loaded } from '@/components/common/Loaded';
 import { PageScroll } from '@/components/common/PageScroll';
 import { Strip } from '@/components/common/Strip';
@@ -36,8 +37,6 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
   // The server sees only the rounded position, which may lie in the next town.
   const inTown = useMemo(() => (data && town ? { ...data, place: town } : data), [data, town]);
   const freshness = useFreshness(dating);
-  // The header is drawn first, on its own: on a slow phone it is the part that is waited for.
-  const headerDrawn = useDeferredValue(data !== undefined, false);
 
   return (
     <PageScroll onRefresh={refreshShown}>
@@ -50,18 +49,16 @@ export const PlaceForecast = ({ position, town, resource }: Props): ReactElement
       )}
       <SkyHeader position={position} town={town} forecast={inTown} loading={loading} />
       <Loaded resource={{ ...resource, data: inTown }} unavailable={t('unavailable')}>
-        {(forecast) =>
-          headerDrawn && (
-            <>
-              <CycloneApproach place={position} />
-              <DaysPanel forecast={forecast} dating={dating} />
-              <PlaceOutlook position={position} resource={resource} />
-              <ThemedText variant="small" style={styles.credits}>
-                {forecast.credits.join(' · ')}
-              </ThemedText>
-            </>
-          )
-        }
+        {(forecast) => (
+          <Later>
+            <CycloneApproach place={position} />
+            <DaysPanel forecast={forecast} dating={dating} />
+            <PlaceOutlook position={position} resource={resource} />
+            <ThemedText variant="small" style={styles.credits}>
+              {forecast.credits.join(' · ')}
+            </ThemedText>
+          </Later>
+        )}
       </Loaded>
       {unavailable && <CycloneApproach place={position} />}
       {unavailable && <PlaceOutlook position={position} resource={resource} />}

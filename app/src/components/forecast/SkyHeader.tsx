@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { backdropOf, ON_BACKDROP } from '@/assets/sky-colors';
 import { MARGIN } from '@/assets/theme';
+import { Later } from '@/components/common/Later';
 import { SaveButton } from '@/components/common/SaveButton';
 import { ThemedText } from '@/components/common/ThemedText';
 import { TownShareButton } from '@/components/share/TownShareButton';
@@ -96,10 +97,12 @@ export const SkyHeader = ({ position, town, forecast, loading }: Props): ReactEl
       {forecast && <WindLine slots={forecast.slots} signal={standing && signalIn(standing)} />}
       {loading && <HoursSkeleton />}
       {forecast && glance?.conditions && (
-        <View style={styles.band}>
-          <ComingHours forecast={forecast} measured={glance.conditions.station !== null} />
-          <NowFigures conditions={glance.conditions} />
-        </View>
+        <Later meanwhile={<HoursSkeleton />}>
+          <View style={styles.band}>
+            <ComingHours forecast={forecast} measured={glance.conditions.station !== null} />
+            <NowFigures conditions={glance.conditions} />
+          </View>
+        </Later>
       )}
     </Gradient>
   );

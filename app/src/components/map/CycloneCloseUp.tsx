@@ -1,8 +1,9 @@
 import type { CycloneView } from '@tfm/core/layers';
 import { NO_PADDING } from '@tfm/core/map/camera';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import type { LayerDef } from '@tfm/core/schemas/layers';
 import NoPictureIcon from 'lucide-static/icons/satellite.svg';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,13 +12,14 @@ import { useMapColors } from '@/assets/map-theme';
 import { MARGIN, RADIUS, useTheme } from '@/assets/theme';
 import { Loaded } from '@/components/common/Loaded';
 import { Notice } from '@/components/common/Notice';
+import { useCycloneShapes } from '@/hooks/cyclones/use-cyclone-shapes';
 import { mergeShapes } from '@/hooks/map/merge-shapes';
 import { useCycloneViews } from '@/hooks/map/use-cyclone-views';
 import { useParShapes, usePlaceShapes } from '@/hooks/map/use-guide-shapes';
 import { usePlayer } from '@/hooks/map/use-player';
 import type { MapSnapshot } from '@/hooks/share/subject';
 import { useLayerDefs } from '@/network/layers';
-import type { MapMarker, MapShapes } from '@/platform/map/shapes';
+import type { MapMarker } from '@/platform/map/shapes';
 import { MapSurface } from '@/platform/MapSurface';
 import type { MapHandle } from '@/platform/MapSurface.types';
 
@@ -35,9 +37,7 @@ export interface CloseUpHandle {
 }
 
 interface Props {
-  cycloneId: string;
-  /** The cyclone's track, and its marker at the time of the picture on screen. */
-  shapesAt(frameTimeMs: number | null): MapShapes;
+  cyclone: Cyclone;
   handle: Ref<CloseUpHandle>;
 }
 
@@ -45,22 +45,22 @@ interface Props {
 const offTheEye = (marker: MapMarker): MapMarker =>
   marker.form === 'cyclone' ? { ...marker, form: 'dot', size: 7, text: undefined } : marker;
 
-const CloseUpLoop = ({
-  def,
-  shapesAt,
-  handle,
-}: { def: LayerDef } & Omit<Props, 'cycloneId'>): ReactElement => {
+const CloseUpLoop = ({ def, cyclone, handle }: { def: LayerDef } & Props): ReactElement => {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const { sea } = useMapColors();
   const player = usePlayer(def.id, def);
   const { picture, shown, wanted, frames } = player;
+  const track = useCycloneShapes(
+    useMemo(() => [cyclone], [cyclone]),
+    shown?.timeMs ?? null,
+  );
   // The cone keeps its edge, but its fill would veil the cloud.
   const { lines, markers } = mergeShapes([
     useParShapes(),
     usePlaceShapes(),
     // The track would run through the eye, whose shape is what daylight shows.
-    def.cycloneView?.view === 'daylight' ? {} : shapesAt(shown?.timeMs ?? null),
+    def.cycloneView?.view === 'daylight' ? {} : track,
   ]);
 
   const format = useFormat();
@@ -125,11 +125,11 @@ const CloseUpLoop = ({
 };
 
 /** One cyclone's satellite views on a map of their own, in a card that brings its own margins. */
-export const CycloneCloseUp = ({ cycloneId, ...loop }: Props): ReactElement => {
+export const CycloneCloseUp = (loop: Props): ReactElement => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const defs = useLayerDefs();
-  const views = useCycloneViews(cycloneId, defs);
+  const views = useCycloneViews(loop.cyclone.id, defs);
   const [chosen, choose] = useState<CycloneView>('close-up');
   const def = views[chosen].def ?? views['close-up'].def;
   return (

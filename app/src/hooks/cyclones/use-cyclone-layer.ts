@@ -24,9 +24,8 @@ export const useCycloneLayer = (frameTimeMs: number | null): MapShapes => {
   const on = useLayerOn(VECTOR_LAYER.cycloneUpdate);
   const { data: cyclones = NO_CYCLONES, dating, failure } = useCycloneList(on);
   const open = useCallback(({ id }: Cyclone) => stack.navigate('Cyclone', { id }), [stack]);
-  const shapesAt = useCycloneShapes(cyclones, open);
+  const shapes = useCycloneShapes(on ? cyclones : NO_CYCLONES, frameTimeMs, open);
   if (!on) return OFF;
-  const shapes = shapesAt(frameTimeMs);
   const hasCone = Boolean(shapes.polygons?.length);
   const hasRing = cyclones.some(({ windRadiusKm }) => windRadiusKm);
   return {

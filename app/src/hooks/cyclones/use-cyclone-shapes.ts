@@ -23,8 +23,6 @@ const colorOf = (category: Category | null): string => CATEGORY_COLORS[category 
 /** The bulletin's reach of strong winds is not claimed for times further than this from its issue. */
 const RING_HOLDS_MS = 15 * HOUR_MS;
 
-type ShapesAt = (frameTimeMs: number | null) => Pick<MapShapes, 'polygons' | 'lines' | 'markers'>;
-
 /** The sides of a track's point through which the track does not run. */
 const sidesAt = (track: readonly TrackPoint[], point: TrackPoint): CaptionSide[] => {
   const at = track.indexOf(point);
@@ -38,8 +36,9 @@ const sidesAt = (track: readonly TrackPoint[], point: TrackPoint): CaptionSide[]
  */
 export const useCycloneShapes = (
   cyclones: readonly Cyclone[],
+  frameTimeMs: number | null,
   onPress?: (cyclone: Cyclone) => void,
-): ShapesAt => {
+): Pick<MapShapes, 'polygons' | 'lines' | 'markers'> => {
   const { t } = useTranslation('cyclones');
   const format = useFormat();
   const words = useCycloneWords();
@@ -101,59 +100,55 @@ export const useCycloneShapes = (
     return { cones, lines: [...edges, ...lines], dots };
   }, [cyclones, onPress, forecastColor, coneColor, format, t]);
 
-  // It moves by the hour, so that a loop seldom has a line to draw again.
-  const windRing = ({ id, track, windRadiusKm, issuedAt }: Cyclone, timeMs: number): MapLine[] => {
-    const centre = centreAt(track, nearestHourMs(timeMs));
-    if (!centre || !windRadiusKm || Math.abs(timeMs - Date.parse(issuedAt)) > RING_HOLDS_MS)
-      return [];
-    const points = ringAround(centre, windRadiusKm);
-    return [{ id: `${id}-winds`, points, color: windColor, width: 1 }];
-  };
+  const timeMs = frameTimeMs ?? nowMs;
+  return useMemo(() => {
+    // It moves by the hour, so that a loop seldom has a line to draw again.
+    const windRing = ({ id, track, windRadiusKm, issuedAt }: Cyclone): MapLine[] => {
+      const centre = centreAt(track, nearestHourMs(timeMs));
+      if (!centre || !windRadiusKm || Math.abs(timeMs - Date.parse(issuedAt)) > RING_HOLDS_MS)
+        return [];
+      const points = ringAround(centre, windRadiusKm);
+      return [{ id: `${id}-winds`, points, color: windColor, width: 1 }];
+    };
 
-  const centreMarker = (cyclone: Cyclone, timeMs: number): MapMarker[] => {
-    const tracked = centreAt(cyclone.track, timeMs);
-    const fix = latestFix(cyclone.track);
-    const centre = tracked ?? fix;
-    if (!centre) return [];
-    // Where the track does not reach the picture's time, the marker says which time it is for.
-    const time = format.when(tracked || !fix ? timeMs : timeOf(fix), nowMs);
-    const category = centre.category ?? cyclone.category;
-    const title = words.title({ ...cyclone, category });
-    const caption = [
-      ...new Set([CATEGORY_NAMES[category], words.name(cyclone)]),
-      ...(tracked ? [] : [time]),
-    ].join('\n');
-    return [
-      {
-        id: `${cyclone.id}-centre`,
-        form: 'cyclone',
-        lat: centre.lat,
-        lon: centre.lon,
-        color: colorOf(category),
-        sides: fix && [...sidesAt(cyclone.track, fix), 'above', 'below', 'right', 'left'],
-        label: t('marker', { cyclone: title, time }),
-        ...(onPress && { text: caption, onPress: () => onPress(cyclone) }),
-      },
-    ];
-  };
+    const centreMarker = (cyclone: Cyclone): MapMarker[] => {
+      const tracked = centreAt(cyclone.track, timeMs);
+      const fix = latestFix(cyclone.track);
+      const centre = tracked ?? fix;
+      if (!centre) return [];
+      // Where the track does not reach the picture's time, the marker says which time it is for.
+      const time = format.when(tracked || !fix ? timeMs : timeOf(fix), nowMs);
+      const category = centre.category ?? cyclone.category;
+      const title = words.title({ ...cyclone, category });
+      const caption = [
+        ...new Set([CATEGORY_NAMES[category], words.name(cyclone)]),
+        ...(tracked ? [] : [time]),
+      ].join('\n');
+      return [
+        {
+          id: `${cyclone.id}-centre`,
+          form: 'cyclone',
+          lat: centre.lat,
+          lon: centre.lon,
+          color: colorOf(category),
+          sides: fix && [...sidesAt(cyclone.track, fix), 'above', 'below', 'right', 'left'],
+          label: t('marker', { cyclone: title, time }),
+          ...(onPress && { text: caption, onPress: () => onPress(cyclone) }),
+        },
+      ];
+    };
 
-  // A ring is named at its northern tip.
-  const ringName = ({ id, points: [north] }: MapLine): MapMarker => ({
-    ...{ id: `${id}-name`, form: 'name', optional: true, label: '', ...north },
-    ...{ color: windColor, text: t('reach'), sides: ['above'] },
-  });
+    // A ring is named at its northern tip.
+    const ringName = ({ id, points: [north] }: MapLine): MapMarker => ({
+      ...{ id: `${id}-name`, form: 'name', optional: true, label: '', ...north },
+      ...{ color: windColor, text: t('reach'), sides: ['above'] },
+    });
 
-  return (frameTimeMs) => {
-    const timeMs = frameTimeMs ?? nowMs;
-    const rings = cyclones.flatMap((cyclone) => windRing(cyclone, timeMs));
+    const rings = cyclones.flatMap(windRing);
     return {
       polygons: tracks.cones,
       lines: [...rings, ...tracks.lines],
-      markers: [
-        ...cyclones.flatMap((cyclone) => centreMarker(cyclone, timeMs)),
-        ...tracks.dots,
-        ...rings.map(ringName),
-      ],
+      markers: [...cyclones.flatMap(centreMarker), ...tracks.dots, ...rings.map(ringName)],
     };
-  };
+  }, [cyclones, tracks, timeMs, nowMs, onPress, windColor, format, words, t]);
 };

@@ -42,17 +42,22 @@ export const useReachShapes = (range: LayerDef['range'], bounds: Bounds | undefi
 export const usePlaceShapes = (): MapShapes => {
   const { t } = useTranslation('map');
   const { boundary: color } = useMapColors();
-  const towns = useSavedPlaces().filter(({ kind }) => kind === 'city');
-  return {
-    markers: towns.map((town) => ({
-      id: `place-${town.id}`,
-      form: 'dot',
-      size: 10,
-      label: t('savedPlace', { name: placeLabel(town) }),
-      text: placeLabel(town),
-      lat: town.lat,
-      lon: town.lon,
-      color,
-    })),
-  };
+  const places = useSavedPlaces();
+  return useMemo(
+    () => ({
+      markers: places
+        .filter(({ kind }) => kind === 'city')
+        .map((town) => ({
+          id: `place-${town.id}`,
+          form: 'dot',
+          size: 10,
+          label: t('savedPlace', { name: placeLabel(town) }),
+          text: placeLabel(town),
+          lat: town.lat,
+          lon: town.lon,
+          color,
+        })),
+    }),
+    [places, color, t],
+  );
 };
