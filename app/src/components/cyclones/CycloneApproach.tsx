@@ -19,42 +19,49 @@ import { useNowMs } from '@/store/clock';
 import { CategoryBadge } from './Badges';
 
 /** On a town's forecast: how near each active cyclone is, and how near it comes. */
-export const CycloneApproach = ({ place }: { place: Position }): ReactElement | null => {
+export const CycloneApproach = ({ place }: { place: Position }): ReactElement => {
   const { t } = useTranslation('cyclones');
   const words = useCycloneWords();
   const stack = useStack();
   const nowMs = useNowMs();
-  const { state, cyclones, datingOf, isStale } = useCyclones();
+  const { parUnknown, cyclones, datingOf, isStale } = useCyclones();
 
-  if (state === 'unknown') {
-    const open = (): void => stack.navigate('Cyclone');
-    return <Strip tone="notice" icon={UnknownIcon} text={t('unknownStrip')} onPress={open} />;
-  }
-  if (state !== 'active') return null;
+  const open = (): void => stack.navigate('Cyclone');
+
   return (
-    <CardGrid>
-      {cyclones.map((cyclone) => {
-        const { now, closest } = words.approach(cyclone, place, nowMs, isStale(cyclone));
-        return (
-          <Tappable key={cyclone.id} onPress={() => stack.navigate('Cyclone', { id: cyclone.id })}>
-            <Card>
-              <View style={styles.row}>
-                <CategoryBadge category={cyclone.category} />
-                <ThemedText bold color="ink" style={styles.title}>
-                  {words.title(cyclone)}
-                </ThemedText>
-                <Glyph icon={ChevronIcon} size={20} />
-              </View>
-              <ThemedText>
-                {now} <ThemedText bold>{closest}</ThemedText>
-              </ThemedText>
-              <ThemedText variant="caption">{t('places.caution')}</ThemedText>
-              {isStale(cyclone) && <AgeLabel dating={datingOf(cyclone)} />}
-            </Card>
-          </Tappable>
-        );
-      })}
-    </CardGrid>
+    <>
+      {parUnknown && (
+        <Strip tone="notice" icon={UnknownIcon} text={t('unknownStrip')} onPress={open} />
+      )}
+      {cyclones.length > 0 && (
+        <CardGrid>
+          {cyclones.map((cyclone) => {
+            const { now, closest } = words.approach(cyclone, place, nowMs, isStale(cyclone));
+            return (
+              <Tappable
+                key={cyclone.id}
+                onPress={() => stack.navigate('Cyclone', { id: cyclone.id })}
+              >
+                <Card>
+                  <View style={styles.row}>
+                    <CategoryBadge category={cyclone.category} />
+                    <ThemedText bold color="ink" style={styles.title}>
+                      {words.title(cyclone)}
+                    </ThemedText>
+                    <Glyph icon={ChevronIcon} size={20} />
+                  </View>
+                  <ThemedText>
+                    {now} <ThemedText bold>{closest}</ThemedText>
+                  </ThemedText>
+                  <ThemedText variant="caption">{t('places.caution')}</ThemedText>
+                  {isStale(cyclone) && <AgeLabel dating={datingOf(cyclone)} />}
+                </Card>
+              </Tappable>
+            );
+          })}
+        </CardGrid>
+      )}
+    </>
   );
 };
 

@@ -21,10 +21,9 @@ export const CycloneCards = (): ReactElement => {
   const { t } = useTranslation(['cyclones', 'common']);
   const words = useCycloneWords();
   const stack = useStack();
-  const { state, cyclones, bulletinsUnread, advisoriesUnread, none, datingOf } = useCyclones();
+  const { state, cyclones, parUnknown, advisoriesUnread, none, datingOf } = useCyclones();
   const chevron = <Glyph icon={ChevronIcon} size={20} />;
-  const noneInsideKnown = bulletinsUnread && !cyclones.some(({ insidePar }) => insidePar);
-  const standing = noneInsideKnown ? 'unknown' : state;
+  const standing = parUnknown ? 'unknown' : state;
 
   return (
     <CardGrid>

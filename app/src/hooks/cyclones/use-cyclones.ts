@@ -19,6 +19,8 @@ export interface ActiveCyclones {
   cyclones: Cyclone[];
   /** The page that lists cyclones inside the PAR is not being read. */
   bulletinsUnread: boolean;
+  /** It is not known whether one is inside the PAR, whatever is listed outside it. */
+  parUnknown: boolean;
   advisoriesUnread: boolean;
   /** The wording for an empty list, which speaks of the PAR alone while advisories are unread. */
   none: 'none' | 'noneInside';
@@ -34,13 +36,16 @@ export const useCyclones = (): ActiveCyclones => {
   const { data, dating, unreadSources, loading, failure } = resource;
   const datingOf = (cyclone?: Cyclone): Dating | null =>
     dating && cyclone ? cycloneDating(cyclone, dating) : dating;
+  const cyclones = data ?? NO_CYCLONES;
+  const bulletinsUnread =
+    unreadSources.includes(CYCLONE_SOURCE.bulletins) || (!data && failure !== null);
   const advisoriesUnread = unreadSources.includes(CYCLONE_SOURCE.advisories);
   return {
     resource,
     state: loading ? 'loading' : cycloneState(data, unreadSources),
-    cyclones: data ?? NO_CYCLONES,
-    bulletinsUnread:
-      unreadSources.includes(CYCLONE_SOURCE.bulletins) || (!data && failure !== null),
+    cyclones,
+    bulletinsUnread,
+    parUnknown: bulletinsUnread && !cyclones.some(({ insidePar }) => insidePar),
     advisoriesUnread,
     none: advisoriesUnread ? 'noneInside' : 'none',
     datingOf,
