@@ -10,7 +10,7 @@ import { capture } from './capture';
 const CARD = { measure: (done) => done(0, 0, 300, 450) };
 const pictureOn = async (system) => {
   jest.replaceProperty(Platform, 'OS', system);
-  return fileURLToPath(await capture.picture(CARD, 1080));
+  return fileURLToPath(await capture.picture(CARD));
 };
 
 beforeEach(() => global.wipePhoneDisk?.());

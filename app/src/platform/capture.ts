@@ -9,7 +9,7 @@ import { toByteArray } from 'base64-js';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { Capture } from './capture.types';
+import { type Capture, SHARED_WIDTH_PX } from './capture.types';
 
 const THUMBNAIL = { format: 'png', result: 'base64', width: 96, height: 96 } as const;
 
@@ -17,10 +17,10 @@ const THUMBNAIL = { format: 'png', result: 'base64', width: 96, height: 96 } as 
 const BLANK_UNDER_BYTES_PER_PIXEL = 0.06;
 
 /** The library takes a size in pixels on Android, and in points on iOS. */
-const sizeFor = (view: View, widthPx: number): Promise<{ width: number; height: number }> =>
+const sizeFor = (view: View): Promise<{ width: number; height: number }> =>
   new Promise((resolve) =>
     view.measure((_x, _y, shownWidth, shownHeight) => {
-      const width = Platform.OS === 'ios' ? widthPx / PixelRatio.get() : widthPx;
+      const width = Platform.OS === 'ios' ? SHARED_WIDTH_PX / PixelRatio.get() : SHARED_WIDTH_PX;
       resolve({ width, height: Math.round((width * shownHeight) / shownWidth) });
     }),
   );
@@ -35,8 +35,8 @@ const removeOldCaptures = async (dir: string): Promise<void> => {
 };
 
 export const capture: Capture = {
-  picture: async (view, widthPx) => {
-    const size = widthPx === undefined ? {} : await sizeFor(view, widthPx);
+  picture: async (view) => {
+    const size = await sizeFor(view);
     const path = await captureRef(view, { format: 'png', result: 'tmpfile', ...size });
     if (Platform.OS === 'android')
       await Promise.allSettled(

@@ -4,8 +4,8 @@ import type { View } from 'react-native';
 export const SHARED_WIDTH_PX = 1080;
 
 export interface Capture {
-  /** Resolves to the URI of a PNG of the view, `widthPx` wide or as wide as it is on screen. */
-  picture(view: View, widthPx?: number): Promise<string>;
+  /** Resolves to the URI of a PNG of the view, `SHARED_WIDTH_PX` wide. */
+  picture(view: View): Promise<string>;
   /** Whether a picture, which the view is showing, is all one colour. */
   isBlank(uri: string, shownIn: View): Promise<boolean>;
 }

@@ -1,4 +1,4 @@
-import type { Capture } from './capture.types';
+import { type Capture, SHARED_WIDTH_PX } from './capture.types';
 
 /** An `Image` shows as a background, which would be drawn at screen size. Its hidden `img` is not. */
 const sharpenImages = (_page: Document, copy: HTMLElement): void =>
@@ -9,11 +9,11 @@ const sharpenImages = (_page: Document, copy: HTMLElement): void =>
 
 export const capture: Capture = {
   // Drawn at the size that is asked for: react-native-view-shot would stretch a smaller picture.
-  picture: async (view, widthPx) => {
+  picture: async (view) => {
     const { default: html2canvas } = await import('html2canvas-pro');
     const element = view as unknown as HTMLElement;
     // The half keeps a rounding error from costing the last column.
-    const scale = widthPx ? (widthPx + 0.5) / element.offsetWidth : window.devicePixelRatio;
+    const scale = (SHARED_WIDTH_PX + 0.5) / element.offsetWidth;
     return (await html2canvas(element, { useCORS: true, scale, onclone: sharpenImages })).toDataURL(
       'image/png',
     );

@@ -8,7 +8,6 @@ import { TextScaleLimit, ThemedText } from '@/components/common/ThemedText';
 import { WarningMark } from '@/components/warnings/WarningMark';
 import { useCaptureOnce } from '@/hooks/share/use-capture-once';
 import { capture } from '@/platform/capture';
-import { SHARED_WIDTH_PX } from '@/platform/capture.types';
 
 interface Props {
   caption: Caption;
@@ -26,7 +25,7 @@ export const DrawnCard = (props: Props): ReactElement => {
   const { colors } = useTheme();
   const card = useRef<View>(null);
   const onDrawn = useCaptureOnce(async () => {
-    const uri = await capture.picture(card.current!, SHARED_WIDTH_PX);
+    const uri = await capture.picture(card.current!);
     return (await capture.isBlank(uri, card.current!)) ? null : uri;
   }, onCaptured);
   return (

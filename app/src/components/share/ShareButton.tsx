@@ -8,7 +8,6 @@ import { GlyphButton } from '@/components/common/GlyphButton';
 import type { MapSnapshot, ShareSubject } from '@/hooks/share/subject';
 import { useCaption } from '@/hooks/share/use-caption';
 import { capture } from '@/platform/capture';
-import { SHARED_WIDTH_PX } from '@/platform/capture.types';
 import { sharing } from '@/platform/share';
 
 import { reportShare } from './report-share';
@@ -29,7 +28,7 @@ const pictureOf = async (
   snapshot: Props['snapshot'],
 ): Promise<ViewPicture | null> => {
   const map = await snapshot?.();
-  const uri = map?.uri ?? (view && (await capture.picture(view, SHARED_WIDTH_PX)));
+  const uri = map?.uri ?? (view && (await capture.picture(view)));
   if (!uri) return null;
   return new Promise((resolve, reject) =>
     Image.getSize(

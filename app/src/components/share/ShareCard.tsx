@@ -10,7 +10,6 @@ import { MapKeyRow } from '@/components/map/MapKeyRow';
 import type { MapSnapshot } from '@/hooks/share/subject';
 import { useCaptureOnce } from '@/hooks/share/use-capture-once';
 import { capture } from '@/platform/capture';
-import { SHARED_WIDTH_PX } from '@/platform/capture.types';
 
 export interface ViewPicture extends MapSnapshot {
   uri: string;
@@ -33,7 +32,7 @@ export const ShareCard = ({ picture, caption, onCaptured }: Props): ReactElement
   const onLoad = useCaptureOnce(async () => {
     if (!card.current || !frame.current || (await capture.isBlank(picture.uri, frame.current)))
       return null;
-    return capture.picture(card.current, SHARED_WIDTH_PX);
+    return capture.picture(card.current);
   }, onCaptured);
 
   return (

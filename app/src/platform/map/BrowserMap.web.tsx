@@ -90,9 +90,7 @@ const sharpPicture = async (map: MapLibreMap): Promise<string> => {
   const ratio = map.getPixelRatio();
   map.setPixelRatio(Math.max(ratio, SHARED_WIDTH_PX / container.clientWidth));
   map.redraw();
-  return capture
-    .picture(container as unknown as View, SHARED_WIDTH_PX)
-    .finally(() => map.setPixelRatio(ratio));
+  return capture.picture(container as unknown as View).finally(() => map.setPixelRatio(ratio));
 };
 
 export const BrowserMap = (props: Props): ReactElement => {
