@@ -51,8 +51,11 @@ const sendReply = async (
 };
 
 /** Plays a scenario on loopback. `/HOST/PATH` stands for `https://HOST/PATH`. */
-export const startStandIn = async (scenario: Scenario, nowMs: () => number): Promise<StandIn> => {
-  const startMs = nowMs();
+export const startStandIn = async (
+  scenario: Scenario,
+  nowMs: () => number,
+  startMs = nowMs(),
+): Promise<StandIn> => {
   const requests: FeedRequest[] = [];
   const faults = new Set<{ fault: Fault; matches(request: FeedRequest): boolean }>();
   let agencies: Agency[] = scenario.agencies(startMs);

@@ -14,23 +14,18 @@ import {
   startSite,
   test,
 } from '../support/browser';
+import { savedTown } from '../support/places';
 import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const TITLE = 'Demo data: 70% chance of rain in Marikina';
-const MARIKINA = {
+const MARIKINA = savedTown({
   id: 'marikina',
-  kind: 'city',
   name: 'Marikina',
   province: 'Metro Manila',
-  customLabel: null,
   lat: 14.65,
   lon: 121.1,
-  stationId: null,
-  sortOrder: 0,
-  alertsOn: false,
-  createdAt: '2026-11-01T00:00:00Z',
-};
+});
 
 let site: Stack;
 test.beforeAll(async () => {

@@ -18,16 +18,16 @@ import {
   startSite,
   test,
 } from '../support/browser';
+import { viewOf } from '../support/map';
+import { savedTown } from '../support/places';
 import { polled, STORM } from '../support/polled';
 import type { Stack } from '../support/stack';
 
 const SOURCES = ['cyclone-bulletins', 'cyclone-advisories', 'cyclone-track', 'weather-advisories'];
 const THEMES = ['light', 'dark'] as const;
 
-const place = (name: string, province: string, lat: number, lon: number, sortOrder: number) => ({
-  ...{ id: name, kind: 'city', name, province, lat, lon, sortOrder },
-  ...{ customLabel: null, stationId: null, alertsOn: false, createdAt: '2026-11-01T00:00:00Z' },
-});
+const place = (name: string, province: string, lat: number, lon: number, sortOrder: number) =>
+  savedTown({ id: name, name, province, lat, lon }, sortOrder);
 const PLACES = [
   place('Baler', 'Aurora', 15.76, 121.56, 0),
   place('Guiuan', 'Eastern Samar', 11.03, 125.72, 1),
@@ -47,8 +47,6 @@ const siteWith = (scenario: Scenario, costlySources: string[]) => {
 
 const text = (page: Page, words: string | RegExp) => screen(page).getByText(words).first();
 const button = (page: Page, name: string | RegExp) => screen(page).getByRole('button', { name });
-const viewOf = async (page: Page) =>
-  JSON.parse((await page.getByTestId('map').getAttribute('data-bounds')) ?? '{}');
 
 test.describe('one storm', () => {
   const held = siteWith(typhoon, ['gefs', ...STORM, 'himawari', 'himawari']);

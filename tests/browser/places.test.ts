@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { SavedPlace } from '@tfm/core/places/saved-place';
 import type { City } from '@tfm/core/schemas/cities';
 import rainIn3h from '@tfm/stand-in/scenarios/rain-in-3h';
 
@@ -13,8 +12,10 @@ import {
   seedRecord,
   seedSettings,
   startSite,
+  storedRecord,
   test,
 } from '../support/browser';
+import { savedTown } from '../support/places';
 import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 
@@ -33,16 +34,8 @@ test.beforeAll(async () => {
 test.afterAll(() => site.close());
 
 const named = (name: string) => cities.find((city) => city.name.includes(name))!;
-const saved = ({ id, name, province, lat, lon }: City, sortOrder: number): SavedPlace => ({
-  ...{ id, name, province, lat, lon, sortOrder },
-  kind: 'city',
-  customLabel: null,
-  stationId: null,
-  alertsOn: false,
-  createdAt: '2026-11-01T00:00:00Z',
-});
 const seedPlaces = (page: Page, ...names: string[]) =>
-  seedRecord(page, 'places', names.map(named).map(saved));
+  seedRecord(page, 'places', names.map(named).map(savedTown));
 
 const openSaved = (page: Page) => page.goto(`${site.url}/app/menu/places`);
 const openSearch = (page: Page) => page.goto(`${site.url}/app/forecast/search`);
@@ -51,8 +44,7 @@ const field = (page: Page) => page.getByRole('textbox', { name: 'City or municip
 const results = (page: Page) =>
   page.getByRole('group', { name: 'Search results' }).getByRole('button', { name: /^(?!Save )/ });
 const group = (page: Page, name: string) => page.getByRole('group', { name });
-const stored = (page: Page) =>
-  page.evaluate(() => JSON.parse(localStorage.getItem('places')!).value);
+const stored = (page: Page) => storedRecord(page, 'places');
 const cards = (page: Page) => screen(page).getByRole('group');
 const expectOrder = (page: Page, names: string[]) =>
   expect(cards(page)).toContainText(names.map((name) => new RegExp(`^${name}`)));

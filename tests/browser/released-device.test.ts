@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { REOPENED_AT, seedReleasedDevice } from '../released/fixtures';
-import { expect, screen, screenshot, startSite, test } from '../support/browser';
+import { expect, screen, screenshot, startSite, storedRecord, test } from '../support/browser';
 import { expectShown, mapOn } from '../support/map';
 import type { Stack } from '../support/stack';
 
@@ -34,9 +34,6 @@ const expectTexts = async (page: Page, ...texts: (string | RegExp)[]) => {
   for (const text of texts) await expect(screen(page)).toContainText(text);
 };
 
-const stored = (page: Page, name: string) =>
-  page.evaluate((key) => JSON.parse(localStorage.getItem(key)!).value, name);
-
 test('saved places keep their labels, order and alert switches', async ({ page }) => {
   await open(page, 'menu/places');
   await expectTexts(page, /Virac.*Bahay ni Lola 🏠.*Tulay.*Tindahan ni Niño/s);
@@ -44,7 +41,7 @@ test('saved places keep their labels, order and alert switches', async ({ page }
   // The last is in Caloocan, and 0.1.0 filed it under San Jose del Monte, so its town changes.
   await expectTexts(page, 'Caloocan, Metro Manila');
   await expect
-    .poll(() => stored(page, 'places'))
+    .poll(() => storedRecord(page, 'places'))
     .toMatchObject([
       {
         name: 'Virac',
@@ -73,7 +70,7 @@ test('settings are as they were chosen', async ({ page }) => {
   }
   await expect(page.getByLabel('Quiet from')).toHaveValue('9:30 PM');
   await expect(page.getByLabel('Quiet until')).toHaveValue('5:00 AM');
-  expect(await stored(page, 'settings')).toMatchObject({
+  expect(await storedRecord(page, 'settings')).toMatchObject({
     refreshMin: 30,
     animSpeedMs: 200,
     frameCount: 6,

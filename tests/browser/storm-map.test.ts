@@ -26,6 +26,7 @@ import {
   rgb,
   seedLayers,
   timeChip,
+  viewOf,
 } from '../support/map';
 import { savedCity } from '../support/places';
 import { polled, STORM } from '../support/polled';
@@ -47,7 +48,6 @@ test.afterAll(() => site.close());
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 const key = (page: Page) => screen(page).getByTestId('map-key');
-const viewOf = async (page: Page) => JSON.parse((await mapOn(page).getAttribute('data-bounds'))!);
 
 const signalAt = async (position: Position) =>
   (await site.json('/warnings')).find(

@@ -15,7 +15,7 @@ import {
   test,
 } from '../support/browser';
 import { BALER, DINGALAN, iso, signal, warning } from '../support/made-up-warnings';
-import { mapOn } from '../support/map';
+import { mapOn, viewOf } from '../support/map';
 import type { Stack } from '../support/stack';
 
 const PANDAN = 'lat=14.0453&lon=124.1694';
@@ -200,9 +200,7 @@ test('an advisory sits by the rain sentence, a tap from the radar over the town'
   await expect(mapOn(page)).toHaveAttribute('data-picture', /doppler-baler/, { timeout: 60_000 });
   await expect
     .poll(async () => {
-      const { north, south, east, west } = JSON.parse(
-        (await mapOn(page).getAttribute('data-bounds'))!,
-      );
+      const { north, south, east, west } = await viewOf(page);
       return Math.hypot((north + south) / 2 - 15.39, (east + west) / 2 - 121.39);
     })
     .toBeLessThan(0.25);

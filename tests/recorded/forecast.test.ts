@@ -8,9 +8,9 @@ import { readInventory } from '@tfm/server/formats/grib2/inventory';
 import { readGrib } from '@tfm/server/formats/grib2/read';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import replay from '@tfm/stand-in/scenarios/replay-gfs';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { startStack } from '../support/stack';
+import { ownStack } from '../support/for-one-test';
 
 const grib = (name: string) => recordedFile(`forecast/${name}.grib2`);
 
@@ -127,8 +127,7 @@ it('reads the selected-cities page, and places all of it', () => {
 it.each(['2020-06-26T22:30:00+08:00', '2020-06-27T00:30:00+08:00'])(
   'serves the real GFS run at %s, with no chance of rain',
   async (at) => {
-    const stack = await startStack({ scenario: replay, at });
-    onTestFinished(stack.close);
+    const stack = await ownStack({ scenario: replay, at });
     await stack.poll('gefs', 'gfs');
     const lastSlot = async (query: string) => (await stack.json(`/forecast?${query}`)).slots.at(-1);
     expect(await lastSlot('lat=14.5&lon=121')).toMatchObject({

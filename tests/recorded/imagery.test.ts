@@ -14,12 +14,12 @@ import { NEPARTAK_FILE, NEPARTAK_SLOT_MS } from '@tfm/stand-in/agencies/imagery/
 import { mosaicUrl, radarIndex } from '@tfm/stand-in/agencies/imagery/radar';
 import { RECORDED_DIR, recordedFile } from '@tfm/stand-in/recorded';
 import replayNepartak from '@tfm/stand-in/scenarios/replay-nepartak';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { NOON_SLOT_MS, realSizedDaylightScan } from '../../bench/support/real-sized-daylight';
 import { tiledSegment } from '../../bench/support/tiled-nepartak';
+import { ownStack } from '../support/for-one-test';
 import { newestPicture } from '../support/pictures';
-import { startStack } from '../support/stack';
 
 const { himawari: readHimawari, radar: readRadar } = imageryReaders;
 const EYE = { lat: 19.75, lon: 127.88 };
@@ -57,8 +57,7 @@ describe('the Nepartak scan', () => {
   });
 
   test('replayed, shows its eye within 7 km, and no data away from the scan', async () => {
-    const stack = await startStack({ scenario: replayNepartak });
-    onTestFinished(stack.close);
+    const stack = await ownStack({ scenario: replayNepartak });
     await stack.poll('himawari');
     expect(await stack.json('/layers/satellite-opaque/frames')).toMatchObject([
       { time: '2016-07-06T16:00:00+08:00' },
@@ -72,8 +71,7 @@ describe('the Nepartak scan', () => {
   });
 
   test('replayed as a rapid scan, shows its eye within 7 km in a frame of at most 75 kB', async () => {
-    const stack = await startStack({ scenario: replayNepartak });
-    onTestFinished(stack.close);
+    const stack = await ownStack({ scenario: replayNepartak });
     await stack.poll('cyclone-bulletins', 'cyclone-track', 'himawari-target');
     const id = `rapid-${(await stack.json('/typhoons'))[0].id}`;
     expect(await stack.json(`/layers/${id}/frames`)).toMatchObject([
@@ -134,8 +132,7 @@ describe("PAGASA's radar mosaics", () => {
       radarIndex(() => [{ timeMs, url: mosaicUrl(timeMs) }]),
       () => ({ body: mosaics()[1] }),
     ];
-    const stack = await startStack({ scenario: { about: '', agencies }, at: '2026-08-22T10:06Z' });
-    onTestFinished(stack.close);
+    const stack = await ownStack({ scenario: { about: '', agencies }, at: '2026-08-22T10:06Z' });
     await stack.poll('radar');
     const picture = await newestPicture(stack, 'doppler-baler');
     for (const [lat, lon, color] of [

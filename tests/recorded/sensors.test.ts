@@ -12,9 +12,9 @@ import {
 import { readStationTable } from '@tfm/server/sensors/sources/stations/read';
 import { recordedFile } from '@tfm/stand-in/recorded';
 import { parse } from 'csv-parse/sync';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 
-import { startStack } from '../support/stack';
+import { ownStack } from '../support/for-one-test';
 
 const file = (path: string) => recordedFile(`sensors/${path}`);
 const STREAM_LIST = 'ffws/water-main-list-2026-10-11T1120.json';
@@ -22,14 +22,13 @@ const STATION_TABLE = 'aws/aws-table-2026-08-03T0810.html';
 
 /** The real server, with every request whose path holds `part` answered by `body`. */
 const replay = async (at: string, part: string, body: Buffer | string) => {
-  const stack = await startStack({
+  const stack = await ownStack({
     at,
     scenario: {
       about: '',
       agencies: () => [({ url }) => ({ body: url.pathname.includes(part) ? body : '[]' })],
     },
   });
-  onTestFinished(stack.close);
   return stack;
 };
 

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS, toIso } from '@tfm/core/time';
-import type { AlertsSubject } from '@tfm/server/alerts/index';
 import rainIn3h from '@tfm/stand-in/scenarios/rain-in-3h';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { alertsOf } from '../support/alert-stories';
 import { polled } from '../support/polled';
 import { type PushGateway, startPushGateway } from '../support/push-gateway';
 import { type Stack, startStack } from '../support/stack';
@@ -27,8 +27,7 @@ const write = (method: string, body: unknown, on = stack, headers = {}) =>
   });
 const post = async (token: string, more = {}, on = stack) =>
   (await write('POST', { token, places: [MARIKINA], rainAlertPct: 60, ...more }, on)).json();
-const check = (on = stack) =>
-  on.server.subjects.find((subject): subject is AlertsSubject => 'sweep' in subject)!.sweep();
+const check = (on = stack) => alertsOf(on).sweep();
 const storedTokens = (on = stack) =>
   on.server.services.db.prepare('SELECT token FROM devices').pluck().all();
 
@@ -73,7 +72,7 @@ describe('pushing', () => {
   test('a started server checks by itself', async () => {
     const token = newToken();
     await post(token);
-    stack.server.subjects.find((subject) => 'sweep' in subject)!.start!();
+    alertsOf(stack).start!();
     await expect.poll(() => gateway.pushesTo(token), { timeout: 30_000 }).toHaveLength(1);
     // Stops the timer, which would race the tests that follow.
     await stack.restart();

@@ -9,10 +9,11 @@ import calm from '@tfm/stand-in/scenarios/calm';
 import cycloneUnknown from '@tfm/stand-in/scenarios/cyclone-unknown';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
-import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
+import { LUZON_TYPHOON } from '@tfm/stand-in/world';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
+import { trueCentreAt, typhoonAsOf } from '../support/typhoon';
 
 const CYCLONE_SOURCES = ['cyclone-bulletins', 'cyclone-advisories', 'cyclone-track'];
 
@@ -72,7 +73,7 @@ describe('with two storms', () => {
     const [cyclone] = (finder as CycloneFinder).activeCyclones();
     const startMs = Date.parse(DEFAULT_START);
     for (const timeMs of [startMs - 24 * HOUR_MS, startMs]) {
-      const truth = cycloneAt({ startMs, cyclones: [] }, LUZON_TYPHOON, timeMs)!;
+      const truth = trueCentreAt(timeMs);
       expect(cyclone.centreAt(timeMs)).toEqual({
         lat: expect.closeTo(truth.lat, 0.7),
         lon: expect.closeTo(truth.lon, 0.7),
@@ -186,15 +187,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
     await stack.poll('cyclone-bulletins');
     const before = await cyclonesOf(stack);
 
-    stack.standIn.play({
-      about: 'A cache from 12 hours ago',
-      agencies: (startMs) =>
-        typhoon
-          .agencies(startMs)
-          .map(
-            (agency) => (request) => agency({ ...request, nowMs: request.nowMs - 12 * HOUR_MS }),
-          ),
-    });
+    stack.standIn.play(typhoonAsOf((nowMs) => nowMs - 12 * HOUR_MS));
     await stack.poll('cyclone-bulletins');
     expect(stack.status('cyclone-bulletins').lastError?.cause).toMatch(/older data/);
 
@@ -245,13 +238,7 @@ describe('as the feeds change', { timeout: 120_000 }, () => {
       (await stack.server.scheduler.poll('cyclone-bulletins')) / MINUTE_MS;
     expect(await waitMin()).toBe(10);
     // The agency stays at bulletin 9, which promises the next for 5 PM.
-    stack.standIn.play({
-      about: 'A bulletin that is late',
-      agencies: (startMs) =>
-        typhoon
-          .agencies(startMs)
-          .map((agency) => (request) => agency({ ...request, nowMs: startMs })),
-    });
+    stack.standIn.play(typhoonAsOf((_, startMs) => startMs));
     await stack.poll('cyclone-bulletins', 'cyclone-bulletins', 'cyclone-bulletins');
 
     const asked = stack.standIn.requests.length;

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { COSTLY, polled } from '../support/polled';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
+import { typhoonAsOf } from '../support/typhoon';
 
 let stack: Stack;
 beforeAll(async () => {
@@ -70,13 +71,7 @@ test('a hang ends at the time-out, while the API goes on answering', async () =>
 
 test("yesterday's data replaces nothing, and today's is taken again afterwards", async () => {
   const [before, timesBefore] = [await products(), await dataTimes()];
-  stack.standIn.play({
-    about: 'Every agency is a day behind',
-    agencies: (startMs) =>
-      typhoon
-        .agencies(startMs)
-        .map((agency) => (request) => agency({ ...request, nowMs: request.nowMs - DAY_MS })),
-  });
+  stack.standIn.play(typhoonAsOf((nowMs) => nowMs - DAY_MS));
   await stack.pollAll();
   const [after, timesAfter] = [await products(), await dataTimes()];
   PRODUCT_PATHS.forEach((path, index) => {

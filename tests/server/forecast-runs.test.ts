@@ -4,9 +4,10 @@ import { isPublished, type ModelFile } from '@tfm/stand-in/agencies/forecast/buc
 import { modelAgencies } from '@tfm/stand-in/agencies/forecast/models';
 import { weatherOf } from '@tfm/stand-in/agencies/forecast/weather';
 import type { FeedRequest, Scenario } from '@tfm/stand-in/agency';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { type Stack, startStack } from '../support/stack';
+import { ownStack } from '../support/for-one-test';
+import { type Stack } from '../support/stack';
 
 const FIRST_RUN = '2026-11-15T08:00:00+08:00';
 const SECOND_RUN = '2026-11-15T14:00:00+08:00';
@@ -21,11 +22,7 @@ const only = (isThere: (file: ModelFile) => boolean): Scenario => ({
 });
 const isGfs = ({ member }: ModelFile) => member === undefined;
 
-const start = async (scenario: Scenario) => {
-  const stack = await startStack({ scenario });
-  onTestFinished(stack.close);
-  return stack;
-};
+const start = (scenario: Scenario) => ownStack({ scenario });
 
 /** On a new connection each time, since some tests restart the server. */
 const forecastOf = async (stack: Stack) =>

@@ -6,21 +6,17 @@ import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 import { himawariBuckets, type Holdings } from '@tfm/stand-in/agencies/imagery/buckets';
 import { madeUpSegment } from '@tfm/stand-in/agencies/imagery/himawari';
 import type { Scenario } from '@tfm/stand-in/agency';
+import { remember } from '@tfm/stand-in/remember';
 import oneFrame from '@tfm/stand-in/scenarios/one-frame';
 import satelliteGap from '@tfm/stand-in/scenarios/satellite-gap';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
-import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
+import { ownStack } from '../support/for-one-test';
 import { fetchPicture, newestPicture } from '../support/pictures';
 import { polled, STORM } from '../support/polled';
-import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
-
-const open = async (options?: StackOptions) => {
-  const stack = await startStack(options);
-  onTestFinished(stack.close);
-  return stack;
-};
+import { type Stack, startStack } from '../support/stack';
+import { trueCentreAt } from '../support/typhoon';
 
 const framesOf = (stack: Stack, id = 'satellite-opaque'): Promise<Frame[]> =>
   stack.json(`/layers/${id}/frames?limit=144`);
@@ -32,10 +28,9 @@ const downloadsOf = ({ standIn }: Stack) =>
   standIn.requests.filter(({ url }) => url.pathname.endsWith('.bz2'));
 
 const slotAt = (time: string) => Date.parse(`2026-11-15T${time}:00+08:00`);
-const trueCentreAt = (timeMs: number) =>
-  cycloneAt({ startMs: Date.parse(DEFAULT_START), cyclones: [] }, LUZON_TYPHOON, timeMs)!;
 
-const clearSky: Holdings['file'] = (id) => madeUpSegment(id, () => 295);
+const clearSky: Holdings['file'] = (id) =>
+  remember(['clear sky', id], () => madeUpSegment(id, () => 295));
 /** Buckets that hold only the given slots. */
 const holding = (times: string[], satellite = 9, file = clearSky): Scenario => ({
   about: 'A few slots',
@@ -143,21 +138,21 @@ describe('a first start during a typhoon', () => {
 });
 
 test('each of two storms has a close-up', async () => {
-  const stack = await open(await polled([...STORM, 'himawari'], twoStorms));
+  const stack = await ownStack(await polled([...STORM, 'himawari'], twoStorms));
   const closeUps = await closeUpsOf(stack);
   expect(closeUps).toHaveLength(2);
   for (const { id } of closeUps) expect(await timesOf(stack, id)).toEqual(await timesOf(stack));
 });
 
 test('a slot that is absent or lacks a segment is a gap', async () => {
-  const stack = await open({ scenario: satelliteGap });
+  const stack = await ownStack({ scenario: satelliteGap });
   await stack.poll('himawari', 'himawari');
   expect(await timesOf(stack)).toEqual(['13:00', '13:10', '13:20', '13:50', '14:00', '14:10']);
   expect(stack.status('himawari')).toMatchObject({ state: 'ok', lastError: null });
 });
 
 test('acceptance check 7: one frame is served, and the missing are soon left alone', async () => {
-  const stack = await open({ scenario: oneFrame });
+  const stack = await ownStack({ scenario: oneFrame });
   await stack.poll(...Array(8).fill('himawari'));
   expect(await timesOf(stack)).toEqual(['14:10']);
 
@@ -167,7 +162,7 @@ test('acceptance check 7: one frame is served, and the missing are soon left alo
 });
 
 test('a late slot is taken when it comes', async () => {
-  const stack = await open({ scenario: holding(['14:10']) });
+  const stack = await ownStack({ scenario: holding(['14:10']) });
   await stack.poll('himawari');
   stack.standIn.play(holding(['14:00', '14:10']));
   stack.skip(2 * MINUTE_MS);
@@ -176,7 +171,7 @@ test('a late slot is taken when it comes', async () => {
 });
 
 test('Himawari-8 is used when Himawari-9 is silent or its bucket fails', async () => {
-  const stack = await open({ scenario: holding(['14:10'], 8) });
+  const stack = await ownStack({ scenario: holding(['14:10'], 8) });
   await stack.poll('himawari');
   await stack.restart();
   stack.standIn.play(holding(['14:10', '14:20'], 8));
@@ -188,7 +183,7 @@ test('Himawari-8 is used when Himawari-9 is silent or its bucket fails', async (
 });
 
 test("a wrong file costs only its slot, is named, and isn't fetched again at once", async () => {
-  const stack = await open({
+  const stack = await ownStack({
     scenario: holding(['13:50', '14:00', '14:10'], 9, (id) =>
       clearSky(id.slotMs === slotAt('14:00') ? { ...id, slotMs: id.slotMs - DAY_MS } : id),
     ),
@@ -203,7 +198,7 @@ test("a wrong file costs only its slot, is named, and isn't fetched again at onc
 });
 
 test('listings with no readable files are a failure, which the next poll heals', async () => {
-  const stack = await open({ scenario: holding(['14:10']) });
+  const stack = await ownStack({ scenario: holding(['14:10']) });
   const mend = stack.standIn.fail('wrong-page', ({ url }) => url.pathname.endsWith('.bz2'));
   await stack.poll('himawari');
   expect(stack.status('himawari')).toMatchObject({
@@ -217,7 +212,7 @@ test('listings with no readable files are a failure, which the next poll heals',
 });
 
 test('empty buckets end as a failure, not as a healthy source', async () => {
-  const stack = await open({ scenario: holding([]) });
+  const stack = await ownStack({ scenario: holding([]) });
   await stack.poll(...Array(7).fill('himawari'));
   expect(stack.status('himawari')).toMatchObject({
     state: 'failing',
@@ -226,7 +221,7 @@ test('empty buckets end as a failure, not as a healthy source', async () => {
 });
 
 test('when the satellites fall silent the last frame stays, and is overdue', async () => {
-  const stack = await open({ scenario: holding(['14:00', '14:10']) });
+  const stack = await ownStack({ scenario: holding(['14:00', '14:10']) });
   await stack.poll('himawari');
   stack.skip(2 * DAY_MS);
   await stack.poll('himawari');

@@ -1,17 +1,17 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deflateSync } from 'node:zlib';
 
 import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
-import type { AlertsSubject } from '@tfm/server/alerts/index';
 import { openServer } from '@tfm/server/server';
 import { readSettings } from '@tfm/server/settings';
 import { FILE_READERS } from '@tfm/server/subjects';
 import Sqlite from 'better-sqlite3';
 import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { alertsOf } from '../support/alert-stories';
+import { ownFolder } from '../support/for-one-test';
 import { type PushGateway, startPushGateway } from '../support/push-gateway';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
@@ -91,8 +91,7 @@ test('a second server on the same data refuses to start', () =>
   expect(openOn(stack.dataDir)).rejects.toThrow(/DATA_DIR.*another server is using .*demo.sqlite/));
 
 test('a corrupt database is named', async () => {
-  const dir = mkdtempSync(join(tmpdir(), 'tfm-corrupt-'));
-  onTestFinished(() => rmSync(dir, { recursive: true }));
+  const dir = ownFolder();
   writeFileSync(join(dir, 'demo.sqlite'), 'not a database'.repeat(100));
   await expect(openOn(dir)).rejects.toThrow(`${join(dir, 'demo.sqlite')}: file is not a database`);
 });
@@ -127,7 +126,7 @@ test('a clock that is 100 days ahead for one poll loses nothing, and dating reco
 
   stack.missetClock(100 * DAY_MS);
   await stack.pollAll();
-  await stack.server.subjects.find((one): one is AlertsSubject => 'sweep' in one)!.sweep();
+  await alertsOf(stack).sweep();
   const during = held();
   for (const [name, count] of Object.entries(before)) {
     expect.soft(count, name).toBeGreaterThan(0);

@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { forecastSchema } from '@tfm/core/schemas/forecast';
@@ -9,6 +7,7 @@ import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { ownFolder } from '../support/for-one-test';
 import { polled } from '../support/polled';
 import { startCli } from '../support/process';
 import { PRODUCT_PATHS } from '../support/routes';
@@ -27,11 +26,8 @@ test(
     await whole.close();
 
     const standIn = await startStandIn(typhoon, () => Date.parse(DEFAULT_START));
-    const DATA_DIR = await mkdtemp(join(tmpdir(), 'tfm-kills-'));
-    onTestFinished(async () => {
-      await standIn.close();
-      await rm(DATA_DIR, { recursive: true });
-    });
+    onTestFinished(standIn.close);
+    const DATA_DIR = ownFolder();
     const start = async () => {
       const server = await startCli(['serve'], {
         DATA_DIR,

@@ -1,17 +1,16 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
 import manifest from '../../package.json' with { type: 'json' };
+import { ownFolder } from '../support/for-one-test';
 import { startCli } from '../support/process';
 import { PRODUCT_PATHS } from '../support/routes';
 
 test('the packed files, with only the declared dependencies, serve the whole demo', async () => {
-  const dir = mkdtempSync(join(tmpdir(), 'tfm-package-'));
-  onTestFinished(() => rmSync(dir, { recursive: true }));
+  const dir = ownFolder();
   // The suite has built already, and other tests are running that build.
   const env = { ...process.env, TFM_INSTALLING: '1' };
   execFileSync('npm', ['pack', '--silent', '--pack-destination', dir], { env });

@@ -4,16 +4,11 @@ import { DAY_MS, MINUTE_MS } from '@tfm/core/time';
 import { mosaicUrl, radarAgencies, radarIndex } from '@tfm/stand-in/agencies/imagery/radar';
 import type { Scenario } from '@tfm/stand-in/agency';
 import radarRefused from '@tfm/stand-in/scenarios/radar-refused';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { ownStack } from '../support/for-one-test';
 import { newestPicture } from '../support/pictures';
-import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
-
-const open = async (options?: StackOptions) => {
-  const stack = await startStack(options);
-  onTestFinished(stack.close);
-  return stack;
-};
+import { DEFAULT_START, type Stack, startStack } from '../support/stack';
 
 const timesOf = async (stack: Stack) =>
   (await stack.json('/layers/doppler-virac/frames')).map(({ time }: Frame) => time.slice(11, 16));
@@ -67,7 +62,7 @@ describe('during a typhoon', () => {
 });
 
 test('an empty index makes the layer unavailable, with cause and cure in the status', async () => {
-  const stack = await open({ scenario: radarRefused });
+  const stack = await ownStack({ scenario: radarRefused });
   await stack.poll('radar');
   expect((await stack.get('/layers/doppler-cebu/frames')).status).toBe(503);
   expect(stack.status('radar')).toMatchObject({
@@ -80,21 +75,21 @@ test('an empty index makes the layer unavailable, with cause and cure in the sta
 test("the operator's agreed headers open the index", async () => {
   const radar = { 'X-Requested-With': 'agreed', Origin: 'agreed', Referer: 'https://a.invalid/' };
   const env = { SOURCE_HEADERS: JSON.stringify({ radar }) };
-  const stack = await open({ scenario: radarRefused, env });
+  const stack = await ownStack({ scenario: radarRefused, env });
   await stack.poll('radar');
   expect(await timesOf(stack)).toHaveLength(6);
 });
 
 test('a mosaic on another host or from the future is left out, and the rest kept', async () => {
   const foreign = { ...linkAt(-25), url: linkAt(-25).url.replace(/api[^/]*/, 'other.invalid') };
-  const stack = await open({ scenario: listing(foreign, linkAt(-10), linkAt(480)) });
+  const stack = await ownStack({ scenario: listing(foreign, linkAt(-10), linkAt(480)) });
   await stack.poll('radar');
   expect(await timesOf(stack)).toEqual(['14:15']);
   expect(stack.status('radar').lastError?.cause).toContain('refused a link');
 });
 
 test('an index that stands still goes overdue, and frames past a day are dropped', async () => {
-  const stack = await open({ scenario: listing(linkAt(-25), linkAt(-10)) });
+  const stack = await ownStack({ scenario: listing(linkAt(-25), linkAt(-10)) });
   await stack.poll('radar');
   stack.skip(DAY_MS);
   await stack.poll('radar');

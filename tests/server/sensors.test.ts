@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { pixelAt } from '@tfm/core/geo/mercator';
@@ -13,21 +12,16 @@ import { isStationTable, stationPage } from '@tfm/stand-in/agencies/sensors/stat
 import { type Agency, html, json, type Scenario } from '@tfm/stand-in/agency';
 import typhoon from '@tfm/stand-in/scenarios/typhoon';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { type Stack, type StackOptions, startStack } from '../support/stack';
+import { ownFolder, ownStack } from '../support/for-one-test';
+import { type Stack, startStack } from '../support/stack';
 
 const SOURCES = ['stream-gauges', 'rain-gauges', 'stations', 'tides'];
 const RAINFALL = ['rainfall-contour', 'rainfall-3h', 'rainfall-6h', 'rainfall-12h', 'rainfall-24h'];
 const MARIKINA = { lat: 14.65, lon: 121.1 };
 const VIRAC = { lat: 13.58, lon: 124.23 };
 const BAGUIO = { lat: 16.42, lon: 120.59 };
-
-const ownStack = async (options?: StackOptions) => {
-  const stack = await startStack(options);
-  onTestFinished(stack.close);
-  return stack;
-};
 
 const withAgency = (agency: Agency): Scenario => ({
   about: '',
@@ -333,8 +327,7 @@ it('holds two days of readings at most, and still knows a last value', async () 
 
 describe('STATION_POSITIONS', () => {
   const fileOf = async (text: string) => {
-    const dir = await mkdtemp(join(tmpdir(), 'tfm-positions-'));
-    onTestFinished(() => rm(dir, { recursive: true }));
+    const dir = ownFolder();
     await writeFile(join(dir, 'positions.csv'), text);
     return join(dir, 'positions.csv');
   };

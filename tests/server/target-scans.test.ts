@@ -8,12 +8,14 @@ import type { Scenario } from '@tfm/stand-in/agency';
 import calm from '@tfm/stand-in/scenarios/calm';
 import targetElsewhere from '@tfm/stand-in/scenarios/target-elsewhere';
 import twoStorms from '@tfm/stand-in/scenarios/two-storms';
-import { cycloneAt, LUZON_TYPHOON } from '@tfm/stand-in/world';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { LUZON_TYPHOON } from '@tfm/stand-in/world';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { ownStack } from '../support/for-one-test';
 import { fetchPicture, newestPicture } from '../support/pictures';
 import { polled, STORM } from '../support/polled';
 import { DEFAULT_START, type Stack, type StackOptions, startStack } from '../support/stack';
+import { trueCentreAt } from '../support/typhoon';
 
 const TARGET = 'himawari-target';
 const [CLOSE_UP, RAPID, DAYLIGHT] = ['close-up', 'rapid', 'daylight'].map(
@@ -22,11 +24,7 @@ const [CLOSE_UP, RAPID, DAYLIGHT] = ['close-up', 'rapid', 'daylight'].map(
 
 const { database } = await polled(STORM);
 
-const open = async (options?: StackOptions) => {
-  const stack = await startStack({ database, ...options });
-  onTestFinished(stack.close);
-  return stack;
-};
+const open = (options?: StackOptions) => ownStack({ database, ...options });
 
 const aiming = (how: Parameters<typeof targetAgency>[1]): Scenario => ({
   about: 'The typhoon, with the target area changed',
@@ -50,8 +48,6 @@ const askedOf = ({ standIn }: Stack) =>
   standIn.requests.map(({ url }) => url.href).filter((href) => href.includes('L1b-Target'));
 const downloadsOf = (stack: Stack, band: string) =>
   askedOf(stack).filter((href) => href.includes(`_${band}_`));
-const trueCentreAt = (time: string) =>
-  cycloneAt({ startMs: Date.parse(DEFAULT_START), cyclones: [] }, LUZON_TYPHOON, Date.parse(time))!;
 
 describe('with the target area on the typhoon', () => {
   let stack: Stack;
@@ -78,7 +74,7 @@ describe('with the target area on the typhoon', () => {
     const frames = await framesOf(stack, RAPID);
     expect(frames[4].url).toContain('-20261115T061730Z-');
     for (const frame of frames.slice(-2)) {
-      const centre = trueCentreAt(frame.time);
+      const centre = trueCentreAt(Date.parse(frame.time));
       const picture = await fetchPicture(stack, frame);
       expect(distanceKm(picture.eyeNear(centre), centre)).toBeLessThan(4);
       expect(picture.indices).not.toContain(0);
@@ -88,7 +84,7 @@ describe('with the target area on the typhoon', () => {
   test('daylight is every 10 minutes, 700 km across at 1 km, with a dark eye', async () => {
     expect(await timesOf(stack, DAYLIGHT)).toEqual(['14:10:00', '14:20:00']);
     const { bounds, width, indexAt } = await newestPicture(stack, DAYLIGHT);
-    const { lat, lon } = trueCentreAt('2026-11-15T14:20+08:00');
+    const { lat, lon } = trueCentreAt(Date.parse('2026-11-15T14:20+08:00'));
     const acrossKm = distanceKm({ lat, lon: bounds.west }, { lat, lon: bounds.east });
     const percentAt = (north: number) =>
       DAYLIGHT_SCALE.classes[indexAt({ lat: lat + north, lon }) - 1].from;
@@ -177,7 +173,7 @@ test('with the target elsewhere, only the newest infrared scan is read', async (
 
 test('scans from before the target arrived make no frame, and are read once', async () => {
   const arrivedMs = Date.parse('2026-11-15T14:20+08:00');
-  const typhoon = trueCentreAt(DEFAULT_START);
+  const typhoon = trueCentreAt(Date.parse(DEFAULT_START));
   const stack = await open({
     scenario: aiming({ aimAt: (timeMs) => (timeMs < arrivedMs ? VOLCANO : typhoon) }),
   });

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
-import type { AlertsSubject } from '@tfm/server/alerts/index';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 
 import { releasedDatabase, REOPENED_AT } from '../released/fixtures';
-import { playStorm, risesIn, RIVER, townNamed } from '../support/alert-stories';
+import { alertsOf, playStorm, risesIn, RIVER, townNamed } from '../support/alert-stories';
 import { type PushGateway, startPushGateway } from '../support/push-gateway';
 import { type Stack, startStack } from '../support/stack';
 
@@ -17,7 +16,6 @@ beforeAll(async () => void (gateway = await startPushGateway()));
 afterEach(() => stack.close());
 afterAll(() => gateway.close());
 
-const alerts = () => stack.server.subjects.find((one): one is AlertsSubject => 'sweep' in one)!;
 const register = async (places: object[], more = {}) => {
   const token = randomBytes(32).toString('hex');
   const post = async () => {
@@ -44,9 +42,9 @@ test("a storm's bulletins give one notice at each rise on its track, and none of
   const offTrack = await register([townNamed('Mati')]);
   const rainOnly = await register([DINGALAN], { warningAlerts: undefined });
   const signals = await playStorm(stack, DINGALAN.townId, async () => {
-    await alerts().sweep();
+    await alertsOf(stack).sweep();
     await onTrack.post();
-    await alerts().sweep();
+    await alertsOf(stack).sweep();
   });
 
   const rises = risesIn(signals);
@@ -68,9 +66,9 @@ test("a storm's bulletins give one notice at each rise on its track, and none of
 test('a river gives a notice at alarm and at critical, and none for a spike or a restart', async () => {
   stack = await startStack({ ...RIVER.options, env: gateway.env });
   const phone = await register([RIVER.gauge]);
-  await RIVER.play(stack, () => alerts().sweep());
+  await RIVER.play(stack, () => alertsOf(stack).sweep());
   await stack.restart();
-  await alerts().sweep();
+  await alertsOf(stack).sweep();
   expect(phone.titles()).toEqual(RIVER.titles);
   expect(phone.pushes()[0].payload.sensorId).toBe(RIVER.gauge.stationId);
 });
@@ -81,13 +79,13 @@ test('a change of warnings is pushed at once, by the true town, and once between
   const byPosition = await register([position]);
   const byTown = await register([{ ...townNamed('Mati'), townId }]);
   const told = await register([VIRAC], { levels: [[`wind-signal:${townId}`, 5, stack.nowMs()]] });
-  alerts().start!();
+  alertsOf(stack).start!();
   await stack.poll('cyclone-bulletins');
 
   for (const phone of [byPosition, byTown]) {
     await expect.poll(() => phone.pushes('wind-signal'), { timeout: 20_000 }).toHaveLength(1);
   }
-  await alerts().sweep();
+  await alertsOf(stack).sweep();
   expect(told.pushes('wind-signal')).toEqual([]);
   expect((await byTown.post()).levels).toContainEqual([
     `wind-signal:${townId}`,
@@ -100,7 +98,7 @@ test('rain does not silence a warning, nor take its place at the gateway', async
   stack = await startStack({ env: gateway.env, database: releasedDatabase(), at: REOPENED_AT });
   await stack.poll('cyclone-bulletins');
   const phone = await register([VIRAC]);
-  await alerts().sweep();
+  await alertsOf(stack).sweep();
   const expiryOf = (kind: string) =>
     phone.pushes(kind).map(({ headers }) => Number(headers['apns-expiration']));
   expect(expiryOf('rain')).toEqual([0]);

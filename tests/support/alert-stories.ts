@@ -1,8 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@tfm/core/time';
+import type { AlertsSubject } from '@tfm/server/alerts/index';
 import { TOWNS } from '@tfm/server/places/towns';
 import { riverAt } from '@tfm/stand-in/scenarios/river-rising';
 
 import type { Stack } from './stack';
+
+export const alertsOf = (stack: Stack) =>
+  stack.server.subjects.find((subject): subject is AlertsSubject => 'sweep' in subject)!;
 
 export const townNamed = (wanted: string) => {
   const { id, name, province, lat, lon } = TOWNS.find((town) => town.name === wanted)!;

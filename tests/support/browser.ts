@@ -8,7 +8,7 @@ import { type StackOptions, startStack } from './stack';
 
 export { expect };
 
-export const WEB_DIR = resolve(process.env.WEB_DIR ?? 'dist/web');
+const WEB_DIR = resolve(process.env.WEB_DIR ?? 'dist/web');
 
 /** A stack that also serves the browser build. */
 export const startSite = (options: StackOptions = {}) =>
@@ -30,6 +30,9 @@ export const seedRecord = (page: Page, name: string, value: unknown) =>
     ([key, text]) => localStorage.getItem(key) ?? localStorage.setItem(key, text),
     [name, JSON.stringify({ version: 1, value })],
   );
+
+export const storedRecord = (page: Page, name: string) =>
+  page.evaluate((key) => JSON.parse(localStorage.getItem(key)!).value, name);
 
 export const seedSettings = (page: Page, settings: Partial<Settings>) =>
   seedRecord(page, 'settings', settings);

@@ -12,6 +12,10 @@ export const legend = (page: Page) => screen(page).getByTestId('legend');
 export const playButton = (page: Page) => page.getByRole('button', { name: /^(Play|Pause)/ });
 export const ruler = (page: Page) => page.getByRole('slider', { name: 'Time of the picture' });
 
+/** The bounds that the map shows. It has none until it is first drawn. */
+export const viewOf = async (page: Page): Promise<Partial<Bounds>> =>
+  JSON.parse((await mapOn(page).getAttribute('data-bounds')) ?? '{}');
+
 /** Waits until the real map has taken over from the flat one. */
 export const openMap = async (page: Page, url: string) => {
   await page.goto(url);

@@ -44,7 +44,7 @@ export const startStack = async ({
   };
   let skippedMs = 0;
   let errorMs = 0;
-  const standIn = await startStandIn(scenario, clock.nowMs);
+  const standIn = await startStandIn(scenario, clock.nowMs, startMs);
   const dataDir = await mkdtemp(join(tmpdir(), 'tfm-test-'));
   if (database) await writeFile(join(dataDir, 'demo.sqlite'), database);
   const open = (port: string, changes: ServerOptions = {}) =>

@@ -1,5 +1,6 @@
 import { type Agency, type FeedReply, html } from '../../agency';
-import type { Cyclone, World } from '../../world';
+import { remember } from '../../remember';
+import type { World } from '../../world';
 import { advisoryPage, archivedPdfUrl, bulletinPage, FILES, newestPdfUrl } from './bulletin-page';
 import { bulletinPdf } from './bulletin-pdf';
 import { type Issue, ISSUE_GAP_MS, issuesOf } from './issues';
@@ -18,18 +19,11 @@ const isBulletin = ({ kind }: Issue): boolean => kind === 'bulletin';
 const newest = (issues: Issue[]): Issue => issues[issues.length - 1];
 
 export const cycloneAgencies = (world: World): Agency[] => {
-  let timelines: { cyclone: Cyclone; issues: Issue[] }[] | undefined;
-  const made = new Map<string, Promise<FeedReply>>();
-  const makeOnce = (key: string, make: () => Promise<Uint8Array>): Promise<FeedReply> => {
-    if (!made.has(key)) made.set(key, make().then(pdf));
-    return made.get(key)!;
-  };
-  const pdfOf = (issue: Issue): Promise<FeedReply> =>
-    makeOnce(`${issue.issuedMs} ${issue.centre.place}`, () => bulletinPdf(issue));
-
   const agency: Agency = ({ url: { href }, nowMs }) => {
     if (!href.startsWith(`${SITE}/tropical-cyclone`) && !href.startsWith(FILES)) return undefined;
-    timelines ??= world.cyclones.map((cyclone) => ({ cyclone, issues: issuesOf(world, cyclone) }));
+    const timelines = remember(['issues', world], () =>
+      world.cyclones.map((cyclone) => ({ cyclone, issues: issuesOf(world, cyclone) })),
+    );
     const begun = timelines
       .map(({ cyclone, issues }) => ({
         cyclone,
@@ -51,12 +45,14 @@ export const cycloneAgencies = (world: World): Agency[] => {
 
     const number = Number(/weather_advisory\/Advisory%23(\d+)\.pdf$/.exec(href)?.[1]);
     if (rainy[number - 1])
-      return makeOnce(href, () => weatherAdvisoryPdf(rainy[number - 1], number));
+      return remember(['weather advisory', rainy[number - 1], number], () =>
+        weatherAdvisoryPdf(rainy[number - 1], number),
+      ).then(pdf);
     const bulletins = begun.flatMap(({ issues }) => issues.filter(isBulletin));
     const issue =
       advisories[advisoryUrls.indexOf(href)] ??
       bulletins.findLast((one) => href === newestPdfUrl(one) || href === archivedPdfUrl(one));
-    return issue && pdfOf(issue);
+    return issue && remember(['bulletin', issue], () => bulletinPdf(issue)).then(pdf);
   };
   return [agency];
 };

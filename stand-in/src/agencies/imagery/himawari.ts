@@ -2,6 +2,7 @@ import { positionSeenAt } from '@tfm/core/geo/geostationary';
 import { LRUCache } from 'lru-cache';
 
 import type { Agency } from '../../agency';
+import { remember } from '../../remember';
 import type { World } from '../../world';
 import { himawariBuckets, type Holdings, type SegmentId } from './buckets';
 import { packJoined } from './bzip2';
@@ -60,4 +61,8 @@ export const madeUpSegment = (
 
 /** The satellites' view of a world. */
 export const himawariAgency = (world: World, has?: Holdings['has']): Agency =>
-  himawariBuckets({ has, file: (id) => madeUpSegment(id, cloudFieldAt(world, id.slotMs)) });
+  himawariBuckets({
+    has,
+    file: (id) =>
+      remember(['segment', world, id], () => madeUpSegment(id, cloudFieldAt(world, id.slotMs))),
+  });

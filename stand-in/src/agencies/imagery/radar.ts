@@ -3,6 +3,7 @@ import { floorTo, HOUR_MS, MINUTE_MS, parsePhTime, phTime } from '@tfm/core/time
 import sharp from 'sharp';
 
 import { type Agency, type FeedRequest, html, json } from '../../agency';
+import { remember } from '../../remember';
 import { rainFieldAt, type World } from '../../world';
 import { noiseAt } from './noise';
 
@@ -84,6 +85,8 @@ export const radarAgencies = (
   async ({ url: { href } }) => {
     if (!href.startsWith(MOSAIC_PREFIX)) return undefined;
     const timeMs = parsePhTime(href.slice(MOSAIC_PREFIX.length).slice(0, 14), [NAME_FORMAT]);
-    return timeMs === null ? undefined : { type: 'image/png', body: await mosaicOf(world, timeMs) };
+    if (timeMs === null) return undefined;
+    const body = await remember(['mosaic', world, timeMs], () => mosaicOf(world, timeMs));
+    return { type: 'image/png', body };
   },
 ];

@@ -4,6 +4,7 @@ import type { Position } from '@tfm/core/geo/position';
 import { MINUTE_MS } from '@tfm/core/time';
 
 import type { Agency } from '../../agency';
+import { remember } from '../../remember';
 import { cyclonesAt, type World } from '../../world';
 import { bucketFolder } from './buckets';
 import { packJoined } from './bzip2';
@@ -159,8 +160,12 @@ export const targetAgency = (
 ): Agency =>
   targetBuckets({
     has,
-    file: (id) =>
-      id.band === 3
-        ? madeUpDaylightScan(id, aimAt(id.slotMs), albedoFieldAt(world, timeOf(id)))
-        : madeUpRapidScan(id, aimAt(id.slotMs), cloudFieldAt(world, timeOf(id))),
+    file: (id) => {
+      const aim = aimAt(id.slotMs);
+      return remember(['target', world, id, aim], () =>
+        id.band === 3
+          ? madeUpDaylightScan(id, aim, albedoFieldAt(world, timeOf(id)))
+          : madeUpRapidScan(id, aim, cloudFieldAt(world, timeOf(id))),
+      );
+    },
   });
