@@ -19,7 +19,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   use: {
     viewport: { width: 360, height: 740 },
-    deviceScaleFactor: 1.5,
+    // The map is drawn in software, at a cost for each pixel. Tests that read pixels ask for more.
+    deviceScaleFactor: process.env.SCREENSHOTS ? 1.5 : 1,
     hasTouch: true,
     // Far from Manila, so that any use of the device's zone shows.
     timezoneId: 'America/Toronto',

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openTab, screen, screenshot, startSite, test } from '../support/browser';
+import { COSTLY, polled } from '../support/polled';
 
 let site;
 test.beforeAll(async () => {
-  site = await startSite();
-  await site.pollAll();
+  site = await startSite(await polled(COSTLY));
+  await site.pollRest();
 });
 test.afterAll(() => site.close());
 

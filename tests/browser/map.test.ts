@@ -33,6 +33,8 @@ import { polled } from '../support/polled';
 import type { Stack } from '../support/stack';
 import { withoutVersions } from '../support/versions';
 
+test.use({ deviceScaleFactor: 1.5 });
+
 const SATELLITE_LIST = /\/layers\/satellite-\w+\/frames/;
 const PAR_SOUTH_EDGE = { lat: 5, lon: 123 };
 const CLEAR_SEA = { lat: 21.3, lon: 126.8 };

@@ -5,6 +5,8 @@ import replayNepartak from '@tfm/stand-in/scenarios/replay-nepartak';
 import { expect, screenshot, startSite, test } from '../support/browser';
 import { drawnMap, expectShown, mapOn, openMap, seedLayers, timeChip } from '../support/map';
 
+test.use({ deviceScaleFactor: 1.5 });
+
 /** The warmest point of the eye. */
 const EYE = { lat: 19.75, lon: 127.88 };
 

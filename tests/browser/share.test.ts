@@ -9,6 +9,8 @@ import { mapOn } from '../support/map';
 import { savedCity } from '../support/places';
 import { COSTLY, polled } from '../support/polled';
 
+test.use({ deviceScaleFactor: 1.5 });
+
 const FULL_TIME = /Data as of \w{3} \d+ Nov 2026, \d+:\d\d [AP]M PHT/;
 
 let site;

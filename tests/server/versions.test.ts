@@ -5,6 +5,7 @@ import type { ForecastFinder } from '@tfm/server/forecast/index';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { COSTLY, polled } from '../support/polled';
 import { PRODUCT_PATHS } from '../support/routes';
 import { type Stack, startStack } from '../support/stack';
 
@@ -60,7 +61,9 @@ const vouchedAfter = async (change: () => unknown): Promise<string[]> => {
 
 test('vouches for no product that has never been read', async () => {
   expect(await vouchedAfter(() => {})).not.toContain('/warnings');
-  await stack.pollAll();
+  await stack.close();
+  stack = await startStack(await polled(COSTLY));
+  await stack.pollRest();
 });
 
 test('vouches for everything while polls find nothing new, with the time of those polls', async () => {
