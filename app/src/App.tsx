@@ -11,7 +11,7 @@ import { SnackHost } from '@/components/common/Snack';
 import { useAlerts } from '@/hooks/alerts/use-alerts';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { preloadScreens } from '@/navigators/screens';
-import { loadFirstForecasts } from '@/network/forecast';
+import { loadFirstCopies } from '@/network/first-copies';
 import { queryClient } from '@/network/query-client';
 import { whenLineIsQuiet } from '@/network/quiet-line';
 import { useCyclonePrefetch } from '@/network/use-cyclone-prefetch';
@@ -36,7 +36,7 @@ export const App = (): ReactElement => {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
     void loadRecords()
-      .then(loadFirstForecasts)
+      .then(loadFirstCopies)
       .then(() => setLoaded(true));
     void whenLineIsQuiet().then(preloadScreens);
   }, []);

@@ -3,11 +3,9 @@ import { isSamePosition } from '@tfm/core/places/chosen-position';
 import type { Forecast } from '@tfm/core/schemas/forecast';
 
 import { keepCopy, loadCopy } from '@/store/copies';
-import { lastPlaceRecord } from '@/store/last-place';
 import { onPlaceAdded, placesRecord, useSavedPlaces } from '@/store/places';
 
 import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
-import { warningsEndpoint } from './warnings';
 
 const WHOLE_FORECAST_SLOTS = 40;
 
@@ -31,12 +29,3 @@ onPlaceAdded(async (place) => {
   if (held) await keepCopy(endpoint.path, held, true);
   else await fetchCopy(endpoint);
 });
-
-/** Reads the warnings and forecasts that a launch shows first, so that it draws no skeleton before them. */
-export const loadFirstForecasts = async (): Promise<void> => {
-  const places = [lastPlaceRecord.get(), placesRecord.get().at(0)];
-  await Promise.all([
-    loadCopy(warningsEndpoint.path),
-    ...places.map((place) => place && loadCopy(forecastEndpoint(place).path)),
-  ]);
-};

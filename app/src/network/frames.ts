@@ -6,6 +6,7 @@ import type { Settings } from '@tfm/core/settings';
 
 import type { MapPicture } from '@/platform/MapSurface.types';
 import { nowMs } from '@/store/clock';
+import { loadCopy } from '@/store/copies';
 import { holdsFrame, readFrame, storeFrame, uriOfFrame } from '@/store/frame-files';
 import { rememberFrame, savedFrames } from '@/store/saved-frames';
 import { settingsRecord, useSetting } from '@/store/settings';
@@ -78,3 +79,7 @@ export const prefetchNewestFrame = async (layerId: string): Promise<void> => {
     () => undefined,
   );
 };
+
+/** Reads what the device holds of a layer's frames, short of their pictures. */
+export const loadFrameLists = (layerId: string): Promise<unknown> =>
+  Promise.all([loadCopy(framesEndpoint(layerId, settingsRecord.get()).path), savedFrames(layerId)]);

@@ -25,7 +25,7 @@ export const useLayerOn = (id: string): boolean => {
   return layersRecord.use((states) => isLayerOn(shown ?? states, id));
 };
 
-const rasterIn = (states: LayerState[]): LayerState | undefined =>
+export const rasterIn = (states: LayerState[]): LayerState | undefined =>
   states.find(({ layerId, visible }) => visible && isRasterId(layerId));
 
 export const useActiveRaster = (): LayerState | undefined => {

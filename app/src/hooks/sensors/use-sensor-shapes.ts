@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/assets/format';
 import { useTheme } from '@/assets/theme';
+import { useUnchangedList } from '@/hooks/common/use-unchanged-list';
 import { isLayerUnavailable } from '@/hooks/map/layer-unavailable';
 import { showOnMap, useStack } from '@/navigators/navigation';
 import type { Resource } from '@/network/resource';
@@ -71,11 +72,13 @@ export const useSensorShapes = (viewport: MapViewport): MapShapes => {
   const weather = useLayer(VECTOR_LAYER.weatherStations, 'weather');
   const tide = useLayer(VECTOR_LAYER.tideLevels, 'tide');
 
-  const { layers, sensors, groupsIn } = useMemo(() => {
-    const on = [stream, rain, weather, tide].filter((layer) => layer !== null);
-    const all = on.flatMap(({ data }) => data ?? []);
-    return { layers: on, sensors: all, groupsIn: clusterSensors(all) };
-  }, [stream, rain, weather, tide]);
+  const layers = useUnchangedList([stream, rain, weather, tide].filter((layer) => layer !== null));
+  // Indexing is slow, and most refreshes change only a layer's dating.
+  const lists = useUnchangedList(
+    layers.map(({ data }) => data).filter((data) => data !== undefined),
+  );
+  const sensors = useMemo(() => lists.flat(), [lists]);
+  const groupsIn = useMemo(() => clusterSensors(sensors), [sensors]);
   const view = layers.length > 0 ? viewport : null;
 
   return useMemo(() => {

@@ -8,7 +8,7 @@ import {
   type Size,
   viewportOf,
 } from '@tfm/core/map/camera';
-import { type ReactElement, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -61,9 +61,29 @@ const Pictures = ({
   });
 };
 
+const Stroke = memo(
+  ({ d, color, width, dashed }: { d: string } & Omit<MapLine, 'id' | 'points'>): ReactElement => (
+    <G fill="none" strokeLinejoin="round">
+      <Path
+        d={d}
+        stroke={useMapColors().casing}
+        strokeOpacity={CASING.opacity}
+        strokeWidth={width + CASING.extraWidth}
+      />
+      <Path
+        d={d}
+        stroke={color}
+        strokeWidth={width}
+        strokeDasharray={dashed ? [6, 5] : undefined}
+      />
+    </G>
+  ),
+);
+
 const Drawing = (props: DrawingProps): ReactElement => {
-  const { camera, size, lines, markers, covered, onPress } = props;
+  const { camera, size, markers, covered, onPress } = props;
   const polygons = useUnchangedShapes(props.polygons);
+  const lines = useUnchangedShapes(props.lines);
   const colors = useMapColors();
   const land = useMemo(
     () => COARSE_LAND.map((ring) => pathOf(camera, size, ring)).join(''),
@@ -85,27 +105,14 @@ const Drawing = (props: DrawingProps): ReactElement => {
       )),
     [polygons, camera, size],
   );
-  const placed = usePlacedMarkers(markers, viewportOf(camera, size), covered);
-  const stroke = (
-    d: string,
-    { color, width, dashed }: Omit<MapLine, 'id' | 'points'>,
-    key?: string,
-  ) => (
-    <G key={key} fill="none" strokeLinejoin="round">
-      <Path
-        d={d}
-        stroke={colors.casing}
-        strokeOpacity={CASING.opacity}
-        strokeWidth={width + CASING.extraWidth}
-      />
-      <Path
-        d={d}
-        stroke={color}
-        strokeWidth={width}
-        strokeDasharray={dashed ? [6, 5] : undefined}
-      />
-    </G>
+  const strokes = useMemo(
+    () =>
+      lines.map(({ id, points, ...look }) => (
+        <Stroke key={id} d={pathOf(camera, size, points)} {...look} />
+      )),
+    [lines, camera, size],
   );
+  const placed = usePlacedMarkers(markers, viewportOf(camera, size), covered);
   return (
     <>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -114,9 +121,9 @@ const Drawing = (props: DrawingProps): ReactElement => {
         </Svg>
         <Pictures {...props} />
         <Svg {...size} style={[styles.placed]}>
-          {stroke(land, { color: colors.coast, width: 0.7 })}
+          <Stroke d={land} color={colors.coast} width={0.7} />
           {areas}
-          {lines.map((line) => stroke(pathOf(camera, size, line.points), line, line.id))}
+          {strokes}
         </Svg>
       </View>
       {onPress && (

@@ -1,0 +1,29 @@
+import { loadCopy } from '@/store/copies';
+import { lastPlaceRecord } from '@/store/last-place';
+import { layersRecord, rasterIn } from '@/store/layers';
+import { placesRecord } from '@/store/places';
+
+import { cyclonesEndpoint } from './cyclones';
+import { forecastEndpoint } from './forecast';
+import { loadFrameLists } from './frames';
+import { layersEndpoint } from './layers';
+import { warningsEndpoint } from './warnings';
+
+/**
+ * Reads the copies that a launch shows first. It then draws no skeleton before them, and is not
+ * drawn again as each comes off the disk.
+ */
+export const loadFirstCopies = async (): Promise<void> => {
+  const places = [lastPlaceRecord.get(), placesRecord.get().at(0)];
+  const layerId = rasterIn(layersRecord.get())?.layerId;
+  const endpoints = [
+    warningsEndpoint,
+    ...places.map((place) => place && forecastEndpoint(place)),
+    cyclonesEndpoint,
+    layersEndpoint,
+  ];
+  await Promise.all([
+    ...endpoints.map((endpoint) => endpoint && loadCopy(endpoint.path)),
+    layerId && loadFrameLists(layerId),
+  ]);
+};
