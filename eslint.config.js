@@ -57,7 +57,7 @@ const SERVER_SUBJECTS = [
   ['sensors'],
   ['cyclones', 'forecast'],
   ['imagery', 'warnings'],
-  ['alerts', 'town-page'],
+  ['alerts', 'opening', 'town-page'],
 ];
 const SERVER_ORDER = [
   ...SERVER_BASE,

@@ -1,5 +1,3 @@
-import '@/assets/fonts.css';
-
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';

@@ -9,7 +9,6 @@ import { merge } from 'topojson-client';
 type Point = number[];
 
 const PHILIPPINES = '608';
-const OUT_DIR = new URL('../app/src/platform/map/', import.meta.url);
 
 /** Outer rings of the chosen countries, joined so that no border is drawn. */
 const ringsOf = (scale: '10m' | '50m', wanted: (id: string) => boolean): Point[][] => {
@@ -74,14 +73,14 @@ const home = ringsOf('10m', (id) => id === PHILIPPINES);
 const abroad = ringsOf('50m', (id) => id !== PHILIPPINES);
 
 const FILES = {
-  'land-home': outline(home, 0.002, 0),
-  'land-abroad': outline(abroad, 0.015, 0),
-  'land-coarse': [...outline(home, 0.02, 0.17), ...outline(abroad, 0.1, 0.7)],
+  'app/src/platform/map/land-home': outline(home, 0.002, 0),
+  'app/src/platform/map/land-abroad': outline(abroad, 0.015, 0),
+  'core/src/map/land-coarse': [...outline(home, 0.02, 0.17), ...outline(abroad, 0.1, 0.7)],
 };
 
 for (const [name, rings] of Object.entries(FILES)) {
   const text = `${JSON.stringify(rings)}\n`;
-  writeFileSync(new URL(`${name}.generated.json`, OUT_DIR), text);
+  writeFileSync(new URL(`../${name}.generated.json`, import.meta.url), text);
   console.log(
     `${name}: ${rings.length} rings, ${rings.flat().length / 2} points, ${text.length} bytes`,
   );

@@ -1,3 +1,5 @@
+import type { Settings } from './settings';
+
 export const LAYER_GROUPS = [
   'par',
   'overview',
@@ -74,3 +76,12 @@ export const isRapidId = (layerId: string | null): boolean =>
 
 /** The choices of time between the frames of a loop. */
 export const FRAME_STEPS_MIN = [10, 30, 60] as const;
+
+/** Where a layer's loop is listed. */
+export const framesPath = (
+  layerId: string,
+  { frameCount, frameStepMin }: Pick<Settings, 'frameCount' | 'frameStepMin'>,
+): string => {
+  const step = isRapidId(layerId) ? '' : `&stepMin=${frameStepMin}`;
+  return `/layers/${encodeURIComponent(layerId)}/frames?limit=${frameCount}${step}`;
+};

@@ -73,7 +73,9 @@ const listen = async (
   const app = await createHttpApp(
     services,
     (http) => subjectRoutes(http, services, subjects),
-    options.webDir,
+    options.webDir
+      ? { dir: options.webDir, pages: subjects.flatMap(({ appPages }) => appPages ?? []) }
+      : undefined,
   );
 
   const url = await app

@@ -4,6 +4,7 @@ import { alertsSubject } from './alerts';
 import { cycloneReaders, cyclonesSubject } from './cyclones';
 import { forecastReaders, forecastSubject } from './forecast';
 import { imageryReaders, imagerySubject } from './imagery';
+import { openingSubject } from './opening';
 import { placesSubject } from './places';
 import { PAR_LAYER } from './raster/layer';
 import { layerRoutes } from './raster/routes';
@@ -16,17 +17,19 @@ import { warningReaders, warningsSubject } from './warnings';
 
 export const createSubjects = (services: Services): Subject[] => {
   const cyclones = cyclonesSubject(services);
+  const imagery = imagerySubject(services, cyclones);
   const sensors = sensorsSubject(services);
   const forecast = forecastSubject(services, sensors);
   const warnings = warningsSubject(services, cyclones, sensors);
   const subjects = [
     placesSubject(),
     cyclones,
-    imagerySubject(services, cyclones),
+    imagery,
     sensors,
     forecast,
     warnings,
     townPageSubject(services, warnings, cyclones, forecast),
+    openingSubject(services, imagery, cyclones),
     alertsSubject(services, forecast, warnings),
   ];
 

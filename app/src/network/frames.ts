@@ -1,8 +1,7 @@
-import { isRapidId } from '@tfm/core/layers';
+import { framesPath } from '@tfm/core/layers';
 import { type DatedFrame, dateFrames, restingFrame } from '@tfm/core/map/loop';
 import { isWholePng, type Look } from '@tfm/core/raster/palette-alpha';
 import type { Frame } from '@tfm/core/schemas/layers';
-import type { Settings } from '@tfm/core/settings';
 
 import type { MapPicture } from '@/platform/MapSurface.types';
 import { nowMs } from '@/store/clock';
@@ -15,13 +14,9 @@ import { layersEndpoint } from './layers';
 import { request } from './request';
 import { type Endpoint, fetchCopy, type Resource, useResource } from './resource';
 
-const framesEndpoint = (
-  layerId: string,
-  { frameCount, frameStepMin }: Pick<Settings, 'frameCount' | 'frameStepMin'>,
-): Endpoint<Frame[]> => {
-  const step = isRapidId(layerId) ? '' : `&stepMin=${frameStepMin}`;
-  return { path: `/layers/${encodeURIComponent(layerId)}/frames?limit=${frameCount}${step}` };
-};
+const framesEndpoint = (...loop: Parameters<typeof framesPath>): Endpoint<Frame[]> => ({
+  path: framesPath(...loop),
+});
 
 export const useFrameList = (layerId: string | null): Resource<Frame[]> => {
   const loop = { frameCount: useSetting('frameCount'), frameStepMin: useSetting('frameStepMin') };

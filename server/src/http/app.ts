@@ -10,12 +10,12 @@ import { isDemo } from '../settings';
 import { answerProblems, sendProblem } from './problems';
 import { keepPreparedReplies } from './product-route';
 import { type StatusParts, statusRoutes } from './status';
-import { serveWebApp } from './web-app';
+import { serveWebApp, type WebApp } from './web-app';
 
 export const createHttpApp = async (
   parts: StatusParts & { db: Database; log: Logger },
   addRoutes: (app: FastifyInstance) => void,
-  webDir?: string,
+  webApp?: WebApp,
 ): Promise<FastifyInstance> => {
   const { settings, clock, log } = parts;
   const app = Fastify({
@@ -61,6 +61,6 @@ export const createHttpApp = async (
   );
   statusRoutes(app, parts);
   addRoutes(app);
-  if (webDir) await serveWebApp(app, webDir);
+  if (webApp) await serveWebApp(app, webApp);
   return app;
 };

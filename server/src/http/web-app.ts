@@ -1,27 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+export const APP_POLICY = [
+  "default-src 'self'",
+  "img-src 'self' data: blob:",
+  "connect-src 'self' data: blob:",
+  "worker-src 'self' blob:",
+  // react-native-web writes its styles into the page.
+  "style-src 'self' 'unsafe-inline'",
+  "object-src 'none'",
+  // The picture for a share is drawn from a copy of the page, which names this one as its base.
+  "base-uri 'self'",
+  "frame-ancestors 'none'",
+].join('; ');
+
 const PAGE_HEADERS = {
-  'content-security-policy': [
-    "default-src 'self'",
-    "img-src 'self' data: blob:",
-    "connect-src 'self' data: blob:",
-    "worker-src 'self' blob:",
-    // react-native-web writes its styles into the page.
-    "style-src 'self' 'unsafe-inline'",
-    "object-src 'none'",
-    // The picture for a share is drawn from a copy of the page, which names this one as its base.
-    "base-uri 'self'",
-    "frame-ancestors 'none'",
-  ].join('; '),
+  'content-security-policy': APP_POLICY,
   'cross-origin-opener-policy': 'same-origin',
   'permissions-policy': 'geolocation=(self), camera=(), microphone=()',
   'referrer-policy': 'no-referrer',
   'x-frame-options': 'DENY',
 };
 
+export type AppPages = (site: FastifyInstance, readPlainPage: () => string) => void;
+
+export interface WebApp {
+  dir: string;
+  pages: AppPages[];
+}
+
 /** Serves the browser build. Its screens live under `/app/`, clear of the API's routes. */
-export const serveWebApp = async (app: FastifyInstance, webDir: string): Promise<void> => {
+export const serveWebApp = async (app: FastifyInstance, { dir, pages }: WebApp): Promise<void> => {
   await app.register(async (site) => {
     site.addHook('onRequest', ({ url }, reply, done) => {
       reply.headers(PAGE_HEADERS);
@@ -31,7 +43,8 @@ export const serveWebApp = async (app: FastifyInstance, webDir: string): Promise
       );
       done();
     });
-    await site.register(fastifyStatic, { root: webDir, preCompressed: true, cacheControl: false });
+    await site.register(fastifyStatic, { root: dir, preCompressed: true, cacheControl: false });
     site.get('/app/*', { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+    for (const add of pages) add(site, () => readFileSync(join(dir, 'index.html'), 'utf8'));
   });
 };

@@ -7,8 +7,8 @@ import { PHRASES } from '@tfm/core/warnings/phrases';
 import type { TownWarning } from '@tfm/core/warnings/standing';
 import { wordWarning } from '@tfm/core/warnings/words';
 
+import { Markup, markup } from '../http/html';
 import { excerptOf } from './excerpt';
-import { Markup, markup } from './html';
 import { STYLE } from './style';
 
 const WORDS: Record<Language, { name: string; locale: string; open: string; other: Language }> = {

@@ -8,6 +8,7 @@ import {
   type Size,
   viewportOf,
 } from '@tfm/core/map/camera';
+import { COARSE_LAND } from '@tfm/core/map/coast';
 import { memo, type ReactElement, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -15,7 +16,6 @@ import Svg, { G, Path } from 'react-native-svg';
 import { CASING, useMapColors } from '@/assets/map-theme';
 
 import type { MapPicture, MapSurfaceProps } from '../MapSurface.types';
-import { COARSE_LAND } from './coast';
 import { usePlacedMarkers } from './marker-layout';
 import { MarkerButton } from './MarkerButton';
 import { EDGE_WIDTH, type MapLine } from './shapes';

@@ -1,4 +1,5 @@
 import type { Bounds, Position } from '@tfm/core/geo/position';
+import { COARSE_LAND } from '@tfm/core/map/coast';
 import { stretchesWithin } from '@tfm/core/map/land';
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { PixelRatio, Platform } from 'react-native';
@@ -6,7 +7,6 @@ import { type LatLng, Polygon, Polyline } from 'react-native-maps';
 
 import { CASING, translucent, useMapColors } from '@/assets/map-theme';
 
-import { COARSE_LAND } from './coast';
 import { EDGE_WIDTH, type MapLine, type MapPolygon } from './shapes';
 
 /** As far as any picture reaches. */
