@@ -30,7 +30,8 @@ export const lazyView = <Props extends object>(
     useCode.setState({ failed: false });
     useCode.setState(
       await load().then(
-        (View) => ({ View }),
+        // Two loads can be under way, and a second View would mount the screen afresh.
+        (View) => ({ View: useCode.getState().View ?? View }),
         () => ({ failed: true }),
       ),
     );
