@@ -200,7 +200,7 @@ test('Done during a rename saves the name', async ({ page }) => {
 test('a station’s row opens Sensor Detail', async ({ page }) => {
   const [{ id, name, lat, lon }] = await site.json('/sensors');
   await seedRecord(page, 'places', [
-    { ...saved(cities[0], 0), kind: 'station', stationId: id, province: null, name, lat, lon },
+    { ...savedTown(cities[0], 0), kind: 'station', stationId: id, province: null, name, lat, lon },
   ]);
   await openSaved(page);
   await cards(page)
@@ -213,7 +213,7 @@ test('of 30 stored places one is corrupt: 29 are kept in order, and one more fit
   page,
 }) => {
   const thirty = cities.filter((_, index) => index % 50 === 0).slice(0, 30);
-  const stored = thirty.map(saved).map((place, index) => (index === 7 ? { lat: '?' } : place));
+  const stored = thirty.map(savedTown).map((place, index) => (index === 7 ? { lat: '?' } : place));
   await seedRecord(page, 'places', stored);
   await openSaved(page);
   await expect(cards(page)).toHaveCount(29);
