@@ -102,7 +102,8 @@ test('the privacy text owns to the saved positions and searches that are sent', 
   const sent = [`/forecast?lat=${place.lat}`, '/cities?q=virac'].map((part) =>
     page.waitForRequest((request) => request.url().includes(part)),
   );
-  await page.goto(`${site.url}/app/forecast/search`);
+  await page.goto(`${site.url}/app/forecast`);
+  await screen(page).getByRole('button', { name: 'Find a city' }).click();
   await screen(page).getByRole('textbox').or(screen(page).getByRole('searchbox')).fill('virac');
   await Promise.all(sent);
   await openTab(page, 'Menu');
