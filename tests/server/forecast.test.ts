@@ -190,7 +190,7 @@ describe('with a whole run', () => {
     const finder = stack.server.subjects.find(({ sources }) =>
       sources.some(({ id }) => id === 'gefs'),
     ) as unknown as RainFinder;
-    const outlook = finder.rainOutlook()!;
+    const outlook = finder.modelRain()!;
     expect((await forecastAt(MARIKINA)).slots).toMatchObject(
       outlook.slotsOf(outlook.cellOf(MARIKINA)!),
     );

@@ -93,7 +93,7 @@ test('gives positions that share a reply the forecast that each would get by its
   const places = fc.oneof(near(14.6, 121.05), near(16.4, 120.6), near(10.3, 124), near(14, 124.6));
   for (const { lat, lon } of fc.sample(places, { seed: 16, numRuns: 600 })) {
     expect(await stack.json(`/forecast?lat=${lat}&lon=${lon}`)).toEqual(
-      JSON.parse(JSON.stringify(forecastFor({ lat, lon }).body)),
+      JSON.parse(JSON.stringify(forecastFor({ lat, lon })!.body)),
     );
   }
 });

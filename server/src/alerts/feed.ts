@@ -22,7 +22,7 @@ export const alertFeedRoute = (
     load: (): Product<AlertFeed> => {
       // Rain alerts do not wait for a source of warnings to be read.
       const known = warnings.current();
-      const run = rain.rainOutlook();
+      const run = rain.modelRain();
       return {
         dataTimeMs: null,
         staleAfterMs: null,

@@ -61,7 +61,7 @@ const createWorld = () => {
         clock: { offsetMs: 0, nowMs: () => world.nowMs },
         settledClock: { nowMs: () => world.nowMs },
         rain: {
-          rainOutlook: () => ({
+          modelRain: () => ({
             issuedAtMs: world.nowMs - 5 * HOUR_MS,
             cellOf: ({ lat }) => lat,
             slotsOf: (cell) =>

@@ -60,7 +60,7 @@ interface Push {
 
 /** Many places share a grid point, whose slots are read once. */
 const outlooksFrom = (rain: RainFinder): OutlookAt => {
-  const run = rain.rainOutlook();
+  const run = rain.modelRain();
   const byCell = new Map<number, RainOutlook>();
   return (position) => {
     const cell = run ? run.cellOf(position) : null;

@@ -29,7 +29,7 @@ export { readScore } from './score/store';
 /** What alerts need from forecasts. */
 export interface RainFinder {
   /** The run being served, or null if there is none. */
-  rainOutlook(): {
+  modelRain(): {
     issuedAtMs: number;
     /** Equal for positions that share a grid point; null outside the forecast area. */
     cellOf(position: Position): number | null;
@@ -40,8 +40,8 @@ export interface RainFinder {
 
 /** What a town's page needs from forecasts. */
 export interface ForecastFinder {
-  /** As `GET /forecast` gives it, with its 503. */
-  forecastFor(position: Position): Product<Forecast>;
+  /** As `GET /forecast` gives it; null while no model run reaches the present. */
+  forecastFor(position: Position): Product<Forecast> | null;
 }
 
 const OUTLOOK_LAYER = vectorLayer({
@@ -77,9 +77,12 @@ export const forecastSubject = (
       forecastRoutes(app, services, stores);
       scoreKeeper.routes(app);
     },
-    forecastFor: (position) => datedForecast(position, stores, clock.nowMs()),
+    forecastFor: (position) => {
+      const nowMs = clock.nowMs();
+      return (runs.served()?.reachMs ?? 0) > nowMs ? datedForecast(position, stores, nowMs) : null;
+    },
     layers: () => [...layers.list(), OUTLOOK_LAYER],
-    rainOutlook: () => {
+    modelRain: () => {
       const run = runs.served();
       return (
         run && {

@@ -20,16 +20,6 @@ import { PAGE_POLICY } from './style';
 /** As short as that of /warnings. */
 const MAX_AGE_S = 30;
 
-/** The page is served whatever is missing, and says what is. */
-const ifAvailable = <Body>(load: () => Product<Body>): Product<Body> | null => {
-  try {
-    return load();
-  } catch (error) {
-    if (error instanceof HttpProblem && error.statusCode === 503) return null;
-    throw error;
-  }
-};
-
 export const townPageSubject = (
   { clock, settings }: Services,
   { current }: WarningList,
@@ -40,7 +30,7 @@ export const townPageSubject = (
     const isStale = ({ staleAfterMs }: Product<unknown>): boolean =>
       nowMs > (staleAfterMs ?? nowMs);
     const warnings = current();
-    const forecast = ifAvailable(() => forecastFor(town));
+    const forecast = forecastFor(town);
     const held = {
       warnings: warnings?.body ?? [],
       unreadSources: warnings?.unreadSources ?? [],

@@ -20,7 +20,7 @@ import { type MapColors, useMapColors } from '@/assets/map-theme';
 import { capture } from '../capture';
 import { SHARED_WIDTH_PX } from '../capture.types';
 import type { MapSurfaceProps } from '../MapSurface.types';
-import { featuresOf, layersIn, SHAPE_LAYERS, styleIn } from './browser-style.web';
+import { featuresOf, layersIn, LINE_LAYERS, styleIn } from './browser-style.web';
 import { BrowserMarker } from './BrowserMarker.web';
 import { usePlacedMarkers } from './marker-layout';
 import type { MapLine, MapPolygon } from './shapes';
@@ -171,12 +171,10 @@ export const BrowserMap = (props: Props): ReactElement => {
             [x - TAP_REACH, y - TAP_REACH],
             [x + TAP_REACH, y + TAP_REACH],
           ],
-          { layers: SHAPE_LAYERS },
+          { layers: LINE_LAYERS },
         );
         const ids = near.map(({ properties }) => properties.id);
-        const hit = [...lines, ...polygons].find(
-          (shape) => shape.onPress && ids.includes(shape.id),
-        );
+        const hit = lines.find((shape) => shape.onPress && ids.includes(shape.id));
         if (hit) hit.onPress?.();
         else if (onPress) {
           // A double tap is a zoom, which has begun by then.
@@ -188,7 +186,7 @@ export const BrowserMap = (props: Props): ReactElement => {
           if (originalEvent.detail < 2) setTimeout(press, DOUBLE_TAP_MS);
         }
       }).unsubscribe,
-    [map, lines, polygons, onPress],
+    [map, lines, onPress],
   );
 
   const placed = usePlacedMarkers(markers, viewport, covered, useBrowserDetail(map, viewport));

@@ -72,7 +72,7 @@ export const PhonePolygon = ({
   polygon,
   miterLimit,
 }: Lifted & { polygon: MapPolygon }): ReactElement => {
-  const { points, holes, color, fillOpacity, onPress } = polygon;
+  const { points, holes, color, fillOpacity } = polygon;
   const { edgeColor = color, edgeWidth = EDGE_WIDTH } = polygon;
   // Neither map takes holes away again, so other holes make another polygon.
   const holesKey = useMemo(() => (holes?.length ? JSON.stringify(holes) : ''), [holes]);
@@ -87,8 +87,7 @@ export const PhonePolygon = ({
       lineJoin="round"
       miterLimit={miterLimit}
       zIndex={STACKING.polygon}
-      tappable={Boolean(onPress)}
-      onPress={onPress && (() => onPress())}
+      tappable={false}
     />
   );
 };

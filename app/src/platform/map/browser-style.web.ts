@@ -15,7 +15,7 @@ import packedHome from './land-home.generated.json';
 import { EDGE_WIDTH, type MapLine, type MapPolygon } from './shapes';
 
 /** The layers in which a tap looks for a shape. */
-export const SHAPE_LAYERS = ['line-casing', 'polygon'];
+export const LINE_LAYERS = ['line-casing'];
 
 const pairs = (points: Position[]): number[][] => points.map(({ lat, lon }) => [lon, lat]);
 
@@ -27,7 +27,12 @@ export const cornersOf = ({ north, south, east, west }: Bounds): Coordinates => 
 ];
 
 const featureOf = (shape: MapPolygon | MapLine): Feature => {
-  const { points, holes = [], onPress, ...properties }: Partial<MapPolygon> & typeof shape = shape;
+  const {
+    points,
+    holes = [],
+    onPress,
+    ...properties
+  }: Partial<MapPolygon & MapLine> & typeof shape = shape;
   return {
     type: 'Feature',
     properties,

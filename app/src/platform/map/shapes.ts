@@ -9,13 +9,13 @@ interface Shape {
   id: string;
   /** `#RRGGBB` */
   color: string;
-  onPress?(): void;
 }
 
 export interface MapLine extends Shape {
   points: Position[];
   width: number;
   dashed?: boolean;
+  onPress?(): void;
 }
 
 export interface MapPolygon extends Shape, Outline {
@@ -41,6 +41,7 @@ export interface MapMarker extends Shape, Position {
   optional?: boolean;
   /** Across, in points. */
   size?: number;
+  onPress?(): void;
 }
 
 /** What the colours of one kind of shape mean. */
