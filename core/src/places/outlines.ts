@@ -27,6 +27,7 @@ type TownTopology = Topology<{
 
 /** Further than this from every town, a position is outside the Philippines. */
 const OFFSHORE_KM = 20;
+const INSHORE_KM = 4;
 
 const { transform, towns, arcs: packedArcs, licence } = generated as PackedOutlines;
 
@@ -94,7 +95,11 @@ export const townsWithin = (position: Position, radiusKm: number): NearTown[] =>
 
 /** The town that holds a position, or off a shore the nearest. Null outside the Philippines. */
 export const townAt = (position: Position): TownName | null => {
-  const town = holderOf(position) ?? townsWithin(position, OFFSHORE_KM)[0];
+  // Most positions at sea are close inshore, where far fewer towns need measuring.
+  const town =
+    holderOf(position) ??
+    townsWithin(position, INSHORE_KM)[0] ??
+    townsWithin(position, OFFSHORE_KM)[0];
   return town ? nameOf(town) : null;
 };
 

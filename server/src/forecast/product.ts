@@ -2,6 +2,7 @@ import { OVERDUE_AFTER_MS } from '@tfm/core/freshness';
 import type { Position } from '@tfm/core/geo/position';
 import type { Forecast, Synopsis } from '@tfm/core/schemas/forecast';
 import { floorTo, HOUR_MS, toIso } from '@tfm/core/time';
+import { LRUCache } from 'lru-cache';
 
 import type { Clock } from '../clock';
 import type { Document } from '../feeds/documents';
@@ -79,16 +80,23 @@ export const versionedForecasts = (
     },
   );
 
+  const nameOf = (position: Position): string => {
+    const town = nearestTown(position);
+    const { cell, landCell } = spotAt(currentRun(runs, clock.nowMs()), position, town);
+    const station = stations.currentNear(position)?.station;
+    const version = versionOf(station ? 'station' : 'model');
+    const inTown = isInTown(position, town);
+    return [version, town.id, inTown, cell, landCell, station?.id, station?.distanceKm].join();
+  };
+  // Most requests are for the same few thousand positions. The stations' version covers the other.
+  const names = new LRUCache<string, string, Position>({
+    max: 20_000,
+    memoMethod: (_key, _stale, { context }) => nameOf(context),
+  });
+
   return {
-    nameOf: (position) => {
-      const town = nearestTown(position);
-      const run = currentRun(runs, clock.nowMs());
-      const { cell, landCell } = spotAt(run, position, town);
-      const station = stations.currentNear(position)?.station;
-      const version = versionOf(station ? 'station' : 'model');
-      const inTown = isInTown(position, town);
-      return [version, town.id, inTown, cell, landCell, station?.id, station?.distanceKm].join();
-    },
+    nameOf: (position) =>
+      names.memo(`${versionOf('station')} ${position.lat} ${position.lon}`, { context: position }),
     at: (position) => {
       const forecast = datedForecast(position, stores, clock.nowMs());
       return { ...forecast, version: versionOf(forecast.body.current?.source ?? 'model') };

@@ -1,5 +1,6 @@
 import { overdueAtMs } from '@tfm/core/cyclones/state';
 import { createFormat } from '@tfm/core/format';
+import type { Cyclone } from '@tfm/core/schemas/cyclones';
 import { DEFAULT_SETTINGS } from '@tfm/core/settings';
 import { reportOn, type TownFacts } from '@tfm/core/share/town-report';
 import { standingIn } from '@tfm/core/warnings/standing';
@@ -20,16 +21,21 @@ import { PAGE_POLICY } from './style';
 /** As short as that of /warnings. */
 const MAX_AGE_S = 30;
 
+/** What every town's page is made from. */
+interface Country {
+  warnings: ReturnType<WarningList['current']>;
+  active: Cyclone[];
+}
+
 export const townPageSubject = (
   { clock, settings }: Services,
   { current }: WarningList,
   { cyclones }: CycloneNotices,
   { forecastFor }: ForecastFinder,
 ): Subject => {
-  const factsOf = (town: Town, nowMs: number): TownFacts => {
+  const factsOf = (town: Town, { warnings, active }: Country, nowMs: number): TownFacts => {
     const isStale = ({ staleAfterMs }: Product<unknown>): boolean =>
       nowMs > (staleAfterMs ?? nowMs);
-    const warnings = current();
     const forecast = forecastFor(town);
     const held = {
       warnings: warnings?.body ?? [],
@@ -40,7 +46,7 @@ export const townPageSubject = (
       standing: standingIn(held, town, nowMs),
       position: town,
       warnings: warnings && { asOfMs: warnings.dataTimeMs ?? nowMs, stale: !held.isFresh },
-      cyclones: cyclones().map((cyclone) => ({ cyclone, stale: nowMs > overdueAtMs(cyclone) })),
+      cyclones: active.map((cyclone) => ({ cyclone, stale: nowMs > overdueAtMs(cyclone) })),
       forecast: forecast && { forecast: forecast.body, stale: isStale(forecast) },
       demo: isDemo(settings),
     };
@@ -48,7 +54,8 @@ export const townPageSubject = (
 
   return {
     sources: [],
-    routes: (app) =>
+    routes: (app) => {
+      const country = app.versions.perMoment(() => ({ warnings: current(), active: cyclones() }));
       productRoute(app, {
         url: '/town/:id',
         summary: "A town's warnings, cyclones, wind and rain, as a small web page with no script",
@@ -62,7 +69,7 @@ export const townPageSubject = (
           if (!town) throw new HttpProblem(404, 'there is no such town', 'id');
           const nowMs = clock.nowMs();
           const speaker = { language, format: createFormat(language, DEFAULT_SETTINGS), nowMs };
-          const facts = factsOf(town, nowMs);
+          const facts = factsOf(town, country(), nowMs);
           return {
             body: townPage(reportOn(facts, speaker), town, speaker),
             dataTimeMs: facts.warnings?.asOfMs ?? null,
@@ -70,6 +77,7 @@ export const townPageSubject = (
             unreadSources: facts.standing.unknownSources,
           };
         },
-      }),
+      });
+    },
   };
 };
